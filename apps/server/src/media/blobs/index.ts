@@ -1,0 +1,5 @@
+export { encrypted } from './encrypted';
+export { fileStore } from './files';
+export { memoryStore, type MemoryStore } from './memory';
+export { s3Store, type S3Settings } from './s3';
+export type { BlobStore } from './store';
