@@ -1,0 +1,22 @@
+const { availableParallelism } = require('node:os');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite runs on WebAssembly in browsers.
+config.resolver.assetExts.push('wasm');
+config.maxWorkers = Math.min(availableParallelism(), 2);
+
+// Cached modules have the routes folder inlined, so two checkouts must not share a cache.
+const FileStore = config.cacheStores[0].constructor;
+config.cacheStores = [new FileStore({ root: path.join(__dirname, '../../.cache/metro') })];
+
+// They have the EXPO_PUBLIC_ settings inlined too.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
+module.exports = config;

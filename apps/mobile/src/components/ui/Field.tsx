@@ -1,0 +1,78 @@
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '@/state/theme';
+import { IconButton } from './Button';
+import { FieldFrame, useFieldStyles, type Labelled } from './FieldFrame';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps extends Labelled, TextInputProps {
+  icon?: IconName;
+  /** Shown after the value, such as `%`. */
+  unit?: string;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled text input. With `secureTextEntry` it has a button that shows what was typed. */
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  icon,
+  unit,
+  trailing,
+  secureTextEntry,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useFieldStyles();
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const note = error || hint;
+  return (
+    <FieldFrame {...{ label, hideLabel, hint, error, noteId }}>
+      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+        {icon && <Icon name={icon} size={18} color="secondary" />}
+        <TextInput
+          aria-label={label}
+          {...{ 'aria-invalid': !!error, 'aria-describedby': note ? noteId : undefined }}
+          accessibilityHint={note}
+          // Browsers would keep what is typed about patients for their own suggestions.
+          autoComplete="off"
+          placeholderTextColor={colors.secondary}
+          cursorColor={colors.accent}
+          secureTextEntry={secureTextEntry && !revealed}
+          {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline, style]}
+        />
+        {unit && <Text color="secondary">{unit}</Text>}
+        {secureTextEntry && (
+          <IconButton
+            variant="plain"
+            color="secondary"
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+            onPress={() => setRevealed(!revealed)}
+            style={{ marginRight: -10 }}
+          />
+        )}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}

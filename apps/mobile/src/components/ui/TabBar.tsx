@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space } from '@/constants';
+import { themedStyles, useWide } from '@/state/theme';
+import { BrandMark } from './BrandMark';
+import { Icon, type IconName } from './Icon';
+import { Inline } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** An icon that has both a filled and an outline form. */
+type PairedIcon<Name = IconName> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
+
+export interface TabItem {
+  /** The route's file name. */
+  name: string;
+  label: string;
+  icon: PairedIcon;
+  /** How many things wait in the tab. */
+  count?: number;
+}
+
+export interface TabBarProps {
+  tabs: readonly TabItem[];
+  current: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+/** Along the bottom of a phone, or down the side of a wide window. */
+export function TabBar({ tabs, current, onSelect }: TabBarProps): ReactElement {
+  const styles = useStyles();
+  const wide = useWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      style={
+        wide ? [styles.side, { paddingTop: insets.top }] : [styles.bottom, { paddingBottom: insets.bottom }]
+      }
+    >
+      {wide && (
+        <Inline gap={10} style={styles.brand}>
+          <BrandMark size={34} />
+          <Text variant="heading">Dermomap</Text>
+        </Inline>
+      )}
+      <View role="tablist" style={wide ? styles.sideTabs : styles.bottomTabs}>
+        {tabs.map(({ name, label, icon, count }) => {
+          const active = name === current;
+          const ink = active ? 'accent' : 'secondary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={active}
+              aria-label={count ? `${label}, ${count} waiting` : label}
+              onPress={() => onSelect(name)}
+              style={wide ? [styles.sideTab, active && styles.active] : styles.bottomTab}
+            >
+              {!wide && active && <View style={styles.bar} />}
+              <View style={!wide && [styles.pill, active && styles.active]}>
+                <Icon name={active ? icon : `${icon}-outline`} size={21} color={ink} />
+              </View>
+              <Text variant={wide ? 'strong' : 'tag'} color={ink} maxFontSizeMultiplier={1.4}>
+                {label}
+              </Text>
+              {count ? (
+                <View style={[styles.count, wide ? styles.sideCount : styles.bottomCount]}>
+                  <Text variant="tag" color="onAccent" tabular maxFontSizeMultiplier={1.2}>
+                    {count > 99 ? '99+' : count}
+                  </Text>
+                </View>
+              ) : null}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bottom: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.sheet },
+  bottomTabs: { flexDirection: 'row', width: '100%', maxWidth: size.readingWidth, alignSelf: 'center' },
+  bottomTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10, outlineOffset: -4 },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    width: 28,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: colors.accent,
+  },
+  pill: { width: 48, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  active: { backgroundColor: colors.well },
+  side: {
+    width: 224,
+    paddingHorizontal: space.md,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.sheet,
+  },
+  brand: { paddingHorizontal: space.sm, paddingVertical: space.xl + space.xs },
+  sideTabs: { gap: space.xs },
+  sideTab: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: 14,
+    borderRadius: radius.field,
+  },
+  count: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+  sideCount: { marginLeft: 'auto' },
+  bottomCount: { position: 'absolute', top: 6, left: '50%', marginLeft: space.sm },
+}));

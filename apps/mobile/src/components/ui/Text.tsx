@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { typography, type ColorName, type TextVariant } from '@/constants';
+import { useTheme } from '@/state/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** A palette colour. Captions default to `secondary` and overlines to `accent`. */
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Digits of equal width, for scores and counts. */
+  tabular?: boolean;
+  /** Struck through, for what was entered in error. */
+  struck?: boolean;
+  /** Marks the text as a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = { caption: 'secondary', overline: 'accent' };
+
+export function Text({
+  variant = 'body',
+  color = DEFAULT_COLORS[variant] ?? 'text',
+  align,
+  tabular,
+  struck,
+  level,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        variants[variant],
+        { color: colors[color], textAlign: align },
+        tabular && styles.tabular,
+        struck && styles.struck,
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create({ ...typography });
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Scheme } from '@/constants/colors';
+
+export type ThemePreference = Scheme | 'auto';
+
+/** This device's settings. They are stored unencrypted, so nothing about a patient belongs here. */
+export interface Preferences {
+  theme: ThemePreference;
+}
+
+const DEFAULTS: Preferences = { theme: 'auto' };
+
+export const usePreferences = create<Preferences>()(
+  persist(() => DEFAULTS, { name: 'preferences', storage: createJSONStorage(() => AsyncStorage) }),
+);
+
+export function setPreferences(change: Partial<Preferences>): void {
+  usePreferences.setState(change);
+}
+
+export function usePreferencesLoaded(): boolean {
+  return useSyncExternalStore(usePreferences.persist.onFinishHydration, usePreferences.persist.hasHydrated);
+}
