@@ -4,16 +4,23 @@ import sharp from 'sharp';
 
 const IVORY = '#F7F3EC';
 const CHAMPAGNE = '#E3CFA6';
-const STRANDS = 12;
+
+// Each strand is part of a ring: its radius, the angle where it starts, and the share of the ring it covers.
+const STRANDS = [
+  [16, -20, 0.8],
+  [25.5, 100, 0.52],
+  [25.5, -50, 0.33],
+  [35, 200, 0.42],
+  [35, 10, 0.46],
+];
 
 function whorl(scale, pin = CHAMPAGNE) {
-  const strands = Array.from(
-    { length: STRANDS },
-    (_, index) =>
-      `<path d="M0 -17 C 9 -19 18 -17 27 -21" transform="rotate(${(360 / STRANDS) * index}) rotate(-32 0 -17)"/>`,
-  );
+  const strands = STRANDS.map(([radius, start, share]) => {
+    const around = 2 * Math.PI * radius;
+    return `<circle r="${radius}" stroke-dasharray="${around * share} ${around}" transform="rotate(${start})"/>`;
+  });
   return `<g transform="scale(${scale})">
-    <g fill="none" stroke="${IVORY}" stroke-width="2.6" stroke-linecap="round">${strands.join('')}</g>
+    <g fill="none" stroke="${IVORY}" stroke-width="3.4" stroke-linecap="round">${strands.join('')}</g>
     <circle r="7.5" fill="${pin}"/>
   </g>`;
 }
