@@ -1,0 +1,40 @@
+import type { AngleCode } from '../../angles';
+import type { Definition, Item } from '../definition';
+
+function distance(id: string, label: string, angle: AngleCode): Item {
+  return {
+    kind: 'measurement',
+    group: 'distances',
+    id,
+    label,
+    angle,
+    min: 0,
+    max: 30,
+    unit: 'cm',
+    bands: [],
+  };
+}
+
+export const HAIRLINE: Definition = {
+  code: 'HAIRLINE',
+  name: 'Hairline',
+  full_name: 'Hairline distances',
+  version: '1',
+  has_total: false,
+  range_min: 0,
+  range_max: 30,
+  decimals: 1,
+  groups: [{ id: 'distances', label: 'Distances' }],
+  items: [
+    distance('glabella_cm', 'Glabella to frontal hairline', 'frontal'),
+    distance('temple_left_cm', 'Left outer eye corner to temple', 'left'),
+    distance('temple_right_cm', 'Right outer eye corner to temple', 'right'),
+  ],
+  pairs: [],
+  citation: '',
+  verification: 'fixed',
+  verification_note: 'Plain measurements with a tape. There are no points and no total.',
+  needs_approval: false,
+  patient_summary:
+    'These are distances from the brow and the corners of the eyes to the hairline. A larger number means the hairline is further back.',
+};

@@ -1,0 +1,13 @@
+/** Every stated limit, so that forms, the server and the docs agree. */
+export const LIMITS = {
+  photoBytes: 50 * 1024 * 1024,
+  photoPixels: 100_000_000,
+  homePhotoBytes: 15 * 1024 * 1024,
+  homePhotosPerDay: 36,
+  activeSitesPerAngle: 40,
+  sameSiteDistance: 0.03,
+  densityPerCm2: 500,
+  shortText: 120,
+  message: 2_000,
+  notes: 20_000,
+} as const;

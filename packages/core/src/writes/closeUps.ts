@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { freeText, idSchema, optionalNumber } from '../fields';
+import { LIMITS } from '../limits';
+import type { CloseUp, Encounter } from '../records/chart';
+import { invalid } from '../refusal';
+import type { Ledger } from './ledger';
+import { awaitingBytes, dropEvidence, photoFileInput } from './photoFile';
+import { draft, newInEncounter, noBody, routesOf, rule, type Ref } from './rule';
+import { removeSiteIfUnused } from './sites';
+import { insertCurrent, settle } from './supersede';
+
+const routes = routesOf('close_ups');
+const fraction = (axis: string): z.ZodNumber =>
+  z.number(`${axis} must be a fraction from 0 to 1.`).min(0).max(1);
+const pinInput = z.object({
+  site_id: idSchema,
+  global_photo_id: idSchema,
+  x: fraction('x'),
+  y: fraction('y'),
+});
+
+export const closeUpDetailsInput = z
+  .object({
+    magnification: optionalNumber({ label: 'Magnification', min: 1, max: 1000, unit: 'x' }).refine(
+      (power) => power === null || Number.isInteger(power),
+      'Magnification must be a whole number.',
+    ),
+    device_note: freeText('Device note', LIMITS.shortText).trim(),
+  })
+  .partial();
+
+type Pin = Partial<z.infer<typeof pinInput>>;
+
+function pinRefs({ site_id, global_photo_id }: Pin): Ref[] {
+  return [
+    ...(site_id ? [{ table: 'sites', id: site_id } as const] : []),
+    ...(global_photo_id ? [{ table: 'global_photos', id: global_photo_id } as const] : []),
+  ];
+}
+
+function refuseStrayPin(ledger: Ledger, encounter: Encounter, siteId: string, photoId: string | null): void {
+  const site = ledger.get('sites', siteId);
+  if (site.patient_id !== encounter.patient_id) {
+    throw invalid({ field: 'site_id', message: "The site is not one of this patient's." });
+  }
+  if (photoId === null) return;
+  const photo = ledger.get('global_photos', photoId);
+  if (photo.encounter_id !== encounter.id) {
+    throw invalid({ field: 'global_photo_id', message: 'The global photo is not in this encounter.' });
+  }
+  if (photo.angle_code !== site.angle_code) {
+    throw invalid({ field: 'site_id', message: 'The site is on another angle than the global photo.' });
+  }
+}
+
+export function removeCloseUp(ledger: Ledger, closeUp: CloseUp): void {
+  for (const entry of ledger.where('density_entries', (row) => row.closeup_id === closeUp.id)) {
+    ledger.remove('density_entries', entry.id);
+  }
+  dropEvidence(ledger, closeUp.id);
+  ledger.remove('close_ups', closeUp.id);
+  settle(ledger, 'close_ups', closeUp.encounter_id);
+  removeSiteIfUnused(ledger, closeUp.site_id);
+}
+
+export const closeUpWrites = {
+  'close_up.create': rule({
+    ...routes.create,
+    permission: 'document',
+    body: photoFileInput.extend({ encounter_id: idSchema, ...pinInput.shape, ...closeUpDetailsInput.shape }),
+    refs: (body) => [{ table: 'encounters', id: body.encounter_id }, ...pinRefs(body)],
+    apply(step) {
+      const { ledger, body, now } = step;
+      const encounter = draft(ledger, body.encounter_id);
+      refuseStrayPin(ledger, encounter, body.site_id, body.global_photo_id);
+      insertCurrent(ledger, 'close_ups', {
+        ...body,
+        ...newInEncounter(step, encounter),
+        ...awaitingBytes(body, now),
+        magnification: body.magnification ?? null,
+        device_note: body.device_note ?? '',
+        signed_label: null,
+      });
+    },
+  }),
+
+  'close_up.update': rule({
+    ...routes.update,
+    permission: 'document',
+    body: pinInput.partial().extend(closeUpDetailsInput.shape),
+    refs: pinRefs,
+    apply({ ledger, id, body }) {
+      const closeUp = ledger.get('close_ups', id);
+      const encounter = draft(ledger, closeUp.encounter_id);
+      refuseStrayPin(
+        ledger,
+        encounter,
+        body.site_id ?? closeUp.site_id,
+        body.global_photo_id ?? closeUp.global_photo_id,
+      );
+      ledger.update('close_ups', closeUp, body);
+      settle(ledger, 'close_ups', encounter.id);
+      removeSiteIfUnused(ledger, closeUp.site_id);
+    },
+  }),
+
+  'close_up.delete': rule({
+    ...routes.remove,
+    permission: 'curate',
+    body: noBody,
+    apply({ ledger, id }) {
+      const closeUp = ledger.get('close_ups', id);
+      draft(ledger, closeUp.encounter_id);
+      removeCloseUp(ledger, closeUp);
+    },
+  }),
+};

@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import { calendarDate, freeText, idSchema } from '../fields';
+import { LIMITS } from '../limits';
+import type { Encounter } from '../records/chart';
+import { Refusal } from '../refusal';
+import { signingDigest } from '../views/digest';
+import { removeCloseUp } from './closeUps';
+import { notFound, type Ledger } from './ledger';
+import { draft, newInChart, noBody, routesOf, rule, signed, type Step } from './rule';
+
+const routes = routesOf('encounters');
+const notes = freeText('Notes', LIMITS.notes);
+const date = calendarDate('Date');
+
+export function newDraft(step: Step<{ patient_id: string; date: string }>): Encounter {
+  return {
+    ...newInChart(step, step.body.patient_id),
+    date: step.body.date,
+    clinician_id: null,
+    source: 'clinic',
+    state: 'draft',
+    signed_at: null,
+    signed_by_name: null,
+    released: false,
+    release_message: '',
+    notes: '',
+    overwritten_notes: [],
+    patient_note: '',
+    reviewed_at: null,
+    retake_angles: [],
+    retake_reason: '',
+  };
+}
+
+export function removeDraft(ledger: Ledger, id: string): void {
+  draft(ledger, id);
+  const inside = (row: { encounter_id: string }): boolean => row.encounter_id === id;
+  for (const score of ledger.where('score_entries', inside)) ledger.remove('score_entries', score.id);
+  for (const closeUp of ledger.where('close_ups', inside)) removeCloseUp(ledger, closeUp);
+  for (const photo of ledger.where('global_photos', inside)) ledger.remove('global_photos', photo.id);
+  ledger.remove('encounters', id);
+}
+
+function refuseIfUploading(ledger: Ledger, encounterId: string): void {
+  const waiting = (['global_photos', 'close_ups'] as const).flatMap((table) =>
+    ledger.where(table, (photo) => photo.encounter_id === encounterId && photo.upload_state === 'queued'),
+  );
+  // A photo whose device is lost would otherwise hold the release for ever.
+  const struck = ledger.where('addenda', () => true).map((addendum) => addendum.in_error_id);
+  if (waiting.some((photo) => !struck.includes(photo.id))) {
+    throw new Refusal('uploads_pending', 'This encounter can be released once all its photos have uploaded.');
+  }
+}
+
+export const encounterWrites = {
+  'encounter.create': rule({
+    ...routes.create,
+    permission: 'document',
+    body: z.object({ patient_id: idSchema, date, notes: notes.optional() }),
+    refs: (body) => [{ table: 'patients', id: body.patient_id }],
+    apply(step) {
+      const clinician_id = step.actor.roles.includes('clinician') ? step.actor.user_id : null;
+      step.ledger.insert('encounters', { ...newDraft(step), clinician_id, notes: step.body.notes ?? '' });
+    },
+  }),
+
+  'encounter.update': rule({
+    ...routes.update,
+    permission: 'document',
+    /** `seen_notes` is the text that the writer started from; anything else that it replaces is kept. */
+    body: z.object({ date, notes, seen_notes: notes }).partial(),
+    apply({ ledger, id, body: { seen_notes, ...fields } }) {
+      const encounter = draft(ledger, id);
+      const accountedFor = ['', seen_notes, fields.notes, ...encounter.overwritten_notes];
+      const unseen =
+        fields.notes !== undefined && seen_notes !== undefined && !accountedFor.includes(encounter.notes);
+      const overwritten_notes = unseen ? [...encounter.overwritten_notes, encounter.notes] : undefined;
+      ledger.update('encounters', encounter, { ...fields, overwritten_notes });
+    },
+  }),
+
+  'encounter.discard': rule({
+    ...routes.remove,
+    permission: 'curate',
+    body: noBody,
+    apply: ({ ledger, id }) => removeDraft(ledger, id),
+  }),
+
+  'encounter.sign': rule({
+    ...routes.act('sign'),
+    permission: 'assess',
+    body: z.object({ digest: z.string().max(128).optional() }),
+    apply({ ledger, id, body, actor, now }) {
+      const encounter = draft(ledger, id);
+      const chart = ledger.chart(encounter.patient_id);
+      if (!chart) throw notFound('patients');
+      if (body.digest !== undefined && body.digest !== signingDigest(chart, id)) {
+        throw new Refusal(
+          'changed_since_review',
+          'This encounter changed after you reviewed it. Look again, then sign.',
+        );
+      }
+      for (const closeUp of chart.close_ups.filter((row) => row.encounter_id === id)) {
+        const site = ledger.get('sites', closeUp.site_id);
+        ledger.update('close_ups', closeUp, {
+          signed_label: ledger.get('sites', site.merged_into ?? site.id).label,
+        });
+      }
+      ledger.update('encounters', encounter, {
+        state: 'signed',
+        signed_at: now,
+        clinician_id: actor.user_id,
+        signed_by_name: actor.name,
+        reviewed_at: encounter.source === 'patient' ? (encounter.reviewed_at ?? now) : null,
+      });
+    },
+  }),
+
+  'encounter.release': rule({
+    ...routes.act('release'),
+    permission: 'assess',
+    body: z.object({ message: freeText('Message', LIMITS.message).trim().optional() }),
+    apply({ ledger, id, body, side }) {
+      const encounter = signed(ledger, id);
+      if (ledger.where('addenda', (addendum) => addendum.in_error_id === id).length > 0) {
+        throw new Refusal(
+          'entered_in_error',
+          'This encounter was entered in error, so it cannot be released.',
+        );
+      }
+      if (side === 'server') refuseIfUploading(ledger, id);
+      ledger.update('encounters', encounter, { released: true, release_message: body.message ?? '' });
+    },
+  }),
+
+  'encounter.withdraw': rule({
+    ...routes.act('withdraw'),
+    permission: 'assess',
+    body: noBody,
+    apply: ({ ledger, id }) => ledger.update('encounters', signed(ledger, id), { released: false }),
+  }),
+};

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { angleCodeSchema } from '../angles';
+import { calendarDate, line } from '../fields';
+import { LIMITS } from '../limits';
+import { sexSchema } from '../records/chart';
+import { invalid } from '../refusal';
+import { chartNumberKey } from '../search';
+import { notFound } from './ledger';
+import { noBody, routesOf, rule } from './rule';
+
+const routes = routesOf('patients');
+const DAY_MS = 86_400_000;
+
+export const patientInput = z.object({
+  display_name: line('Name', LIMITS.shortText),
+  chart_no: line('Chart number', 40).refine(
+    (chartNo) => chartNo === '' || chartNumberKey(chartNo) !== '',
+    'Chart number needs a letter or a digit.',
+  ),
+  birth_date: calendarDate('Date of birth'),
+  sex: sexSchema,
+});
+
+function refuseFutureBirth(birthDate: string | undefined, now: string): void {
+  // A day's grace, since it is already tomorrow somewhere.
+  if (birthDate && Date.parse(birthDate) > Date.parse(now) + DAY_MS) {
+    throw invalid({ field: 'birth_date', message: 'Date of birth cannot be in the future.' });
+  }
+}
+
+export const patientWrites = {
+  'patient.create': rule({
+    ...routes.create,
+    permission: 'demographics',
+    body: patientInput,
+    apply({ ledger, id, body, actor, now }) {
+      refuseFutureBirth(body.birth_date, now);
+      ledger.insert('patients', {
+        ...body,
+        id,
+        practice_id: actor.practice_id,
+        created_at: now,
+        companion_user_id: null,
+        home_interval_days: null,
+        home_angles: [],
+        deleted_at: null,
+      });
+    },
+  }),
+
+  'patient.update': rule({
+    ...routes.update,
+    permission: 'demographics',
+    body: patientInput.partial(),
+    apply({ ledger, id, body, now }) {
+      refuseFutureBirth(body.birth_date, now);
+      ledger.update('patients', ledger.get('patients', id), body);
+    },
+  }),
+
+  'patient.plan_home_photos': rule({
+    ...routes.act('home-plan'),
+    permission: 'assess',
+    body: z.object({
+      home_interval_days: z
+        .int('Interval must be a whole number of days from 7 to 730.')
+        .min(7)
+        .max(730)
+        .nullable(),
+      home_angles: z.array(angleCodeSchema).max(6).optional(),
+    }),
+    apply: ({ ledger, id, body }) => ledger.update('patients', ledger.get('patients', id), body),
+  }),
+
+  'patient.delete': rule({
+    ...routes.remove,
+    permission: 'administer',
+    body: noBody,
+    apply: ({ ledger, id, now }) =>
+      ledger.update('patients', ledger.get('patients', id), { deleted_at: now }),
+  }),
+
+  'patient.restore': rule({
+    ...routes.act('restore'),
+    permission: 'administer',
+    body: noBody,
+    apply({ ledger, id }) {
+      const patient = ledger.find('patients', id);
+      if (!patient) throw notFound('patients');
+      ledger.update('patients', patient, { deleted_at: null });
+    },
+  }),
+};
