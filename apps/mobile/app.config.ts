@@ -1,14 +1,81 @@
 import type { ExpoConfig } from 'expo/config';
+import { firebaseFiles } from './firebase-files';
+import { version } from './package.json';
+
+const appId = process.env.DERMOMAP_APP_ID ?? 'org.dermomap.app';
+const cameraPermission = 'Dermomap uses the camera to photograph the scalp for the clinical record.';
+const faceIDPermission = 'Dermomap uses Face ID to unlock the app.';
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+];
 
 const config: ExpoConfig = {
   name: 'Dermomap',
   slug: 'dermomap',
   scheme: 'dermomap',
-  version: '0.1.0',
+  version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', bundler: 'metro' },
+  ios: { bundleIdentifier: appId, supportsTablet: true, googleServicesFile: firebaseFiles?.ios },
+  android: {
+    package: appId,
+    // A backup would hold the encrypted records without the key that opens them.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#75644D',
+    },
+    // Libraries ask for these for features that the app does not use.
+    blockedPermissions: ['RECORD_AUDIO', 'ACTIVITY_RECOGNITION', 'READ_MEDIA_IMAGES'].map(
+      (name) => `android.permission.${name}`,
+    ),
+    googleServicesFile: firebaseFiles?.android,
+  },
+  web: { output: 'single', bundler: 'metro', favicon: './assets/mark.png' },
   experiments: { baseUrl: '/app' },
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }]],
+  extra: { crashReports: Boolean(firebaseFiles) },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#F7F3EC',
+        dark: { backgroundColor: '#1A1714' },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        photosPermission: 'Dermomap adds the scalp photos that you choose to the clinical record.',
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-sensors', { motionPermission: 'Dermomap uses motion to show when the camera is level.' }],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#75644D' }],
+    ...(firebaseFiles ? firebasePlugins : []),
+  ],
 };
 
 export default config;

@@ -1,4 +1,5 @@
 import type { TextStyle } from 'react-native';
+import { SANS } from './sans';
 
 export const SERIF = 'Lora_600SemiBold';
 
@@ -6,12 +7,13 @@ export const typography = {
   display: { fontFamily: SERIF, fontSize: 34, lineHeight: 40 },
   title: { fontFamily: SERIF, fontSize: 26, lineHeight: 32 },
   heading: { fontFamily: SERIF, fontSize: 20, lineHeight: 26 },
-  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
-  body: { fontSize: 15, lineHeight: 22 },
-  label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
-  caption: { fontSize: 13, lineHeight: 18 },
-  tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  strong: { fontFamily: SANS, fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  body: { fontFamily: SANS, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: SANS, fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  caption: { fontFamily: SANS, fontSize: 13, lineHeight: 18 },
+  tag: { fontFamily: SANS, fontSize: 12, lineHeight: 16, fontWeight: '600' },
   overline: {
+    fontFamily: SANS,
     fontSize: 11,
     lineHeight: 14,
     fontWeight: '700',

@@ -18,7 +18,14 @@ export interface DateFieldProps extends Labelled {
 
 const localDate = (day: string | undefined): Date | undefined => (day ? parseISO(day) : undefined);
 
-export function DateField({ value, onChange, min, max, ...frame }: DateFieldProps): ReactElement {
+// Given only a latest date, Android's picker stops at 1970.
+export function DateField({
+  value,
+  onChange,
+  min = '1900-01-01',
+  max,
+  ...frame
+}: DateFieldProps): ReactElement {
   const [turning, setTurning] = useState<Date>();
   const chosen = localDate(value);
   const limits = { minimumDate: localDate(min), maximumDate: localDate(max) };

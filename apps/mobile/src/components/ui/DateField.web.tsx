@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { radius, size } from '@/constants';
+import { radius, SANS, size } from '@/constants';
 import { useTheme } from '@/state/theme';
 import type { DateFieldProps } from './DateField';
 import { FieldFrame } from './FieldFrame';
@@ -32,7 +32,8 @@ export function DateField({
           border: `1px solid ${frame.error ? colors.error : colors.outline}`,
           background: colors.well,
           color: colors.text,
-          font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+          fontFamily: SANS,
+          fontSize: 16,
         }}
       />
     </FieldFrame>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { radius, size, space } from '@/constants';
+import { radius, SANS, size, space } from '@/constants';
 import { themedStyles } from '@/state/theme';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Layout';
@@ -75,8 +75,10 @@ export const useFieldStyles = themedStyles((colors) => ({
     minWidth: 0,
     minHeight: size.control - 2,
     padding: 0,
+    fontFamily: SANS,
     fontSize: 16,
     color: colors.text,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, paddingVertical: space.md, lineHeight: 22, textAlignVertical: 'top' },

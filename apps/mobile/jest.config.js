@@ -1,0 +1,35 @@
+// Libraries published as ES modules, which Jest has to compile.
+const ES_MODULES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify',
+  '@gorhom',
+  '@noble',
+];
+
+function project(platform) {
+  const { watchPlugins, snapshotResolver, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.phone.test.ts?(x)'],
+    cacheDirectory: '<rootDir>/../../.cache/jest',
+    resolver: '<rootDir>/src/testing/resolver.js',
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/src/testing/native-modules.ts',
+    ],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

@@ -1,0 +1,2 @@
+/** Phones use the system's own sans. */
+export const SANS: string | undefined = undefined;
