@@ -5,6 +5,7 @@ export * from './hash';
 export * from './limits';
 export * from './lists';
 export * from './permissions';
+export * from './photoCheck';
 export * from './refusal';
 export * from './retry';
 export * from './search';
