@@ -1,5 +1,5 @@
+import { calendarDateOf, formatDate } from '@dermomap/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -32,7 +32,7 @@ export function DateField({
 
   function choose(date: Date): void {
     setTurning(undefined);
-    onChange(format(date, 'yyyy-MM-dd'));
+    onChange(calendarDateOf(date));
   }
 
   function open(): void {
@@ -48,7 +48,7 @@ export function DateField({
       <PickerButton
         {...frame}
         icon="calendar-outline"
-        shown={chosen && format(chosen, 'd MMMM yyyy')}
+        shown={chosen && formatDate(value, 'd MMMM yyyy')}
         placeholder="Choose a date"
         onPress={open}
       />

@@ -1,3 +1,4 @@
+import { DOCUMENTATION_NOTE } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Text } from './Text';
 
@@ -5,7 +6,7 @@ import { Text } from './Text';
 export function DocumentationNote(): ReactElement {
   return (
     <Text variant="caption" align="center" style={{ fontSize: 12 }}>
-      For documentation only; not a diagnosis or treatment recommendation.
+      {DOCUMENTATION_NOTE}
     </Text>
   );
 }

@@ -25,3 +25,4 @@ export * from './Text';
 export * from './Toast';
 export * from './Toggle';
 export * from './Touchable';
+export * from './useLeaveGuard';
