@@ -12,8 +12,10 @@ export * from './search';
 export * from './typedNumber';
 export * from './wording';
 
+export * from './records/accounts';
 export * from './records/chart';
 export * from './records/http';
+export * from './records/invitations';
 export * from './records/practice';
 
 export * from './instruments/definition';

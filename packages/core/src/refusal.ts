@@ -15,6 +15,10 @@ const STATUS_BY_CODE = {
   instrument_not_approved: 422,
   site_limit: 422,
   daily_limit: 422,
+  link_invalid: 422,
+  last_admin: 409,
+  role_held: 409,
+  not_invited: 409,
 } as const;
 
 export type RefusalCode = keyof typeof STATUS_BY_CODE;
