@@ -1,0 +1,59 @@
+import type { Sharp } from 'sharp';
+import { budgetOf } from '../budget';
+import type { Image } from './inspect';
+import { damaged } from './refused';
+import { loadSharp } from './sharp';
+import { stripJpeg } from './strip';
+import { readableBySharp } from './transcode';
+
+/** In pixels. A smaller photo is never enlarged. */
+const LONG_SIDE = { thumb: 320, preview: 1600 };
+const LARGEST_UNCHANGED_PREVIEW_BYTES = 2 ** 20;
+
+/** Two phone photos at a time, and a larger one alone, which bounds memory and leaves threads for files. */
+const decoding = budgetOf(26_000_000);
+const costOf = ({ width, height }: Image) => Math.max(width * height, 9_000_000);
+
+/** Runs a pipeline on the upright image in 8-bit sRGB. sharp writes no metadata unless told to. */
+function decoded<Result>(image: Image, finish: (pipeline: Sharp) => Promise<Result>): Promise<Result> {
+  return decoding(costOf(image), async () => {
+    const [sharp, input] = await Promise.all([loadSharp(), readableBySharp(image)]);
+    // Cameras write harmless oddities that the default level refuses. A cut-off file is still an error.
+    const pipeline = sharp(input, { autoOrient: true, failOn: 'error' }).flatten({ background: 'white' });
+    return finish(pipeline).catch(() => Promise.reject(damaged()));
+  });
+}
+
+const within = (side: number) =>
+  ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const;
+
+/** Such a file is served as its preview, so storing another would only double its size on disk. */
+export const isOwnPreview = ({ plain, width, height, bytes }: Image): boolean =>
+  plain && Math.max(width, height) <= LONG_SIDE.preview && bytes.length <= LARGEST_UNCHANGED_PREVIEW_BYTES;
+
+/** Both small sizes from one decoding, which also proves that the whole file can be read. */
+export async function renderSmall(image: Image): Promise<{ thumb: Buffer; preview: Buffer }> {
+  const sharp = await loadSharp();
+  const { data, info } = await decoded(image, (pipeline) =>
+    pipeline
+      .resize({ ...within(LONG_SIDE.preview), kernel: 'cubic' })
+      .raw()
+      .toBuffer({ resolveWithObject: true }),
+  );
+  const pixels = () =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const [thumb, preview] = await Promise.all([
+    pixels().resize(within(LONG_SIDE.thumb)).jpeg({ quality: 80 }).toBuffer(),
+    isOwnPreview(image)
+      ? stripJpeg(image.bytes)
+      : pixels().jpeg({ quality: 82, optimiseCoding: false }).toBuffer(),
+  ]);
+  return { thumb, preview };
+}
+
+export async function renderFull(image: Image): Promise<Buffer> {
+  if (image.plain) return stripJpeg(image.bytes);
+  return decoded(image, (pipeline) =>
+    pipeline.jpeg({ quality: 93, chromaSubsampling: '4:4:4', optimiseCoding: false }).toBuffer(),
+  );
+}
