@@ -18,9 +18,14 @@ export * from './records/http';
 export * from './records/invitations';
 export * from './records/practice';
 
+export * from './instruments/breakdown';
+export * from './instruments/change';
 export * from './instruments/definition';
 export * from './instruments/definitions';
+export * from './instruments/describe';
 export * from './instruments/engine';
+export * from './instruments/revise';
+export * from './instruments/trend';
 
 export * from './views/baseline';
 export * from './views/companion';

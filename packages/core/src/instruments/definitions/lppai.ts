@@ -34,5 +34,5 @@ export const LPPAI: Definition = {
   verification_note: 'Checked against two unrelated public calculators, not against the printed paper.',
   needs_approval: true,
   patient_summary:
-    'LPPAI adds up symptoms and signs on the scalp, such as itch and redness, from 0 (none) to 10 (the most).',
+    'LPPAI adds up symptoms and signs on the scalp, such as itch and redness. A higher number means more of these.',
 };

@@ -1,0 +1,142 @@
+import Fraction from 'fraction.js';
+import { z } from 'zod';
+import { line } from '../fields';
+import { hashOf } from '../hash';
+import { invalid, type FieldError } from '../refusal';
+import { readNumber } from '../typedNumber';
+import { rangeOf } from './breakdown';
+import { exactSchema, type Definition, type Item } from './definition';
+
+const typed = z.union([z.number(), z.string().max(40)]);
+const itemId = z.string().max(60);
+export const MAX_BANDS = 12;
+
+/** New points or bands for some of a definition's items. Answers and ranges stay, so that inputs keep their meaning. */
+export const revisionInput = z.object({
+  reason: line('Reason', 500),
+  /** For a choice: the points of each answer, in order. */
+  points: z.record(itemId, z.array(typed).max(20)).default({}),
+  /** For a measurement: all its bands, in rising order. */
+  bands: z
+    .record(
+      itemId,
+      z
+        .array(
+          z.object({
+            grade: z.int().min(0).max(99),
+            from: typed,
+            exclusive: z.boolean().optional(),
+            points: typed,
+          }),
+        )
+        .min(1)
+        .max(MAX_BANDS),
+    )
+    .default({}),
+});
+export type Revision = z.output<typeof revisionInput>;
+
+type Measurement = Extract<Item, { kind: 'measurement' }>;
+
+/** Fixed instruments, such as SALT, need no approval and take no correction. */
+export function canBeRevised(definition: Definition): boolean {
+  return definition.needs_approval;
+}
+
+function readPoints(entered: number | string, field: string, label: string, errors: FieldError[]): string {
+  const text = String(entered)
+    .normalize('NFKC')
+    .replace(/\s*\/\s*/, '/')
+    .trim()
+    .replace(',', '.')
+    .replace(/^\./, '0.');
+  if (exactSchema.safeParse(text).success) return text.includes('/') ? text : new Fraction(text).toString();
+  errors.push({ field, message: `${label}: points must look like 2, 0.5 or 1/3.` });
+  return '0';
+}
+
+function readBands(
+  item: Measurement,
+  entered: Revision['bands'][string],
+  errors: FieldError[],
+): Measurement['bands'] {
+  const bands: Measurement['bands'] = [];
+  for (const [index, { grade, exclusive, ...band }] of entered.entries()) {
+    const field = `bands.${item.id}.${index}`;
+    const label = `${item.label}, grade ${grade}`;
+    const { value: from, problem } = readNumber(band.from, { ...item, label });
+    const points = readPoints(band.points, `${field}.points`, label, errors);
+    const refuse = (message: string): number => errors.push({ field: `${field}.from`, message });
+    if (from == null) {
+      refuse(problem ?? `${label} needs a start.`);
+      continue;
+    }
+    const before = bands.at(-1);
+    if (index === 0 && (from !== item.min || exclusive)) {
+      refuse(`${label}: the first band must start at ${item.min}.`);
+    }
+    const rises = !before || from > before.from || (from === before.from && exclusive && !before.exclusive);
+    if (before && (!rises || grade <= before.grade))
+      refuse(`${label} must start above grade ${before.grade}.`);
+    bands.push({ grade, from, ...(exclusive && { exclusive }), points });
+  }
+  return bands;
+}
+
+function revisedItem(item: Item, revision: Revision, errors: FieldError[]): Item {
+  const points = revision.points[item.id];
+  const bands = revision.bands[item.id];
+  if (item.kind === 'measurement' && bands) return { ...item, bands: readBands(item, bands, errors) };
+  if (item.kind !== 'choice' || !points) return item;
+  if (points.length !== item.options.length) {
+    const message = `${item.label} needs points for each of its ${item.options.length} answers.`;
+    errors.push({ field: `points.${item.id}`, message });
+    return item;
+  }
+  const options = item.options.map((option, index) => ({
+    ...option,
+    points: readPoints(
+      points[index] ?? '',
+      `points.${item.id}.${index}`,
+      `${item.label}, ${option.label}`,
+      errors,
+    ),
+  }));
+  return { ...item, options };
+}
+
+/** The next version of a definition, with its range worked out anew. Throws a refusal that names each bad value. */
+export function reviseDefinition(base: Definition, revision: Revision, authorName: string): Definition {
+  if (!canBeRevised(base))
+    throw invalid({ field: 'code', message: `${base.name} is fixed and cannot be corrected.` });
+  const errors: FieldError[] = [];
+  for (const [part, kind] of [
+    ['points', 'choice'],
+    ['bands', 'measurement'],
+  ] as const) {
+    for (const id of Object.keys(revision[part])) {
+      if (base.items.some((item) => item.id === id && item.kind === kind)) continue;
+      errors.push({ field: `${part}.${id}`, message: `${base.name} has no item "${id}" with ${part}.` });
+    }
+  }
+  const items = base.items.map((item) => revisedItem(item, revision, errors));
+  if (errors.length > 0) throw invalid(...errors);
+
+  const changed = items.filter((item, index) => hashOf(item) !== hashOf(base.items[index]));
+  if (changed.length === 0)
+    throw invalid({ field: 'points', message: 'Change at least one point value or band.' });
+  const { min, max } = rangeOf(items, base.decimals);
+  if (min === max)
+    throw invalid({ field: 'points', message: 'With these points, every entry would get the same total.' });
+
+  const labels = changed.map((item) => item.label).join('; ');
+  return {
+    ...base,
+    version: String(Number(base.version) + 1),
+    items,
+    range_min: min,
+    range_max: max,
+    verification: 'corrected',
+    verification_note: `${authorName} corrected version ${base.version} (${labels}): ${revision.reason}\n\nOf version ${base.version}: ${base.verification_note}`,
+  };
+}
