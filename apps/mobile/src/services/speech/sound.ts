@@ -1,0 +1,24 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
+import * as Haptics from 'expo-haptics';
+import { TONES, wavOf, type Tone } from './tones';
+
+const players = new Map<Tone, AudioPlayer>();
+
+/** Loads the tones. They sound even with the ringer off, since the screen is out of sight. */
+export function prepareSound(): void {
+  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+  if (players.size > 0) return;
+  for (const tone of Object.keys(TONES) as Tone[]) {
+    const file = new File(Paths.document, `${tone}.wav`);
+    file.write(wavOf(tone));
+    players.set(tone, createAudioPlayer(file.uri, { keepAudioSessionActive: true }));
+  }
+}
+
+/** Sounds a tone, with a tap that can be felt. */
+export function signal(tone: Tone): void {
+  const player = players.get(tone);
+  void player?.seekTo(0).then(() => player.play());
+  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle[tone === 'tick' ? 'Medium' : 'Heavy']);
+}
