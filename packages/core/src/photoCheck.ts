@@ -20,9 +20,9 @@ export interface PhotoMeasures {
   crispness: number;
 }
 
-const DARKEST_HIGHLIGHT = 102;
-const MOST_BURNT = 0.2;
-const LEAST_CRISPNESS = 0.2;
+const DARKEST_HIGHLIGHT = 100;
+const MOST_BURNT = 0.15;
+const LEAST_CRISPNESS = 0.26;
 
 const HIGHLIGHT_SHARE = 0.002;
 const BURNT_LEVEL = 250;

@@ -34,7 +34,9 @@ async function stored(bytes: Buffer) {
 }
 
 const refusalOf = (bytes: Buffer) => stored(bytes).catch((error) => error);
-const small = (image: Buffer) => sharp(image).resize(48, 48, { fit: 'fill' }).raw().toBuffer();
+// Naming a colour space stops sharp from shrinking a JPEG as it loads, which would crop its edges a little.
+const small = (image: Buffer) =>
+  sharp(image).pipelineColourspace('srgb').resize(48, 48, { fit: 'fill' }).raw().toBuffer();
 
 async function expectClean(image: Buffer) {
   const { format, space, exif, xmp, iptc, icc, orientation } = await sharp(image).metadata();
@@ -206,14 +208,13 @@ describe.skipIf(!hasPublicImages)('real camera files (skipped without ../shared/
     for (const image of all) expect(difference(await small(image), upright)).toBeLessThan(4);
   });
 
-  test.each([
-    ['derived_24bit.bmp', 2],
-    ['derived_lzw.tif', 2],
-    ['derived_cmyk.jpg', 20],
-  ])('%s has the colours of the lossless copy of that photo', async (name, tolerance) => {
-    const source = await small(publicImage('formats/derived_lzw.tif'));
-    expect(difference(await small((await real(name)).full), source)).toBeLessThan(tolerance);
-  });
+  test.each(['derived_24bit.bmp', 'derived_lzw.tif', 'derived_cmyk.jpg'])(
+    '%s has the colours of the lossless copy of that photo',
+    async (name) => {
+      const source = await small(publicImage('formats/derived_lzw.tif'));
+      expect(difference(await small((await real(name)).full), source)).toBeLessThan(2);
+    },
+  );
 
   test('a cut-off HEIC is refused', async () => {
     const heic = publicImage('formats/iphonexr_rotated_gps.heic');

@@ -22,6 +22,8 @@ export interface Image {
   width: number;
   height: number;
   profile?: Buffer;
+  /** CMYK with no profile. */
+  bareInks?: boolean;
   /** A JPEG that is upright and in sRGB as it stands, so that it can be served without decoding. */
   plain: boolean;
 }
@@ -53,7 +55,8 @@ async function inspectWithSharp(bytes: Buffer, format: Format): Promise<Image> {
     .catch(() => Promise.reject(damaged()));
   const plain =
     format === 'jpeg' && header.space === 'srgb' && !header.icc && (header.orientation ?? 1) === 1;
-  return { bytes, format, ...header.autoOrient, profile: header.icc, plain };
+  const bareInks = header.space === 'cmyk' && header.channels === 4 && !header.icc;
+  return { bytes, format, ...header.autoOrient, profile: header.icc, bareInks, plain };
 }
 
 /** Tells the format from the content and the size from the header, without decoding. Throws `ImageRefused`. */

@@ -1,4 +1,4 @@
-import type { Sharp } from 'sharp';
+import type { default as Sharp, Sharp as Pipeline } from 'sharp';
 import { budgetOf } from '../budget';
 import type { Image } from './inspect';
 import { damaged } from './refused';
@@ -14,13 +14,34 @@ const LARGEST_UNCHANGED_PREVIEW_BYTES = 2 ** 20;
 const decoding = budgetOf(26_000_000);
 const costOf = ({ width, height }: Image) => Math.max(width * height, 9_000_000);
 
+/** Cameras write harmless oddities that the default level refuses. A cut-off file is still an error. */
+const READING = { autoOrient: true, failOn: 'error' } as const;
+
+/**
+ * With no profile to say what the inks look like, sharp assumes a printing press, which reddens skin. This shows
+ * them as browsers and phones do: each ink inverted, then darkened by the black, which rides as alpha.
+ */
+async function fromBareInks(sharp: typeof Sharp, input: Buffer): Promise<Pipeline> {
+  const { data, info } = await sharp(input, READING)
+    .pipelineColourspace('cmyk')
+    .toColourspace('cmyk')
+    .negate()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const raw = { width: info.width, height: info.height, channels: 4 } as const;
+  return sharp(data, { raw }).flatten({ background: 'black' });
+}
+
 /** Runs a pipeline on the upright image in 8-bit sRGB. sharp writes no metadata unless told to. */
-function decoded<Result>(image: Image, finish: (pipeline: Sharp) => Promise<Result>): Promise<Result> {
+function decoded<Result>(image: Image, finish: (pipeline: Pipeline) => Promise<Result>): Promise<Result> {
   return decoding(costOf(image), async () => {
     const [sharp, input] = await Promise.all([loadSharp(), readableBySharp(image)]);
-    // Cameras write harmless oddities that the default level refuses. A cut-off file is still an error.
-    const pipeline = sharp(input, { autoOrient: true, failOn: 'error' }).flatten({ background: 'white' });
-    return finish(pipeline).catch(() => Promise.reject(damaged()));
+    try {
+      if (image.bareInks) return await finish(await fromBareInks(sharp, input));
+      return await finish(sharp(input, READING).flatten({ background: 'white' }));
+    } catch {
+      throw damaged();
+    }
   });
 }
 
