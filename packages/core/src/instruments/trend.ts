@@ -1,6 +1,7 @@
 import { sortedBy } from '../lists';
-import type { Baseline } from '../views/baseline';
-import type { Visit, VisitScore } from '../views/visits';
+import type { Chart } from '../records/chart';
+import { baselineOf, type Baseline } from '../views/baseline';
+import { visitsOf, type Visit, type VisitScore } from '../views/visits';
 import { itemsOfGroup, rangeOf, subtotalOf } from './breakdown';
 import { findVersion, type Definition } from './definition';
 import { BUILT_IN_DEFINITIONS } from './definitions';
@@ -93,6 +94,12 @@ export function trendsOf(
   return BUILT_IN_DEFINITIONS.flatMap(
     (builtIn) => trendOf(builtIn.code, visits, baselineFor(builtIn), definitions) ?? [],
   );
+}
+
+/** A patient's trends as the clinic sees them. */
+export function chartTrends(chart: Chart, definitions: readonly Definition[]): Trend[] {
+  const visits = visitsOf(chart);
+  return trendsOf(visits, definitions, (definition) => baselineOf(visits, chart.baselines, definition));
 }
 
 /** The latest score that has something to plot, or else the latest unfinished one. */
