@@ -115,7 +115,7 @@ export function progressOf(definition: Definition, inputs: Inputs): string {
 }
 
 /** An entry in a few words: "29.6", "Incomplete, 5 of 8", or the measurements as "6.5 · 4 · – cm". */
-export function summaryOf(definition: Definition, inputs: Inputs): string {
+export function entrySummary(definition: Definition, inputs: Inputs): string {
   const result = resultOf(definition, inputs);
   if (result !== null) return formatResult(definition, result);
   if (definition.has_total) return `Incomplete, ${progressOf(definition, inputs)}`;

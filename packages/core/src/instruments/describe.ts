@@ -2,7 +2,7 @@ import { ANGLES } from '../angles';
 import { formatDate } from '../dates';
 import type { VisitScore } from '../views/visits';
 import { countOf, DOCUMENTATION_NOTE } from '../wording';
-import { breakdownOf, summaryOf, workingOf } from './breakdown';
+import { breakdownOf, entrySummary, workingOf } from './breakdown';
 import { baselineName, changeFromBaseline, measuredChange } from './change';
 import type { Definition } from './definition';
 import { formatResult } from './engine';
@@ -54,7 +54,7 @@ export function pairedEvidence(
 
 /** "29.6 of 100", or what stands in for a total. */
 export function totalInWords({ definition, score }: Pick<TrendPoint, 'definition' | 'score'>): string {
-  const summary = summaryOf(definition, score.inputs);
+  const summary = entrySummary(definition, score.inputs);
   return score.result === null ? summary : `${summary} of ${definition.range_max}`;
 }
 

@@ -10,7 +10,7 @@ import {
   rangeOf,
   readInputs,
   resultOf,
-  summaryOf,
+  entrySummary,
   workingOf,
 } from '..';
 import { refusalOf } from '../testing/clinic';
@@ -164,7 +164,7 @@ describe.each([SALT, LPPAI, FFASS])('$code', (definition) => {
   });
 
   it('shows a total of zero as a number', () => {
-    expect(summaryOf(definition, zeros)).toMatch(/^0\.0+$/);
+    expect(entrySummary(definition, zeros)).toMatch(/^0\.0+$/);
   });
 
   it('has the range that its items add up to', () => {
@@ -191,7 +191,7 @@ it('reads inputs as people type them', () => {
 it('keeps hairline distances as measurements with no total', () => {
   const inputs = readInputs(HAIRLINE, { glabella_cm: '6,5 cm', temple_left_cm: 4, temple_right_cm: 0 });
   expect(resultOf(HAIRLINE, inputs)).toBeNull();
-  expect(summaryOf(HAIRLINE, inputs)).toBe('6.5 · 4 · 0 cm');
+  expect(entrySummary(HAIRLINE, inputs)).toBe('6.5 · 4 · 0 cm');
 });
 
 it('holds every built-in definition as plain data', () => {

@@ -8,7 +8,7 @@ import {
   MARK_NAMES,
   markOf,
   measuredChange,
-  summaryOf,
+  entrySummary,
   type Trend,
   type TrendPoint,
 } from '@dermomap/core';
@@ -55,7 +55,7 @@ export function drawTotals(sheet: Sheet, trend: Trend, points: readonly TrendPoi
     const isBaseline = baseline && baseline.score_id === score.id;
     const words = isBaseline ? baselineName(baseline) : change ? `${change.headline}; ${change.detail}` : '';
     const state = MARK_NAMES[markOf(visit)] + (score.corrected ? ', corrected' : '');
-    return { cells: [formatDate(visit.date), summaryOf(used, score.inputs), words, state] };
+    return { cells: [formatDate(visit.date), entrySummary(used, score.inputs), words, state] };
   });
   if (baseline?.kind === 'outside' && baseline.result !== null) {
     const words = `${baselineName(baseline)}: ${baseline.outside_source}`;
