@@ -20,6 +20,7 @@ export * from './records/practice';
 
 export * from './instruments/breakdown';
 export * from './instruments/change';
+export * from './instruments/chartLayout';
 export * from './instruments/definition';
 export * from './instruments/definitions';
 export * from './instruments/describe';

@@ -1,4 +1,4 @@
-import { MARK_NAMES, type TrendMark, type TrendView } from '@dermomap/core';
+import { MARK_NAMES, markerPath, type TrendMark, type TrendView } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 import { Inline, Text, useTheme } from '@/components/ui';
@@ -12,14 +12,6 @@ export function strokeOf(index: number, colors: Palette): { stroke: string; stro
   return { stroke: colors[SERIES_COLORS[index] ?? 'accent'], strokeDasharray: SERIES_DASHES[index] };
 }
 
-/** A circle for a clinic score, a square for a home set and a diamond for an outside score. */
-function shapeOf(mark: TrendMark, x: number, y: number, r: number): string {
-  if (mark === 'home') return `M${x - r} ${y - r}h${2 * r}v${2 * r}h${-2 * r}z`;
-  const reach = r * 1.35;
-  if (mark === 'outside') return `M${x} ${y - reach}L${x + reach} ${y}L${x} ${y + reach}L${x - reach} ${y}z`;
-  return `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
-}
-
 interface MarkersProps {
   dots: readonly { mark: TrendMark; x: number; y: number }[];
   radius: number;
@@ -31,7 +23,7 @@ export function Markers({ dots, radius, color }: MarkersProps): ReactNode {
   const { colors } = useTheme();
   return [true, false].map((filled) => {
     const shapes = dots.filter(({ mark }) => (mark === 'signed') === filled);
-    const path = shapes.map(({ mark, x, y }) => shapeOf(mark, x, y, radius)).join('');
+    const path = shapes.map((dot) => markerPath(dot, radius)).join('');
     return (
       path !== '' && (
         <Path key={`${filled}`} d={path} fill={filled ? color : colors.card} stroke={color} strokeWidth={2} />

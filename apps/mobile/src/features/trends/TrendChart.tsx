@@ -2,6 +2,8 @@ import {
   baselineName,
   countOf,
   formatDate,
+  layOutChart,
+  nearestScoreId,
   viewsOf,
   withUnit,
   type SeriesValue,
@@ -14,7 +16,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 import { Stack, useTheme } from '@/components/ui';
 import { SANS } from '@/constants';
-import { layOutChart, nearestScoreId } from './chartLayout';
 import { ChartLegend, Markers, strokeOf } from './ChartMarks';
 
 export interface TrendChartProps {

@@ -8,6 +8,7 @@ import {
 } from '@dermomap/core';
 import type { PhotoLibrary } from '../../media/library';
 import { photoSetsOf } from '../photoSets';
+import { drawChart } from './chart';
 import { drawTiles, loadPrints } from './photos';
 import { drawInputs, drawTotals } from './score';
 import { Sheet } from './sheet';
@@ -43,9 +44,10 @@ export async function renderPatientRecord(
   ]);
 
   for (const trend of trends) {
-    sheet.heading(`${trend.definition.name} over time`);
+    sheet.heading(`${trend.definition.name} over time`, trend.points.length > 1 ? 210 : 80);
     sheet.text(trend.definition.patient_summary);
     sheet.y += 4;
+    drawChart(sheet, trend);
     drawTotals(sheet, trend, trend.points);
   }
 

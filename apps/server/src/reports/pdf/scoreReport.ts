@@ -11,6 +11,7 @@ import {
   VERIFICATION_NAMES,
   workingOf,
   type Chart,
+  type Definition,
   type Evidence,
   type Instrument,
   type Item,
@@ -18,6 +19,7 @@ import {
   type TrendPoint,
 } from '@dermomap/core';
 import type { PhotoLibrary } from '../../media/library';
+import { drawChart } from './chart';
 import { drawTiles, loadPrints, type Prints, type Tile } from './photos';
 import { counterpartOf, drawInputs, drawTotals } from './score';
 import { Sheet } from './sheet';
@@ -35,6 +37,9 @@ export interface ScoreReport {
 /** The server cannot know the reader's time zone, so it names its own. */
 const inUtc = (instant: string): string =>
   `${formatDate(instant.slice(0, 10))}, ${instant.slice(11, 16)} UTC`;
+
+const titleOf = ({ name, full_name }: Definition): string =>
+  full_name.includes(name) ? full_name : `${full_name} (${name})`;
 
 function tilesOf(point: TrendPoint, trend: Trend): Tile[] {
   const earlierPoint = counterpartOf(point, trend);
@@ -62,7 +67,10 @@ function drawScore(sheet: Sheet, prints: Prints, chart: Chart, point: TrendPoint
   const signedAt = chart.encounters.find(({ id }) => id === visit.id)?.signed_at;
   const tiles = tilesOf(point, trend);
 
-  sheet.heading(`${formatDate(visit.date)} · ${definition.name} ${totalInWords(point)}`, 200);
+  // Roughly its height, so that a score and its photos share a page where they can.
+  const height =
+    130 + 20 * (definition.items.length + definition.groups.length) + 150 * Math.ceil(tiles.length / 4);
+  sheet.heading(`${formatDate(visit.date)} · ${definition.name} ${totalInWords(point)}`, height);
   sheet.facts([
     ['Change', changeInWords(point, trend)],
     ['Working', workingOf(definition, score.inputs)],
@@ -91,7 +99,7 @@ function drawDefinitions(sheet: Sheet, { instruments, sections }: ScoreReport): 
     const { approved_at, approved_by_name } = instrument;
     sheet.needs(70);
     sheet.y += 4;
-    sheet.text(`${instrument.name}: ${instrument.full_name}, version ${instrument.version}`, 'strong');
+    sheet.text(`${titleOf(instrument)}, version ${instrument.version}`, 'strong');
     sheet.y += 2;
     sheet.facts([
       ['Source', instrument.citation],
@@ -125,13 +133,17 @@ export async function renderScoreReport(report: ScoreReport, library: PhotoLibra
 
   for (const { trend, chosen } of sections) {
     const { baseline, baselinePoint, definition } = trend;
-    sheet.heading(`${definition.name}: ${definition.full_name}`);
+    sheet.heading(titleOf(definition), chosen.length > 1 ? 190 : 60);
     if (baseline && baselinePoint && !chosen.includes(baselinePoint)) {
       sheet.text(
         `${baselineName(baseline)}: ${totalInWords(baselinePoint)} on ${formatDate(baseline.date)}`,
         'small',
       );
     }
+    drawChart(sheet, {
+      ...trend,
+      points: trend.points.filter((point) => point === baselinePoint || chosen.includes(point)),
+    });
     drawTotals(sheet, trend, chosen);
   }
   for (const { point, trend } of scores) drawScore(sheet, prints, chart, point, trend);

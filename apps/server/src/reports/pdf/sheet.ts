@@ -107,8 +107,7 @@ export class Sheet {
 
   /** A heading, kept on one page with the first `keep` points of what follows it. */
   heading(text: string, keep = 60): void {
-    this.y += 18;
-    this.needs(24 + keep);
+    if (!this.needs(42 + keep) && this.y > MARGIN) this.y += 18;
     this.text(text, 'heading');
     this.y += 2;
   }

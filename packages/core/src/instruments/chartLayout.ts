@@ -1,8 +1,9 @@
-import { calendarDateOf, formatDate, type Series, type SeriesValue, type TrendView } from '@dermomap/core';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfYear } from 'date-fns/startOfYear';
+import { calendarDateOf, formatDate } from '../dates';
+import type { Series, SeriesValue, TrendView } from './trend';
 
 const DAY = 86_400_000;
 const TICK_WIDTH = 68;
@@ -10,14 +11,14 @@ const TICK_WIDTH = 68;
 const INSET = 14;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240, 600];
 
-export interface Frame {
+export interface ChartFrame {
   left: number;
   right: number;
   top: number;
   bottom: number;
 }
 
-export interface Dot extends SeriesValue {
+export interface ChartDot extends SeriesValue {
   x: number;
   y: number;
 }
@@ -26,7 +27,7 @@ export interface ChartLayout {
   xOf(date: string): number;
   dateTicks: { x: number; label: string }[];
   valueTicks: { y: number; label: string }[];
-  lines: { series: Series; path: string; dots: Dot[] }[];
+  lines: { series: Series; path: string; dots: ChartDot[] }[];
 }
 
 /** Calendar dates are read as UTC, so that a clock change moves no dot. */
@@ -48,7 +49,7 @@ function dateTicks(first: string, last: string, room: number): { date: string; l
 }
 
 /** Places a view on a true time axis and its full range. `otherDates` are the marks that must also fit. */
-export function layOutChart(view: TrendView, otherDates: readonly string[], frame: Frame): ChartLayout {
+export function layOutChart(view: TrendView, otherDates: readonly string[], frame: ChartFrame): ChartLayout {
   const dates = [
     ...view.series.flatMap(({ values }) => values.map(({ date }) => date)),
     ...otherDates,
@@ -80,7 +81,15 @@ export function layOutChart(view: TrendView, otherDates: readonly string[], fram
 
 /** The score nearest to a tap. Time counts for more than height, so a tap anywhere above a dot finds it. */
 export function nearestScoreId({ lines }: ChartLayout, x: number, y: number): string | undefined {
-  const distance = (dot: Dot): number => Math.hypot(dot.x - x, (dot.y - y) / 8);
+  const distance = (dot: ChartDot): number => Math.hypot(dot.x - x, (dot.y - y) / 8);
   const dots = lines.flatMap((line) => line.dots).filter((dot) => dot.score_id !== null);
   return dots.sort((a, b) => distance(a) - distance(b))[0]?.score_id ?? undefined;
+}
+
+/** An SVG path: a circle for a clinic score, a square for a home set and a diamond for an outside score. */
+export function markerPath({ mark, x, y }: Pick<ChartDot, 'mark' | 'x' | 'y'>, r: number): string {
+  if (mark === 'home') return `M${x - r} ${y - r}h${2 * r}v${2 * r}h${-2 * r}z`;
+  const reach = r * 1.35;
+  if (mark === 'outside') return `M${x} ${y - reach}L${x + reach} ${y}L${x} ${y + reach}L${x - reach} ${y}z`;
+  return `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
 }
