@@ -46,3 +46,18 @@ export function summaryOf(chart: Chart): ChartSummary {
     }),
   };
 }
+
+/**
+ * One page of `GET /roster?since=`. Pass `sync_token` as the next `since`: at once while `next` is set, and later to
+ * get what has changed.
+ */
+export const rosterDeltaSchema = z.object({
+  /** This page starts the whole list afresh, so whatever is held from before must go. */
+  reset: z.boolean(),
+  items: z.array(rosterEntrySchema),
+  /** The ids of patients deleted since. */
+  removed: z.array(z.string()),
+  next: z.string().nullable(),
+  sync_token: z.string(),
+});
+export type RosterDelta = z.infer<typeof rosterDeltaSchema>;

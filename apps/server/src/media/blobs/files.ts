@@ -5,7 +5,7 @@ import type { BlobStore } from './store';
 
 const UNFINISHED = '.unfinished';
 
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder for syncing; NTFS journals the rename itself.
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');

@@ -1,0 +1,58 @@
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { guardRoutes } from './http/access';
+import { healthRoutes } from './http/health';
+import { loggerFor, type LogStream } from './http/logging';
+import { describeApi } from './http/openapi';
+import { handleError, plainProblem, sendProblem } from './http/problems';
+import { secureHeaders } from './http/security';
+import type { App, Routes } from './http/types';
+import { webAppRoutes } from './http/webApp';
+import type { Services } from './services';
+
+const ROUTES: Routes[] = [
+  // One line for each area.
+  healthRoutes,
+  webAppRoutes,
+];
+
+/** Room for the longest notes twice over, even with every character escaped. Uploads have their own limit. */
+const BODY_LIMIT = 256 * 1024;
+
+/** An action such as sign has no required field, so its body may be left out, whatever the content type says. */
+function acceptJson(app: App): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parse(request, body, done),
+  );
+  app.addHook('preValidation', async (request) => {
+    request.body ??= {};
+  });
+}
+
+/** The whole HTTP interface, not yet listening. */
+export async function buildApp(services: Services, logStream?: LogStream): Promise<App> {
+  const app = Fastify({
+    logger: loggerFor(services.config, logStream),
+    bodyLimit: BODY_LIMIT,
+    trustProxy: services.config.trustProxy,
+    // Long enough for the largest photo on a slow connection.
+    requestTimeout: 15 * 60_000,
+    // A HEAD would run the handler, and so audit a view or an export that never happened.
+    exposeHeadRoutes: false,
+    frameworkErrors: (error, request, reply) => void sendProblem(error, request, reply),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  acceptJson(app);
+  await secureHeaders(app, services.config);
+  guardRoutes(app, services);
+  app.setNotFoundHandler((request, reply) => sendProblem(plainProblem(404), request, reply));
+  await describeApi(app);
+
+  for (const routes of ROUTES) app.register(async (scope: App) => routes(scope, services));
+  return app;
+}

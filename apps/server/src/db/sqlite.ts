@@ -1,0 +1,42 @@
+import Database from 'better-sqlite3-multiple-ciphers';
+import { Kysely, SqliteDialect, type QueryCompiler } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { decoding, SqliteCompiler } from './codec';
+import type { Db } from './schema';
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Temporary files would not be encrypted.
+  'temp_store = MEMORY',
+  'secure_delete = ON',
+  // Without it, INSERT OR REPLACE would pass the audit log's delete trigger.
+  'recursive_triggers = ON',
+  // 64 MB. A page read from the file has to be decrypted.
+  'cache_size = -65536',
+];
+
+class Dialect extends SqliteDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new SqliteCompiler();
+  }
+}
+
+/** Opens the file, which is encrypted whole. Throws `SQLITE_NOTADB` under a wrong key. */
+export function openSqlite(file: string, key: Buffer): Db {
+  const sqlite = new Database(file);
+  try {
+    sqlite.pragma(`key = 'raw:${key.toString('hex')}'`);
+    for (const pragma of PRAGMAS) sqlite.pragma(pragma);
+  } catch (error) {
+    sqlite.close();
+    throw error;
+  }
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 500,
+    memoMethod: (source) => sqlite.prepare(source),
+  });
+  const database = { prepare: (source: string) => statements.memo(source), close: () => sqlite.close() };
+  return new Kysely({ dialect: new Dialect({ database }), plugins: [decoding] });
+}

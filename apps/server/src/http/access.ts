@@ -1,0 +1,70 @@
+import { actorIn, can, Refusal, type Account } from '@dermomap/core';
+import type { FastifyRequest } from 'fastify';
+import { authenticate } from '../auth/authenticate';
+import type { Db } from '../db/schema';
+import type { Services } from '../services';
+import { Store } from '../store/store';
+import { HttpProblem, Missing } from './problems';
+import type { App } from './types';
+
+function practicesOf({ memberships, companions }: Account): string[] {
+  return [...new Set([...memberships, ...companions].map((held) => held.practice_id))];
+}
+
+function chosenPractice(request: FastifyRequest): string {
+  const named = String(request.headers['x-practice-id'] ?? '').toLowerCase();
+  if (named) return named;
+  const [only, ...others] = practicesOf(request.account);
+  if (only && others.length === 0) return only;
+  throw new HttpProblem(400, 'practice_required', 'Choose one of your practices with the X-Practice-Id header.');
+}
+
+/** Deactivation is per practice, so an account that is still good elsewhere learns of it here. */
+async function refuseFormer(
+  db: Db,
+  table: 'memberships' | 'companion_links',
+  { user }: Account,
+  practiceId: string,
+): Promise<void> {
+  const former = await db
+    .selectFrom(table)
+    .select('id')
+    .where('user_id', '=', user.id)
+    .where('practice_id', '=', practiceId)
+    .where('status', '!=', 'invited')
+    .executeTakeFirst();
+  if (former) throw new HttpProblem(401, 'deactivated', 'Your access to this practice has ended.');
+}
+
+async function admit(services: Services, request: FastifyRequest): Promise<void> {
+  const { access } = request.routeOptions.config;
+  if (request.is404 || access === 'public') return;
+  const account = (request.account = await authenticate(services, request));
+  if (access === 'account') return;
+
+  const practiceId = chosenPractice(request);
+  const actor = actorIn(account, practiceId);
+  const permissions = [access ?? []].flat();
+  if (permissions.some((permission) => can(actor, permission))) {
+    request.store = new Store(services, actor);
+    return;
+  }
+
+  const admitted = practicesOf(account).includes(practiceId);
+  if (actor.roles.length === 0 && (!admitted || access !== 'companion')) {
+    await refuseFormer(services.db, 'memberships', account, practiceId);
+  }
+  if (admitted) throw new Refusal('forbidden', 'Your role does not allow this.');
+  await refuseFormer(services.db, 'companion_links', account, practiceId);
+  throw new Missing('practice', practiceId);
+}
+
+/** Checks each request's account, practice and role before its body is read or any record is looked up. */
+export function guardRoutes(app: App, services: Services): void {
+  app.decorateRequest('account');
+  app.decorateRequest('store');
+  app.addHook('onRoute', ({ method, url, config }) => {
+    if (!config?.access) throw new Error(`${String(method)} ${url} must say who may call it in config.access.`);
+  });
+  app.addHook('onRequest', (request) => admit(services, request));
+}

@@ -1,0 +1,41 @@
+import { join } from 'node:path';
+import type { Config } from './config';
+import { openDatabase } from './db/open';
+import type { Db } from './db/schema';
+import type { Keys } from './keys';
+import { encrypted, fileStore, s3Store, type BlobStore } from './media/blobs';
+import { photoLibrary, type PhotoLibrary } from './media/library';
+
+export interface Mailer {
+  /** Rejects when the mail server does not take the message. */
+  send(message: { to: string; subject: string; text: string }): Promise<void>;
+}
+
+/** All that the server needs from outside itself. */
+export interface Services {
+  config: Config;
+  keys: Keys;
+  /** Unscoped: for sign-in and background work. A practice's records are reached through a `Store`. */
+  db: Db;
+  /** Takes and gives plain bytes, and stores them encrypted. */
+  blobs: BlobStore;
+  photos: PhotoLibrary;
+  /** Null when there is no mail server. */
+  mailer: Mailer | null;
+  clock(): Date;
+}
+
+/** What tests and the demo put in place of the real thing. A blob store given here is still encrypted. */
+export type Replacements = Partial<Pick<Services, 'blobs' | 'mailer' | 'clock'>>;
+
+/** Opens the data. Close it with `services.db.destroy()`. */
+export async function openServices(config: Config, replacements: Replacements = {}): Promise<Services> {
+  const { db, keys } = await openDatabase(config);
+  const {
+    blobs = config.s3 ? s3Store(config.s3) : fileStore(join(config.dataDir, 'photos')),
+    mailer = null,
+    clock = () => new Date(),
+  } = replacements;
+  const sealed = encrypted(blobs, keys.photos);
+  return { config, keys, db, blobs: sealed, photos: photoLibrary(sealed), mailer, clock };
+}
