@@ -8,11 +8,13 @@ import { handleError, plainProblem, sendProblem } from './http/problems';
 import { secureHeaders } from './http/security';
 import type { App, Routes } from './http/types';
 import { webAppRoutes } from './http/webApp';
+import { mediaRoutes } from './media/routes';
 import type { Services } from './services';
 
 const ROUTES: Routes[] = [
   // One line for each area.
   healthRoutes,
+  mediaRoutes,
   webAppRoutes,
 ];
 

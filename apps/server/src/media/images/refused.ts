@@ -1,14 +1,12 @@
 import { LIMITS } from '@dermomap/core';
+import { HttpProblem } from '../../http/problems';
 
 /** The file itself is at fault, so sending it again cannot help. The message is for the user. */
-export class ImageRefused extends Error {
-  constructor(
-    readonly status: 413 | 415 | 422,
-    readonly code: string,
-    message: string,
-  ) {
-    super(message);
-    this.name = 'ImageRefused';
+export class ImageRefused extends HttpProblem {
+  override name = 'ImageRefused';
+
+  constructor(status: 413 | 415 | 422, code: string, message: string) {
+    super(status, code, message, [{ field: 'file', message }]);
   }
 }
 
@@ -17,6 +15,9 @@ export const unsupported = (): ImageRefused =>
 
 export const damaged = (): ImageRefused =>
   new ImageRefused(422, 'damaged_image', 'The file is cut off or damaged, so it cannot be read as an image.');
+
+export const mismatched = (): ImageRefused =>
+  new ImageRefused(422, 'sha256_mismatch', "The file does not match the SHA-256 in the photo's record.");
 
 export const tooManyBytes = (limit: number): ImageRefused =>
   new ImageRefused(413, 'file_too_large', `The file is larger than ${limit / 2 ** 20} MB, the most allowed.`);
