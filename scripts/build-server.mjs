@@ -8,12 +8,12 @@ const root = fileURLToPath(new URL('..', import.meta.url));
 const source = join(root, 'apps/server/src');
 const outdir = join(root, 'dist');
 const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
-const workers = readdirSync(source, { recursive: true }).filter((file) => file.endsWith('.worker.ts'));
+const workers = readdirSync(source, { recursive: true }).filter((file) => file.endsWith('.worker.js'));
 
 const { outputFiles } = await build({
   entryPoints: [
     { in: join(source, 'cli/main.ts'), out: 'dermomap' },
-    ...workers.map((file) => ({ in: join(source, file), out: basename(file, '.ts') })),
+    ...workers.map((file) => ({ in: join(source, file), out: basename(file, '.js') })),
   ],
   outdir,
   bundle: true,
