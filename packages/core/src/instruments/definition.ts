@@ -53,7 +53,14 @@ export const definitionSchema = z.object({
   range_min: z.number(),
   range_max: z.number(),
   decimals: z.int(),
-  groups: z.array(z.object({ id: z.string(), label: z.string() })),
+  groups: z.array(
+    z.object({
+      id: z.string(),
+      label: z.string(),
+      /** The drawing that shows where the group's measurements are taken. */
+      diagram: z.enum(['recession', 'distances']).optional(),
+    }),
+  ),
   items: z.array(itemSchema),
   /** Items that contradict each other when one is 0 and the other is not. */
   pairs: z.array(z.tuple([z.string(), z.string()])),
@@ -72,6 +79,9 @@ export const instrumentSchema = definitionSchema.extend({
 });
 
 export type Item = z.infer<typeof itemSchema>;
+export type NumberItem = Extract<Item, { kind: 'number' }>;
+export type ChoiceItem = Extract<Item, { kind: 'choice' }>;
+export type MeasurementItem = Extract<Item, { kind: 'measurement' }>;
 export type Definition = z.infer<typeof definitionSchema>;
 export type Instrument = z.infer<typeof instrumentSchema>;
 

@@ -5,7 +5,7 @@ import { hashOf } from '../hash';
 import { invalid, type FieldError } from '../refusal';
 import { readNumber } from '../typedNumber';
 import { rangeOf } from './breakdown';
-import { exactSchema, type Definition, type Item } from './definition';
+import { exactSchema, type Definition, type Item, type MeasurementItem } from './definition';
 
 const typed = z.union([z.number(), z.string().max(40)]);
 const itemId = z.string().max(60);
@@ -36,8 +36,6 @@ export const revisionInput = z.object({
 });
 export type Revision = z.output<typeof revisionInput>;
 
-type Measurement = Extract<Item, { kind: 'measurement' }>;
-
 /** Fixed instruments, such as SALT, need no approval and take no correction. */
 export function canBeRevised(definition: Definition): boolean {
   return definition.needs_approval;
@@ -56,11 +54,11 @@ function readPoints(entered: number | string, field: string, label: string, erro
 }
 
 function readBands(
-  item: Measurement,
+  item: MeasurementItem,
   entered: Revision['bands'][string],
   errors: FieldError[],
-): Measurement['bands'] {
-  const bands: Measurement['bands'] = [];
+): MeasurementItem['bands'] {
+  const bands: MeasurementItem['bands'] = [];
   for (const [index, { grade, exclusive, ...band }] of entered.entries()) {
     const field = `bands.${item.id}.${index}`;
     const label = `${item.label}, grade ${grade}`;

@@ -44,7 +44,7 @@ export const FFASS: Definition = {
   range_max: 25,
   decimals: 1,
   groups: [
-    { id: 'extent', label: 'Extent' },
+    { id: 'extent', label: 'Extent', diagram: 'recession' },
     { id: 'inflammation', label: 'Inflammation' },
   ],
   items: [

@@ -24,7 +24,7 @@ export const HAIRLINE: Definition = {
   range_min: 0,
   range_max: 30,
   decimals: 1,
-  groups: [{ id: 'distances', label: 'Distances' }],
+  groups: [{ id: 'distances', label: 'Distances', diagram: 'distances' }],
   items: [
     distance('glabella_cm', 'Glabella to frontal hairline', 'frontal'),
     distance('temple_left_cm', 'Left outer eye corner to temple', 'left'),
