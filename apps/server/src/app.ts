@@ -1,5 +1,9 @@
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { auditRoutes } from './audit/routes';
+import { readRoutes } from './charts/readRoutes';
+import { writeRoutes } from './charts/writeRoutes';
+import { companionRoutes } from './companion/routes';
 import { guardRoutes } from './http/access';
 import { healthRoutes } from './http/health';
 import { loggerFor, type LogStream } from './http/logging';
@@ -9,10 +13,16 @@ import { secureHeaders } from './http/security';
 import type { App, Routes } from './http/types';
 import { webAppRoutes } from './http/webApp';
 import { mediaRoutes } from './media/routes';
+import { patientRoutes } from './patients/routes';
 import type { Services } from './services';
 
 const ROUTES: Routes[] = [
   // One line for each area.
+  auditRoutes,
+  companionRoutes,
+  patientRoutes,
+  readRoutes,
+  writeRoutes,
   healthRoutes,
   mediaRoutes,
   webAppRoutes,

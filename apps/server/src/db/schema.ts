@@ -2,12 +2,14 @@ import type { Kysely } from 'kysely';
 import type { RowOf, TableDefinition } from './table';
 import { accountTables } from './tables/accounts';
 import { chartTables } from './tables/charts';
+import { instrumentTables } from './tables/instruments';
 import { ledgerTables } from './tables/ledgers';
 
 /** Each area declares its tables in a file of its own, and lists it here. */
 const definitions = {
   ...accountTables,
   ...chartTables,
+  ...instrumentTables,
   ...ledgerTables,
 };
 
