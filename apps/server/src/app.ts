@@ -12,7 +12,9 @@ import { handleError, plainProblem, sendProblem } from './http/problems';
 import { secureHeaders } from './http/security';
 import type { App, Routes } from './http/types';
 import { webAppRoutes } from './http/webApp';
+import { instrumentRoutes } from './instruments/routes';
 import { mediaRoutes } from './media/routes';
+import { reportRoutes } from './reports/routes';
 import { patientRoutes } from './patients/routes';
 import type { Services } from './services';
 
@@ -24,7 +26,9 @@ const ROUTES: Routes[] = [
   readRoutes,
   writeRoutes,
   healthRoutes,
+  instrumentRoutes,
   mediaRoutes,
+  reportRoutes,
   webAppRoutes,
 ];
 

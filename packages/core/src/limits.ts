@@ -7,6 +7,7 @@ export const LIMITS = {
   activeSitesPerAngle: 40,
   sameSiteDistance: 0.03,
   densityPerCm2: 500,
+  reportVisits: 60,
   shortText: 120,
   message: 2_000,
   notes: 20_000,

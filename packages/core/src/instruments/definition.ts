@@ -97,10 +97,20 @@ export function findVersion<D extends Definition>(
   return all.find((definition) => definition.code === code && definition.version === version);
 }
 
-/** The version that new entries use: the newest usable one or, when none is, the newest. */
-export function currentVersion(all: readonly Instrument[], code: string): Instrument | undefined {
-  const newestFirst = all
+/** An instrument's versions, newest first. */
+export function versionsOf(all: readonly Instrument[], code: string): Instrument[] {
+  return all
     .filter((instrument) => instrument.code === code)
     .sort((a, b) => Number(b.version) - Number(a.version));
+}
+
+/** The version that new entries use: the newest usable one or, when none is, the newest. */
+export function currentVersion(all: readonly Instrument[], code: string): Instrument | undefined {
+  const newestFirst = versionsOf(all, code);
   return newestFirst.find(isUsable) ?? newestFirst[0];
+}
+
+/** The current version of each instrument, in the order that screens list them. */
+export function currentVersions(all: readonly Instrument[]): Instrument[] {
+  return [...new Set(all.map(({ code }) => code))].flatMap((code) => currentVersion(all, code) ?? []);
 }
