@@ -30,8 +30,10 @@ export * from './instruments/trend';
 
 export * from './views/baseline';
 export * from './views/companion';
+export * from './views/compare';
 export * from './views/digest';
 export * from './views/homePhotos';
+export * from './views/map';
 export * from './views/pins';
 export * from './views/progress';
 export * from './views/receipts';

@@ -12,3 +12,6 @@ export const LIMITS = {
   message: 2_000,
   notes: 20_000,
 } as const;
+
+/** The longest side, in pixels, of a photo's two small sizes. */
+export const PHOTO_SIDES = { thumb: 320, preview: 1600 } as const;

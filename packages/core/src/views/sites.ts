@@ -1,4 +1,4 @@
-import type { AngleCode } from '../angles';
+import { ANGLES, type AngleCode } from '../angles';
 import { LIMITS } from '../limits';
 import { sortedBy } from '../lists';
 import type { Site } from '../records/chart';
@@ -11,6 +11,13 @@ export interface Point {
 
 export function isActiveSite(site: Site): boolean {
   return !site.archived && site.merged_into === null;
+}
+
+/** What to tell the user when one patient's angle can take no more active sites. */
+export function whyAngleIsFull(sites: readonly Site[], angle: AngleCode): string | undefined {
+  const most = LIMITS.activeSitesPerAngle;
+  if (sites.filter((site) => site.angle_code === angle && isActiveSite(site)).length < most) return undefined;
+  return `${ANGLES[angle].label} already has ${most} active sites, the most allowed. Archive one first.`;
 }
 
 /** Finds a site by id, following a merge to the site that carries on. */

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { angleCodeSchema, ANGLES, type AngleCode } from '../angles';
+import { angleCodeSchema, type AngleCode } from '../angles';
 import { idSchema, line } from '../fields';
-import { LIMITS } from '../limits';
 import { invalid, Refusal } from '../refusal';
-import { isActiveSite } from '../views/sites';
+import { whyAngleIsFull } from '../views/sites';
 import type { Ledger } from './ledger';
 import { demand } from '../permissions';
 import { newInChart, routesOf, rule } from './rule';
@@ -12,14 +11,9 @@ const routes = routesOf('sites');
 export const siteLabelInput = line('Site label', 60);
 
 export function refuseIfAngleFull(ledger: Ledger, patientId: string, angle: AngleCode): void {
-  const active = ledger.where(
-    'sites',
-    (site) => site.patient_id === patientId && site.angle_code === angle && isActiveSite(site),
-  );
-  if (active.length >= LIMITS.activeSitesPerAngle) {
-    const limit = `${ANGLES[angle].label} already has ${LIMITS.activeSitesPerAngle} active sites, the most allowed.`;
-    throw new Refusal('site_limit', `${limit} Archive one first.`);
-  }
+  const sites = ledger.where('sites', (site) => site.patient_id === patientId);
+  const full = whyAngleIsFull(sites, angle);
+  if (full) throw new Refusal('site_limit', full);
 }
 
 /** A site with no close-up has no place on the scalp, so it goes with its last one. */

@@ -1,3 +1,4 @@
+import { PHOTO_SIDES } from '@dermomap/core';
 import type { default as Sharp, Sharp as Pipeline } from 'sharp';
 import { budgetOf } from '../budget';
 import type { Image } from './inspect';
@@ -6,8 +7,6 @@ import { loadSharp } from './sharp';
 import { stripJpeg } from './strip';
 import { readableBySharp } from './transcode';
 
-/** In pixels. A smaller photo is never enlarged. */
-const LONG_SIDE = { thumb: 320, preview: 1600 };
 const LARGEST_UNCHANGED_PREVIEW_BYTES = 2 ** 20;
 
 /** Two phone photos at a time, and a larger one alone, which bounds memory and leaves threads for files. */
@@ -50,21 +49,21 @@ const within = (side: number) =>
 
 /** Such a file is served as its preview, so storing another would only double its size on disk. */
 export const isOwnPreview = ({ plain, width, height, bytes }: Image): boolean =>
-  plain && Math.max(width, height) <= LONG_SIDE.preview && bytes.length <= LARGEST_UNCHANGED_PREVIEW_BYTES;
+  plain && Math.max(width, height) <= PHOTO_SIDES.preview && bytes.length <= LARGEST_UNCHANGED_PREVIEW_BYTES;
 
 /** Both small sizes from one decoding, which also proves that the whole file can be read. */
 export async function renderSmall(image: Image): Promise<{ thumb: Buffer; preview: Buffer }> {
   const sharp = await loadSharp();
   const { data, info } = await decoded(image, (pipeline) =>
     pipeline
-      .resize({ ...within(LONG_SIDE.preview), kernel: 'cubic' })
+      .resize({ ...within(PHOTO_SIDES.preview), kernel: 'cubic' })
       .raw()
       .toBuffer({ resolveWithObject: true }),
   );
   const pixels = () =>
     sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
   const [thumb, preview] = await Promise.all([
-    pixels().resize(within(LONG_SIDE.thumb)).jpeg({ quality: 80 }).toBuffer(),
+    pixels().resize(within(PHOTO_SIDES.thumb)).jpeg({ quality: 80 }).toBuffer(),
     isOwnPreview(image)
       ? stripJpeg(image.bytes)
       : pixels().jpeg({ quality: 82, optimiseCoding: false }).toBuffer(),

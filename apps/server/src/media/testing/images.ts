@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 import sharp, { type Sharp } from 'sharp';
 
-const PUBLIC_IMAGES = new URL('../../../../../../shared/images/', import.meta.url);
+export const PUBLIC_IMAGES = new URL('../../../../../../shared/images/', import.meta.url);
 
 /** Real camera files, which are not part of the project. Tests that need them skip when they are absent. */
 export const hasPublicImages = existsSync(PUBLIC_IMAGES);

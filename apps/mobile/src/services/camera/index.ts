@@ -1,0 +1,3 @@
+export type * from './types';
+export { openSettings, SETTINGS_HINT } from './settings';
+export { useCamera } from './useCamera';

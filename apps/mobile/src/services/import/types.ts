@@ -1,0 +1,37 @@
+import type { Pixels } from '@dermomap/core';
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export interface PickedFile {
+  /** For messages only. It is never stored or sent. */
+  name: string;
+  bytes: Bytes;
+}
+
+export type ImportSource = 'library' | 'files';
+
+export class LibraryDenied extends Error {
+  constructor() {
+    super(
+      'Dermomap needs your permission to open the photo library. Allow it in Settings, or import from files.',
+    );
+    this.name = 'LibraryDenied';
+  }
+}
+
+export interface Rendering {
+  width: number;
+  height: number;
+  quality: number;
+  flip?: boolean;
+}
+
+/** An upright image in memory, until it is closed. */
+export interface Decoded {
+  width: number;
+  height: number;
+  /** Encoded from the pixels alone, so it has none of the file's metadata. */
+  toJpeg: (rendering: Rendering) => Promise<Bytes>;
+  toPixels: (width: number, height: number) => Promise<Pixels>;
+  close: () => void;
+}

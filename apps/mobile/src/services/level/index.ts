@@ -1,0 +1,2 @@
+export type { Tilt } from './tilt';
+export { watchTilt } from './watch';
