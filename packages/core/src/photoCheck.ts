@@ -20,8 +20,9 @@ export interface PhotoMeasures {
   crispness: number;
 }
 
-const DARKEST_HIGHLIGHT = 100;
-const MOST_BURNT = 0.15;
+/** Just above what white becomes three stops under. Any higher would flag dark skin against a dark wall. */
+const DARKEST_HIGHLIGHT = 102;
+const MOST_BURNT = 0.13;
 const LEAST_CRISPNESS = 0.26;
 
 const HIGHLIGHT_SHARE = 0.002;
