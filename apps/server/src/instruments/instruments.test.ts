@@ -67,6 +67,8 @@ it('refuses an instrument until the clinical lead of that practice approves it',
   expect((await colleague.post(at(1, 'revise'), REVISION)).status).toBe(403);
   expect((await score('LPPAI', LPPAI)).body.code).toBe('instrument_not_approved');
 
+  expect(ok(await colleague.get('/instruments/approvers')).items).toEqual([{ name: 'Test clinician' }]);
+
   const approved = ok(await clinician.post(at(1, 'approve')));
   expect(approved).toMatchObject({ approved_by_name: 'Test clinician', approved_at: expect.any(String) });
   expect(ok(await clinician.post(at(1, 'approve')))).toEqual(approved);

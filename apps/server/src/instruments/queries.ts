@@ -36,6 +36,16 @@ export async function practiceInstruments(store: Store): Promise<Instrument[]> {
   });
 }
 
+export function clinicalLeads(store: Store): Promise<{ name: string }[]> {
+  return store
+    .select('memberships')
+    .innerJoin('users', 'users.id', 'memberships.user_id')
+    .select('users.name')
+    .where((row) => row.and({ role: 'clinician', status: 'active', clinical_lead: true }))
+    .orderBy('users.name')
+    .execute();
+}
+
 function pick(all: readonly Instrument[], named: Named): Instrument {
   const instrument = findVersion(all, named.code, named.version);
   if (!instrument) throw new Missing('instrument', idOf(named));

@@ -1,7 +1,7 @@
 import { instrumentSchema, pageSchema, revisionInput } from '@dermomap/core';
 import { z } from 'zod';
 import type { Routes } from '../http/types';
-import { approveInstrument, practiceInstruments, reviseInstrument } from './queries';
+import { approveInstrument, clinicalLeads, practiceInstruments, reviseInstrument } from './queries';
 
 const params = z.object({
   code: z.string().regex(/^[A-Z]{1,20}$/, 'Must be an instrument code, such as SALT.'),
@@ -20,6 +20,18 @@ export const instrumentRoutes: Routes = (app) => {
       },
     },
     async ({ store }) => ({ items: await practiceInstruments(store), next: null }),
+  );
+
+  app.get(
+    '/instruments/approvers',
+    {
+      config: { access: 'demographics' },
+      schema: {
+        summary: 'Name the clinical leads, who can approve instruments',
+        response: { 200: pageSchema(z.object({ name: z.string() })) },
+      },
+    },
+    async ({ store }) => ({ items: await clinicalLeads(store), next: null }),
   );
 
   app.post(

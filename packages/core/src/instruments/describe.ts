@@ -6,7 +6,7 @@ import { breakdownOf, entrySummary, workingOf } from './breakdown';
 import { baselineName, changeFromBaseline, measuredChange } from './change';
 import type { Definition } from './definition';
 import { formatResult } from './engine';
-import { MARK_NAMES, markOf, type Trend, type TrendPoint } from './trend';
+import { counterpartOf, MARK_NAMES, markOf, type Trend, type TrendPoint } from './trend';
 
 export type Evidence = VisitScore['evidence'][number];
 
@@ -75,7 +75,7 @@ export function changeInWords(
 /** A score with its inputs and its change, to paste into another record system. It names no patient. */
 export function scoreAsText(point: TrendPoint, trend: Pick<Trend, 'baseline' | 'baselinePoint'>): string {
   const { visit, score, definition } = point;
-  const from = trend.baselinePoint?.score.id === score.id ? undefined : trend.baselinePoint?.score.inputs;
+  const from = counterpartOf(point, trend)?.score.inputs;
   const groups = breakdownOf(definition, score.inputs);
   const working = workingOf(definition, score.inputs);
   const change = changeInWords(point, trend);

@@ -1,5 +1,5 @@
 import { sortedBy } from '../lists';
-import type { Chart } from '../records/chart';
+import type { Chart, ScoreEntry } from '../records/chart';
 import { baselineOf, type Baseline } from '../views/baseline';
 import { visitsOf, type Visit, type VisitScore } from '../views/visits';
 import { itemsOfGroup, rangeOf, subtotalOf } from './breakdown';
@@ -100,6 +100,29 @@ export function trendsOf(
 export function chartTrends(chart: Chart, definitions: readonly Definition[]): Trend[] {
   const visits = visitsOf(chart);
   return trendsOf(visits, definitions, (definition) => baselineOf(visits, chart.baselines, definition));
+}
+
+/** Any entry as it was made, even one that no longer counts because it was replaced or entered in error. */
+export function pointOfEntry(
+  chart: Chart,
+  entry: ScoreEntry,
+  definitions: readonly Definition[],
+): TrendPoint | undefined {
+  const visits = visitsOf({
+    ...chart,
+    encounters: chart.encounters.filter(({ id }) => id === entry.encounter_id),
+    score_entries: [{ ...entry, superseded: false }],
+    addenda: chart.addenda.filter(({ in_error_id: id }) => id !== entry.id && id !== entry.encounter_id),
+  });
+  return trendOf(entry.instrument_code, visits, undefined, definitions)?.points[0];
+}
+
+/** The score to set beside this one: the baseline's, unless this is the baseline. */
+export function counterpartOf(
+  { score }: TrendPoint,
+  { baselinePoint }: Pick<Trend, 'baselinePoint'>,
+): TrendPoint | undefined {
+  return baselinePoint?.score.id === score.id ? undefined : baselinePoint;
 }
 
 /** The latest score that has something to plot, or else the latest unfinished one. */

@@ -1,5 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  Animated,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { motion } from '@/constants';
 import { useReducedMotion } from '@/state/motion';
 import { keyboardProps, NATIVE_DRIVER, pressFeedback } from './pressBehaviour';
@@ -7,6 +14,7 @@ import { keyboardProps, NATIVE_DRIVER, pressFeedback } from './pressBehaviour';
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  ref?: Ref<View>;
 }
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);

@@ -2,6 +2,7 @@ import {
   baselineName,
   breakdownOf,
   changeFromBaseline,
+  counterpartOf,
   formatAnswer,
   formatDate,
   formatResult,
@@ -13,11 +14,6 @@ import {
   type TrendPoint,
 } from '@dermomap/core';
 import type { Sheet, TableRow } from './sheet';
-
-/** The score to set beside this one: the baseline's, unless this is the baseline. */
-export function counterpartOf({ score }: TrendPoint, { baselinePoint }: Trend): TrendPoint | undefined {
-  return baselinePoint?.score.id === score.id ? undefined : baselinePoint;
-}
 
 /** Every input, with the baseline's beside it and the points that it adds. */
 export function drawInputs(sheet: Sheet, point: TrendPoint, trend: Trend): void {

@@ -1,6 +1,7 @@
 import {
   baselineName,
   changeInWords,
+  counterpartOf,
   countOf,
   EVIDENCE_IN_ERROR,
   evidenceName,
@@ -21,7 +22,7 @@ import {
 import type { PhotoLibrary } from '../../media/library';
 import { drawChart } from './chart';
 import { drawTiles, loadPrints, type Prints, type Tile } from './photos';
-import { counterpartOf, drawInputs, drawTotals } from './score';
+import { drawInputs, drawTotals } from './score';
 import { Sheet } from './sheet';
 
 export interface ScoreReport {

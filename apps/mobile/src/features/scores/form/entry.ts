@@ -9,10 +9,14 @@ export interface Entry {
   typed: Record<string, string>;
   /** Only the photos that someone has decided on. The others follow their angle. */
   support: Support;
+  /** Why a signed score is being corrected. */
+  reason?: string;
 }
 
 /** A photo of the encounter that a score could rest on. */
 export interface Candidate extends Omit<Evidence, 'item_ids'> {
+  /** Null for a global photo. */
+  site_id: string | null;
   created_at: string;
   /** A retake replaced it, but a score still cites it. */
   superseded: boolean;
