@@ -28,11 +28,13 @@ export interface Services {
 /** What tests and the demo put in place of the real thing. A blob store given here is still encrypted. */
 export type Replacements = Partial<Pick<Services, 'blobs' | 'mailer' | 'clock'>>;
 
+export const photoFolder = ({ dataDir }: Config): string => join(dataDir, 'photos');
+
 /** Opens the data. Close it with `services.db.destroy()`. */
 export async function openServices(config: Config, replacements: Replacements = {}): Promise<Services> {
   const { db, keys } = await openDatabase(config);
   const {
-    blobs = config.s3 ? s3Store(config.s3) : fileStore(join(config.dataDir, 'photos')),
+    blobs = config.s3 ? s3Store(config.s3) : fileStore(photoFolder(config)),
     mailer = null,
     clock = () => new Date(),
   } = replacements;
