@@ -139,6 +139,10 @@ test('pixels decoded in the worker are converted from their profile, as those of
   expect(await offBy(undefined)).toBeGreaterThan(8);
 });
 
+test('a BMP of a few pixels is read', async () => {
+  expect((await stored(await bmpOf(marked(4, 4)))).size).toEqual({ width: 4, height: 4 });
+});
+
 test('a greyscale image comes back grey', async () => {
   const { all } = await stored(await marked().toColourspace('b-w').png().toBuffer());
   for (const image of all) expect(new Set(await colourAt(image, MARK)).size).toBe(1);

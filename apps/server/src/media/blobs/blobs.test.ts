@@ -2,8 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { encrypted, fileStore, memoryStore, type BlobStore } from '.';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { encrypted, fileStore, memoryStore, s3Store, type BlobStore } from '.';
+import { readConfig } from '../../config';
+import { newStorage } from '../../testing/storage';
 
 const KEY = randomBytes(32);
 const BYTES = Buffer.from('MARKER bytes of a photo');
@@ -20,12 +22,21 @@ async function namesIn(store: BlobStore) {
   return names.sort();
 }
 
-describe.each([
-  ['files', () => fileStore(join(folder, 'photos'))],
-  ['memory', memoryStore],
-])('an encrypted store on %s', (_name, open) => {
+async function newBucket() {
+  const storage = await newStorage();
+  onTestFinished(storage.remove);
+  return s3Store(readConfig(storage.env).s3!);
+}
+
+const STORES: Record<string, () => BlobStore | Promise<BlobStore>> = {
+  files: () => fileStore(join(folder, 'photos')),
+  memory: memoryStore,
+  ...(process.env.TEST_S3_ENDPOINT && { S3: newBucket }),
+};
+
+describe.each(Object.entries(STORES))('an encrypted store on %s', (_name, open) => {
   test('keeps, replaces, lists and deletes blobs', async () => {
-    const store = encrypted(open(), KEY);
+    const store = encrypted(await open(), KEY);
     expect(await store.get('aa.one')).toBeNull();
     expect(await namesIn(store)).toEqual([]);
     await store.put('aa.one', Buffer.from('first'));
@@ -37,7 +48,7 @@ describe.each([
   });
 
   test('opens nothing that was changed, swapped or written under another key', async () => {
-    const raw = open();
+    const raw = await open();
     await encrypted(raw, KEY).put('aa.one', BYTES);
     const sealed = (await raw.get('aa.one'))!;
     await expect(encrypted(raw, randomBytes(32)).get('aa.one')).rejects.toThrow();

@@ -4,8 +4,11 @@ import { decode as decodeBmp } from 'bmp-ts';
 import decodeHeic from 'heic-decode';
 import { move } from 'piscina';
 
-/** Decodes to upright RGB, with the width and height as two 32-bit numbers in front. Null for a bad file. */
-export default async function decode({ format, bytes }) {
+/**
+ * Decodes to upright RGB, which fills the first three quarters of the returned memory. Null for a bad file, or one
+ * whose pixels are not of the size that its header gave.
+ */
+export default async function decode({ format, bytes, width, height }) {
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   let image;
   try {
@@ -13,15 +16,13 @@ export default async function decode({ format, bytes }) {
   } catch {
     return null;
   }
-  const { data, width, height } = image;
-  const result = new ArrayBuffer(8 + width * height * 3);
-  new Uint32Array(result, 0, 2).set([width, height]);
+  if (image.width !== width || image.height !== height) return null;
   // Alpha is dropped: in most BMP files it is zero throughout, and means nothing.
-  const rgb = new Uint8Array(result, 8);
-  for (let from = 0, to = 0; to < rgb.length; from += 4, to += 3) {
-    rgb[to] = data[from];
-    rgb[to + 1] = data[from + 1];
-    rgb[to + 2] = data[from + 2];
+  const { data } = image;
+  for (let from = 0, to = 0; from < data.length; from += 4, to += 3) {
+    data[to] = data[from];
+    data[to + 1] = data[from + 1];
+    data[to + 2] = data[from + 2];
   }
-  return move(result);
+  return move(data.buffer);
 }

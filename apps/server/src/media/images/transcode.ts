@@ -20,8 +20,9 @@ const decoder = () =>
 const [SHORT, LONG, BYTES] = [3, 4, 7];
 const HEADER_BYTES = 256;
 
-/** An uncompressed TIFF, because sharp can attach no colour profile to bare pixels. */
-function tiffOf(rgb: Buffer, width: number, height: number, profile?: Buffer): Buffer {
+/** Makes the pixels an uncompressed TIFF where they lie, because sharp can attach no profile to bare ones. */
+function tiffOf(pixels: Buffer, { width, height, profile }: Image): Buffer {
+  const rgbBytes = width * height * 3;
   const tags = [
     { name: 'ImageWidth', tag: 256, type: LONG, value: width },
     { name: 'ImageLength', tag: 257, type: LONG, value: height },
@@ -29,14 +30,14 @@ function tiffOf(rgb: Buffer, width: number, height: number, profile?: Buffer): B
     { name: 'PhotometricInterpretation', tag: 262, type: SHORT, value: 2 },
     { name: 'StripOffsets', tag: 273, type: LONG, value: HEADER_BYTES },
     { name: 'SamplesPerPixel', tag: 277, type: SHORT, value: 3 },
-    { name: 'StripByteCounts', tag: 279, type: LONG, value: rgb.length },
+    { name: 'StripByteCounts', tag: 279, type: LONG, value: rgbBytes },
     ...(profile
       ? [
           {
             name: 'ICCProfile',
             tag: 34675,
             type: BYTES,
-            value: HEADER_BYTES + rgb.length,
+            value: HEADER_BYTES + rgbBytes,
             count: profile.length,
           },
         ]
@@ -51,14 +52,20 @@ function tiffOf(rgb: Buffer, width: number, height: number, profile?: Buffer): B
     at = header.writeUInt32LE(count, at);
     at = header.writeUInt32LE(value, at);
   }
-  return Buffer.concat([header, rgb, profile ?? Buffer.alloc(0)]);
+
+  const length = HEADER_BYTES + rgbBytes + (profile?.length ?? 0);
+  const tiff = length <= pixels.length ? pixels.subarray(0, length) : Buffer.concat([pixels], length);
+  tiff.copyWithin(HEADER_BYTES, 0, rgbBytes);
+  header.copy(tiff);
+  profile?.copy(tiff, HEADER_BYTES + rgbBytes);
+  return tiff;
 }
 
 /** The image in a format that sharp reads. HEIC and BMP are decoded off the main thread. */
-export async function readableBySharp({ format, bytes, profile }: Image): Promise<Buffer> {
+export async function readableBySharp(image: Image): Promise<Buffer> {
+  const { format, bytes, width, height } = image;
   if (format !== 'heic' && format !== 'bmp') return bytes;
-  const decoded: ArrayBuffer | null = await (await decoder()).run({ format, bytes });
+  const decoded: ArrayBuffer | null = await (await decoder()).run({ format, bytes, width, height });
   if (!decoded) throw damaged();
-  const [width = 0, height = 0] = new Uint32Array(decoded, 0, 2);
-  return tiffOf(Buffer.from(decoded, 8), width, height, profile);
+  return tiffOf(Buffer.from(decoded), image);
 }
