@@ -3,6 +3,7 @@ import { buildApp } from './app';
 import { SetupError } from './config';
 import { codeOf } from './db/errors';
 import type { App } from './http/types';
+import { scheduleHousekeeping } from './retention/housekeeping';
 import type { Services } from './services';
 
 const GRACE_MS = 20_000;
@@ -17,6 +18,7 @@ export interface RunningServer {
 export async function startServer(services: Services): Promise<RunningServer> {
   const { config, db } = services;
   const app = await buildApp(services);
+  scheduleHousekeeping(app, services);
 
   let stopped: Promise<void> | undefined;
   async function drain(): Promise<void> {

@@ -12,7 +12,7 @@ import {
   type Patient,
 } from '@dermomap/core';
 import { isUniqueViolation } from '../db/errors';
-import { mediaKeyOf } from '../media/library';
+import { discardFiles } from '../retention/files';
 import type { Store } from '../store/store';
 import { loadChart } from './load';
 
@@ -95,7 +95,7 @@ async function saveRow(store: Store, change: Change): Promise<void> {
   else await store.update(table).set(after).where('id', '=', id).execute();
 
   if (!after && before && 'sha256' in before) {
-    await store.insert('discarded_media', { media_key: mediaKeyOf(before) }).execute();
+    await discardFiles(store, before);
   }
 }
 
@@ -119,10 +119,12 @@ async function publish(store: Store, chart: Chart, patientChanged: boolean): Pro
     .where('id', '=', chart.patient.id)
     .executeTakeFirst();
   const listed = patientChanged || hashOf(stored?.summary) !== hashOf(summary);
+  // Taken from the clock, so that a restored backup never reuses a number that a device has seen.
+  const revision = Math.max(chart.revision + 1, Date.now());
   const roster_version = listed ? await nextRosterVersion(store) : undefined;
   await store
     .update('patients')
-    .set({ revision: chart.revision + 1, summary, roster_version })
+    .set({ revision, summary, roster_version })
     .where('id', '=', chart.patient.id)
     .execute();
 }

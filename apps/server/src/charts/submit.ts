@@ -18,6 +18,7 @@ import {
 } from '@dermomap/core';
 import type { Db } from '../db/schema';
 import { practiceInstruments } from '../instruments/queries';
+import { removeDiscardedFiles } from '../retention/files';
 import { once, type Outcome } from '../store/idempotency';
 import type { Store } from '../store/store';
 import { missing } from './load';
@@ -104,18 +105,6 @@ async function decide(store: Store, db: Db, write: Write): Promise<Outcome<Write
   return outcome;
 }
 
-/** Removes the files of photos whose records are gone. What fails is tried again by the scheduled housekeeping. */
-async function removeDiscardedFiles(store: Store): Promise<void> {
-  for (const { media_key } of await store
-    .select('discarded_media')
-    .select('media_key')
-    .limit(100)
-    .execute()) {
-    await store.services.photos.remove(media_key);
-    await store.delete('discarded_media').where('media_key', '=', media_key).execute();
-  }
-}
-
 /**
  * The one way that a user's write reaches a chart: routes, the demo and the benchmarks all call it. The change, its
  * audit events and its idempotency key commit together. Throws a `Refusal`.
@@ -127,6 +116,7 @@ export async function submitWrite(store: Store, sent: Write, idempotencyKey?: st
   const reply = await once<WriteReply>(store, { key: idempotencyKey, request: write }, (locked, db) =>
     decide(locked, db, write),
   );
+  // The write stands even if a file cannot be removed yet: housekeeping tries again, and logs a failure.
   if (rule.method === 'DELETE') await removeDiscardedFiles(store).catch(() => undefined);
   return reply;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { signingDigest } from '@dermomap/core';
 import { describe, expect, test } from 'vitest';
-import { ok, serverForFile, type Answer } from '../testing';
+import { allBlobs, ok, serverForFile, type Answer } from '../testing';
 
 const server = await serverForFile();
 const { clinician, staff, admin, addCompanion } = await server.newPractice();
@@ -17,9 +17,7 @@ async function draft() {
 }
 
 async function filesOf({ media_key }: { media_key: string }) {
-  const names: string[] = [];
-  for await (const name of server.services.blobs.list()) if (name.startsWith(media_key)) names.push(name);
-  return names;
+  return (await allBlobs(server.services)).filter((name) => name.startsWith(media_key));
 }
 
 describe('a write', () => {

@@ -24,6 +24,11 @@ export function mediaKeyOf(photo: { id: string; practice_id: string; sha256: str
 
 export const photoIdOf = (mediaKey: string): string => mediaKey.slice(0, 36);
 
+/** The blobs that a photo may have. Only the original is always there. */
+export function blobNamesOf(key: string): [original: string, ...sizes: string[]] {
+  return [`${key}.original`, `${key}.preview`, `${key}.thumb`];
+}
+
 const CACHE_BYTES = 96 * 2 ** 20;
 
 export function photoLibrary(blobs: BlobStore): PhotoLibrary {
@@ -47,7 +52,7 @@ export function photoLibrary(blobs: BlobStore): PhotoLibrary {
   });
 
   async function remove(key: string): Promise<void> {
-    await Promise.all(['original', 'preview', 'thumb'].map((part) => blobs.delete(`${key}.${part}`)));
+    await Promise.all(blobNamesOf(key).map((name) => blobs.delete(name)));
     for (const size of ['full', 'preview', 'thumb']) recent.delete(`${key}.${size}`);
   }
 

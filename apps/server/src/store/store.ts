@@ -35,6 +35,12 @@ export class Store {
     this.#db = db;
   }
 
+  /** For the server's own work in a practice. It has no role, and its audit events name nobody. */
+  static forServer(services: Services, practice_id: string): Store {
+    const nobody = { user_id: '', name: '', roles: [], clinical_lead: false, companion_of: [] };
+    return new Store(services, { ...nobody, practice_id });
+  }
+
   get services(): Omit<Services, 'db'> {
     return this.#services;
   }
@@ -75,7 +81,7 @@ export class Store {
   /** Call it inside the transaction that makes the change, so that both commit or neither does. */
   audit(...events: NewAuditEvent[]): Promise<void> {
     const { practice_id, user_id } = this.actor;
-    return recordEvents(this.#db, { practice_id, actor_id: user_id, at: this.now() }, events);
+    return recordEvents(this.#db, { practice_id, actor_id: user_id || null, at: this.now() }, events);
   }
 
   /**

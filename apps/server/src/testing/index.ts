@@ -3,6 +3,7 @@ import { startTestServer, type TestServer, type TestServerOptions } from './serv
 
 export * from './accounts';
 export * from './client';
+export * from './record';
 export * from './server';
 export * from './storage';
 

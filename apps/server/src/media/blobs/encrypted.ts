@@ -5,6 +5,10 @@ const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+export class BlobDamaged extends Error {
+  override name = 'BlobDamaged';
+}
+
 /**
  * Encrypts everything that passes into `store` under a 32-byte key, as nonce, ciphertext and tag.
  * The name is authenticated too, so a blob that was changed, or swapped for another, fails to open.
@@ -20,6 +24,7 @@ export function encrypted(store: BlobStore, key: Uint8Array): BlobStore {
     async get(name) {
       const sealed = await store.get(name);
       if (!sealed) return null;
+      try {
       const decipher = createDecipheriv(CIPHER, key, sealed.subarray(0, NONCE_BYTES), {
         authTagLength: TAG_BYTES,
       });
@@ -27,6 +32,9 @@ export function encrypted(store: BlobStore, key: Uint8Array): BlobStore {
       const bytes = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
       decipher.final();
       return bytes;
+      } catch {
+        throw new BlobDamaged(`${name} is damaged.`);
+      }
     },
     delete: (name) => store.delete(name),
     list: () => store.list(),

@@ -1,4 +1,4 @@
-export { encrypted } from './encrypted';
+export { BlobDamaged, encrypted } from './encrypted';
 export { fileStore } from './files';
 export { memoryStore, type MemoryStore } from './memory';
 export { s3Store, type S3Settings } from './s3';
