@@ -99,6 +99,7 @@ async function startMinio(password) {
 process.on('SIGINT', () => undefined);
 try {
   const password = randomUUID();
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const env = { ...process.env, ...(await startPostgres(password)), ...(await startMinio(password)) };
   const args = process.argv.length > 2 ? process.argv.slice(2) : ['apps/server'];
   const vitest = join(root, 'node_modules/vitest/vitest.mjs');
