@@ -38,8 +38,9 @@ function decoded<Result>(image: Image, finish: (pipeline: Pipeline) => Promise<R
     try {
       if (image.bareInks) return await finish(await fromBareInks(sharp, input));
       return await finish(sharp(input, READING).flatten({ background: 'white' }));
-    } catch {
-      throw damaged();
+    } catch (error) {
+      // sharp's errors have no codes. A server that ran short is worth another try; a bad file is not.
+      throw /out of memory|insufficient memory|unable to allocate/i.test(String(error)) ? error : damaged();
     }
   });
 }
@@ -51,24 +52,20 @@ const within = (side: number) =>
 export const isOwnPreview = ({ plain, width, height, bytes }: Image): boolean =>
   plain && Math.max(width, height) <= PHOTO_SIDES.preview && bytes.length <= LARGEST_UNCHANGED_PREVIEW_BYTES;
 
-/** Both small sizes from one decoding, which also proves that the whole file can be read. */
+/** Both small sizes from one decoding of the file, which also proves that all of it can be read. */
 export async function renderSmall(image: Image): Promise<{ thumb: Buffer; preview: Buffer }> {
-  const sharp = await loadSharp();
-  const { data, info } = await decoded(image, (pipeline) =>
+  const toThumb = (pipeline: Pipeline) =>
+    pipeline.resize(within(PHOTO_SIDES.thumb)).jpeg({ quality: 80 }).toBuffer();
+  if (isOwnPreview(image)) return { thumb: await decoded(image, toThumb), preview: stripJpeg(image.bytes) };
+
+  const preview = await decoded(image, (pipeline) =>
     pipeline
       .resize({ ...within(PHOTO_SIDES.preview), kernel: 'cubic' })
-      .raw()
-      .toBuffer({ resolveWithObject: true }),
+      .jpeg({ quality: 82, optimiseCoding: false })
+      .toBuffer(),
   );
-  const pixels = () =>
-    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
-  const [thumb, preview] = await Promise.all([
-    pixels().resize(within(PHOTO_SIDES.thumb)).jpeg({ quality: 80 }).toBuffer(),
-    isOwnPreview(image)
-      ? stripJpeg(image.bytes)
-      : pixels().jpeg({ quality: 82, optimiseCoding: false }).toBuffer(),
-  ]);
-  return { thumb, preview };
+  const sharp = await loadSharp();
+  return { thumb: await toThumb(sharp(preview)), preview };
 }
 
 export async function renderFull(image: Image): Promise<Buffer> {
