@@ -1,15 +1,21 @@
 import { problemSchema } from '@dermomap/core';
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { version } from '../../../../package.json';
 import type { App } from './types';
 
-const problem = { description: 'A problem', content: { 'application/problem+json': { schema: problemSchema } } };
+const problem = {
+  description: 'A problem',
+  content: { 'application/problem+json': { schema: problemSchema } },
+};
+
+const file = { description: 'A file', content: { '*/*': { schema: z.unknown() } } };
 
 /** Adds what every route shares: its access rule, and the problem document. */
 const describeRoute: SwaggerTransform = (route) => {
   const access = route.route.config?.access;
-  const { response = { 200: { description: 'Success', content: {} } }, ...rest } = route.schema ?? {};
+  const { response = { 200: file }, ...rest } = route.schema ?? {};
   const schema = {
     ...rest,
     response: { ...(response as object), default: problem },

@@ -41,6 +41,13 @@ export function tinyJpeg() {
     .toBuffer();
 }
 
+export function uploadForm(photoId: string, bytes: Buffer) {
+  const form = new FormData();
+  form.set('photo_id', photoId);
+  form.set('file', new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
+  return form;
+}
+
 /** The answer's body, when the test only needs the call to have worked. */
 export function ok(answer: Answer) {
   if (answer.status >= 300) throw new Error(`Expected success, got ${answer.status}: ${answer.bytes}`);
@@ -95,10 +102,7 @@ export class Client {
   }
 
   upload(photoId: string, bytes: Buffer, url = '/media') {
-    const form = new FormData();
-    form.set('photo_id', photoId);
-    form.set('file', new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
-    return this.post(url, form);
+    return this.post(url, uploadForm(photoId, bytes));
   }
 
   addPatient(fields: Partial<WriteBody<'patient.create'>> = {}) {

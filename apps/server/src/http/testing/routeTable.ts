@@ -1,0 +1,4 @@
+import { RECORD_ROUTES } from './recordRoutes';
+
+/** Who may call each route, written out apart from the code that decides it. Every route needs an entry. */
+export const ROUTE_TABLE = { ...RECORD_ROUTES };
