@@ -9,9 +9,12 @@ export type ThemePreference = Scheme | 'auto';
 /** This device's settings. They are stored unencrypted, so nothing about a patient belongs here. */
 export interface Preferences {
   theme: ThemePreference;
+  lock: boolean;
+  /** Minutes without use before the app locks. */
+  lockMinutes: number;
 }
 
-const DEFAULTS: Preferences = { theme: 'auto' };
+const DEFAULTS: Preferences = { theme: 'auto', lock: false, lockMinutes: 5 };
 
 export const usePreferences = create<Preferences>()(
   persist(() => DEFAULTS, { name: 'preferences', storage: createJSONStorage(() => AsyncStorage) }),

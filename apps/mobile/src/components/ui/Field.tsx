@@ -1,5 +1,6 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { noteActivity } from '@/state/activity';
 import { useTheme } from '@/state/theme';
 import { IconButton } from './Button';
 import { FieldFrame, useFieldStyles, type Labelled } from './FieldFrame';
@@ -49,6 +50,7 @@ export function Field({
           cursorColor={colors.accent}
           secureTextEntry={secureTextEntry && !revealed}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
+          onChange={noteActivity}
           {...input}
           onFocus={(event) => {
             setFocused(true);
