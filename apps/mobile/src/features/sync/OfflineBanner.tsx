@@ -1,0 +1,108 @@
+import { countOf } from '@dermomap/core';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Text, themedStyles, Touchable, type IconName } from '@/components/ui';
+import { size, space, type ColorName } from '@/constants';
+import { routes } from '@/constants/routes';
+import { useOnline, useSession } from '@/state';
+import { useOutboxCounts } from '@/state/outbox';
+
+interface Message {
+  text: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+/** Sending that ends sooner than this is not worth moving the screen for. */
+const SLOW_MS = 8_000;
+
+function useLasting(condition: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLasted(true), SLOW_MS);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [condition]);
+  return condition && lasted;
+}
+
+function useMessage(): Message | undefined {
+  const online = useOnline();
+  const { status } = useSession();
+  const { waiting, held } = useOutboxCounts();
+  const slow = useLasting(waiting > 0);
+  if (held > 0) {
+    const text = `${online ? '' : 'Offline. '}${countOf(held, 'change')} could not be saved`;
+    return { text, icon: 'alert-circle-outline', color: 'error' };
+  }
+  if (!online) {
+    const idle =
+      status === 'signed_in' ? 'Your work is saved on this device' : 'The server cannot be reached';
+    const text = `Offline. ${waiting > 0 ? `${countOf(waiting, 'change')} waiting to upload` : idle}`;
+    return { text, icon: 'cloud-offline-outline', color: 'waiting' };
+  }
+  if (!slow) return undefined;
+  return {
+    text: `${countOf(waiting, 'change')} waiting to upload`,
+    icon: 'cloud-upload-outline',
+    color: 'waiting',
+  };
+}
+
+/** Says when the device is offline, or has work that is waiting or was refused. Wrap the navigator in it. */
+export function OfflineBanner({ children }: { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const message = useMessage();
+  const { workspace } = useSession();
+  const opens = usePathname() !== routes.sync() && workspace !== undefined;
+  const content = message && (
+    <>
+      <Icon name={message.icon} size={18} color={message.color} />
+      <Text variant="label" style={styles.text}>
+        {message.text}
+      </Text>
+      {opens && <Icon name="chevron-forward" size={16} color="secondary" />}
+    </>
+  );
+
+  return (
+    <>
+      <View role="status" aria-live="polite" style={message && [styles.banner, { paddingTop: insets.top }]}>
+        {content && opens ? (
+          <Touchable
+            aria-label={`${message.text}. Show uploads`}
+            onPress={() => router.push(routes.sync())}
+            style={styles.line}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          content && <View style={styles.line}>{content}</View>
+        )}
+      </View>
+      <SafeAreaInsetsContext value={message ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  banner: { backgroundColor: colors.well, borderBottomWidth: 1, borderColor: colors.hairline },
+  line: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.edge,
+    paddingVertical: space.xs,
+  },
+  text: { flexShrink: 1 },
+}));

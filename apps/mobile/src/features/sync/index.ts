@@ -1,0 +1,2 @@
+export * from './OfflineBanner';
+export * from './PendingIcon';

@@ -1,0 +1,97 @@
+import { problemSchema } from '@dermomap/core';
+import { ApiError, unreachable } from './errors';
+
+export interface Call {
+  method: string;
+  path: string;
+  /** Sent as JSON, unless it is bytes. */
+  body?: unknown;
+  headers?: Record<string, string>;
+  /** Resolves with a `Download` in place of parsed JSON. */
+  binary?: boolean;
+  timeoutMs?: number;
+}
+
+export interface Download {
+  bytes: Uint8Array;
+  type: string;
+}
+
+export interface TransportPorts {
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  /** Told after each call whether the server answered, and its clock if it gave it. */
+  onAnswer(answered: boolean, serverTime?: number): void;
+}
+
+const TIMEOUT_MS = 20_000;
+
+function parsed(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function errorOf(status: number, text: string): ApiError {
+  const problem = problemSchema.safeParse(parsed(text)).data;
+  if (problem) return new ApiError(status, problem.code, problem.detail, problem.errors);
+  // A proxy or a Wi-Fi login page answered, which says nothing about the request, except for its size.
+  if (status === 413) return new ApiError(status, 'too_large', 'This is larger than the server accepts.');
+  return new ApiError(status, 'bad_answer', `The server gave an unexpected answer (${status}). Try again.`);
+}
+
+async function contentOf(response: Response, binary = false): Promise<unknown> {
+  const type = response.headers.get('content-type') ?? '';
+  if (response.status === 204) return undefined;
+  if (response.ok && binary && !type.startsWith('text/html'))
+    return { bytes: new Uint8Array(await response.arrayBuffer()), type } satisfies Download;
+  const text = await response.text();
+  if (response.ok && text === '' && !type) return undefined;
+  const content = response.ok ? parsed(text) : undefined;
+  if (content === undefined) throw errorOf(response.status, text);
+  return content;
+}
+
+/** One HTTP exchange at a time limit. Every failure is an `ApiError`. */
+export class Transport {
+  private readonly open = new Set<AbortController>();
+
+  constructor(private readonly ports: TransportPorts) {}
+
+  async call(server: string, { method, path, body, headers, binary, timeoutMs }: Call): Promise<unknown> {
+    const json = body !== undefined && !(body instanceof Uint8Array);
+    const controller = new AbortController();
+    let late = false;
+    const timer = setTimeout(() => {
+      late = true;
+      controller.abort();
+    }, timeoutMs ?? TIMEOUT_MS);
+    this.open.add(controller);
+    try {
+      const response = await this.ports.fetch(server + path, {
+        method,
+        headers: { ...(json && { 'content-type': 'application/json' }), ...headers },
+        body: json ? JSON.stringify(body) : (body as BodyInit | undefined),
+        signal: controller.signal,
+      });
+      const content = await contentOf(response, binary);
+      this.ports.onAnswer(true, Date.parse(response.headers.get('date') ?? '') || undefined);
+      return content;
+    } catch (error) {
+      this.ports.onAnswer(error instanceof ApiError && error.code !== 'bad_answer');
+      if (error instanceof ApiError) throw error;
+      throw late
+        ? new ApiError(0, 'timeout', 'The server took too long to answer. Try again.')
+        : unreachable();
+    } finally {
+      clearTimeout(timer);
+      this.open.delete(controller);
+    }
+  }
+
+  /** Ends the calls under way. After a change of network they would hang until their time limit. */
+  abortAll(): void {
+    for (const controller of this.open) controller.abort();
+  }
+}

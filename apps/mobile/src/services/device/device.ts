@@ -1,0 +1,252 @@
+import { accountSchema, actorIn, hashOf, type Account, type Session } from '@dermomap/core';
+import { createStore } from 'zustand/vanilla';
+import { createApi, type Api } from '../api/client';
+import { ApiError } from '../api/errors';
+import { SignIn, type Tokens } from '../api/signIn';
+import { inTurn } from '../inTurn';
+import { Connection, type ConnectionPorts } from '../network/connection';
+import type { Disk, Keychain } from '../vault/ports';
+import { eraseDisk, KeyMissing, Vault } from '../vault/vault';
+import { openEngine, type Engine } from './engine';
+import { workspacesOf } from './workspaces';
+
+/** All that differs between a phone, a browser and a test. */
+export interface Platform extends ConnectionPorts {
+  openDisk(): Promise<Disk>;
+  keychain: Keychain;
+  newId(): string;
+  /** The server's address until another is chosen. */
+  server: string;
+  photoCacheBytes: number;
+}
+
+export interface DeviceState {
+  /** `key_missing` and `unreadable`: the stored data cannot be opened, for good or just now. */
+  status: 'opening' | 'key_missing' | 'unreadable' | 'signed_out' | 'signed_in';
+  server: string;
+  account?: Account;
+  /** One for each workspace. All of them send, whichever is on screen. */
+  engines: Engine[];
+  chosen?: Engine;
+  /** Why the last sign-in ended, if the user did not end it. */
+  ended?: 'expired' | 'deactivated';
+}
+
+interface Saved {
+  server?: string;
+  account?: Account;
+  workspace_id?: string;
+}
+
+const SAVED = 'sign-in';
+
+/** The sign-in on this device, and the data that it opens. It imports nothing of React Native. */
+export class Device {
+  readonly state;
+  readonly connection: Connection;
+  /** For calls made before signing in, or outside any practice. */
+  readonly api: Api;
+  private readonly turn = inTurn();
+  private opened: Vault | undefined;
+  private signIn: SignIn | undefined;
+
+  constructor(private readonly platform: Platform) {
+    this.state = createStore<DeviceState>(() => ({
+      status: 'opening',
+      server: platform.server,
+      engines: [],
+    }));
+    this.connection = new Connection(
+      platform,
+      () => this.now.server,
+      () => void this.resume(),
+    );
+    this.api = createApi((call) => this.signIn?.call(call) ?? this.connection.call(call));
+  }
+
+  /** Opens the stored data and resumes the outbox. It may be called again after a failure. */
+  start(): Promise<void> {
+    return this.turn(async () => {
+      if (this.opened) return;
+      const { openDisk, keychain } = this.platform;
+      try {
+        this.opened = await Vault.open(await openDisk(), keychain);
+        const [saved = {}, tokens] = await Promise.all([
+          this.vault.read<Saved>(SAVED),
+          keychain.loadTokens(),
+        ]);
+        this.state.setState({ server: saved.server ?? this.platform.server });
+        if (!saved.account || !tokens) return this.state.setState({ status: 'signed_out' });
+        this.signIn = this.signInWith(JSON.parse(tokens));
+        await this.admit(saved.account, saved.workspace_id);
+      } catch (error) {
+        this.opened = this.signIn = undefined;
+        this.state.setState({ status: error instanceof KeyMissing ? 'key_missing' : 'unreadable' });
+      }
+    });
+  }
+
+  /** Gives up data whose key is lost. */
+  async eraseAndStart(): Promise<void> {
+    await eraseDisk(await this.platform.openDisk());
+    await this.platform.keychain.saveTokens(undefined);
+    await this.start();
+  }
+
+  /** Takes a session from the server. Another user's unsent work stays on the device, closed, for them. */
+  startSession(session: Session, workspaceId?: string): Promise<void> {
+    return this.turn(async () => {
+      const { account, chosen } = this.now;
+      const sameUser = account?.user.id === session.user.id;
+      if (account && !sameUser) await this.leave('expired');
+      await this.saveTokens(session);
+      if (this.signIn) this.signIn.replace(session);
+      else this.signIn = this.signInWith(session);
+      await this.admit(
+        accountSchema.parse(session),
+        workspaceId ?? (sameUser ? chosen?.workspace.id : undefined),
+      );
+    });
+  }
+
+  /** Fetches the account again, after a role, a name or a link has changed. */
+  async refreshAccount(): Promise<void> {
+    const { signIn } = this;
+    if (!signIn) return;
+    const account = accountSchema.parse(await signIn.call({ method: 'GET', path: '/auth/me' }));
+    await this.whileSignedIn(signIn, () => this.update(account));
+  }
+
+  chooseWorkspace(id: string): Promise<void> {
+    return this.turn(async () => this.now.account && this.admit(this.now.account, id));
+  }
+
+  /** Tokens and data belong to one server, so a change of server ends the sign-in. */
+  setServer(server: string): Promise<void> {
+    return this.turn(async () => {
+      if (server === this.now.server) return;
+      if (this.now.account) await this.leave('expired');
+      await this.vault.commit({ [SAVED]: { server } satisfies Saved });
+      this.state.setState({ server, ended: undefined });
+    });
+  }
+
+  /** Clears all that the device holds for this user, unsent work included. */
+  signOut(): Promise<void> {
+    // Offline, the server is not told. The tokens are erased here either way.
+    this.signIn?.call({ method: 'POST', path: '/auth/logout', body: {} }).catch(() => undefined);
+    return this.turn(() => this.leave());
+  }
+
+  /** Tries everything that is waiting: on launch, on reconnecting and on coming to the foreground. */
+  async resume(): Promise<void> {
+    await Promise.all(this.now.engines.map((engine) => engine.resume()));
+  }
+
+  /** Stops all sending and storing, as closing the app does. */
+  stop(): void {
+    for (const engine of this.now.engines) engine.close();
+    this.opened?.close();
+    this.signIn = undefined;
+    this.connection.stop();
+  }
+
+  private get now(): DeviceState {
+    return this.state.getState();
+  }
+
+  private get vault(): Vault {
+    if (!this.opened) throw new Error('The storage on this device is not open.');
+    return this.opened;
+  }
+
+  private vaultOf({ user }: Account): Vault {
+    return this.vault.within(hashOf([this.now.server, user.id]).slice(0, 24));
+  }
+
+  private saveTokens({ token, refresh_token }: Tokens): Promise<void> {
+    return this.platform.keychain.saveTokens(JSON.stringify({ token, refresh_token }));
+  }
+
+  private whileSignedIn(signIn: SignIn, task: () => Promise<void>): Promise<void> {
+    return this.turn(async () => (signIn === this.signIn ? task() : undefined));
+  }
+
+  private signInWith(tokens: Tokens): SignIn {
+    const { server } = this.now;
+    const signIn: SignIn = new SignIn(tokens, {
+      exchange: (call) => this.connection.call(call, server),
+      onRenewed: (session) =>
+        this.whileSignedIn(signIn, async () => {
+          await this.saveTokens(session);
+          await this.update(accountSchema.parse(session));
+        }),
+      onDenied: (code, practiceId) => void this.whileSignedIn(signIn, () => this.denied(code, practiceId)),
+    });
+    return signIn;
+  }
+
+  private async denied(code: string, practiceId: string | undefined): Promise<void> {
+    const { account } = this.now;
+    if (code !== 'deactivated') return this.leave('expired');
+    if (!account || !practiceId) return this.leave('deactivated');
+    const elsewhere = (held: { practice_id: string }): boolean => held.practice_id !== practiceId;
+    const { memberships, companions } = account;
+    await this.update({
+      ...account,
+      memberships: memberships.filter(elsewhere),
+      companions: companions.filter(elsewhere),
+    });
+  }
+
+  private async update(account: Account): Promise<void> {
+    if (workspacesOf(account).length === 0) return this.leave('deactivated');
+    if (hashOf(account) !== hashOf(this.now.account))
+      await this.admit(account, this.now.chosen?.workspace.id);
+  }
+
+  /** Opens the account's workspaces, and clears those that it no longer has. */
+  private async admit(account: Account, workspaceId: string | undefined): Promise<void> {
+    const { signIn, platform, connection } = this;
+    const { server, engines: before } = this.now;
+    const vault = this.vaultOf(account);
+    const workspaces = workspacesOf(account);
+    const engines = await Promise.all(
+      workspaces.map(async (workspace) => {
+        const actor = actorIn(account, workspace.practice_id);
+        const open = before.find((engine) => engine.workspace.id === workspace.id);
+        if (open && hashOf(open.store.held.actor) !== hashOf(actor)) open.store.state.setState({ actor });
+        if (open) return hashOf(open.workspace) === hashOf(workspace) ? open : { ...open, workspace };
+        const api = createApi(async (call) => {
+          if (signIn && signIn === this.signIn) return signIn.call(call, workspace.practice_id);
+          throw new ApiError(401, 'unauthenticated', 'You are signed out.');
+        });
+        const ports = { ...platform, api, now: () => connection.serverTime() };
+        return openEngine(vault.within(workspace.id), workspace, actor, ports);
+      }),
+    );
+    const ids = workspaces.map(({ id }) => id);
+    const chosen = engines.length === 1 ? engines[0] : engines[ids.indexOf(workspaceId ?? '')];
+    await this.vault.commit({
+      [SAVED]: { server, account, workspace_id: chosen?.workspace.id } satisfies Saved,
+    });
+    this.state.setState({ status: 'signed_in', account, engines, chosen, ended: undefined });
+
+    for (const engine of before) if (!ids.includes(engine.workspace.id)) engine.close();
+    const known = (await vault.read<string[]>('workspaces')) ?? [];
+    for (const id of known) if (!ids.includes(id)) await vault.within(id).erase();
+    if (known.join() !== ids.join()) await vault.commit({ workspaces: ids });
+    void this.resume();
+  }
+
+  /** Ends the sign-in. After an expiry the user's data stays, encrypted, until they sign in again. */
+  private async leave(ended?: DeviceState['ended']): Promise<void> {
+    const { account, engines, server } = this.now;
+    this.signIn = undefined;
+    for (const engine of engines) engine.close();
+    await this.platform.keychain.saveTokens(undefined);
+    await this.vault.commit({ [SAVED]: { server } satisfies Saved });
+    if (account && ended !== 'expired') await this.vaultOf(account).erase();
+    this.state.setState({ status: 'signed_out', account: undefined, engines: [], chosen: undefined, ended });
+  }
+}

@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useEngine } from './engine';
+import { queryClient } from './queryClient';
+
+export interface LocalDraft<Value> {
+  /** Undefined until it is loaded, and when there is none. */
+  draft: Value | undefined;
+  loaded: boolean;
+  /** Cheap enough for each keystroke. Rejects if the device cannot store it. */
+  save(value: Value): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/**
+ * Unfinished input, encrypted on this device for this user and workspace. It survives closing the app.
+ * The value is JSON, and may hold `Uint8Array`s, such as photos not yet sent.
+ */
+export function useLocalDraft<Value>(key: string): LocalDraft<Value> {
+  const { scope, drafts } = useEngine();
+  const { data, isPending } = useQuery({
+    queryKey: [scope, 'draft', key],
+    queryFn: async () => ({ value: await drafts.read<Value>(key) }),
+    staleTime: 'static',
+    structuralSharing: false,
+    gcTime: 0,
+  });
+  const save = useCallback(
+    (value?: Value) => {
+      const queryKey = [scope, 'draft', key];
+      // A read still under way would bring back the older value.
+      void queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
+      queryClient.setQueryData(queryKey, { value });
+      return drafts.write(key, value);
+    },
+    [scope, drafts, key],
+  );
+  return { draft: data?.value, loaded: !isPending, save, clear: useCallback(() => save(), [save]) };
+}
