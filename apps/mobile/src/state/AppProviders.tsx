@@ -8,12 +8,16 @@ import { device } from '@/services/device';
 import type { Engine } from '@/services/device/engine';
 import { sweepPlainFiles } from '@/services/files';
 import { watchSystem } from '@/services/network/watch';
+import { claimPage } from '@/services/page';
 import { queryClient } from './queryClient';
 
 const KEPT_MS = 30 * 86_400_000;
 
 function launch(): () => void {
-  void device.start();
+  void claimPage(() => device.stop()).then((claim) => {
+    if (claim === 'owned') return device.start();
+    device.state.setState({ status: claim });
+  });
   sweepPlainFiles();
   const stops = [
     watchSystem({

@@ -1,8 +1,14 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createStore } from 'zustand/vanilla';
-import { device } from '@/services/device';
+import { device, newId } from '@/services/device';
+import { fileIntoNewDraft } from '@/services/outbox/filing';
+import type { Item } from '@/services/outbox/items';
+import type { Setback } from '@/services/outbox/lane';
+import { noticesOf, photoWorkIn, withChartNumber, type HeldNotice } from '@/services/outbox/notices';
 import type { Held } from '@/services/replica/copies';
+import { useEngine, useHeld } from './engine';
 
 const NO_WORKSPACE = createStore<Pick<Held, 'items'>>(() => ({ items: [] }));
 
@@ -16,4 +22,43 @@ export function useOutboxCounts(): { waiting: number; held: number } {
       return { waiting: items.length - held, held };
     }),
   );
+}
+
+export interface OutboxState {
+  waiting: Item[];
+  notices: HeldNotice[];
+  setbacks: Record<string, Setback | undefined>;
+  sendNow(): Promise<void>;
+  setAside(item: Item): Promise<void>;
+  retry(notice: HeldNotice): Promise<void>;
+  discard(notice: HeldNotice): Promise<void>;
+  correctChartNumber(notice: HeldNotice, chartNo: string): Promise<void>;
+  /** The notice keeps its photos, which an addendum cannot hold. */
+  fileAsAddendum(notice: HeldNotice, text: string): Promise<void>;
+  /** Resolves with the new draft's id. */
+  fileIntoNewDraft(notice: HeldNotice): Promise<string>;
+}
+
+/** The open workspace's unsent work, and what can be done about it. */
+export function useOutbox(): OutboxState {
+  const engine = useEngine();
+  const { outbox } = engine;
+  const all = useHeld((held) => held.items);
+  return {
+    ...useMemo(() => ({ waiting: all.filter((item) => !item.hold), notices: noticesOf(all) }), [all]),
+    setbacks: useStore(outbox.setbacks),
+    sendNow: () => outbox.restart(),
+    setAside: (item) => outbox.setAside(item),
+    retry: ({ items }) => outbox.retry(items),
+    discard: ({ items }) => outbox.discard(items),
+    correctChartNumber: (notice, chartNo) =>
+      outbox.retry(notice.items, withChartNumber(notice, chartNo, newId)),
+    fileAsAddendum({ first, items }, text) {
+      const body = { encounter_id: first.subject.encounter_id ?? '', text };
+      const kept = photoWorkIn(items);
+      const filed = items.filter((item) => !kept.includes(item));
+      return outbox.submit([{ kind: 'addendum.create', id: newId(), body }], [], filed);
+    },
+    fileIntoNewDraft: (notice) => fileIntoNewDraft(engine, notice, newId),
+  };
 }

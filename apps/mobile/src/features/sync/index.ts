@@ -1,2 +1,3 @@
 export * from './OfflineBanner';
 export * from './PendingIcon';
+export * from './StorageScreen';

@@ -22,7 +22,7 @@ export interface Platform extends ConnectionPorts {
 
 export interface DeviceState {
   /** `key_missing` and `unreadable`: the stored data cannot be opened, for good or just now. */
-  status: 'opening' | 'key_missing' | 'unreadable' | 'signed_out' | 'signed_in';
+  status: 'opening' | 'key_missing' | 'unreadable' | 'other_tab' | 'insecure' | 'signed_out' | 'signed_in';
   server: string;
   account?: Account;
   /** One for each workspace. All of them send, whichever is on screen. */

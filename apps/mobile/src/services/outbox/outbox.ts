@@ -65,6 +65,8 @@ export class Outbox {
     await this.change(async (held) => {
       const dropped = [...replacing, ...supersededBy(writes, held.items)];
       const kept = held.items.filter(({ key }) => !dropped.some((item) => item.key === key));
+      if (replacing.some(({ key }) => !held.items.some((item) => item.key === key)))
+        throw new Error('That work has already been filed.');
       const put = itemsFor({ ...held, items: kept }, writes, this.ports.now(), this.ports.newId);
       const files = put
         .flatMap((item) => item.photo_ids)
@@ -78,11 +80,13 @@ export class Outbox {
     });
   }
 
-  /** Queues held items again in their old places. */
-  retry(items: readonly Item[]): Promise<void> {
-    return this.change(() => ({ put: items.map((item) => ({ ...item, hold: undefined })) })).then(() => {
-      void this.restart();
-    });
+  /** Queues held items again in their old places, as they are or corrected. */
+  async retry(items: readonly Item[], corrected = items): Promise<void> {
+    await this.change(() => ({
+      remove: items,
+      put: corrected.map((item) => ({ ...item, hold: undefined })),
+    }));
+    void this.restart();
   }
 
   /** Holds an item that keeps failing, so that the writes behind it can go. */
