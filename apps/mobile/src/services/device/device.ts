@@ -236,6 +236,7 @@ export class Device {
     const known = (await vault.read<string[]>('workspaces')) ?? [];
     for (const id of known) if (!ids.includes(id)) await vault.within(id).erase();
     if (known.join() !== ids.join()) await vault.commit({ workspaces: ids });
+    await Promise.all(engines.map((engine) => engine.dropForbidden()));
     void this.resume();
   }
 

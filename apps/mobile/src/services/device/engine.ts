@@ -34,6 +34,8 @@ export interface Engine {
   drafts: Drafts;
   /** Fetches the photos that this patient's next visit needs offline. */
   prefetch(patientId: string): Promise<void>;
+  /** Clears the charts and photos of a member whose role no longer includes them. */
+  dropForbidden(): Promise<void>;
   /** Tries everything that is waiting, at once. */
   resume(): Promise<void>;
   close(): void;
@@ -77,6 +79,12 @@ export async function openEngine(
       });
       prefetching.set(patientId, run);
       return run;
+    },
+    async dropForbidden() {
+      const ids = companion || can(store.held.actor, 'view_record') ? [] : await store.storedPatientIds();
+      if (ids.length === 0) return;
+      await fetcher.forget(ids);
+      await store.update(() => ({ rosterToken: '' }));
     },
     async resume() {
       await Promise.all([outbox.restart(), views.send()]);

@@ -1,0 +1,151 @@
+import { Refusal, signingDigest, sortedBy, type Chart, type Write } from '@dermomap/core';
+import { expect } from 'vitest';
+import { seeded } from '../../apps/server/src/demo/drawing/random';
+import type { TestPractice, TestServer } from '../../apps/server/src/testing';
+import { offline, problem, TestDevice, type Network } from './device';
+
+const STEPS = 24;
+
+/** What a signature fixes: the reviewed content, and which rows are in the encounter. */
+function signedContent(chart: Chart, id: string) {
+  const { global_photos, close_ups, density_entries, score_entries } = chart;
+  const rows = [...global_photos, ...close_ups, ...density_entries, ...score_entries];
+  return [signingDigest(chart, id), rows.flatMap((row) => (row.encounter_id === id ? row.id : [])).sort()];
+}
+
+function inOrder(chart: Chart) {
+  return Object.entries(chart)
+    .map(([name, rows]) => [
+      name,
+      Array.isArray(rows) ? sortedBy<{ id: string }>(rows, ({ id }) => id) : rows,
+    ])
+    .sort();
+}
+
+/** One thing that a user does with the chart as their device shows it. Returns nothing when it does not apply. */
+function act(phone: TestDevice, patient_id: string, random: () => number, label: string) {
+  const pick = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
+  const { chart } = phone.view(patient_id);
+  const draft = pick(chart.encounters.filter(({ state }) => state === 'draft'));
+  const signed = pick(chart.encounters.filter(({ state }) => state === 'signed'));
+  const newEncounter = () => phone.add('encounter.create', { patient_id, date: '2026-03-02' });
+  if (!draft) return newEncounter();
+  const photo = pick(chart.global_photos.filter((row) => row.encounter_id === draft.id));
+  const closeUp = pick(chart.close_ups.filter((row) => row.encounter_id === draft.id));
+  const notes = () => phone.write('encounter.update', draft.id, { notes: label, seen_notes: draft.notes });
+  const capture = () => phone.addPhoto(draft.id, pick(['vertex', 'left'] as const));
+  return pick<() => Promise<unknown> | undefined>([
+    newEncounter,
+    notes,
+    notes,
+    capture,
+    () => (photo ? phone.addCloseUp(patient_id, draft.id, photo.id, photo.angle_code) : capture()),
+    () => closeUp && phone.add('density.create', { closeup_id: closeUp.id, hairs_per_cm2: 100 }),
+    () => phone.addScore(draft.id, photo && [photo.id]),
+    () => phone.sign(patient_id, draft.id),
+    () => phone.sign(patient_id, draft.id).then(() => phone.write('encounter.release', draft.id)),
+    () => signed && phone.add('addendum.create', { encounter_id: signed.id, text: label }),
+  ])!();
+}
+
+/** Three devices work on one patient through a bad network. Afterwards nothing may be lost, doubled or in dispute. */
+export async function runSchedule(server: TestServer, practice: TestPractice, seed: number) {
+  const random = seeded(seed);
+  const { clinician, staff } = practice;
+  const patient = await clinician.addPatient();
+  await clinician.addEncounter(patient);
+  const users = [clinician, clinician, staff];
+  const phones = await Promise.all(users.map((user) => TestDevice.signedIn(server, user)));
+  const queued = new Map<string, Write>();
+  const atSigning = new Map<string, unknown>();
+  const echoes: (() => Promise<unknown>)[] = [];
+
+  const watched: Network = async ({ url }, pass) => {
+    const response = await pass();
+    const id = /^\/encounters\/(.+)\/sign$/.exec(url)?.[1];
+    if (id && response.ok && !atSigning.has(id))
+      atSigning.set(id, signedContent(await clinician.chart(patient), id));
+    return response;
+  };
+  const flaky =
+    (chance: () => number): Network =>
+    async (request, direct) => {
+      const pass = () => watched(request, direct);
+      const roll = chance();
+      if (roll < 0.1) return offline(request, pass);
+      if (roll < 0.2) return pass().then(() => offline(request, pass));
+      if (roll < 0.25) return problem(503, 'busy');
+      if (roll < 0.3) return pass().then(() => problem(502, 'bad_gateway'));
+      if (roll < 0.35) await pass();
+      else if (roll < 0.4) echoes.push(pass);
+      return pass();
+    };
+
+  const networks = phones.map((_, index) => flaky(seeded(seed * 4 + index + 1)));
+  for (const [index, phone] of phones.entries()) {
+    await phone.open(patient.id);
+    phone.network = networks[index]!;
+  }
+  const watch = (phone: TestDevice) =>
+    phone.engine.store.state.subscribe(({ items }) => {
+      for (const { lane, key, write } of items) if (lane === 'record') queued.set(key, write);
+    });
+  phones.forEach(watch);
+
+  for (let step = 0; step < STEPS; step++) {
+    const index = Math.floor(random() * phones.length);
+    const [phone, roll] = [phones[index]!, random()];
+    if (roll < 0.58) {
+      await act(phone, patient.id, random, `Step ${step}`)?.catch((error: unknown) => {
+        if (!(error instanceof Refusal)) throw error;
+      });
+    } else if (roll < 0.68) phone.network = phone.network === offline ? networks[index]! : offline;
+    else if (roll < 0.78) await phone.wait(35_000);
+    else if (roll < 0.86) await phone.engine.fetcher.patient(patient.id).catch(() => undefined);
+    else if (roll < 0.9) await echoes.shift()?.();
+    else {
+      if (roll < 0.95) phone.secrets.tokens = undefined;
+      await phone.launch();
+      if (phone.state.status === 'signed_out') await phone.signIn(users[index]!);
+      await phone.engine.store.load([patient.id]);
+      watch(phone);
+    }
+  }
+
+  // A release on one device may wait for a file on another, hence two rounds.
+  for (const phone of phones) phone.network = watched;
+  for (const phone of [...phones, ...phones]) await phone.device.resume();
+  for (const echo of echoes) await echo();
+  const chart: Chart = await clinician.chart(patient);
+  const left = phones.flatMap((phone) => phone.items);
+  expect(left.filter((item) => !item.hold || item.lane === 'file')).toEqual([]);
+
+  // The audit log says how often each write took effect. A release of what is released changes nothing.
+  const stored = [...queued].flatMap(([key, write]) => (left.some((item) => item.key === key) ? [] : write));
+  const events = await server.services.db
+    .selectFrom('audit_events')
+    .selectAll()
+    .where('entity_id', 'in', [patient.id, ...[...queued.values()].map(({ id }) => id)])
+    .execute();
+  for (const { kind, id } of queued.values()) {
+    const verb = kind.split('.')[1];
+    const wanted = stored.filter((write) => write.kind === kind && write.id === id).length;
+    const found = events.filter((event) => event.entity_id === id && event.action === verb).length;
+    expect(found, `${kind} ${id}`).toBe(verb === 'release' ? Math.min(wanted, 1) : wanted);
+  }
+  expect(
+    [...chart.global_photos, ...chart.close_ups].filter((photo) => photo.upload_state !== 'stored'),
+  ).toEqual([]);
+  for (const { photo_ids, key } of left) {
+    const { photos } = phones.find((phone) => phone.items.some((item) => item.key === key))!.engine;
+    for (const id of photo_ids) expect(await photos.original(id), 'a held photo').toBeDefined();
+  }
+  for (const [id, content] of atSigning) expect(signedContent(chart, id)).toEqual(content);
+  for (const phone of phones) {
+    await phone.engine.fetcher.patient(patient.id);
+    expect(inOrder(phone.view(patient.id).chart)).toEqual(inOrder(chart));
+    phone.device.stop();
+  }
+  server.logs.length = 0;
+  return { stored: stored.length, held: left.length, signed: atSigning.size };
+}
