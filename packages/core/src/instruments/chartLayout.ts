@@ -44,7 +44,7 @@ function dateTicks(first: string, last: string, room: number): { date: string; l
   };
   const start = parseISO(first);
   if (days < 70) return walk((index) => addDays(start, index * Math.ceil(days / (most - 1))), 'd MMM');
-  const step = MONTH_STEPS.find((months) => days / 30.4 / months <= most) ?? 1200;
+  const step = MONTH_STEPS.find((months) => days / 30.5 / months <= most) ?? 1200;
   return walk((index) => addMonths(startOfYear(start), index * step), step < 12 ? 'MMM yyyy' : 'yyyy');
 }
 

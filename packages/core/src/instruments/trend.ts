@@ -2,7 +2,7 @@ import { sortedBy } from '../lists';
 import type { Chart, ScoreEntry } from '../records/chart';
 import { baselineOf, type Baseline } from '../views/baseline';
 import { visitsOf, type Visit, type VisitScore } from '../views/visits';
-import { itemsOfGroup, rangeOf, subtotalOf } from './breakdown';
+import { itemsOfGroup, rangeOf, subtotalOf, withUnit } from './breakdown';
 import { findVersion, type Definition } from './definition';
 import { BUILT_IN_DEFINITIONS } from './definitions';
 
@@ -51,6 +51,10 @@ export interface TrendView {
   /** Null where values are shown as entered. */
   decimals: number | null;
   series: Series[];
+}
+
+export function formatValue({ decimals, unit }: TrendView, value: number): string {
+  return withUnit(decimals === null ? value : value.toFixed(decimals), unit);
 }
 
 export function markOf(visit: Pick<Visit, 'source' | 'state'>): TrendMark {

@@ -1,1 +1,3 @@
+export * from './AssessmentsPanel';
 export * from './ResultRing';
+export { useUnsavedScores } from './useUnsavedScores';

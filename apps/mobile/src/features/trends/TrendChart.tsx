@@ -2,10 +2,10 @@ import {
   baselineName,
   countOf,
   formatDate,
+  formatValue,
   layOutChart,
   nearestScoreId,
   viewsOf,
-  withUnit,
   type SeriesValue,
   type Trend,
   type TrendLabel,
@@ -37,8 +37,7 @@ const MARGIN = { left: 32, right: 4, top: 24, bottom: 28 };
 const CROWDED = 30;
 
 function inWords(trend: Trend, view: TrendView): string {
-  const said = ({ value, date }: SeriesValue): string =>
-    `${withUnit(view.decimals === null ? value : value.toFixed(view.decimals), view.unit)} on ${formatDate(date)}`;
+  const said = ({ value, date }: SeriesValue): string => `${formatValue(view, value)} on ${formatDate(date)}`;
   const lines = view.series.map(({ label, values }) => {
     const ends = values.filter((_, index) => index === 0 || index === values.length - 1);
     return `${label}, ${countOf(values.length, 'value')}: ${ends.map(said).join(' to ')}.`;

@@ -1,1 +1,2 @@
+export * from './TrendCards';
 export * from './TrendChart';

@@ -1,0 +1,99 @@
+import { parseOrRefuse, Refusal, reviseDefinition, revisionInput, type Instrument } from '@dermomap/core';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  Field,
+  messageOf,
+  Notice,
+  Screen,
+  Text,
+  useConfirm,
+  useLeaveGuard,
+  useToast,
+} from '@/components/ui';
+import { RevisionFields, type TypedRevision } from './RevisionFields';
+import { useInstrumentAction } from './useInstrumentAction';
+
+const UNCHANGED: TypedRevision = { reason: '', points: {}, bands: {} };
+
+/** The clinical lead's correction of points or bands, which becomes the next version. */
+export function ReviseScreen({
+  instrument,
+  onClose,
+}: {
+  instrument: Instrument;
+  onClose: () => void;
+}): ReactElement {
+  const [revision, setRevision] = useState(UNCHANGED);
+  const [failure, setFailure] = useState<unknown>();
+  const { act, busy } = useInstrumentAction(instrument);
+  const confirm = useConfirm();
+  const toast = useToast();
+  const dirty = revision !== UNCHANGED;
+  useLeaveGuard(dirty);
+  const faults = failure instanceof Refusal ? failure.errors : [];
+  const errors = Object.fromEntries(faults.map(({ field, message }) => [field, message]));
+  const nextVersion = Number(instrument.version) + 1;
+
+  async function save(): Promise<void> {
+    try {
+      const { range_min, range_max } = reviseDefinition(
+        instrument,
+        parseOrRefuse(revisionInput, revision),
+        '',
+      );
+      setFailure(undefined);
+      const message = `Its totals will run from ${range_min} to ${range_max}. A version cannot be removed, and is used only once it is approved.`;
+      if (
+        !(await confirm({ title: `Save as version ${nextVersion}?`, message, confirmLabel: 'Save version' }))
+      )
+        return;
+      await act('revise', revision);
+      toast(`Version ${nextVersion} saved. Try it, then approve it.`);
+      onClose();
+    } catch (error) {
+      setFailure(error);
+    }
+  }
+  async function close(): Promise<void> {
+    if (
+      !dirty ||
+      (await confirm({
+        title: 'Discard your corrections?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        danger: true,
+      }))
+    )
+      onClose();
+  }
+
+  return (
+    <Screen
+      title={`Correct ${instrument.name}`}
+      subtitle={`From version ${instrument.version}`}
+      back={() => void close()}
+      footer={
+        <>
+          {failure !== undefined && (
+            <Notice tone="error" message={faults[0]?.message ?? messageOf(failure)} />
+          )}
+          <Button label={`Save as version ${nextVersion}`} busy={busy} onPress={() => void save()} />
+        </>
+      }
+    >
+      <Text color="secondary">
+        Points can be decimals or fractions, such as 0.5 or 1/3. Earlier scores keep their version, and are
+        not compared with scores of the new one.
+      </Text>
+      <Field
+        label="Reason"
+        hint="Shown with the definition, and in reports"
+        value={revision.reason}
+        error={errors.reason}
+        onChangeText={(reason) => setRevision({ ...revision, reason })}
+      />
+      <RevisionFields definition={instrument} revision={revision} errors={errors} onChange={setRevision} />
+    </Screen>
+  );
+}

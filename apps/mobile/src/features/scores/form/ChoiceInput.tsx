@@ -1,0 +1,45 @@
+import type { ChoiceItem } from '@dermomap/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Choice, Text } from '@/components/ui';
+import { radius, space } from '@/constants';
+import { digitKeys } from './keys';
+import type { Answers } from './useAnswers';
+
+interface ChoiceInputProps extends Pick<Answers, 'answer' | 'focusRef' | 'focusAfter'> {
+  item: ChoiceItem;
+  value: number | undefined;
+}
+
+/** One tap answers and a second takes the answer back. A digit key answers and moves on. */
+export const ChoiceInput = memo(function ChoiceInput({
+  item,
+  value,
+  answer,
+  focusRef,
+  focusAfter,
+}: ChoiceInputProps): ReactElement {
+  const keys = digitKeys((digit) => {
+    if (!item.options.some((option) => option.value === digit)) return;
+    answer(item.id, `${digit}`);
+    focusAfter(item.id);
+  });
+  return (
+    <View ref={focusRef(item.id)} {...keys} style={styles.item}>
+      <Text variant="strong" aria-hidden>
+        {item.label}
+      </Text>
+      <Choice
+        label={item.label}
+        hideLabel
+        options={item.options}
+        value={value}
+        onChange={(chosen) => answer(item.id, chosen === value ? '' : `${chosen}`)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  item: { gap: space.sm, borderRadius: radius.field / 2, outlineOffset: 6 },
+});

@@ -1,0 +1,50 @@
+import { blankItems, resultOf, type Definition, type Item } from '@dermomap/core';
+import { useMemo, useRef } from 'react';
+import { readTyped, type Entry, type Reading } from './entry';
+
+export interface Focusable {
+  focus(): void;
+}
+
+/** What the inputs of any instrument need, whether a patient is being scored or a definition tried. */
+export interface Answers extends Reading {
+  definition: Definition;
+  typed: Entry['typed'];
+  result: number | null;
+  blank: Item[];
+  answer(itemId: string, text: string): void;
+  /** A ref for an item's input or, given `FINISH`, for what ends the form. */
+  focusRef(id: string): (target: Focusable | null) => void;
+  focus(id: string): void;
+  focusAfter(itemId: string): void;
+}
+
+export const FINISH = 'finish';
+
+export function useAnswers(
+  definition: Definition,
+  typed: Entry['typed'],
+  answer: Answers['answer'],
+): Answers {
+  const targets = useRef(new Map<string, Focusable | null>());
+  const focusing = useMemo(() => {
+    const order = [...definition.items.map(({ id }) => id), FINISH];
+    const focus = (id: string): void => targets.current.get(id)?.focus();
+    return {
+      focus,
+      focusRef: (id: string) => (target: Focusable | null) => void targets.current.set(id, target),
+      focusAfter: (itemId: string) => focus(order[order.indexOf(itemId) + 1] ?? FINISH),
+    };
+  }, [definition]);
+  const reading = useMemo(() => readTyped(definition, typed), [definition, typed]);
+  const { inputs } = reading;
+  return {
+    ...reading,
+    ...focusing,
+    definition,
+    typed,
+    answer,
+    result: resultOf(definition, inputs),
+    blank: blankItems(definition, inputs),
+  };
+}
