@@ -57,11 +57,16 @@ export async function buildApp(services: Services, logStream?: LogStream): Promi
     requestTimeout: 15 * 60_000,
     // A HEAD would run the handler, and so audit a view or an export that never happened.
     exposeHeadRoutes: false,
+    // Given here, they spare the start from loading Fastify's own compilers, whose types they do not fit.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: () => validatorCompiler,
+        buildSerializer: () => serializerCompiler,
+      } as never,
+    },
     frameworkErrors: (error, request, reply) => void sendProblem(error, request, reply),
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   acceptJson(app);
   await secureHeaders(app, services.config);

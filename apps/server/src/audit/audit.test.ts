@@ -35,10 +35,18 @@ test("a write that names another practice's record is not found, and is audited 
   expect(await search(`entity_id=${patient.id}`, other.admin)).toHaveLength(3);
 });
 
+test('naming another practice is not found, and is audited too', async () => {
+  const other = await server.newPractice();
+  expect((await other.staff.get('/patients', { 'x-practice-id': practice.id })).status).toBe(404);
+  expect(await search(`entity_id=${practice.id}`, other.admin)).toMatchObject([{ action: 'not_found' }]);
+});
+
 test('the database itself refuses a row that points into another practice', async () => {
   const other = await server.newPractice();
   const stray = { ...draft.encounter, id: randomUUID(), practice_id: other.id };
-  await expect(server.services.db.insertInto('encounters').values(stray).execute()).rejects.toThrow(/foreign key/i);
+  await expect(server.services.db.insertInto('encounters').values(stray).execute()).rejects.toThrow(
+    /foreign key/i,
+  );
 });
 
 describe('audit events cannot be changed or deleted', () => {
@@ -58,7 +66,9 @@ describe('audit events cannot be changed or deleted', () => {
     onPostgres ? 'truncate audit_events' : 'insert or replace into audit_events select * from audit_events',
   ])("by SQL on the server's own connection: %s", async (statement) => {
     const before = (await allRows(server.services)).audit_events;
-    await expect(sql.raw(statement).execute(server.services.db)).rejects.toThrow('cannot be changed or deleted');
+    await expect(sql.raw(statement).execute(server.services.db)).rejects.toThrow(
+      'cannot be changed or deleted',
+    );
     expect((await allRows(server.services)).audit_events).toEqual(before);
   });
 });
@@ -85,19 +95,25 @@ describe('the log', async () => {
   test.each(['', 'e'])('comes newest first, and its pages add up to the whole (q=%s)', async (q) => {
     const whole = await search(`q=${q}&limit=1000`);
     const paged = [];
-    for (let cursor: string | null = ''; cursor !== null; ) {
+    for (let cursor: string | null = ''; cursor !== null;) {
       const page = ok(await admin.get(`/audit-events?q=${q}&limit=7&cursor=${cursor}`));
       paged.push(...page.items);
       cursor = page.next;
     }
     expect(whole.length).toBeGreaterThan(30);
     expect(paged).toEqual(whole);
-    expect(whole.map(({ at }) => at)).toEqual(whole.map(({ at }) => at).sort().reverse());
+    expect(whole.map(({ at }) => at)).toEqual(
+      whole
+        .map(({ at }) => at)
+        .sort()
+        .reverse(),
+    );
   });
 });
 
 describe("views from a device's cache", () => {
-  const viewsBy = async ({ user }) => (await search(`action=view_image&q=${user.id}`)).map((event) => event.entity_id);
+  const viewsBy = async ({ user }) =>
+    (await search(`action=view_image&q=${user.id}`)).map((event) => event.entity_id);
 
   test('are audited once, however often they are sent', async () => {
     const body = { photo_ids: [draft.photo.id, draft.encounter.id, randomUUID()] };

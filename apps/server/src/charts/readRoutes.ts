@@ -38,7 +38,15 @@ function resourceRoutes(app: App, name: ChartTable): void {
 
   app.get(
     path,
-    { config, schema: { tags, summary: 'Oldest first', querystring, response: { 200: pageSchema(record) } } },
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Oldest first for a patient or an encounter; otherwise by id',
+        querystring,
+        response: { 200: pageSchema(record) },
+      },
+    },
     async ({ store, query: { patient_id, encounter_id, cursor, limit } }) => {
       const deleted = store.select('patients').select('id').where('deleted_at', 'is not', null);
       let rows = store.select(table).where('patient_id', 'not in', deleted);
@@ -46,15 +54,15 @@ function resourceRoutes(app: App, name: ChartTable): void {
       if (encounter_id) {
         rows = rows.where('encounter_id', '=', (await readRow(store, 'encounters', encounter_id)).id);
       }
+      const order = (patient_id ?? encounter_id) ? (['created_at', 'id'] as const) : (['id'] as const);
       if (cursor) {
-        const last = store.select(table).select(['created_at', 'id']).where('id', '=', cursor);
+        const last = store.select(table).select(order).where('id', '=', cursor);
         rows = rows.where(beyond('>', await last.executeTakeFirst()));
       }
+      for (const column of order) rows = rows.orderBy(column);
       return pageOf(
         await rows
           .selectAll()
-          .orderBy('created_at')
-          .orderBy('id')
           .limit(limit + 1)
           .execute(),
         limit,

@@ -12,6 +12,7 @@ import {
   type Patient,
 } from '@dermomap/core';
 import { isUniqueViolation } from '../db/errors';
+import { indexForSearch } from '../patients/fragments';
 import { discardFiles } from '../retention/files';
 import type { Store } from '../store/store';
 import { loadChart } from './load';
@@ -50,6 +51,7 @@ async function savePatient(store: Store, id: string, patient: Patient, isNew: bo
     const message = `Chart number ${patient.chart_no} belongs to another patient.`;
     throw new Refusal('chart_no_taken', message, [{ field: 'chart_no', message }]);
   }
+  await indexForSearch(store, patient);
 }
 
 export function patientIdOf({ id, before, after }: Change): string {
@@ -140,7 +142,12 @@ export async function saveChanges(store: Store, ledger: Ledger, changes: Change[
   }
   for (const id of touched) {
     const chart = ledger.chart(id);
-    if (chart) await publish(store, chart, changes.some((change) => change.id === id));
+    if (chart)
+      await publish(
+        store,
+        chart,
+        changes.some((change) => change.id === id),
+      );
   }
 }
 
@@ -148,7 +155,11 @@ export async function saveChanges(store: Store, ledger: Ledger, changes: Change[
  * A change to a chart that is the server's own doing, such as marking a photo stored. What a user asks for goes
  * through `submitWrite` instead. To audit it in the same commit, call both inside `store.transaction`.
  */
-export function changeChart(outer: Store, patientId: string, step: (ledger: Ledger) => void): Promise<Change[]> {
+export function changeChart(
+  outer: Store,
+  patientId: string,
+  step: (ledger: Ledger) => void,
+): Promise<Change[]> {
   return outer.transaction(async (store) => {
     const ledger = new Ledger(await lockCharts(store, [patientId]));
     const changes = ledger.transact(() => step(ledger));

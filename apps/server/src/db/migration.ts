@@ -9,7 +9,7 @@ const COLUMN_TYPES: Record<ColumnKind, string> = {
   json: 'text',
   integer: 'bigint',
   real: 'double precision',
-  boolean: 'smallint',
+  boolean: 'boolean',
 };
 
 const IMMUTABLE = 'Audit events cannot be changed or deleted.';

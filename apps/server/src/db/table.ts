@@ -1,6 +1,6 @@
 // How a table is declared. The migration, Kysely's types, decoding and backups are all worked out from this.
 
-/** Times are ISO text, booleans are stored as 0 or 1, and JSON as text, so that both dialects hold the same. */
+/** Times are ISO text and JSON is text too, so that both dialects hold the same. */
 export type ColumnKind = 'text' | 'integer' | 'real' | 'boolean' | 'json';
 
 export interface Column<Value = unknown> {

@@ -1,4 +1,4 @@
-import { actorIn, can, Refusal, type Account } from '@dermomap/core';
+import { actorIn, can, idSchema, Refusal, type Account } from '@dermomap/core';
 import type { FastifyRequest } from 'fastify';
 import { authenticate } from '../auth/authenticate';
 import type { Db } from '../db/schema';
@@ -12,11 +12,15 @@ function practicesOf({ memberships, companions }: Account): string[] {
 }
 
 function chosenPractice(request: FastifyRequest): string {
-  const named = String(request.headers['x-practice-id'] ?? '').toLowerCase();
-  if (named) return named;
   const [only, ...others] = practicesOf(request.account);
-  if (only && others.length === 0) return only;
-  throw new HttpProblem(400, 'practice_required', 'Choose one of your practices with the X-Practice-Id header.');
+  const named = request.headers['x-practice-id'] || (others.length === 0 && only);
+  const { data: id } = idSchema.safeParse(named);
+  if (id) return id;
+  throw new HttpProblem(
+    400,
+    'practice_required',
+    'Choose one of your practices by its id in the X-Practice-Id header.',
+  );
 }
 
 /** Deactivation is per practice, so an account that is still good elsewhere learns of it here. */
@@ -56,6 +60,9 @@ async function admit(services: Services, request: FastifyRequest): Promise<void>
   }
   if (admitted) throw new Refusal('forbidden', 'Your role does not allow this.');
   await refuseFormer(services.db, 'companion_links', account, practiceId);
+  // The attempt is audited in a practice of the caller's own.
+  const [own] = practicesOf(account);
+  if (own) request.store = new Store(services, actorIn(account, own));
   throw new Missing('practice', practiceId);
 }
 
@@ -64,7 +71,8 @@ export function guardRoutes(app: App, services: Services): void {
   app.decorateRequest('account');
   app.decorateRequest('store');
   app.addHook('onRoute', ({ method, url, config }) => {
-    if (!config?.access) throw new Error(`${String(method)} ${url} must say who may call it in config.access.`);
+    if (!config?.access)
+      throw new Error(`${String(method)} ${url} must say who may call it in config.access.`);
   });
   app.addHook('onRequest', (request) => admit(services, request));
 }

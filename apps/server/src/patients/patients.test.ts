@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { EMPTY_SUMMARY } from '@dermomap/core';
+import { EMPTY_SUMMARY, matchesSearch, searchTerms, searchText } from '@dermomap/core';
 import { describe, expect, test } from 'vitest';
 import { fullRecord, ok, serverForFile, type Client } from '../testing';
 
@@ -33,10 +33,28 @@ describe('the patient list', async () => {
   });
 
   test('comes by name, in pages whose cursor holds no name', async () => {
-    expect((await everyPage(staff, '/patients?limit=1')).map((patient) => patient.display_name)).toEqual(names);
+    expect((await everyPage(staff, '/patients?limit=1')).map((patient) => patient.display_name)).toEqual(
+      names,
+    );
     expect(ok(await staff.get('/patients?limit=2')).next).toMatch(/^[0-9a-f-]{36}$/);
     expect((await staff.get('/patients?cursor=stale')).body.errors).toMatchObject([{ field: 'cursor' }]);
   });
+});
+
+test('a search finds the same as a device does, for common and rare terms, also after a rename', async () => {
+  const { staff } = await server.newPractice();
+  const names = ['Anna Hannah', 'Joanna Wolfeschlegel', 'Ivan Wolfeschlag', '𠮷田 Anna'];
+  for (let at = 0; at < 80; at++)
+    await staff.addPatient({ display_name: names[at % 4], chart_no: `C-${at}` });
+  const [first] = await everyPage(staff, '/patients?limit=1000');
+  await staff.patch(`/patients/${first.id}`, { display_name: 'Renamed' });
+
+  const all = await everyPage(staff, '/patients?limit=1000');
+  for (const q of ['a', 'n a', 'nna', 'wolfeschleg', 'eschl 7', '𠮷', 'named', 'hannah', 'c79']) {
+    const onDevice = all.filter((patient) => matchesSearch(searchText(patient), searchTerms(q)));
+    expect(onDevice).not.toEqual([]);
+    expect(await everyPage(staff, `/patients?limit=15&q=${encodeURIComponent(q)}`)).toEqual(onDevice);
+  }
 });
 
 test('a list entry sums up the chart, but for an admin holds demographics only', async () => {
@@ -66,8 +84,15 @@ describe('the roster delta', () => {
     await staff.patch(`/patients/${renamed.id}`, { display_name: 'Renamed' });
     await admin.delete(`/patients/${deleted.id}`);
     const delta = ok(await staff.get(`/roster?since=${whole.sync_token}`));
-    expect(delta).toMatchObject({ reset: false, items: [{ display_name: 'Renamed' }], removed: [deleted.id] });
-    expect(ok(await staff.get(`/roster?since=${delta.sync_token}`))).toMatchObject({ items: [], removed: [] });
+    expect(delta).toMatchObject({
+      reset: false,
+      items: [{ display_name: 'Renamed' }],
+      removed: [deleted.id],
+    });
+    expect(ok(await staff.get(`/roster?since=${delta.sync_token}`))).toMatchObject({
+      items: [],
+      removed: [],
+    });
   });
 
   test('starts afresh when the role changes what an entry shows', async () => {
@@ -75,7 +100,10 @@ describe('the roster delta', () => {
     await admin.addPatient();
     const { sync_token } = ok(await admin.get('/roster'));
     await addMember('clinician', { as: admin });
-    expect(ok(await admin.get(`/roster?since=${sync_token}`))).toMatchObject({ reset: true, items: { length: 1 } });
+    expect(ok(await admin.get(`/roster?since=${sync_token}`))).toMatchObject({
+      reset: true,
+      items: { length: 1 },
+    });
   });
 
   test('misses nobody who is added while it is being read', async () => {
@@ -112,5 +140,7 @@ test("a resource's list is paged, and narrowed by patient or encounter", async (
   const [{ patient, draft }] = [await fullRecord(practice), await fullRecord(practice)];
   expect(await everyPage(practice.staff, '/close-ups?limit=4')).toHaveLength(6);
   expect(await everyPage(practice.staff, `/sites?patient_id=${patient.id}&limit=2`)).toHaveLength(3);
-  expect(await everyPage(practice.staff, `/score-entries?encounter_id=${draft.encounter.id}`)).toEqual([draft.score]);
+  expect(await everyPage(practice.staff, `/score-entries?encounter_id=${draft.encounter.id}`)).toEqual([
+    draft.score,
+  ]);
 });

@@ -8,9 +8,11 @@ import {
   type RosterDelta,
   type RosterEntry,
 } from '@dermomap/core';
+import { sql } from 'kysely';
 import { PATIENT_FIELDS } from '../charts/load';
 import { beyond, pageOf } from '../http/paging';
 import type { Store } from '../store/store';
+import { candidatesFor } from './fragments';
 
 const DELTA_PAGE = 2000;
 
@@ -32,14 +34,19 @@ export interface PatientSearch {
 export async function searchPatients(store: Store, search: PatientSearch): Promise<Page<RosterEntry>> {
   const { q = '', deleted, cursor, limit } = search;
   let rows = store.select('patients').where('deleted_at', deleted ? 'is not' : 'is', null);
-  for (const term of searchTerms(q)) rows = rows.where('search_text', 'like', `%${term}%`);
+  const terms = searchTerms(q);
+  const candidates = await candidatesFor(store, terms);
+  if (candidates?.length === 0) return { items: [], next: null };
+  if (candidates) rows = rows.where('id', 'in', candidates);
+  for (const term of terms) rows = rows.where('search_text', 'like', `%${term}%`);
   if (cursor) {
     const last = store.select('patients').select(['search_text', 'id']).where('id', '=', cursor);
     rows = rows.where(beyond('>', await last.executeTakeFirst()));
   }
   const found = await rows
     .select([...PATIENT_FIELDS, 'summary'])
-    .orderBy('search_text')
+    // With candidates, appending nothing keeps the planner from walking the whole index of names.
+    .orderBy(candidates ? sql`search_text || ''` : sql`search_text`)
     .orderBy('id')
     .limit(limit + 1)
     .execute();

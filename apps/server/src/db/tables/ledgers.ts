@@ -50,6 +50,11 @@ export const ledgerTables = {
     },
   ),
 
+  search_fragments: table(
+    { practice_id: text(), fragment: text(), patient_id: text() },
+    { primaryKey: ['practice_id', 'fragment', 'patient_id'], references: { patient_id: 'patients' } },
+  ),
+
   /** Counts changes to a practice's patient list. A new epoch makes devices fetch the whole list again. */
   rosters: table({ practice_id: text(), epoch: text(), counter: integer() }, { primaryKey: ['practice_id'] }),
 
