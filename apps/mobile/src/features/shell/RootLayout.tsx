@@ -1,7 +1,10 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ConfirmHost, ToastHost } from '@/components/ui';
+import { AppLock } from '@/features/lock/AppLock';
+import { OfflineBanner, StorageScreen } from '@/features/sync';
 import { startCrashReports } from '@/services/crash-reports';
+import { AppProviders } from '@/state';
 import { ThemedRoot } from './ThemedRoot';
 
 startCrashReports();
@@ -9,9 +12,15 @@ startCrashReports();
 export function RootLayout(): ReactElement {
   return (
     <ThemedRoot>
-      <Stack screenOptions={{ headerShown: false }} />
-      <ConfirmHost />
-      <ToastHost />
+      <AppProviders fallback={<StorageScreen />}>
+        <AppLock>
+          <OfflineBanner>
+            <Stack screenOptions={{ headerShown: false }} />
+          </OfflineBanner>
+          <ConfirmHost />
+          <ToastHost />
+        </AppLock>
+      </AppProviders>
     </ThemedRoot>
   );
 }

@@ -1,14 +1,16 @@
-import { useIsFocused } from 'expo-router';
+import { Redirect, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { InTabs, TabBar, useWide, type TabItem } from '@/components/ui';
+import { routes } from '@/constants';
 
 /** Browsers keep a tab that was left behind the open one, where the keyboard could still reach it. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
   return <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>{children}</View>;
 }
 
+/** A link to a tab that is not among `tabs` leads to the start. */
 export function TabsLayout({ tabs }: { tabs: readonly TabItem[] }): ReactElement {
   const wide = useWide();
   return (
@@ -16,7 +18,13 @@ export function TabsLayout({ tabs }: { tabs: readonly TabItem[] }): ReactElement
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        screenLayout={({ route, children }) =>
+          tabs.some((tab) => tab.name === route.name) ? (
+            <Scene>{children}</Scene>
+          ) : (
+            <Redirect href={routes.start()} />
+          )
+        }
         tabBar={({ state, navigation }) => (
           <TabBar
             tabs={tabs}

@@ -1,0 +1,1 @@
+export { ClinicTabs as default } from '@/features/shell/ClinicTabs';

@@ -1,0 +1,1 @@
+export { ClinicLayout as default } from '@/features/shell/ClinicLayout';

@@ -1,0 +1,1 @@
+export { DeletedPatientsScreen as default } from '@/features/admin/DeletedPatientsScreen';

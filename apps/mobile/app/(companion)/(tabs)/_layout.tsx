@@ -1,0 +1,1 @@
+export { CompanionTabs as default } from '@/features/shell/CompanionTabs';

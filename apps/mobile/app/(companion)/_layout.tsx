@@ -1,0 +1,1 @@
+export { CompanionLayout as default } from '@/features/shell/CompanionLayout';

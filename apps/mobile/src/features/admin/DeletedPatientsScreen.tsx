@@ -1,0 +1,72 @@
+import { formatDate, type RosterEntry } from '@dermomap/core';
+import { useMutation } from '@tanstack/react-query';
+import { addDays } from 'date-fns/addDays';
+import type { ReactElement } from 'react';
+import { Button, messageOf, Row, Screen, Text, useToast } from '@/components/ui';
+import { routes } from '@/constants';
+import { useApi } from '@/state';
+import { usePractice } from './queries';
+import { SearchedList } from './SearchedList';
+
+function DeletedPatient({
+  patient,
+  retentionDays,
+}: {
+  patient: RosterEntry;
+  retentionDays?: number | null;
+}): ReactElement {
+  const api = useApi();
+  const toast = useToast();
+  const { id, display_name, birth_date, chart_no, deleted_at } = patient;
+  const restore = useMutation({
+    mutationFn: () => api.send({ kind: 'patient.restore', id, body: {} }),
+    onSuccess: () => toast('Patient restored'),
+    onError: (error) => toast(messageOf(error), { tone: 'error' }),
+  });
+  return (
+    <Row
+      title={display_name}
+      subtitle={`${formatDate(birth_date)} · #${chart_no}`}
+      trailing={
+        <Button
+          compact
+          variant="secondary"
+          label="Restore"
+          aria-label={`Restore ${display_name}`}
+          busy={restore.isPending}
+          onPress={() => restore.mutate()}
+        />
+      }
+    >
+      {deleted_at && (
+        <Text variant="caption">
+          Deleted {formatDate(deleted_at)}
+          {retentionDays
+            ? `, purged from ${formatDate(addDays(deleted_at, retentionDays).toISOString())}`
+            : ''}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function DeletedPatientsScreen(): ReactElement {
+  const retentionDays = usePractice().data?.retention_days;
+  return (
+    <Screen title="Deleted patients" back={routes.admin()}>
+      <SearchedList<RosterEntry>
+        path="/patients?deleted=true"
+        label="Search deleted patients"
+        placeholder="Name or chart number"
+        empty={{
+          icon: 'trash-outline',
+          title: 'No deleted patients',
+          message: 'A patient whom an admin deletes can be restored here until the retention period ends.',
+        }}
+        renderRow={(patient) => (
+          <DeletedPatient key={patient.id} patient={patient} retentionDays={retentionDays} />
+        )}
+      />
+    </Screen>
+  );
+}

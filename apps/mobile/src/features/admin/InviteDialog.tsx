@@ -1,0 +1,76 @@
+import { inviteMemberInput, seatWarning, type MemberInvitation, type PracticeSummary } from '@dermomap/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Button, Dialog, FormField, messageOf, Notice, SelectField } from '@/components/ui';
+import { useAdminChange } from './queries';
+import { ROLE_OPTIONS } from './wording';
+
+export interface InvitingProps {
+  practice: PracticeSummary;
+  onSent: (invitation: MemberInvitation) => void;
+  onClose: () => void;
+}
+
+export function InviteDialog({ practice, onSent, onClose }: InvitingProps): ReactElement {
+  const change = useAdminChange<MemberInvitation>();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(inviteMemberInput),
+    defaultValues: { email: '', role: 'staff' as const },
+  });
+  const role = useController({ control, name: 'role' }).field;
+  const warning = role.value === 'clinician' && seatWarning(practice, 1);
+
+  const invite = (in_person: boolean): (() => void) =>
+    handleSubmit((input) =>
+      change.mutate(
+        { method: 'post', path: '/memberships', body: { ...input, in_person } },
+        { onSuccess: onSent },
+      ),
+    );
+
+  return (
+    <Dialog
+      title="Invite a member"
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            icon="mail-outline"
+            label="Send by e-mail"
+            busy={change.isPending}
+            onPress={invite(false)}
+          />
+          <Button
+            variant="secondary"
+            icon="qr-code-outline"
+            label="Show a link or QR code"
+            disabled={change.isPending}
+            onPress={invite(true)}
+          />
+        </>
+      }
+    >
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail"
+        icon="mail-outline"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <SelectField
+        label="Role"
+        options={ROLE_OPTIONS}
+        value={role.value}
+        onChange={role.onChange}
+        hint={ROLE_OPTIONS.find((option) => option.value === role.value)?.detail}
+      />
+      {warning && (
+        <Notice tone="waiting" icon="people-outline" message={`${warning} You can still invite.`} />
+      )}
+      {change.error && <Notice tone="error" message={messageOf(change.error)} />}
+    </Dialog>
+  );
+}

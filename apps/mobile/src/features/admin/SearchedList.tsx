@@ -1,0 +1,86 @@
+import { LIMITS } from '@dermomap/core';
+import { useEffect, useState, type ReactElement } from 'react';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Field,
+  messageOf,
+  Notice,
+  RowGroup,
+  Skeleton,
+  type EmptyStateProps,
+} from '@/components/ui';
+import { withQuery } from '@/services/api';
+import { useServerPages } from '@/state';
+
+interface SearchedListProps<Item> {
+  /** A route that takes `q` and `cursor`. */
+  path: string;
+  label: string;
+  placeholder: string;
+  empty: EmptyStateProps;
+  renderRow: (item: Item) => ReactElement;
+}
+
+const TYPING_PAUSE_MS = 250;
+
+/** A search field over a list that the server searches and pages. */
+export function SearchedList<Item>({
+  path,
+  label,
+  placeholder,
+  empty,
+  renderRow,
+}: SearchedListProps<Item>): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(typed.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const pages = useServerPages<Item>(withQuery(path, 'q', q));
+  const items = pages.data;
+
+  function results(): ReactElement {
+    if (!items)
+      return pages.error ? <ErrorState error={pages.error} onRetry={pages.refetch} /> : <Skeleton rows={6} />;
+    if (items.length > 0) return <RowGroup>{items.map(renderRow)}</RowGroup>;
+    if (!q) return <EmptyState {...empty} />;
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Nothing matches"
+        action={{ label: 'Clear the search', onPress: () => setTyped('') }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Field
+        hideLabel
+        label={label}
+        placeholder={placeholder}
+        icon="search-outline"
+        inputMode="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={LIMITS.shortText}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {results()}
+      {items && pages.error && <Notice tone="error" message={messageOf(pages.error)} />}
+      {pages.hasNextPage && (
+        <Button
+          variant="secondary"
+          label="Show more"
+          busy={pages.isFetchingNextPage}
+          onPress={() => void pages.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}

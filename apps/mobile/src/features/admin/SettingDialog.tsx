@@ -1,0 +1,97 @@
+import { countOf, practiceInput, type PracticeSummary } from '@dermomap/core';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  Dialog,
+  Field,
+  messageOf,
+  Notice,
+  useToast,
+  type FieldProps,
+  type IconName,
+} from '@/components/ui';
+import { useAdminChange } from './queries';
+
+export type SettingName = keyof typeof practiceInput.shape;
+
+export const SETTINGS: Record<SettingName, FieldProps & { icon: IconName }> = {
+  seat_count: {
+    label: 'Seats',
+    icon: 'people-outline',
+    inputMode: 'numeric',
+    hint: 'Going past this number warns you. It blocks nothing.',
+  },
+  billing_contact: {
+    label: 'Billing contact',
+    icon: 'card-outline',
+    autoCapitalize: 'none',
+    hint: 'A name or an e-mail address.',
+  },
+  name: {
+    label: 'Practice name',
+    icon: 'business-outline',
+    hint: 'Shown to members and patients, and on reports.',
+  },
+  phone: {
+    label: 'Phone',
+    icon: 'call-outline',
+    inputMode: 'tel',
+    hint: 'Patients are given this number for urgent matters.',
+  },
+  retention_days: {
+    label: 'Retention',
+    icon: 'hourglass-outline',
+    inputMode: 'numeric',
+    unit: 'days',
+    hint: 'How long a deleted patient can be restored. Leave it blank to never purge.',
+  },
+};
+
+interface SettingDialogProps {
+  name: SettingName;
+  practice: PracticeSummary;
+  onClose: () => void;
+}
+
+export function SettingDialog({ name, practice, onClose }: SettingDialogProps): ReactElement {
+  const change = useAdminChange();
+  const toast = useToast();
+  const [typed, setTyped] = useState(String(practice[name] ?? ''));
+  const [submitted, setSubmitted] = useState(false);
+  const { data: value, error } = practiceInput.shape[name].safeParse(typed);
+  const { label } = SETTINGS[name];
+
+  function save(): void {
+    setSubmitted(true);
+    if (error) return;
+    const onSuccess = (): void => {
+      toast(`${label} saved`);
+      onClose();
+    };
+    change.mutate({ method: 'patch', path: '/practice', body: { [name]: value } }, { onSuccess });
+  }
+
+  return (
+    <Dialog
+      title={label}
+      onClose={onClose}
+      actions={<Button label="Save" busy={change.isPending} onPress={save} />}
+    >
+      <Field
+        {...SETTINGS[name]}
+        hideLabel
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+        error={submitted ? error?.issues[0]?.message : undefined}
+      />
+      {name === 'retention_days' && typeof value === 'number' && (
+        <Notice
+          tone="waiting"
+          message={`Patients deleted more than ${countOf(value, 'day')} ago, including those already deleted, will be purged with their photos. That cannot be undone.`}
+        />
+      )}
+      {change.error && <Notice tone="error" message={messageOf(change.error)} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,35 @@
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { useEffect } from 'react';
+import { AppState, Platform } from 'react-native';
+
+const AWAY_LIMIT_MS = 60_000;
+
+export const LOCK_DESCRIPTION: string =
+  'Locks when idle, or after a minute in the background, and hides the app in the app switcher.';
+
+/** While the lock is on: hides the app in the app switcher, and locks it after time in the background. */
+export function useLockTriggers(enabled: boolean, lock: () => void): void {
+  useEffect(() => {
+    if (!enabled) return;
+    // Android blanks the switcher's picture only by blocking screenshots too.
+    void (Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync(1) : preventScreenCaptureAsync());
+
+    let leftAt: number | undefined;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') leftAt = Date.now();
+      if (state !== 'active' || leftAt === undefined) return;
+      if (Math.abs(Date.now() - leftAt) >= AWAY_LIMIT_MS) lock();
+      leftAt = undefined;
+    });
+
+    return () => {
+      subscription.remove();
+      void (Platform.OS === 'ios' ? disableAppSwitcherProtectionAsync() : allowScreenCaptureAsync());
+    };
+  }, [enabled, lock]);
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { DocumentationNote, Screen } from '@/components/ui';
+import { useSession } from '@/state';
+import { AccountCard, AccountSection } from './Account';
+import { DeviceSection } from './DeviceSection';
+
+export function ProfileScreen(): ReactElement {
+  const { workspace } = useSession();
+  return (
+    <Screen title="Profile">
+      <AccountCard
+        standing={workspace?.kind === 'companion' ? `The record of ${workspace.patient_name}` : ''}
+      />
+      <DeviceSection />
+      <AccountSection />
+      <DocumentationNote />
+    </Screen>
+  );
+}
