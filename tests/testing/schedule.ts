@@ -88,7 +88,11 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
   }
   const watch = (phone: TestDevice) =>
     phone.engine.store.state.subscribe(({ items }) => {
-      for (const { lane, key, write } of items) if (lane === 'record') queued.set(key, write);
+      for (const { lane, key, write, hold } of items) {
+        if (lane === 'record') queued.set(key, write);
+        // Signing again takes the place of a refused signature and of the release behind it.
+        if (hold && ['encounter.sign', 'encounter.release'].includes(write.kind)) queued.delete(key);
+      }
     });
   phones.forEach(watch);
 

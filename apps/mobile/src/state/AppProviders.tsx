@@ -8,7 +8,7 @@ import { device } from '@/services/device';
 import type { Engine } from '@/services/device/engine';
 import { sweepPlainFiles } from '@/services/files';
 import { watchSystem } from '@/services/network/watch';
-import { claimPage } from '@/services/page';
+import { claimPage, keepStorage } from '@/services/page';
 import { queryClient } from './queryClient';
 
 const KEPT_MS = 30 * 86_400_000;
@@ -62,6 +62,7 @@ function persistKept({ vault }: Engine): () => void {
 /** Keeps the account current, and has the instruments on the device before a score needs them offline. */
 function Upkeep({ engine }: { engine: Engine }): null {
   useEffect(() => persistKept(engine), [engine]);
+  useEffect(keepStorage, []);
   useQuery({
     queryKey: [engine.scope, 'upkeep'],
     async queryFn() {

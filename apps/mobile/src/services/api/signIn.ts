@@ -1,4 +1,4 @@
-import type { Session } from '@dermomap/core';
+import type { Session, SignInCode } from '@dermomap/core';
 import { ApiError } from './errors';
 import type { Call } from './transport';
 
@@ -12,8 +12,11 @@ export interface SignInPorts {
   onDenied(code: string, practiceId: string | undefined): void;
 }
 
+/** A wrong password is a 401 too, but says nothing about the tokens. */
+const DENIALS: string[] = ['unauthenticated', 'token_expired', 'deactivated'] satisfies SignInCode[];
+
 function isDenial(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status === 401 && error.code !== 'bad_answer';
+  return error instanceof ApiError && error.status === 401 && DENIALS.includes(error.code);
 }
 
 /** One account's tokens. Calls that find the token expired share one refresh, and are then repeated. */
@@ -52,6 +55,12 @@ export class SignIn {
     }
   }
 
+  /** Asks the server to withdraw the tokens. Offline it is not told, and they lapse by themselves. */
+  end(): void {
+    const body = { refresh_token: this.tokens.refresh_token };
+    this.ports.exchange({ method: 'POST', path: '/auth/logout', body }).catch(() => undefined);
+  }
+
   replace(tokens: Tokens): void {
     this.tokens = tokens;
   }
@@ -63,11 +72,8 @@ export class SignIn {
       this.tokens = session;
       await this.ports.onRenewed(session);
     } catch (error) {
-      const noPractice = error instanceof ApiError && error.status === 403 && error.code !== 'bad_answer';
-      if (!isDenial(error) && !noPractice) throw error;
-      const code = noPractice ? 'deactivated' : error.code;
-      this.ports.onDenied(code, undefined);
-      throw new ApiError(401, code, error.message);
+      if (isDenial(error)) this.ports.onDenied(error.code, undefined);
+      throw error;
     }
   }
 }

@@ -133,8 +133,7 @@ export class Device {
 
   /** Clears all that the device holds for this user, unsent work included. */
   signOut(): Promise<void> {
-    // Offline, the server is not told. The tokens are erased here either way.
-    this.signIn?.call({ method: 'POST', path: '/auth/logout', body: {} }).catch(() => undefined);
+    this.signIn?.end();
     return this.turn(() => this.leave());
   }
 

@@ -1,6 +1,7 @@
 import type { MediaSize, Photo } from '@dermomap/core';
 import type { Api } from '../api/client';
 import { isUnanswered } from '../api/errors';
+import { inTurn } from '../inTurn';
 import type { Vault } from '../vault/vault';
 
 /** A photo's bytes, handed to `submit` with the write that makes its record. */
@@ -9,7 +10,7 @@ export interface LocalPhoto {
   id: string;
   /** The file as it is uploaded, whose SHA-256 is in the record. */
   bytes: Uint8Array;
-  /** JPEGs of about 320 and 1600 pixels. Without a preview, the photo shows only after upload. */
+  /** JPEGs of about 320 and 1600 pixels. Without a preview, any file but a JPEG shows only after upload. */
   thumb?: Uint8Array | null;
   preview?: Uint8Array | null;
 }
@@ -32,11 +33,15 @@ const STAND_INS: Record<MediaSize, MediaSize[]> = {
 };
 const INDEX = 'index';
 
+const isJpeg = (bytes: Uint8Array): boolean => bytes[0] === 0xff && bytes[1] === 0xd8;
 const unsent = (id: string, size: MediaSize): string => `unsent.${id}.${size}`;
 const cached = (id: string, size: MediaSize): string => `cached.${id}.${size}`;
 
 /** Photo bytes on the device. Unsent photos lie apart from the cache, so its size cap never touches them. */
 export class PhotoStore {
+  private readonly turn = inTurn();
+  private nextSave: Promise<void> | undefined;
+
   private constructor(
     private readonly vault: Vault,
     private readonly ports: PhotoStorePorts,
@@ -94,7 +99,8 @@ export class PhotoStore {
     const preview = await this.vault.readFile(unsent(id, 'preview'));
     if (!preview) {
       const original = await this.original(id);
-      return original ? 'after_upload' : ((await this.standIn(id, size)) ?? 'not_uploaded');
+      if (original) return isJpeg(original) ? original : 'after_upload';
+      return (await this.standIn(id, size)) ?? 'not_uploaded';
     }
     return (size !== 'preview' && (await this.vault.readFile(unsent(id, size)))) || preview;
   }
@@ -150,7 +156,8 @@ export class PhotoStore {
     }
     try {
       await this.vault.writeFile(name, bytes);
-      await this.evict(oldest, true);
+      // It may have been withdrawn or evicted while it was being written.
+      await this.evict(this.index.has(name) ? oldest : [...oldest, name], true);
     } catch {
       this.index.delete(name);
     }
@@ -159,6 +166,11 @@ export class PhotoStore {
   private async evict(names: string[], indexChanged = names.length > 0): Promise<void> {
     for (const name of names) this.index.delete(name);
     await this.vault.removeFiles(names);
-    if (indexChanged) await this.vault.commit({ [INDEX]: [...this.index] });
+    if (!indexChanged) return;
+    // A screenful of thumbnails shares a few commits, so that a save does not queue behind one for each.
+    await (this.nextSave ??= this.turn(() => {
+      this.nextSave = undefined;
+      return this.vault.commit({ [INDEX]: [...this.index] });
+    }));
   }
 }

@@ -17,7 +17,8 @@ function amendedCopies(held: Held, item: Item, ledger: Ledger): Update {
   const copies = new Map<string, Copy | undefined>();
   for (const id of item.patient_ids) {
     const chart = ledger.chart(id);
-    if (chart) copies.set(id, { ...copyOf(held, id), chart, amended: true });
+    const before = item.write.kind === 'patient.create' ? undefined : copyOf(held, id);
+    if (chart) copies.set(id, { ...before, chart, amended: true });
   }
   const update = withCopies(held, copies);
   // An admin has the patient list and no charts.

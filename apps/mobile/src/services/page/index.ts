@@ -1,6 +1,10 @@
+import type { Claim } from './claim';
+
 /** Whether this copy of the app may open the device's data. Only a browser can say no. */
-export async function claimPage(_onLost: () => void): Promise<'owned' | 'other_tab' | 'insecure'> {
+export async function claimPage(_onLost: () => void): Promise<Claim> {
   return 'owned';
 }
 
 export function reclaimPage(): void {}
+
+export function keepStorage(): void {}

@@ -33,7 +33,9 @@ export function viewOf(held: Held, patientId: string): View | undefined {
   for (const { lane, hold, write, photo_ids } of own)
     if (lane === 'file' && !hold) for (const id of [write.id, ...photo_ids]) pendingIds.add(id);
   const record = copy?.record && { ...copy.record, receipts: receiptsOf(chart) };
-  return { chart, partial: copy?.partial, record, pendingIds };
+  // The list can have a new patient before their write is acknowledged. They have no earlier visits to miss.
+  const partial = copy?.partial && !own.some(({ write }) => write.kind === 'patient.create');
+  return { chart, partial, record, pendingIds };
 }
 
 export interface RosterView {

@@ -1,0 +1,1 @@
+export type Claim = 'owned' | 'other_tab' | 'insecure';
