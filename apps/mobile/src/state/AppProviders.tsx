@@ -46,7 +46,7 @@ function persistKept({ vault }: Engine): () => void {
   };
   const [stop, restored] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queries', throttleTime: 5_000 }),
+    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
     maxAge: KEPT_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.keep === true && state.data !== undefined,

@@ -51,3 +51,11 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+// React Query's timers, which last minutes, must not keep Jest running.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (task: () => void, delay: number) => setTimeout(task, delay).unref(),
+  setInterval: (task: () => void, delay: number) => setInterval(task, delay).unref(),
+  clearTimeout: (timer: NodeJS.Timeout) => clearTimeout(timer),
+  clearInterval: (timer: NodeJS.Timeout) => clearInterval(timer),
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, EmptyState, Screen, useConfirm } from '@/components/ui';
+import { Button, ConfirmHost, EmptyState, Screen, useConfirm } from '@/components/ui';
 import { device } from '@/services/device';
 import { reclaimPage } from '@/services/page';
 import { useSession } from '@/state';
@@ -51,6 +51,7 @@ export function StorageScreen(): ReactElement {
           <Button variant="quiet" label="Erase and sign in again" onPress={() => void erase()} />
         </EmptyState>
       )}
+      <ConfirmHost />
     </Screen>
   );
 }
