@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { decode, encode } from 'jpeg-js';
+import { createElement, useEffect, useImperativeHandle } from 'react';
+import { View } from 'react-native';
 
 function drawn(width: number, height: number, colourAt: (x: number, y: number) => ArrayLike<number>) {
   const data = new Uint8Array(width * height * 4);
@@ -52,5 +54,17 @@ export const manipulator = {
         },
       };
     },
+  },
+};
+
+/** Stands in for expo-camera, with permission granted. Each picture is `halvedJpeg`, left in a plain file. */
+export const camera = {
+  useCameraPermissions: jest.fn(() => [{ granted: true }, jest.fn(), jest.fn()]),
+  CameraView({ ref, onCameraReady, ...props }) {
+    useImperativeHandle(ref, () => ({
+      takePictureAsync: async () => ({ uri: leavePlainFile(halvedJpeg()) }),
+    }));
+    useEffect(() => onCameraReady(), [onCameraReady]);
+    return createElement(View, { ...props, testID: 'camera' });
   },
 };

@@ -1,0 +1,10 @@
+export * from './CameraStage';
+export * from './DarkRoom';
+export * from './LocalPhoto';
+export * from './PhotoReview';
+export { ShutterRow } from './ShutterRow';
+export type { OutlinePhoto } from './Outline';
+export { useRestingWords } from './resting';
+export { Shooting } from './Shooting';
+export { useQueuePhoto } from './useQueuePhoto';
+export { useShot } from './useShot';

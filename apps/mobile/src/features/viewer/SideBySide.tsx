@@ -1,0 +1,70 @@
+import type { Photo } from '@dermomap/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stack, Text, useTheme } from '@/components/ui';
+import { radius, space } from '@/constants';
+import { Placeholder } from './Placeholder';
+import { useZoom, type Zoom } from './useZoom';
+import { ZoomablePhoto } from './ZoomablePhoto';
+import { clamp } from './zoomMath';
+
+export interface Pane {
+  key: string;
+  photo: Photo | undefined;
+  /** Beneath the photo, such as its date. */
+  label: string;
+  /** Said in place of a missing photo. */
+  missing?: string;
+  /** Beneath the label, such as scores. */
+  footer?: ReactNode;
+}
+
+export interface SideBySideProps {
+  panes: readonly Pane[];
+  zoom?: Zoom;
+  /** The most that a photo's frame may take. */
+  maxHeight?: number;
+}
+
+const GAP = space.sm;
+const NARROWEST_THIRD = 260;
+
+/** Photos in equal frames that zoom and pan together: two to a row, or more where there is room. */
+export function SideBySide({ panes, zoom, maxHeight = Infinity }: SideBySideProps): ReactElement {
+  const { colors } = useTheme();
+  const ownZoom = useZoom();
+  const [room, setRoom] = useState(0);
+  const columns = Math.min(panes.length, Math.max(2, Math.floor(room / NARROWEST_THIRD)));
+  const width = Math.floor((room - GAP * (columns - 1)) / columns);
+  const shapes = panes.flatMap(({ photo }) =>
+    photo?.width && photo.height ? photo.width / photo.height : [],
+  );
+  const height = Math.min(maxHeight, Math.round(width / clamp(Math.min(...shapes), 3 / 4, 4 / 3)));
+
+  return (
+    <View style={styles.panes} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}>
+      {room > 0 &&
+        panes.map(({ key, photo, label, missing = 'No photo', footer }) => (
+          <Stack key={key} gap="xs" testID="pane" style={{ width }}>
+            {photo ? (
+              <ZoomablePhoto photo={photo} label={label} zoom={zoom ?? ownZoom} style={{ height }} />
+            ) : (
+              <View style={[styles.empty, { height, borderColor: colors.outline }]}>
+                <Placeholder icon="image-outline" message={missing} />
+              </View>
+            )}
+            <Text variant="label" align="center" style={styles.label}>
+              {label}
+            </Text>
+            {footer}
+          </Stack>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, rowGap: space.lg },
+  empty: { borderRadius: radius.photo, borderWidth: 1, borderStyle: 'dashed' },
+  label: { marginTop: space.xs },
+});

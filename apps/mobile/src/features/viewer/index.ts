@@ -1,0 +1,15 @@
+export * from './Photo';
+export * from './PhotoAndPanel';
+export * from './PhotoDialog';
+export * from './PinnedPhoto';
+export * from './SideBySide';
+export * from './Wipe';
+export * from './ZoomablePhoto';
+export * from './ZoomButtons';
+export { Picture } from './Picture';
+export { PinGlyph } from './PinMarker';
+export { usePicture } from './usePicture';
+export { useZoom, type Zoom } from './useZoom';
+export { PhotoVeil, useVeil } from './veil';
+export { ZoomFrame, ZoomLayer, type FrameProps } from './ZoomFrame';
+export { fitInside, type Size } from './zoomMath';
