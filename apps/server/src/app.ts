@@ -1,6 +1,9 @@
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { auditRoutes } from './audit/routes';
+import { accountRoutes } from './auth/accountRoutes';
+import { signInRoutes } from './auth/signInRoutes';
+import { accountUpkeep } from './auth/upkeep';
 import { readRoutes } from './charts/readRoutes';
 import { writeRoutes } from './charts/writeRoutes';
 import { companionRoutes } from './companion/routes';
@@ -13,13 +16,24 @@ import { secureHeaders } from './http/security';
 import type { App, Routes } from './http/types';
 import { webAppRoutes } from './http/webApp';
 import { instrumentRoutes } from './instruments/routes';
+import { acceptanceRoutes } from './invitations/acceptanceRoutes';
+import { companionLinkRoutes } from './invitations/companionLinkRoutes';
 import { mediaRoutes } from './media/routes';
+import { membershipRoutes } from './memberships/routes';
+import { practiceRoutes } from './practices/routes';
 import { reportRoutes } from './reports/routes';
 import { patientRoutes } from './patients/routes';
 import type { Services } from './services';
 
 const ROUTES: Routes[] = [
   // One line for each area.
+  accountRoutes,
+  signInRoutes,
+  practiceRoutes,
+  membershipRoutes,
+  companionLinkRoutes,
+  acceptanceRoutes,
+  accountUpkeep,
   auditRoutes,
   companionRoutes,
   patientRoutes,

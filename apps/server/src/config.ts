@@ -35,7 +35,8 @@ const settingsSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(4300),
   HOST: z.union([z.ipv6(), z.hostname()], 'must be a host name or an IP address').default('127.0.0.1'),
   PUBLIC_URL: url(/^https?$/, 'https://records.example.org').refine(
-    (address) => !address || !URL.canParse(address) || new URL(address).href === `${new URL(address).origin}/`,
+    (address) =>
+      !address || !URL.canParse(address) || new URL(address).href === `${new URL(address).origin}/`,
     'must have no path: the server needs a host name of its own',
   ),
   DERMOMAP_DATA: z.string().default(join(homedir(), '.dermomap', 'data')),
@@ -51,11 +52,11 @@ const settingsSchema = z.object({
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))
-    .pipe(
-      z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')),
-    )
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')))
     .optional(),
-  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent').default('warn'),
+  LOG_LEVEL: z
+    .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
+    .default('warn'),
 });
 type Settings = z.infer<typeof settingsSchema>;
 
@@ -63,7 +64,13 @@ function s3Of(settings: Settings): S3Settings | undefined {
   const required = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
   const [bucket, accessKeyId, secretAccessKey] = required.map((name) => settings[name]);
   if (bucket && accessKeyId && secretAccessKey) {
-    return { bucket, accessKeyId, secretAccessKey, region: settings.S3_REGION, endpoint: settings.S3_ENDPOINT };
+    return {
+      bucket,
+      accessKeyId,
+      secretAccessKey,
+      region: settings.S3_REGION,
+      endpoint: settings.S3_ENDPOINT,
+    };
   }
   const missing = required.filter((name) => !settings[name]);
   if (missing.length === required.length && !settings.S3_ENDPOINT) return undefined;
@@ -90,7 +97,9 @@ export function readConfig(environment: Record<string, string | undefined> = pro
   const dataDir = resolve(settings.DERMOMAP_DATA);
   const keyFile = resolve(settings.DERMOMAP_KEY_FILE ?? `${dataDir}.key`);
   if (isInside(dataDir, keyFile)) {
-    throw new SetupError('DERMOMAP_KEY_FILE must be outside DERMOMAP_DATA, or a copy of the data has its key.');
+    throw new SetupError(
+      'DERMOMAP_KEY_FILE must be outside DERMOMAP_DATA, or a copy of the data has its key.',
+    );
   }
   const host = ['0.0.0.0', '::', '::1'].includes(settings.HOST) ? 'localhost' : settings.HOST;
   const ownUrl = `http://${host.includes(':') ? `[${host}]` : host}:${settings.PORT}`;
@@ -104,7 +113,7 @@ export function readConfig(environment: Record<string, string | undefined> = pro
     s3: s3Of(settings),
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
-    trustProxy: settings.TRUST_PROXY,
+    trustProxy: settings.TRUST_PROXY ?? ['127.0.0.1', '::1'],
     logLevel: settings.LOG_LEVEL,
     webRoot: fileURLToPath(new URL(WEB_ROOT, import.meta.url)),
   };

@@ -3,13 +3,9 @@ import type { Config } from './config';
 import { openDatabase } from './db/open';
 import type { Db } from './db/schema';
 import type { Keys } from './keys';
+import { senderOf, smtpMailer, type Mailer } from './mail/mailer';
 import { encrypted, fileStore, s3Store, type BlobStore } from './media/blobs';
 import { photoLibrary, type PhotoLibrary } from './media/library';
-
-export interface Mailer {
-  /** Rejects when the mail server does not take the message. */
-  send(message: { to: string; subject: string; text: string }): Promise<void>;
-}
 
 /** All that the server needs from outside itself. */
 export interface Services {
@@ -35,7 +31,7 @@ export async function openServices(config: Config, replacements: Replacements = 
   const { db, keys } = await openDatabase(config);
   const {
     blobs = config.s3 ? s3Store(config.s3) : fileStore(photoFolder(config)),
-    mailer = null,
+    mailer = config.smtpUrl ? smtpMailer(config.smtpUrl, senderOf(config)) : null,
     clock = () => new Date(),
   } = replacements;
   const sealed = encrypted(blobs, keys.photos);

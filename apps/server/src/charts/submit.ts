@@ -18,6 +18,7 @@ import {
 } from '@dermomap/core';
 import type { Db } from '../db/schema';
 import { practiceInstruments } from '../instruments/queries';
+import { queueNews } from '../mail/news';
 import { removeDiscardedFiles } from '../retention/files';
 import { once, type Outcome } from '../store/idempotency';
 import type { Store } from '../store/store';
@@ -101,7 +102,7 @@ async function decide(store: Store, db: Db, write: Write): Promise<Outcome<Write
 
   await saveChanges(store, ledger, changes);
   await store.audit(...auditEntriesFor(write, changes));
-  // Whatever must commit with a release, such as queueing the patient's mail, goes here.
+  await queueNews(store, changes);
   return outcome;
 }
 

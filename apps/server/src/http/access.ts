@@ -1,15 +1,12 @@
 import { actorIn, can, idSchema, Refusal, type Account } from '@dermomap/core';
 import type { FastifyRequest } from 'fastify';
+import { practicesOf } from '../auth/accounts';
 import { authenticate } from '../auth/authenticate';
 import type { Db } from '../db/schema';
 import type { Services } from '../services';
 import { Store } from '../store/store';
 import { HttpProblem, Missing } from './problems';
 import type { App } from './types';
-
-function practicesOf({ memberships, companions }: Account): string[] {
-  return [...new Set([...memberships, ...companions].map((held) => held.practice_id))];
-}
 
 function chosenPractice(request: FastifyRequest): string {
   const [only, ...others] = practicesOf(request.account);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@dermomap/core';
-import { startSession } from '../auth/authenticate';
+import { startSession } from '../auth/sessions';
 import type { Services } from '../services';
 
 // Practices and accounts are put straight into the database, which spares each test the cost of hashing passwords.

@@ -1,0 +1,65 @@
+import {
+  emailSchema,
+  newPasswordSchema,
+  newPracticeInput,
+  parseOrRefuse,
+  personNameSchema,
+} from '@dermomap/core';
+import { draftUser, setPassword, userByEmail } from '../auth/accounts';
+import { hashPassword } from '../auth/passwords';
+import { SetupError, type Config } from '../config';
+import { foundPractice } from '../practices/create';
+import { openServices, type Services } from '../services';
+import { ask, askSecret } from './prompts';
+
+type PracticeOptions = Partial<
+  Record<'practice' | 'email' | 'name' | 'seats' | 'billingContact' | 'phone', string>
+>;
+
+async function withServices(config: Config, work: (services: Services) => Promise<void>): Promise<void> {
+  const services = await openServices(config);
+  await work(services).finally(() => services.db.destroy());
+}
+
+async function askPassword(): Promise<string> {
+  return parseOrRefuse(newPasswordSchema, await askSecret('Password', 'DERMOMAP_PASSWORD'));
+}
+
+export async function createPracticeCommand(config: Config, options: PracticeOptions): Promise<void> {
+  const practice_name = options.practice ?? (await ask('Practice name', '--practice'));
+  const email = parseOrRefuse(emailSchema, options.email ?? (await ask("First user's e-mail", '--email')));
+  const details = parseOrRefuse(newPracticeInput.omit({ name: true, email: true, password: true }), {
+    practice_name,
+    phone: options.phone,
+    seat_count: options.seats,
+    billing_contact: options.billingContact ?? email,
+  });
+  await withServices(config, async (services) => {
+    const existing = await userByEmail(services.db, email);
+    const newFounder = async () => {
+      const name = parseOrRefuse(
+        personNameSchema,
+        options.name ?? (await ask("First user's name", '--name')),
+      );
+      // Whoever runs the server vouches for the address.
+      return draftUser(services, { name, email, password: await askPassword() }, true);
+    };
+    const id = await foundPractice(services, details, existing?.id ?? (await newFounder()));
+    console.log(`Created ${details.practice_name} (${id}).`);
+    console.log(
+      existing
+        ? `It was added to the existing account of ${existing.name}, ${email}.`
+        : `Sign in as ${email}.`,
+    );
+  });
+}
+
+export function resetPasswordCommand(config: Config, address: string): Promise<void> {
+  const email = parseOrRefuse(emailSchema, address);
+  return withServices(config, async (services) => {
+    const user = await userByEmail(services.db, email);
+    if (!user) throw new SetupError(`No account has the e-mail ${email}. Check it, and DERMOMAP_DATA.`);
+    await setPassword(services, user.id, await hashPassword(await askPassword()), { byOperator: true });
+    console.log(`The password of ${email} is changed, and its devices are signed out.`);
+  });
+}

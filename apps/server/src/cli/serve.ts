@@ -1,0 +1,21 @@
+import type { Config } from '../config';
+import { issueSetupLink, needsSetup } from '../practices/setup';
+import { startServer } from '../server';
+import { openServices } from '../services';
+
+export async function serve(config: Config): Promise<void> {
+  const services = await openServices(config);
+  await startServer(services);
+  const lines = [`Dermomap is running at ${config.publicUrl}/app`];
+  if (!services.mailer)
+    lines.push('SMTP_URL is not set: no mail is sent, and invitations are handed over as links.');
+  if (await needsSetup(services)) {
+    lines.push(
+      '',
+      `Keep a copy of ${config.keyFile} somewhere safe. Without it the data cannot be read.`,
+      'Open this one-time link to set up your practice:',
+      await issueSetupLink(services),
+    );
+  }
+  console.log(lines.join('\n'));
+}
