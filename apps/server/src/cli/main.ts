@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { version } from '../../../../package.json';
 import { addBackupCommands } from '../backup/commands';
 import { readConfig, SetupError } from '../config';
+import { addDemoCommand } from '../demo/commands';
 
 const SETTINGS = `
 Settings are environment variables:
@@ -50,6 +51,7 @@ program
   .addHelpText('after', PASSWORD)
   .action(async (email) => (await import('./accounts')).resetPasswordCommand(readConfig(), email));
 
+addDemoCommand(program);
 addBackupCommands(program);
 
 try {
