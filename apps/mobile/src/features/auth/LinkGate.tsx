@@ -1,0 +1,29 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { Button, Notice, Text } from '@/components/ui';
+import { routes } from '@/constants';
+import { useSession } from '@/state';
+import { AuthFrame } from './AuthFrame';
+import { BrokenLink } from './BrokenLink';
+import { serverAddressSchema } from './serverAddress';
+
+export interface LinkGateProps {
+  children: (token: string) => ReactElement;
+}
+
+/** Reads a link's token. Anyone can make a link, so another server is used only once the user has agreed to it. */
+export function LinkGate({ children }: LinkGateProps): ReactElement {
+  const { token, server: named } = useLocalSearchParams<{ token?: string; server?: string }>();
+  const { server, session, setServer } = useSession();
+  const wanted = serverAddressSchema.safeParse(named ?? server).data;
+  if (!token || !wanted) return <BrokenLink />;
+  if (wanted === server) return <Fragment key={token}>{children(token)}</Fragment>;
+  return (
+    <AuthFrame title="Use this server?" message="Continue only if this is your clinic’s address.">
+      <Text variant="strong">{wanted}</Text>
+      {session && <Notice tone="waiting" message={`You will be signed out of ${server}.`} />}
+      <Button label="Use this server" onPress={() => void setServer(wanted)} />
+      <Button variant="quiet" label="Cancel" onPress={() => router.replace(routes.start())} />
+    </AuthFrame>
+  );
+}
