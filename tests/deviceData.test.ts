@@ -40,6 +40,14 @@ describe('sign-in', () => {
     await expect(phone.engine.api.get('/roster')).resolves.toHaveProperty('items');
   });
 
+  test('a wrong password for another account does not end the sign-in', async () => {
+    const { phone } = await clinicWithDraft(server);
+    const login = { email: 'nobody@test.example', password: 'not the password' };
+    await expect(phone.engine.api.post('/auth/login', login)).rejects.toMatchObject({ status: 401 });
+    await phone.device.refreshAccount();
+    expect(phone.state.status).toBe('signed_in');
+  });
+
   test('unsent work outlives an expired sign-in, and is never shown to or sent as another user', async () => {
     const { phone, practice, clinician, patient, draft } = await clinicWithDraft(server);
     phone.network = async () => problem(401, 'unauthenticated');

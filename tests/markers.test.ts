@@ -34,6 +34,8 @@ test('after a full journey, no name, note or image lies in plain form on the ser
 
   expect(ok(await clinician.get(`/patients?q=${MARKER}`)).items).toHaveLength(1);
   await clinician.put(`/patients/${MARKER}`, { display_name: MARKER });
+  const invitation = { patient_id: patient.id, email: 'patient@test.example' };
+  expect(ok(await clinician.post('/companion-links', invitation)).delivery).toBe('mailed');
   await backUp(server.services.config, join(server.storage.folder, 'backup'));
 
   const entries = await readdir(server.storage.folder, { recursive: true, withFileTypes: true });

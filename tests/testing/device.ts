@@ -6,7 +6,7 @@ import { noticesOf } from '@/services/outbox/notices';
 import { viewOf } from '@/services/replica/view';
 import type { Cipher, Disk, Keychain } from '@/services/vault/ports';
 import { generateWebKey, webCipher } from '@/services/vault/webCipher';
-import { accountOf, startSession } from '../../apps/server/src/auth/authenticate';
+import { startSession } from '../../apps/server/src/auth/sessions';
 import { sha256Of, tinyJpeg, type Client } from '../../apps/server/src/testing/client';
 import type { TestServer } from '../../apps/server/src/testing/server';
 
@@ -98,11 +98,7 @@ export class TestDevice {
   }
 
   async signIn({ user }: Client) {
-    const { services } = this.server;
-    await this.device.startSession({
-      ...(await accountOf(services.db, user.id)),
-      ...(await startSession(services, user.id)),
-    });
+    await this.device.startSession(await startSession(this.server.services, user.id));
   }
 
   get state() {

@@ -6,7 +6,7 @@ export type Tokens = Pick<Session, 'token' | 'refresh_token'>;
 
 export interface SignInPorts {
   exchange(call: Call): Promise<unknown>;
-  /** Must store the new tokens, since the old refresh token is spent. */
+  /** Stores the new tokens before their first use, which spends the old refresh token. */
   onRenewed(session: Session): Promise<void>;
   /** The server no longer accepts this sign-in, or no longer admits it to the practice named. */
   onDenied(code: string, practiceId: string | undefined): void;
@@ -69,8 +69,8 @@ export class SignIn {
     try {
       const body = { refresh_token: this.tokens.refresh_token };
       const session = (await this.ports.exchange({ method: 'POST', path: '/auth/refresh', body })) as Session;
-      this.tokens = session;
       await this.ports.onRenewed(session);
+      this.tokens = session;
     } catch (error) {
       if (isDenial(error)) this.ports.onDenied(error.code, undefined);
       throw error;

@@ -49,6 +49,7 @@ export class Device {
   private readonly turn = inTurn();
   private opened: Vault | undefined;
   private signIn: SignIn | undefined;
+  private accountRequests = 0;
 
   constructor(private readonly platform: Platform) {
     this.state = createStore<DeviceState>(() => ({
@@ -97,6 +98,7 @@ export class Device {
   startSession(session: Session, workspaceId?: string): Promise<void> {
     return this.turn(async () => {
       const { account, chosen } = this.now;
+      this.accountRequests += 1;
       const sameUser = account?.user.id === session.user.id;
       if (account && !sameUser) await this.leave('expired');
       await this.saveTokens(session);
@@ -113,8 +115,10 @@ export class Device {
   async refreshAccount(): Promise<void> {
     const { signIn } = this;
     if (!signIn) return;
+    const asked = ++this.accountRequests;
     const account = accountSchema.parse(await signIn.call({ method: 'GET', path: '/auth/me' }));
-    await this.whileSignedIn(signIn, () => this.update(account));
+    // An older answer could lack a workspace that was added since.
+    if (asked === this.accountRequests) await this.whileSignedIn(signIn, () => this.update(account));
   }
 
   chooseWorkspace(id: string): Promise<void> {
