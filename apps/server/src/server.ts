@@ -38,7 +38,9 @@ export async function startServer(services: Services): Promise<RunningServer> {
   } catch (error) {
     await stop();
     const reason = codeOf(error) === 'EADDRINUSE' ? 'it is in use' : codeOf(error);
-    throw new SetupError(`Cannot listen on ${config.host} port ${config.port}: ${reason}. Check PORT and HOST.`);
+    throw new SetupError(
+      `Cannot listen on ${config.host} port ${config.port}: ${reason}. Check PORT and HOST.`,
+    );
   }
   // PORT=0 leaves the choice to the system.
   config.publicUrl = config.publicUrl.replace(/:0$/, `:${(app.server.address() as AddressInfo).port}`);

@@ -1,15 +1,10 @@
-// A backup is a tar file inside age encryption, which also detects any change and a file that is cut short.
-import { createReadStream, createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+// A backup is a random salt and then a run of entries, each a length and its sealed name and bytes. An entry opens
+// only at its own place in its own file, so any change, gap or reordering shows.
+import { createHmac, randomBytes } from 'node:crypto';
+import { open, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { Readable, type Writable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
-import { ReadableStream as NodeStream } from 'node:stream/web';
-import { promisify } from 'node:util';
-import { Decrypter, Encrypter } from 'age-encryption';
-import tar from 'tar-stream';
 import { SetupError } from '../config';
+import { BlobDamaged, seal, unseal } from '../media/blobs/encrypted';
 import { syncFolder } from '../media/blobs/files';
 
 export interface Entry {
@@ -17,72 +12,75 @@ export interface Entry {
   bytes: Buffer;
 }
 
+/** Await each call before the next. */
 export type AddEntry = (name: string, bytes: Buffer) => Promise<void>;
 
-/** The passphrase is 256 random bits, so it needs no stretching. */
-const SCRYPT_WORK = 10;
+const SALT_BYTES = 32;
+const LENGTH_BYTES = 4;
+/** Well above the largest photo or page of rows. */
+const LARGEST_ENTRY = 2 ** 29;
 
-function webStreamOf(chunks: AsyncIterable<unknown>): ReadableStream<Uint8Array> {
-  return NodeStream.from(chunks) as ReadableStream<Uint8Array>;
-}
+const keyOfFile = (key: Buffer, salt: Buffer): Buffer => createHmac('sha256', key).update(salt).digest();
 
 /** The file appears under its name only once it is whole and durable. */
 export async function writeArchive<Result>(
   file: string,
-  key: Buffer,
+  backupKey: Buffer,
   fill: (add: AddEntry) => Promise<Result>,
 ): Promise<Result> {
-  const encrypter = new Encrypter();
-  encrypter.setPassphrase(key.toString('hex'));
-  encrypter.setScryptWorkFactor(SCRYPT_WORK);
-  const pack = tar.pack();
-  const sealed = await encrypter.encrypt(webStreamOf(pack));
+  const salt = randomBytes(SALT_BYTES);
+  const key = keyOfFile(backupKey, salt);
   const unfinished = `${file}.unfinished`;
-  const written = pipeline(sealed, createWriteStream(unfinished, { mode: 0o600, flush: true }));
-
-  const add: AddEntry = promisify((name: string, bytes: Buffer, done: (error?: Error | null) => void) => {
-    pack.entry({ name }, bytes, done).on('error', done);
-  });
-  const filled = fill(add).then((result) => {
-    pack.finalize();
-    return result;
-  });
+  const handle = await open(unfinished, 'w', 0o600);
   try {
-    const [result] = await Promise.all([filled, written]);
+    await handle.appendFile(salt);
+    let place = 0;
+    const result = await fill(async (name, bytes) => {
+      const sealed = seal(key, String(place++), Buffer.concat([Buffer.from(`${name}\n`), bytes]));
+      const length = Buffer.alloc(LENGTH_BYTES);
+      length.writeUInt32BE(sealed.length);
+      await handle.appendFile(length);
+      await handle.appendFile(sealed);
+    });
+    await handle.sync();
     await rename(unfinished, file);
     await syncFolder(dirname(file));
     return result;
-  } catch (error) {
-    pack.destroy();
-    await Promise.allSettled([filled, written]);
-    await rm(unfinished, { force: true });
-    throw error;
-  }
-}
-
-/** Yields the entries in order, and ends without throwing only if the whole file is intact. */
-export async function* readArchive(file: string, key: Buffer): AsyncGenerator<Entry, undefined> {
-  const decrypter = new Decrypter();
-  decrypter.addPassphrase(key.toString('hex'));
-  const source = createReadStream(file);
-  try {
-    const plain = await decrypter.decrypt(webStreamOf(source)).catch(() => {
-      throw new SetupError(
-        `${file} cannot be opened with this key. It is not a Dermomap backup, or DERMOMAP_KEY_FILE is not the key of the server that made it.`,
-      );
-    });
-    const extract = tar.extract();
-    const read = pipeline(Readable.from(plain), extract as unknown as Writable);
-    read.catch(() => undefined);
-    for await (const entry of extract) yield { name: entry.header.name, bytes: await buffer(entry as never) };
-    await read;
-  } catch (error) {
-    throw error instanceof SetupError ? error : damaged(file);
   } finally {
-    source.destroy();
+    await handle.close();
+    await rm(unfinished, { force: true });
   }
 }
 
 export function damaged(file: string): SetupError {
   return new SetupError(`${file} is damaged or cut short. Nothing was restored.`);
+}
+
+/** Yields the entries in order. A file cut exactly between two entries just ends, so look for the last one. */
+export async function* readArchive(file: string, backupKey: Buffer): AsyncGenerator<Entry, undefined> {
+  const handle = await open(file);
+  let left = (await handle.stat()).size;
+  async function take(length: number): Promise<Buffer> {
+    if (length > Math.min(left, LARGEST_ENTRY)) throw new BlobDamaged();
+    left -= length;
+    return (await handle.read(Buffer.alloc(length), 0, length, null)).buffer;
+  }
+
+  let place = 0;
+  try {
+    const key = keyOfFile(backupKey, await take(SALT_BYTES));
+    for (; left > 0; place++) {
+      const plain = unseal(key, String(place), await take((await take(LENGTH_BYTES)).readUInt32BE()));
+      const end = plain.indexOf('\n');
+      yield { name: plain.subarray(0, end).toString(), bytes: plain.subarray(end + 1) };
+    }
+  } catch (error) {
+    if (!(error instanceof BlobDamaged)) throw error;
+    if (place > 0) throw damaged(file);
+    throw new SetupError(
+      `${file} cannot be opened with this key. It is not a Dermomap backup, or DERMOMAP_KEY_FILE is not the key of the server that made it.`,
+    );
+  } finally {
+    await handle.close();
+  }
 }

@@ -3,7 +3,16 @@ import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { readConfig } from '../config';
 import { fileStore } from '../media/blobs';
-import { allBlobs, allRows, Client, fullRecord, newStorage, ok, serverForFile, startTestServer } from '../testing';
+import {
+  allBlobs,
+  allRows,
+  Client,
+  fullRecord,
+  newStorage,
+  ok,
+  serverForFile,
+  startTestServer,
+} from '../testing';
 import { backUp } from './backup';
 import { restore } from './restore';
 
@@ -62,7 +71,10 @@ test('no name, note or image is in plain form in the backup, the data folder or 
     .filter((entry) => entry.isFile())
     .map((entry) => join(entry.parentPath, entry.name));
   expect(files.length).toBeGreaterThan(14);
-  const everything = Buffer.concat([Buffer.from(source.logs.join()), ...[file, ...files].map((path) => readFileSync(path))]);
+  const everything = Buffer.concat([
+    Buffer.from(source.logs.join()),
+    ...[file, ...files].map((path) => readFileSync(path)),
+  ]);
   for (const plain of ['MARKER', 'marker', record.patient.id, record.draft.photo.bytes.subarray(0, 40)]) {
     expect(everything.includes(plain)).toBe(false);
   }
@@ -86,7 +98,12 @@ test('photos added and deleted during a backup leave it consistent', async () =>
 
 test.each([
   ['cut short', (bytes: Buffer) => bytes.subarray(0, -20)],
-  ['changed', (bytes: Buffer) => Buffer.concat([bytes.subarray(0, -200), Buffer.alloc(8), bytes.subarray(-192)])],
+  ['cut between entries', (bytes: Buffer) => bytes.subarray(0, 36 + bytes.readUInt32BE(32))],
+  ['added to', (bytes: Buffer) => Buffer.concat([bytes, Buffer.from('x')])],
+  [
+    'changed',
+    (bytes: Buffer) => Buffer.concat([bytes.subarray(0, -200), Buffer.alloc(8), bytes.subarray(-192)]),
+  ],
 ])('a backup that is %s restores nothing', async (_how, spoil) => {
   const [file, target] = [newFile(), await emptyTarget()];
   await backUp(config, file);
@@ -111,7 +128,9 @@ test('neither overwrites what is there', async () => {
   await backUp(config, file);
   await expect(backUp(config, file)).rejects.toThrow('already exists');
   await expect(restore(config, file)).rejects.toThrow('already has data');
-  await expect(backUp(config, join(home.folder, 'no-such-folder', 'a.backup'))).rejects.toThrow('no-such-folder');
+  await expect(backUp(config, join(home.folder, 'no-such-folder', 'a.backup'))).rejects.toThrow(
+    'no-such-folder',
+  );
 });
 
 test('a photo whose file is damaged is named, and the rest is still backed up', async () => {

@@ -89,10 +89,16 @@ async function copyAll({ db, blobs }: Services, add: AddEntry, progress: Progres
 }
 
 /** Writes every practice's rows and photos to one encrypted file. Servers can keep running meanwhile. */
-export async function backUp(config: Config, file: string, progress: Progress = () => undefined): Promise<Summary> {
+export async function backUp(
+  config: Config,
+  file: string,
+  progress: Progress = () => undefined,
+): Promise<Summary> {
   if (existsSync(file)) throw new SetupError(`${file} already exists. Choose another name for the backup.`);
   if (!config.databaseUrl && !existsSync(databaseFile(config))) {
-    throw new SetupError(`There is no data in ${config.dataDir}. Set DERMOMAP_DATA as it is set for the server.`);
+    throw new SetupError(
+      `There is no data in ${config.dataDir}. Set DERMOMAP_DATA as it is set for the server.`,
+    );
   }
   const keys = await loadKeys(config.keyFile, { hasData: true });
   const services = await openServices(config);

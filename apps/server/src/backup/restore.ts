@@ -27,7 +27,10 @@ async function restoreBlob(blobs: BlobStore, { name, bytes }: Entry, digests: Di
 async function verifiedBlobs(db: Db, digests: Digests, { lost }: Summary): Promise<Set<string>> {
   const needed = new Set<string>();
   for (const table of PHOTO_TABLES) {
-    for (const { id, media_key, sha256 } of await db.selectFrom(table).select(['id', 'media_key', 'sha256']).execute()) {
+    for (const { id, media_key, sha256 } of await db
+      .selectFrom(table)
+      .select(['id', 'media_key', 'sha256'])
+      .execute()) {
       if (!media_key) continue;
       const names = blobNamesOf(media_key);
       if (digests.get(names[0]) !== sha256 && !lost.includes(id)) {
@@ -46,7 +49,10 @@ async function restoreRows(db: Db, first: Entry, next: Next, progress: Progress)
   let entry = first;
   for (; entry.name !== 'summary'; entry = await next()) {
     const rows: Tables[TableName][] = JSON.parse(entry.bytes.toString());
-    await db.insertInto(entry.name.split('/')[1] as TableName).values(rows).execute();
+    await db
+      .insertInto(entry.name.split('/')[1] as TableName)
+      .values(rows)
+      .execute();
     progress('rows', (count += rows.length));
   }
   // Devices may hold patients that the backup does not.
@@ -57,7 +63,9 @@ async function restoreRows(db: Db, first: Entry, next: Next, progress: Progress)
 /** The rows commit last, and only once the whole archive has been read and checked. */
 async function restoreAll({ db, blobs }: Services, next: Next, progress: Progress): Promise<Summary> {
   if (await db.selectFrom('practices').select('id').executeTakeFirst()) {
-    throw new SetupError('This server already has data. Restore into an empty DERMOMAP_DATA folder or an empty database.');
+    throw new SetupError(
+      'This server already has data. Restore into an empty DERMOMAP_DATA folder or an empty database.',
+    );
   }
   const digests: Digests = new Map();
   let needed = new Set<string>();
@@ -79,7 +87,11 @@ async function restoreAll({ db, blobs }: Services, next: Next, progress: Progres
 }
 
 /** Fills an empty server, embedded or on PostgreSQL and S3, from a backup made under the same key. All or nothing. */
-export async function restore(config: Config, file: string, progress: Progress = () => undefined): Promise<Summary> {
+export async function restore(
+  config: Config,
+  file: string,
+  progress: Progress = () => undefined,
+): Promise<Summary> {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new SetupError(`There is no file ${file}.`);
   const keys = await loadKeys(config.keyFile, { hasData: true });
   const entries = readArchive(file, keys.backups);

@@ -31,7 +31,10 @@ export function loadChart(outer: Store, patientId: string): Promise<Chart | unde
     const { revision, ...patient } = row;
     const chart = { ...emptyChart(patient), revision };
     for (const table of CHART_TABLES) {
-      const rows = store.select(table as 'sites').selectAll().where('patient_id', '=', patientId);
+      const rows = store
+        .select(table as 'sites')
+        .selectAll()
+        .where('patient_id', '=', patientId);
       Object.assign(chart, { [table]: await rows.execute() });
     }
     return chart;
@@ -57,7 +60,11 @@ export async function readLinkedChart(store: Store, patientId: string): Promise<
 }
 
 /** One row, unless it is missing, another practice's or a deleted patient's. It does not check the caller's role. */
-export async function findRow<T extends Table>(store: Store, table: T, id: string): Promise<Rows[T] | undefined> {
+export async function findRow<T extends Table>(
+  store: Store,
+  table: T,
+  id: string,
+): Promise<Rows[T] | undefined> {
   const query =
     table === 'patients'
       ? store.select('patients').select(PATIENT_FIELDS).where('id', '=', id).where('deleted_at', 'is', null)

@@ -20,7 +20,10 @@ export class PostgresCompiler extends PostgresQueryCompiler {
   }
 }
 
-const DECODERS: Partial<Record<ColumnKind, (stored: never) => unknown>> = { boolean: Boolean, json: JSON.parse };
+const DECODERS: Partial<Record<ColumnKind, (stored: never) => unknown>> = {
+  boolean: Boolean,
+  json: JSON.parse,
+};
 
 const decoders = new Map<string, (typeof DECODERS)[ColumnKind]>();
 for (const { columns } of Object.values(SCHEMA)) {

@@ -32,7 +32,8 @@ async function openEmbedded(config: Config): Promise<OpenDatabase> {
 
 /** PostgreSQL opens under any key, so it keeps a value that only the right one gives. */
 async function checkedKeys(db: Db, keyFile: string): Promise<Keys> {
-  const stored = () => db.selectFrom('server_facts').select('fact').where('id', '=', 'key_check').executeTakeFirst();
+  const stored = () =>
+    db.selectFrom('server_facts').select('fact').where('id', '=', 'key_check').executeTakeFirst();
   const keys = await loadKeys(keyFile, { hasData: (await stored()) !== undefined });
   const fact = keys.check.toString('hex');
   await db

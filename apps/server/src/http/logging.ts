@@ -20,7 +20,11 @@ export function loggerFor({ logLevel }: Config, stream?: LogStream): FastifyServ
         type: error.name,
         code: codeOf(error),
         message: '',
-        stack: (String(error.stack).replace(error.message, '').match(/^ {4}at .*$/gm) ?? []).join('\n'),
+        stack: (
+          String(error.stack)
+            .replace(error.message, '')
+            .match(/^ {4}at .*$/gm) ?? []
+        ).join('\n'),
       }),
     },
   };

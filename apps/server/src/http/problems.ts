@@ -62,7 +62,9 @@ function explain(error: FastifyError): Refusal | HttpProblem {
   }));
   // A message written for a form names its field already; zod's stock ones do not.
   const named = ({ field, message }: FieldError): string =>
-    /^(Invalid|Too |Must |Unrecognized)/.test(message) ? `${field}: ${message.replace(/\.?$/, '.')}` : message;
+    /^(Invalid|Too |Must |Unrecognized)/.test(message)
+      ? `${field}: ${message.replace(/\.?$/, '.')}`
+      : message;
   return invalid(...faults.map((fault) => ({ ...fault, message: named(fault) })));
 }
 

@@ -14,13 +14,17 @@ export async function keepHouse(services: Services, report: (error: unknown) => 
     const store = Store.forServer(services, id);
     await purgeDuePatients(store).catch(report);
     await removeDiscardedFiles(store).catch(report);
-    await store.delete('idempotency_keys').where('created_at', '<', daysAgo(store, IDEMPOTENCY_DAYS)).execute();
+    await store
+      .delete('idempotency_keys')
+      .where('created_at', '<', daysAgo(store, IDEMPOTENCY_DAYS))
+      .execute();
   }
 }
 
 /** Runs once the server listens and then hourly, on every server. Closing waits for a round that is under way. */
 export function scheduleHousekeeping(app: App, services: Services): void {
-  const report = (err: unknown): void => app.log.error({ err }, 'Housekeeping failed. It runs again in an hour.');
+  const report = (err: unknown): void =>
+    app.log.error({ err }, 'Housekeeping failed. It runs again in an hour.');
   let round = Promise.resolve();
   let timer: NodeJS.Timeout | undefined;
   function run(): void {

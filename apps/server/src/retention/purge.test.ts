@@ -2,7 +2,15 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 import { memoryStore } from '../media/blobs';
 import { mediaKeyOf } from '../media/library';
 import type { Services } from '../services';
-import { allBlobs, allRows, fullRecord, ok, startTestServer, type TestPractice, type TestServer } from '../testing';
+import {
+  allBlobs,
+  allRows,
+  fullRecord,
+  ok,
+  startTestServer,
+  type TestPractice,
+  type TestServer,
+} from '../testing';
 import { keepHouse } from './housekeeping';
 
 const DAY_MS = 86_400_000;
@@ -20,18 +28,25 @@ const retain = (retention_days: number | null, { db } = server.services) =>
 
 async function keepHouseAfter(days: number, services: Services = server.services) {
   const failures: unknown[] = [];
-  await keepHouse({ ...services, clock: () => new Date(Date.now() + days * DAY_MS) }, (error) => failures.push(error));
+  await keepHouse({ ...services, clock: () => new Date(Date.now() + days * DAY_MS) }, (error) =>
+    failures.push(error),
+  );
   return failures;
 }
 
-const restoreStatus = async ({ id }: { id: string }) => (await practice.admin.post(`/patients/${id}/restore`)).status;
+const restoreStatus = async ({ id }: { id: string }) =>
+  (await practice.admin.post(`/patients/${id}/restore`)).status;
 
 test('a deleted patient is hidden everywhere, and comes back whole when restored', async () => {
   const { patient, draft, companion } = await fullRecord(practice);
   const { revision, ...before } = await practice.staff.chart(patient);
   ok(await practice.admin.delete(`/patients/${patient.id}`));
 
-  for (const url of [`/patients/${patient.id}`, `/encounters/${draft.encounter.id}`, `/media/${draft.photo.media_key}`]) {
+  for (const url of [
+    `/patients/${patient.id}`,
+    `/encounters/${draft.encounter.id}`,
+    `/media/${draft.photo.media_key}`,
+  ]) {
     expect((await practice.staff.get(url)).status).toBe(404);
   }
   expect(ok(await practice.staff.get('/encounters')).items).toEqual([]);
@@ -68,7 +83,9 @@ test('a purge leaves no row or file of the patient, apart from audit events that
   expect(await Promise.all([keepHouseAfter(31), keepHouseAfter(31)])).toEqual([[], []]);
 
   const { audit_events, ...rest } = await allRows(server.services);
-  expect(JSON.stringify(rest)).not.toMatch(new RegExp(`GONE|${patient.id}|${draft.photo.id}|${companion.user.id}`, 'i'));
+  expect(JSON.stringify(rest)).not.toMatch(
+    new RegExp(`GONE|${patient.id}|${draft.photo.id}|${companion.user.id}`, 'i'),
+  );
   expect(audit_events!.join()).not.toContain('GONE');
   expect(await allBlobs(server.services)).toEqual(keptFiles);
   expect(await practice.staff.chart(kept.patient)).toEqual(keptChart);
@@ -93,7 +110,10 @@ test('a device that missed the deletion is told to fetch its list afresh', async
   ok(await practice.admin.delete(`/patients/${patient.id}`));
   await retain(1);
   await keepHouseAfter(2);
-  expect(ok(await practice.staff.get(`/roster?since=${sync_token}`))).toMatchObject({ reset: true, items: [] });
+  expect(ok(await practice.staff.get(`/roster?since=${sync_token}`))).toMatchObject({
+    reset: true,
+    items: [],
+  });
 });
 
 test('files that could not be removed at first go in a later round', async () => {

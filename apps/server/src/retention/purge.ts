@@ -23,7 +23,11 @@ async function removeIfUnused(db: Db, userId: string): Promise<void> {
   }
   for (const table of TABLE_NAMES) {
     for (const { columns, target } of foreignKeysOf(table)) {
-      if (target === 'users') await db.deleteFrom(table).where(db.dynamic.ref(String(columns[0])), '=', userId).execute();
+      if (target === 'users')
+        await db
+          .deleteFrom(table)
+          .where(db.dynamic.ref(String(columns[0])), '=', userId)
+          .execute();
     }
   }
   await db.deleteFrom('users').where('id', '=', userId).execute();
@@ -36,7 +40,11 @@ function purgePatient(outer: Store, id: string): Promise<void> {
     const due = await cutOff(store);
     if (!due || !chart?.patient.deleted_at || chart.patient.deleted_at > due) return;
 
-    const links = await store.select('companion_links').select('user_id').where('patient_id', '=', id).execute();
+    const links = await store
+      .select('companion_links')
+      .select('user_id')
+      .where('patient_id', '=', id)
+      .execute();
     for (const photo of [...chart.global_photos, ...chart.close_ups]) await discardFiles(store, photo);
     // Every table that refers to a patient cascades.
     await store.delete('patients').where('id', '=', id).execute();

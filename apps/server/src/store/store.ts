@@ -58,12 +58,17 @@ export class Store {
     table: T,
     rows: Omit<Tables[T], 'practice_id'> | Omit<Tables[T], 'practice_id'>[],
   ): InsertQueryBuilder<Tables, T, InsertResult> {
-    const values = (Array.isArray(rows) ? rows : [rows]).map((row) => ({ ...row, practice_id: this.actor.practice_id }));
+    const values = (Array.isArray(rows) ? rows : [rows]).map((row) => ({
+      ...row,
+      practice_id: this.actor.practice_id,
+    }));
     return this.#db.insertInto(table).values(values as never);
   }
 
   update<T extends ScopedTable>(table: T): UpdateQueryBuilder<Tables, T, T, UpdateResult> {
-    return this.#db.updateTable(table as AnyScoped).where('practice_id', '=', this.actor.practice_id) as never;
+    return this.#db
+      .updateTable(table as AnyScoped)
+      .where('practice_id', '=', this.actor.practice_id) as never;
   }
 
   delete<T extends ScopedTable>(table: T): DeleteQueryBuilder<Tables, T, DeleteResult> {

@@ -32,7 +32,11 @@ export async function fullRecord(practice: TestPractice, marker = 'MARKER', disp
   const addendum = await clinician.add('addendum.create', { encounter_id: released.encounter.id, text });
   const label = await clinician.add('trend_label.create', { patient_id, date: '2025-02-01', text });
   const outside = { outside_date: '2024-01-01', outside_result: 77, outside_source: text };
-  const baseline = await clinician.add('baseline.choose', { patient_id, instrument_code: 'SALT', ...outside });
+  const baseline = await clinician.add('baseline.choose', {
+    patient_id,
+    instrument_code: 'SALT',
+    ...outside,
+  });
 
   const companion = await practice.addCompanion(patient);
   const homeSet = await companion.addHomeSet(patient, { patient_note: 'From home' });
@@ -45,7 +49,9 @@ export type FullRecord = Awaited<ReturnType<typeof fullRecord>>;
 export async function allRows({ db }: Services) {
   const tables: Record<string, string[]> = {};
   for (const table of TABLE_NAMES) {
-    tables[table] = (await db.selectFrom(table).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
+    tables[table] = (await db.selectFrom(table).selectAll().execute())
+      .map((row) => JSON.stringify(row))
+      .sort();
   }
   return tables;
 }
