@@ -53,7 +53,8 @@ test('no route gives a patient a note, an unreleased visit or anything of anothe
     }
     const queries = queryNames.includes('size') ? SIZES.map((size) => `?size=${size}`) : [''];
     for (const url of new Set(urls.flatMap((it) => queries.map((query) => it + query)))) {
-      // Taking back the patient's own set would empty the rest of the walk.
+      // These two would leave the rest of the walk with nothing to find.
+      if (url.endsWith(`${patient.id}/leave`)) continue;
       if (method === 'DELETE' && url.endsWith(`${patient.id}/submissions/${homeSet.id}`)) continue;
       const answer = await companion.send(method, url, sample.body);
       const contents = await contentsOf(answer);
@@ -64,6 +65,7 @@ test('no route gives a patient a note, an unreleased visit or anything of anothe
       if (answer.status === 200) answered.add(name);
     }
   }
+  expect(ok(await companion.get(`/companion/patients/${patient.id}`)).visits).toHaveLength(1);
   expect([...answered]).toEqual(
     expect.arrayContaining([
       'GET /media/{key}',

@@ -3,7 +3,7 @@ import { allRows, deactivate, ok, serverForFile, type Client } from '../testing'
 import { ROUTE_TABLE } from './testing/routeTable';
 import { describedRoutes, newScene, SIGNED_IN, type Caller } from './testing/scene';
 
-const server = await serverForFile();
+const server = await serverForFile({ mailer: { send: async () => undefined } });
 const [ours, theirs] = [await newScene(server), await newScene(server)];
 
 /** Once held every role here. */
@@ -36,7 +36,10 @@ test.each(Object.entries(ROUTE_TABLE))('%s admits only those that it should', as
     // The same role in another practice finds none of our records, and is sent none of them.
     const outsider = theirs.callers[admitted[0]!];
     const answer = await call(outsider);
-    const namesOurs = name.includes('id}') || name.includes('{key}') || body instanceof FormData;
+    const namesOurs =
+      /id}|{key}/.test(name) ||
+      body instanceof FormData ||
+      JSON.stringify([url, body]).includes(ours.patient.id);
     if (namesOurs && name !== 'PUT /patients/{id}') expect(answer.status).toBe(404);
     // Their own audit log rightly holds the ids that they asked for.
     const asked = name === 'GET /audit-events' ? [] : [ours.practice.id, ours.patient.id];

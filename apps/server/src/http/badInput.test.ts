@@ -6,7 +6,7 @@ import { describedRoutes, newScene, type Caller } from './testing/scene';
 
 const RUNS = Number(process.env.BAD_INPUT_RUNS ?? 15);
 
-const server = await serverForFile();
+const server = await serverForFile({ mailer: { send: async () => undefined } });
 const scene = await newScene(server);
 
 /** Real ids in the wrong places. Some calls with them succeed, so the samples do not rest on these. */
@@ -80,7 +80,7 @@ test.each(await describedRoutes(server))('bad input to $name never gives a 500',
         expectHandled(await client.send(method, path.replace(/{\w+}/g, encoded(text)), body));
       }
       for (const query of queryNames)
-        expectHandled(await client.send(method, `${url}?${query}=${encoded(text)}`));
+        expectHandled(await client.send(method, `${url.split('?')[0]}?${query}=${encoded(text)}`));
       if (method === 'GET' || method === 'DELETE') return;
       const json = { 'content-type': 'application/json' };
       const spoilt = body instanceof FormData ? value : spoil(body ?? {}, steps, value);

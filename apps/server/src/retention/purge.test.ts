@@ -75,6 +75,8 @@ test('a purge leaves no row or file of the patient, apart from audit events that
   const [keptChart, keptFiles] = [await practice.staff.chart(kept.patient), await allBlobs(server.services)];
   const { patient, draft, companion } = await fullRecord(practice, 'GONE', 'GONE Patient');
   ok(await practice.staff.write('encounter.update', draft.encounter.id, { notes: 'GONE again' }, 'a-key'));
+  const invitation = { patient_id: patient.id, relation: 'guardian', email: 'gone@test.example' };
+  ok(await practice.staff.post('/companion-links', invitation));
   const interrupted = await practice.staff.addPhoto(draft.encounter, { upload: false });
   await server.services.blobs.put(`${mediaKeyOf(interrupted)}.original`, interrupted.bytes);
   ok(await practice.admin.delete(`/patients/${patient.id}`));

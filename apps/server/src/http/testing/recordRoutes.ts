@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { currentVersion } from '@dermomap/core';
 import { ok, sha256Of, uploadForm } from '../../testing';
-import { CARE_TEAM, CLINICIANS, MEMBERS, SIGNED_IN, type RouteEntry, type Scene } from './scene';
+import {
+  at,
+  CARE_TEAM,
+  CLINICIANS,
+  MEMBERS,
+  on,
+  SIGNED_IN,
+  type Make,
+  type RouteEntry,
+  type Scene,
+} from './scene';
 
 const sha256 = sha256Of(Buffer.from('not sent'));
 const date = '2026-02-02';
@@ -35,17 +45,9 @@ async function newestLppai(s: Scene) {
   return currentVersion(versions, 'LPPAI')!;
 }
 
-type Make<Made> = (scene: Scene) => Made | Promise<Made>;
-
-const at = (url: string) => () => ({ url });
 const create = (resource: string, body: Make<object>) => async (s: Scene) => ({
   url: `/${resource}/${randomUUID()}`,
   body: await body(s),
-});
-/** A call on a row, whose id takes the place of the `*`. */
-const on = (url: string, row: Make<{ id: string }>, body?: object) => async (s: Scene) => ({
-  url: url.replace('*', (await row(s)).id),
-  body,
 });
 
 const READABLE: Record<string, Make<{ id: string }>> = {

@@ -27,6 +27,15 @@ export type RouteEntry = [
   status?: number,
 ];
 
+export type Make<Made> = (scene: Scene) => Made | Promise<Made>;
+
+export const at = (url: string) => () => ({ url });
+/** A call on a row, whose id takes the place of the `*`. */
+export const on = (url: string, row: Make<{ id: string }>, body?: object) => async (s: Scene) => ({
+  url: url.replace('*', (await row(s)).id),
+  body,
+});
+
 export const SIGNED_IN: Caller[] = ['admin', 'clinician', 'lead', 'staff', 'patient'];
 export const MEMBERS: Caller[] = ['admin', 'clinician', 'lead', 'staff'];
 export const CARE_TEAM: Caller[] = ['clinician', 'lead', 'staff'];
