@@ -7,9 +7,9 @@ import { DEMO_PASSWORD } from './accounts';
 import { demoConfig, openDemo } from './run';
 
 // Drawing takes nearly all the time of a first start, and has tests of its own.
-vi.mock('./drawing', async (original) => {
+vi.mock('./studio', async () => {
   const { tinyJpeg } = await import('../testing/client');
-  return { ...(await original<object>()), drawScalp: tinyJpeg, drawCloseUp: tinyJpeg };
+  return { openStudio: () => ({ drawScalp: tinyJpeg, drawCloseUp: tinyJpeg, close: vi.fn() }) };
 });
 
 const storage = await newStorage({ embedded: true });
