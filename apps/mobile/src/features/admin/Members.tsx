@@ -1,7 +1,7 @@
 import { sortedBy, type MemberInvitation, type Membership, type PracticeSummary } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { Badge, Button, Inline, Row, RowGroup, Section } from '@/components/ui';
-import { InvitationSent } from './InvitationSent';
+import { HandOver } from '@/features/invitations';
 import { InviteDialog } from './InviteDialog';
 import { MemberDialog } from './MemberDialog';
 import { memberName, ROLE_NAMES, statusOf } from './wording';
@@ -59,7 +59,7 @@ export function Members({
       </RowGroup>
       {open.invite && <InviteDialog {...shared} />}
       {chosen && <MemberDialog {...shared} member={chosen} members={members} />}
-      {open.sent && <InvitationSent invitation={open.sent} onClose={shared.onClose} />}
+      {open.sent && <HandOver invitation={open.sent} onClose={shared.onClose} />}
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Row, RowGroup, Section, useConfirm } from '@/components/ui';
 import { routes } from '@/constants';
+import { AccountRows } from '@/features/auth/AccountRows';
 import { useSession, useUnsentCount } from '@/state';
 import { useSignOut } from './useSignOut';
 
@@ -50,6 +51,7 @@ export function AccountSection(): ReactElement {
 
   return (
     <Section title="Account">
+      <AccountRows />
       <RowGroup>
         <Row danger icon="log-out-outline" title="Sign out" onPress={() => void leave()} />
       </RowGroup>

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
+import { InvitationSender } from '@/features/invitations/InvitationSender';
 import { WorkspaceStack } from './WorkspaceStack';
 
 export function ClinicLayout(): ReactElement {
-  return <WorkspaceStack kind="clinic" />;
+  return (
+    <WorkspaceStack kind="clinic">
+      <InvitationSender />
+    </WorkspaceStack>
+  );
 }

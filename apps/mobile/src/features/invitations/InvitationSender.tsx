@@ -1,0 +1,51 @@
+import type { CompanionInvitation } from '@dermomap/core';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { messageOf, useToast } from '@/components/ui';
+import { isUnanswered } from '@/services/api';
+import { useApi, useChart, useOnline } from '@/state';
+import { useWaitingInvitations } from './waitingInvitations';
+
+function Sending({ patientId, email }: { patientId: string; email: string }): null {
+  const api = useApi();
+  const toast = useToast();
+  const { set } = useWaitingInvitations();
+  const { chart, pendingIds, notFound } = useChart(patientId);
+
+  function fail(failure: string): Promise<void> {
+    toast('An invitation was not sent. See the patient’s page.', { tone: 'error' });
+    return set(patientId, { email, failure });
+  }
+  const { mutate } = useMutation({
+    mutationFn: () => api.post<CompanionInvitation>('/companion-links', { patient_id: patientId, email }),
+    // Without an answer the device counts as offline, and this is tried again when it is back.
+    onError: (error) => isUnanswered(error) || fail(messageOf(error)),
+    onSuccess({ delivery }) {
+      if (delivery !== 'mailed') return fail('The server could not mail it. Show a QR code instead.');
+      toast('Invitation sent');
+      return set(patientId);
+    },
+  });
+
+  const ready = notFound || (chart !== undefined && !pendingIds.has(patientId));
+  useEffect(() => {
+    if (ready) mutate();
+  }, [ready, mutate]);
+  return null;
+}
+
+/** Sends each waiting invitation once the server has its patient. The clinic's layout renders it. */
+export function InvitationSender(): ReactElement {
+  const online = useOnline();
+  const { waiting } = useWaitingInvitations();
+  return (
+    <>
+      {Object.entries(waiting).map(
+        ([id, invitation]) =>
+          online &&
+          invitation &&
+          !invitation.failure && <Sending key={id} patientId={id} email={invitation.email} />,
+      )}
+    </>
+  );
+}
