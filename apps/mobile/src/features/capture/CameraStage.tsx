@@ -73,8 +73,8 @@ export function CameraStage(props: CameraStageProps): ReactElement {
           )}
           {status === 'live' && (
             <>
-              <FramingMarks {...picture} oval={subject === 'head'} />
               {outline && <Outline {...outline} mirrored={camera.mirrored} />}
+              <FramingMarks {...picture} oval={subject === 'head'} />
               {subject === 'head' && <Level onChange={onLevel} />}
               {children}
             </>

@@ -48,11 +48,11 @@ export function PhotoReview(props: PhotoReviewProps): ReactElement {
   const flipped = flippedHash === photo.sha256;
   const otherSide = onSwapSides && angle && OTHER_SIDE[angle];
 
-  const accept = async (use: PhotoReviewProps['onAccept']): Promise<void> => {
+  const accept = async (keep: PhotoReviewProps['onAccept']): Promise<void> => {
     setBusy(true);
     setProblem(undefined);
     try {
-      await use(flipped ? await reencodePhoto(photo, { flip: true }) : photo);
+      await keep(flipped ? await reencodePhoto(photo, { flip: true }) : photo);
     } catch (error) {
       setProblem(messageOf(error));
     } finally {

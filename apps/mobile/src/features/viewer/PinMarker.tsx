@@ -18,15 +18,8 @@ const KEY_STEP = 4;
 const CLICK_AFTER_GESTURE_MS = 250;
 
 /** White on a dark edge, which shows on every skin and hair colour. */
-export function PinGlyph({
-  look,
-  mark,
-  side = size.target,
-}: {
-  look: PinLook;
-  mark?: string;
-  side?: number;
-}): ReactElement {
+function PinGlyph({ look, mark }: { look: PinLook; mark?: string }): ReactElement {
+  const side = size.target;
   const { ink, pill } = overPhoto;
   const ring = { r: look === 'placing' ? 14 : 10, fill: 'none' };
   const ticks = 'M0 -20v12M0 20v-12M-20 0h12M20 0h-12';
@@ -48,9 +41,12 @@ export function PinGlyph({
         strokeDasharray={look === 'unplaced' ? '4 3' : undefined}
       />
       {look === 'placing' && <Path d={ticks} stroke={ink} strokeWidth={2} />}
-      {mark && look !== 'hollow' && (
+      {mark && look === 'hollow' && <Circle cx={13} cy={-13} r={8.5} fill={pill} />}
+      {mark && (
         <SvgText
-          y={4}
+          // A hollow pin's middle stays clear, to line it up by.
+          x={look === 'hollow' ? 13 : 0}
+          y={look === 'hollow' ? -9 : 4}
           textAnchor="middle"
           fontFamily={SANS}
           fontSize={11}

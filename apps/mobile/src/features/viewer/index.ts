@@ -7,7 +7,6 @@ export * from './Wipe';
 export * from './ZoomablePhoto';
 export * from './ZoomButtons';
 export { Picture } from './Picture';
-export { PinGlyph } from './PinMarker';
 export { usePicture } from './usePicture';
 export { useZoom, type Zoom } from './useZoom';
 export { PhotoVeil, useVeil } from './veil';

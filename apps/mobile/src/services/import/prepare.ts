@@ -27,12 +27,12 @@ function within({ width, height }: Decoded, side: number): { width: number; heig
 
 async function withDecoded<Result>(
   file: PickedFile,
-  use: (image: Decoded) => Promise<Result>,
+  work: (image: Decoded) => Promise<Result>,
 ): Promise<Result> {
   const image = await decode(file.bytes);
   if (!image)
     throw new FileRefused(file.name, 'cannot be opened on this device. Choose a JPEG or PNG photo.');
-  return use(image).finally(image.close);
+  return work(image).finally(image.close);
 }
 
 /** Checks and decodes a file, and makes its small sizes. The bytes stay as they are. Throws `FileRefused`. */
