@@ -95,8 +95,6 @@ async function startMinio(password) {
   };
 }
 
-// An interrupt ends vitest too, after which everything is cleared away below.
-process.on('SIGINT', () => undefined);
 try {
   const password = randomUUID();
   process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
@@ -104,6 +102,8 @@ try {
   const args = process.argv.length > 2 ? process.argv.slice(2) : ['apps/server'];
   const vitest = join(root, 'node_modules/vitest/vitest.mjs');
   const tests = spawn(process.execPath, [vitest, 'run', ...args], { cwd: root, env, stdio: 'inherit' });
+  // A signal ends the tests, and then everything is cleared away below.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => tests.kill(signal));
   process.exitCode = (await once(tests, 'exit'))[0] ?? 1;
 } finally {
   for (const { child } of started) child.kill('SIGINT');

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { allRows, deactivate, ok, serverForFile, type Client } from '../testing';
 import { ROUTE_TABLE } from './testing/routeTable';
-import { describedRoutes, newScene, SIGNED_IN, type Caller } from './testing/scene';
+import { describedRoutes, newScene, silentMailer, SIGNED_IN, type Caller } from './testing/scene';
 
-const server = await serverForFile({ mailer: { send: async () => undefined } });
+const server = await serverForFile({ mailer: silentMailer });
 const [ours, theirs] = [await newScene(server), await newScene(server)];
 
 /** Once held every role here. */

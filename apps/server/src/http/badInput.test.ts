@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fullRecord, serverForFile, type Answer } from '../testing';
 import { ROUTE_TABLE } from './testing/routeTable';
-import { describedRoutes, newScene, type Caller } from './testing/scene';
+import { describedRoutes, newScene, silentMailer, type Caller } from './testing/scene';
 
 const RUNS = Number(process.env.BAD_INPUT_RUNS ?? 15);
 
-const server = await serverForFile({ mailer: { send: async () => undefined } });
+const server = await serverForFile({ mailer: silentMailer });
 const scene = await newScene(server);
 
 /** Real ids in the wrong places. Some calls with them succeed, so the samples do not rest on these. */

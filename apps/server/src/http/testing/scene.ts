@@ -14,6 +14,8 @@ export async function newScene(server: TestServer) {
 
 export type Scene = Awaited<ReturnType<typeof newScene>>;
 
+export const silentMailer = { check: async () => undefined, send: async () => undefined };
+
 export interface Sample {
   url: string;
   body?: unknown;
