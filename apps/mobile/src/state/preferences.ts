@@ -12,9 +12,17 @@ export interface Preferences {
   lock: boolean;
   /** Minutes without use before the app locks. */
   lockMinutes: number;
+  reminders: boolean;
+  hidePhotos: boolean;
 }
 
-const DEFAULTS: Preferences = { theme: 'auto', lock: false, lockMinutes: 5 };
+const DEFAULTS: Preferences = {
+  theme: 'auto',
+  lock: false,
+  lockMinutes: 5,
+  reminders: false,
+  hidePhotos: false,
+};
 
 export const usePreferences = create<Preferences>()(
   persist(() => DEFAULTS, { name: 'preferences', storage: createJSONStorage(() => AsyncStorage) }),

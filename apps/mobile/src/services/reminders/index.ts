@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { inTurn } from '../inTurn';
 import { REMINDER, reminderTimes } from './times';
 
 const CHANNEL = 'home-photos';
@@ -26,11 +27,9 @@ async function replaceAll(dueDates: readonly string[], now: Date): Promise<void>
   }
 }
 
-let last: Promise<unknown> = Promise.resolve();
+const turn = inTurn();
 
 /** Replaces every reminder on this device. Calls run in turn, so the last one holds. */
 export function setReminders(dueDates: readonly string[], now = new Date()): Promise<void> {
-  const done = last.then(() => replaceAll(dueDates, now));
-  last = done.catch(() => undefined);
-  return done;
+  return turn(() => replaceAll(dueDates, now));
 }

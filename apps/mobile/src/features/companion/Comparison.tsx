@@ -1,0 +1,116 @@
+import {
+  defaultPair,
+  findVersion,
+  formatDate,
+  formatResult,
+  type CompanionRecord,
+  type Frame,
+} from '@dermomap/core';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, Choice, Inline, Notice, SelectField } from '@/components/ui';
+import { SideBySide, Wipe, ZoomablePhoto } from '@/features/viewer';
+import { Player } from './Player';
+import { SOURCE_NAMES } from './words';
+
+const WAYS = [
+  { value: 'wipe', label: 'Wipe' },
+  { value: 'sides', label: 'Side by side' },
+  { value: 'play', label: 'Play' },
+] as const;
+
+/** Two photos of one view or site against each other, or all of them in turn. */
+export function Comparison({
+  record,
+  frames,
+}: {
+  record: CompanionRecord;
+  frames: Frame[];
+}): ReactElement | null {
+  const [way, setWay] = useState<(typeof WAYS)[number]['value']>('wipe');
+  const [chosen, setChosen] = useState<string[]>([]);
+  const window = useWindowDimensions();
+  const height = Math.min(window.width, window.height * 0.55);
+
+  function labelOf({ id, date, source }: Frame): string {
+    if (source === 'patient') return `${formatDate(date)} · Home`;
+    const score = record.visits
+      .find((visit) => visit.id === id)
+      ?.scores.find(({ result }) => result !== null);
+    const definition =
+      score && findVersion(record.definitions, score.instrument_code, score.instrument_version);
+    if (!definition || score.result === null) return formatDate(date);
+    return `${formatDate(date)} · ${definition.name} ${formatResult(definition, score.result)}`;
+  }
+
+  const picked = frames.filter(({ id }) => chosen.includes(id));
+  const [before, after] = picked.length === 2 ? picked : (defaultPair(frames) ?? []);
+  if (!before || !after) {
+    const only = frames.at(-1);
+    if (!only) return null;
+    return (
+      <>
+        <ZoomablePhoto photo={only.photo} label={labelOf(only)} tag={labelOf(only)} style={{ height }} />
+        <Notice message="A comparison appears once there are two photos of this from the clinic, or two from home.">
+          {frames.length > 1 && (
+            <Button
+              compact
+              variant="secondary"
+              label="Compare home with clinic"
+              onPress={() => setChosen(frames.map(({ id }) => id))}
+            />
+          )}
+        </Notice>
+      </>
+    );
+  }
+
+  const side = (frame: Frame): { key: string; photo: Frame['photo']; label: string } => ({
+    key: frame.id,
+    photo: frame.photo,
+    label: labelOf(frame),
+  });
+  const mixed = before.source !== after.source;
+  const picker = (label: string, own: Frame, other: Frame): ReactElement => (
+    <View style={{ flexGrow: 1, flexBasis: 150 * window.fontScale }}>
+      <SelectField
+        label={label}
+        options={frames
+          .filter((frame) => frame !== other)
+          .map(({ id, date, source }) => ({
+            value: id,
+            label: source === 'patient' ? `${formatDate(date)} · Home` : formatDate(date),
+          }))}
+        value={own.id}
+        onChange={(id) => setChosen([id, other.id])}
+      />
+    </View>
+  );
+  return (
+    <>
+      {way === 'wipe' && <Wipe before={side(before)} after={side(after)} style={{ height }} />}
+      {way === 'sides' && <SideBySide panes={[before, after].map(side)} maxHeight={height} />}
+      {way === 'play' && (
+        <Player
+          key={`${mixed}${before.source}`}
+          frames={frames.filter(({ source }) => mixed || source === before.source)}
+          labelOf={labelOf}
+          height={height}
+        />
+      )}
+      <Choice label="How to compare" hideLabel options={WAYS} value={way} onChange={setWay} />
+      {mixed && (
+        <Notice
+          title={`${SOURCE_NAMES[before.source]} against ${SOURCE_NAMES[after.source].toLowerCase()}`}
+          message="A different light or camera can look like a change in your hair."
+        />
+      )}
+      {frames.length > 2 && way !== 'play' && (
+        <Inline gap="sm" wrap>
+          {picker('Earlier', before, after)}
+          {picker('Later', after, before)}
+        </Inline>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  ANGLE_CODES,
+  changeFromBaseline,
+  latestPoint,
+  photoSeriesOf,
+  type CompanionRecord,
+  type Trend,
+} from '@dermomap/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import {
+  Badge,
+  Card,
+  Choice,
+  DocumentationNote,
+  EmptyState,
+  Inline,
+  Screen,
+  SelectField,
+  Text,
+} from '@/components/ui';
+import { TrendChart } from '@/features/trends/TrendChart';
+import { AddPhotosButton } from './AddPhotosButton';
+import { Comparison } from './Comparison';
+import { RecordGate } from './RecordGate';
+import { sharedTrends } from './sharedTrends';
+import { SHORT_VIEW_NAMES } from './words';
+
+const SITES = 'sites';
+
+function TrendCard({ trend }: { trend: Trend }): ReactElement {
+  const latest = latestPoint(trend);
+  const change = latest && changeFromBaseline(latest.definition, latest.score, trend.baseline);
+  return (
+    <Card>
+      <Inline justify="space-between" gap="sm" wrap>
+        <Text variant="heading" level={2}>
+          {trend.definition.name}
+        </Text>
+        {change && <Badge label={change.headline} />}
+      </Inline>
+      {change && <Text variant="caption">{change.detail}</Text>}
+      <TrendChart trend={trend} height={170} />
+      <Text variant="caption">{trend.definition.patient_summary}</Text>
+    </Card>
+  );
+}
+
+function Progress({ record }: { record: CompanionRecord }): ReactElement {
+  const all = useMemo(() => photoSeriesOf(record), [record]);
+  const trends = useMemo(() => sharedTrends(record), [record]);
+  const [key, setKey] = useState('vertex');
+  const series = all.find((each) => each.key === key) ?? all[0];
+  const sites = all.filter(({ kind }) => kind === 'site');
+  const views = ANGLE_CODES.filter((angle) => all.some((each) => each.key === angle));
+  return (
+    <Screen title="Progress">
+      {series ? (
+        <>
+          <Choice<string>
+            label="View"
+            hideLabel
+            options={[
+              ...views.map((angle) => ({ value: angle, label: SHORT_VIEW_NAMES[angle] })),
+              ...(sites.length > 0 ? [{ value: SITES, label: 'Close-ups' }] : []),
+            ]}
+            value={series.kind === 'site' ? SITES : series.key}
+            onChange={(value) => setKey(value === SITES && sites[0] ? sites[0].key : value)}
+          />
+          {series.kind === 'site' && (
+            <SelectField
+              label="Point on the scalp"
+              options={sites.map((site) => ({ value: site.key, label: site.label }))}
+              value={series.key}
+              onChange={setKey}
+            />
+          )}
+          <Comparison record={record} frames={series.frames} />
+        </>
+      ) : (
+        <EmptyState
+          icon="images-outline"
+          title="No photos to compare yet"
+          message="Photos from shared visits and from home line up here in date order."
+        >
+          <AddPhotosButton />
+        </EmptyState>
+      )}
+      {trends.map((trend) => (
+        <TrendCard key={trend.definition.code} trend={trend} />
+      ))}
+      <DocumentationNote />
+    </Screen>
+  );
+}
+
+export function ProgressScreen(): ReactElement {
+  return <RecordGate title="Progress">{(record) => <Progress record={record} />}</RecordGate>;
+}

@@ -1,0 +1,67 @@
+import {
+  changeFromBaseline,
+  findVersion,
+  formatAnswer,
+  type CompanionRecord,
+  type VisitScore,
+} from '@dermomap/core';
+import type { ReactElement } from 'react';
+import { Card, Inline, Notice, Stack, Text } from '@/components/ui';
+import { ResultRing } from '@/features/scores/ResultRing';
+import { ViewGrid } from './ViewGrid';
+
+interface ScoreCardProps {
+  record: CompanionRecord;
+  score: VisitScore;
+  subtitle: string;
+}
+
+/** A score as a patient reads it: the result, what it measures, its parts and the photos that it rests on. */
+export function ScoreCard({ record, score, subtitle }: ScoreCardProps): ReactElement | null {
+  const definition = findVersion(record.definitions, score.instrument_code, score.instrument_version);
+  if (!definition) return null;
+  const baseline = record.baselines.find(({ instrument_code }) => instrument_code === definition.code);
+  const change = changeFromBaseline(definition, score, baseline);
+  const unfinished = definition.has_total && score.result === null;
+  return (
+    <Card>
+      <Inline gap="lg" wrap>
+        {definition.has_total && <ResultRing definition={definition} result={score.result} />}
+        <Stack gap={2} grow style={{ minWidth: 140 }}>
+          <Text variant="heading" level={3}>
+            {definition.name}
+          </Text>
+          {change && (
+            <Text variant="strong" tabular>
+              {change.headline}
+            </Text>
+          )}
+          <Text variant="caption">
+            {unfinished
+              ? 'Not every part was scored, so there is no total.'
+              : (change?.detail ?? definition.full_name)}
+          </Text>
+        </Stack>
+      </Inline>
+      <Text>{definition.patient_summary}</Text>
+      {score.corrected && <Notice message="Your clinic corrected this score after the visit." />}
+      {score.evidence_in_error && (
+        <Notice message="A photo that this score was based on has been taken out." />
+      )}
+      {definition.items.map((item) => (
+        <Inline key={item.id} justify="space-between" gap="xs" wrap>
+          <Text variant="caption">{item.label}</Text>
+          <Text variant="label" tabular>
+            {formatAnswer(item, score.inputs[item.id])}
+          </Text>
+        </Inline>
+      ))}
+      {score.evidence.length > 0 && (
+        <>
+          <Text variant="overline">Based on these photos</Text>
+          <ViewGrid photos={score.evidence} subtitle={subtitle} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { ANGLES, type VisitPhoto } from '@dermomap/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DocumentationNote, Stack, Text } from '@/components/ui';
+import { space } from '@/constants';
+import { Photo, PhotoDialog } from '@/features/viewer';
+
+interface ViewGridProps {
+  /** A close-up has its site's label. */
+  photos: readonly (VisitPhoto & { site_label?: string | null })[];
+  /** Says in the opened photo where it is from. */
+  subtitle: string;
+}
+
+/** Named thumbnails, each of which opens to zoom. */
+export function ViewGrid({ photos, subtitle }: ViewGridProps): ReactElement {
+  const [openId, setOpenId] = useState<string>();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale > 700 ? 6 : width / fontScale > 300 ? 3 : 2;
+  const named = photos.map((photo) => ({
+    photo,
+    name: photo.site_label ?? ANGLES[photo.angle_code].everyday,
+  }));
+  const open = named.find(({ photo }) => photo.id === openId);
+  return (
+    <View style={styles.grid}>
+      {named.map(({ photo, name }) => (
+        <Stack key={photo.id} gap="xs" style={[styles.cell, { width: `${100 / columns}%` }]}>
+          <Photo photo={photo} label={name} onPress={() => setOpenId(photo.id)} style={styles.photo} />
+          <Text aria-hidden variant="tag" color="secondary" align="center">
+            {name}
+          </Text>
+        </Stack>
+      ))}
+      {open && (
+        <PhotoDialog
+          photo={open.photo}
+          title={open.name}
+          subtitle={subtitle}
+          onClose={() => setOpenId(undefined)}
+        >
+          <DocumentationNote />
+        </PhotoDialog>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { padding: space.xs },
+  photo: { aspectRatio: 3 / 4 },
+});

@@ -1,0 +1,3 @@
+export { HomePlanCard } from './HomePlanCard';
+export { HomeSetCard } from './HomeSetCard';
+export { useReviewCount } from './useReviewCount';
