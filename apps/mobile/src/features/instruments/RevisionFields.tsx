@@ -70,8 +70,8 @@ function BandFields({
                 Grade {band.grade}
               </Text>
               <Chip
-                label="Above its start only"
-                aria-label={`${name}: above its start only`}
+                label="Start excluded"
+                aria-label={`${name}: start excluded`}
                 selected={!!band.exclusive}
                 onPress={() => set({ exclusive: !band.exclusive })}
               />

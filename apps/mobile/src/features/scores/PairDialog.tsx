@@ -43,7 +43,7 @@ export function PairDialog({
     photo,
     label: prefix + formatDate(visit.date),
     footer: item && (
-      <Text variant="heading" align="center" tabular>
+      <Text variant="heading" align="center">
         {formatAnswer(item, score.inputs[item.id])}
       </Text>
     ),

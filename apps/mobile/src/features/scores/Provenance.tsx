@@ -9,7 +9,7 @@ export function Provenance({ point: { visit, score, definition } }: { point: Tre
   const facts = [
     `Rated by ${score.entered_by_name}`,
     visit.signed_by_name && `Signed by ${visit.signed_by_name}`,
-    `${name} version ${version}`,
+    `${name} version\u00a0${version}`,
     caveat && VERIFICATION_NAMES[verification],
   ];
   return <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>;

@@ -47,7 +47,6 @@ export function ResultRing({ definition, result, size = 76, struck }: ResultRing
       </View>
       <Text
         variant="heading"
-        tabular
         struck={struck}
         maxFontSizeMultiplier={MAX_GROWTH}
         style={{ fontSize: size * 0.265, lineHeight: size * 0.31 }}

@@ -35,9 +35,7 @@ export function ScoreHeadline({ point, baseline, withdrawn, size }: ScoreHeadlin
       )}
       <Stack gap={2} grow>
         <Text variant="overline">{state.filter(Boolean).join(' · ')}</Text>
-        <Text variant="heading" tabular>
-          {withdrawn ?? change?.headline ?? unchanged}
-        </Text>
+        <Text variant="heading">{withdrawn ?? change?.headline ?? unchanged}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
       </Stack>
     </Inline>

@@ -1,5 +1,5 @@
 import { currentVersions, formatAnswer, progressOf, type Definition } from '@dermomap/core';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useToast } from '@/components/ui';
 import { useInstruments, useLocalDraft } from '@/state';
 import { readTyped, type Entry } from './form/entry';
@@ -29,12 +29,14 @@ export function useEntryDrafts(encounterId: string): EntryDrafts {
   } = useLocalDraft<Record<string, Entry>>(`scores ${encounterId}`);
   const toast = useToast();
   const latest = useRef(entries);
-  useEffect(() => {
+  // A layout effect, so that it runs before the effects of the forms beneath.
+  useLayoutEffect(() => {
     latest.current = entries;
   }, [entries]);
   const keep = useCallback(
     (slot: string, entry: Entry | undefined) => {
       const { [slot]: replaced, ...others } = latest.current;
+      if (replaced === entry) return;
       const next = entry ? { ...others, [slot]: entry } : others;
       (Object.keys(next).length > 0 ? save(next) : clear()).catch(() =>
         toast('This device cannot keep unfinished answers. Save before you leave.', { tone: 'error' }),

@@ -41,5 +41,5 @@ export const ChoiceInput = memo(function ChoiceInput({
 });
 
 const styles = StyleSheet.create({
-  item: { gap: space.sm, borderRadius: radius.field / 2, outlineOffset: 6 },
+  item: { gap: space.sm, borderRadius: radius.field / 2, padding: space.xs, margin: -space.xs },
 });

@@ -35,7 +35,7 @@ export function Tiles({ assessments, mayAdd, onOpen }: TilesProps): ReactElement
             </Text>
             <View style={styles.value}>
               {value ? (
-                <Text variant="heading" tabular struck={state === 'in_error'} {...line}>
+                <Text variant="heading" struck={state === 'in_error'} {...line}>
                   {value}
                 </Text>
               ) : (
