@@ -32,7 +32,8 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* No specificity, so that a field can draw the ring around its whole box instead. */
+      :where(:focus-visible) {
         outline: 2px solid var(--focus);
         outline-offset: 2px;
       }

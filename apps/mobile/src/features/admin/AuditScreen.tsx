@@ -29,11 +29,7 @@ function EventDialog({ event, onClose }: { event: AuditEvent; onClose: () => voi
 export function AuditScreen(): ReactElement {
   const [opened, setOpened] = useState<AuditEvent>();
   return (
-    <Screen
-      title="Audit log"
-      subtitle="Newest first. Nobody can change or delete an entry."
-      back={routes.admin()}
-    >
+    <Screen title="Audit log" subtitle="Newest first. Entries cannot be changed." back={routes.admin()}>
       <SearchedList<AuditEvent>
         path="/audit-events"
         label="Search the audit log"

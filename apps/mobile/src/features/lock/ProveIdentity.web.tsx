@@ -18,7 +18,6 @@ function PasswordForm({
 
   // The server decides whenever it answers, so a changed password takes effect at once.
   const check = useMutation({
-    networkMode: 'always',
     gcTime: 0,
     async mutationFn() {
       try {
