@@ -1,0 +1,153 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import { startInbox } from '../apps/server/src/mail/testing/inbox';
+import { Client, ok, overHttp } from '../apps/server/src/testing/client';
+import { newStorage } from '../apps/server/src/testing/storage';
+
+// One story on a server of its own, because it begins with an empty one.
+test.describe.configure({ mode: 'serial' });
+
+const main = fileURLToPath(new URL('../apps/server/src/cli/main.ts', import.meta.url));
+const [email, password] = ['founder@test.example', 'test-password-1'];
+let inbox, storage, server, setupLink, origin;
+
+function dermomap(...args: string[]) {
+  const env = { ...storage.env, PORT: '0', SMTP_URL: inbox.url, DERMOMAP_PASSWORD: password };
+  return spawn(process.execPath, ['--import', 'tsx', main, ...args], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
+
+test.beforeAll(async () => {
+  [inbox, storage] = [await startInbox(), await newStorage()];
+  server = dermomap('serve');
+  for await (setupLink of createInterface(server.stdout)) if (setupLink.includes('/setup#')) break;
+  origin = new URL(setupLink).origin;
+});
+
+test.afterAll(async () => {
+  server.kill();
+  await once(server, 'exit');
+  await Promise.all([inbox.close(), storage.remove()]);
+});
+
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+
+async function fill(page: Page, fields: Record<string, string>) {
+  for (const [label, value] of Object.entries(fields))
+    await page.getByLabel(label, { exact: true }).fill(value);
+}
+
+async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+}
+
+async function signIn(page: Page) {
+  await page.goto(`${origin}/app`);
+  await fill(page, { 'E-mail': email, Password: password });
+  await press(page, 'Sign in');
+}
+
+async function founder() {
+  const { user, token } = ok(await new Client(overHttp(origin)).post('/auth/login', { email, password }));
+  return new Client(overHttp(origin), { ...user, token });
+}
+
+test('the printed link sets up a practice, and its first user confirms their address', async ({ page }) => {
+  await page.goto(setupLink);
+  const practice = { 'Practice name': 'First Clinic', 'Billing contact': 'Test Billing' };
+  await fill(page, { ...practice, 'Your name': 'Test Founder', 'E-mail': email, Password: 'short' });
+  await press(page, 'Create practice');
+  await expect(page.getByText('Password needs at least 10 characters.')).toBeVisible();
+  await expectAccessible(page);
+  await fill(page, { Password: password });
+  await press(page, 'Create practice');
+  await page.waitForURL('**/patients');
+
+  await page.goto(`${origin}/app/settings`);
+  await press(page, /Confirm your e-mail/);
+  await press(page, 'Send the code');
+  await fill(page, { Code: (await inbox.next(email)).code });
+  await press(page, 'Confirm');
+  await expect(page.getByText('Confirm your e-mail')).toHaveCount(0);
+});
+
+test('a magic link still works after a scanner has loaded it twice with scripts on', async ({
+  page,
+  browser,
+}) => {
+  await page.goto(`${origin}/app`);
+  await fill(page, { 'E-mail': email, Password: 'forgotten' });
+  await press(page, 'Sign in');
+  await expect(page.getByText('That e-mail and password do not match.')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, /Get a magic link/);
+  await press(page, 'Send the link');
+  const { link } = await inbox.next(email);
+
+  for (let loads = 0; loads < 2; loads += 1) {
+    const scanner = await browser.newPage();
+    await scanner.goto(link, { waitUntil: 'networkidle' });
+    await expect(scanner.getByRole('heading', { name: 'Your magic link' })).toBeVisible();
+    await scanner.close();
+  }
+  await page.goto(link);
+  await press(page, 'Sign in');
+  await page.waitForURL('**/patients');
+});
+
+test('a patient opens a link handed over, gives the birth date, agrees and is in', async ({ page }) => {
+  const clinic = await founder();
+  const patient = await clinic.addPatient({ display_name: 'First Patient' });
+  await page.goto(ok(await clinic.post('/companion-links', { patient_id: patient.id })).link);
+  await fill(page, { 'Date of birth': '1980-05-18' });
+  await press(page, 'Continue');
+  await expect(page.getByText('4 tries left')).toBeVisible();
+  await expect(page.getByText(/First (Patient|Clinic)/)).toHaveCount(0);
+  await fill(page, { 'Date of birth': '1980-05-17' });
+  await press(page, 'Continue');
+  await press(page, 'I agree');
+  await fill(page, { 'Your name': 'First Patient', 'E-mail': 'patient@test.example', Password: password });
+  await expectAccessible(page);
+  await press(page, 'Accept invitation');
+  await page.waitForURL('**/home');
+});
+
+test('a colleague joins by the link under the QR code', async ({ page, browser }) => {
+  await signIn(page);
+  await page.waitForURL('**/patients');
+  await page.goto(`${origin}/app/admin`);
+  await press(page, 'Invite member');
+  await fill(page, { 'E-mail': 'nurse@test.example' });
+  await press(page, 'Show a link or QR code');
+  await expect(page.getByRole('img', { name: /QR code/ })).toBeVisible();
+
+  const colleague = await browser.newPage();
+  await colleague.goto(await page.getByText('/invite#').innerText());
+  await fill(colleague, { 'Your name': 'First Nurse', Password: password });
+  await press(colleague, 'Accept invitation');
+  await colleague.waitForURL('**/patients');
+  await colleague.close();
+});
+
+test('with a second practice the switcher appears, and nothing crosses over', async ({ page }) => {
+  await once(dermomap('create-practice', '--practice', 'Second Clinic', '--email', email), 'exit');
+  await signIn(page);
+  await press(page, /First Clinic/);
+  await page.waitForURL('**/patients');
+  await page.goto(`${origin}/app/admin`);
+  await expect(page.getByText('First Nurse')).toBeVisible();
+
+  await page.getByRole('tab', { name: /Settings/ }).click();
+  await press(page, /Switch practice/);
+  await expectAccessible(page);
+  await press(page, /Second Clinic/);
+  await page.waitForURL('**/patients');
+  await expect(page.getByText(/First (Nurse|Patient|Clinic)/)).toHaveCount(0);
+});
