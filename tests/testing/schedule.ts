@@ -76,6 +76,7 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
       if (roll < 0.2) return pass().then(() => offline(request, pass));
       if (roll < 0.25) return problem(503, 'busy');
       if (roll < 0.3) return pass().then(() => problem(502, 'bad_gateway'));
+      if (roll > 0.96 && request.headers.authorization) return problem(401, 'token_expired');
       if (roll < 0.35) await pass();
       else if (roll < 0.4) echoes.push(pass);
       return pass();

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { unreachable } from '../api/errors';
 import { Transport, type Call, type TransportPorts } from '../api/transport';
 import type { Schedule } from '../outbox/lane';
 
@@ -36,7 +37,8 @@ export class Connection {
   }
 
   call(call: Call, server = this.server()): Promise<unknown> {
-    return this.transport.call(server, call);
+    // A tab that has handed over must not spend the tokens that the new one has read.
+    return this.stopped ? Promise.reject(unreachable()) : this.transport.call(server, call);
   }
 
   /** The time by the server's clock, as far as the device knows it. */

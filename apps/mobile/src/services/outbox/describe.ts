@@ -15,7 +15,6 @@ const TITLES: Partial<Record<WriteKind, string>> = {
   'patient.update': 'Patient details',
   'patient.plan_home_photos': 'Home photo plan',
   'encounter.create': 'New encounter',
-  'encounter.update': 'Encounter notes or date',
   'encounter.sign': 'Signature',
   'encounter.release': 'Release to the companion',
   'encounter.withdraw': 'Withdrawal from the companion',
@@ -32,6 +31,7 @@ export function rowOf<T extends Table>({ write, subject }: Item, table: T): Rows
 
 function nameOf(item: Item): string {
   const { write, subject, photo_ids } = item;
+  if (write.kind === 'encounter.update') return 'notes' in write.body ? 'Encounter notes' : 'Encounter date';
   if (write.kind === 'home_set.send') return `${countOf(photo_ids.length, 'photo')} from home`;
   const [photo, score, site] = [
     rowOf(item, 'global_photos'),
