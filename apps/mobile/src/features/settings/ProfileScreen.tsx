@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DocumentationNote, Screen } from '@/components/ui';
+import { CompanionSettings } from '@/features/companion/CompanionSettings';
 import { useSession } from '@/state';
 import { AccountCard, AccountSection } from './Account';
 import { DeviceSection } from './DeviceSection';
@@ -11,6 +12,7 @@ export function ProfileScreen(): ReactElement {
       <AccountCard
         standing={workspace?.kind === 'companion' ? `The record of ${workspace.patient_name}` : ''}
       />
+      <CompanionSettings />
       <DeviceSection />
       <AccountSection />
       <DocumentationNote />
