@@ -37,11 +37,6 @@
         outline: 2px solid var(--focus);
         outline-offset: 2px;
       }
-      /* A text field draws its own ring, around its whole box. */
-      input:not([type='date']):focus-visible,
-      textarea:focus-visible {
-        outline: none;
-      }
       * {
         scrollbar-width: thin;
       }

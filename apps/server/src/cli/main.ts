@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Refusal } from '@dermomap/core';
 import { Command } from 'commander';
-import { version } from '../../../../package.json';
+import manifest from '../../../../package.json' with { type: 'json' };
 import { addBackupCommands } from '../backup/commands';
 import { readConfig, SetupError } from '../config';
 import { addDemoCommand } from '../demo/commands';
@@ -22,7 +22,7 @@ The password is read from DERMOMAP_PASSWORD, or else from standard input.`;
 // Each command loads its own code, which keeps --help and the server's start quick.
 const program = new Command('dermomap')
   .description('Scalp-mapped dermoscopy records for hair clinics.')
-  .version(version)
+  .version(manifest.version)
   .showHelpAfterError('Add --help to see the usage.')
   .addHelpText('after', SETTINGS);
 

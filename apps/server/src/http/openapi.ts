@@ -2,7 +2,7 @@ import { problemSchema } from '@dermomap/core';
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../../../package.json';
+import manifest from '../../../../package.json' with { type: 'json' };
 import type { App } from './types';
 
 const problem = {
@@ -32,7 +32,7 @@ export async function describeApi(app: App): Promise<void> {
       openapi: '3.1.0',
       info: {
         title: 'Dermomap',
-        version,
+        version: manifest.version,
         description: 'An account in several practices chooses one with the X-Practice-Id header.',
       },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
