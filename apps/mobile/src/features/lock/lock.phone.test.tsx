@@ -1,0 +1,74 @@
+import { act, screen } from '@testing-library/react-native';
+import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { AppState, Platform } from 'react-native';
+import { device } from '@/services/device';
+import { setPreferences, usePreferences } from '@/state/preferences';
+import { launch, press, serverForFile, signIn } from '@/testing/app';
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: jest.fn(async () => 1),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+jest.mock('expo-screen-capture');
+
+const clinic = serverForFile();
+let clock;
+function pass(seconds: number) {
+  clock = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + seconds * 1000);
+}
+
+const become = (state: string) =>
+  act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+
+beforeEach(async () => {
+  AppState.addEventListener.mockClear();
+  setPreferences({ lock: false });
+  await device.start();
+  await signIn(clinic, 'staff');
+  await launch('/settings');
+});
+afterEach(() => clock?.mockRestore());
+
+async function turnOn() {
+  await press('switch', /App lock/);
+  await press('button', 'Turn on');
+  await screen.findByRole('radio', { name: '5 min' });
+}
+
+test('an idle app locks, and opens only when the phone confirms its owner', async () => {
+  await turnOn();
+  expect(
+    Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync,
+  ).toHaveBeenCalled();
+  pass(301);
+  await screen.findByText('Dermomap is locked');
+  expect(screen.queryByText('Test staff')).toBeNull();
+
+  authenticateAsync.mockResolvedValueOnce({ success: false });
+  await press('button', 'Unlock');
+  await screen.findByText(/did not confirm/);
+  await press('button', 'Unlock');
+  expect(await screen.findByText('Test staff')).toBeVisible();
+});
+
+test('a minute in the background locks the app, and a moment does not', async () => {
+  await turnOn();
+  await become('background');
+  await become('active');
+  expect(screen.queryByText('Dermomap is locked')).toBeNull();
+
+  await become('background');
+  pass(61);
+  await become('active');
+  expect(screen.getByText('Dermomap is locked')).toBeVisible();
+});
+
+test('the lock stays off on a phone with no passcode', async () => {
+  getEnrolledLevelAsync.mockResolvedValueOnce(0);
+  await press('switch', /App lock/);
+  await press('button', 'Turn on');
+  await screen.findByText(/has no passcode/);
+  expect(usePreferences.getState().lock).toBe(false);
+});

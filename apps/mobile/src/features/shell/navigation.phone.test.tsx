@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { device } from '@/services/device';
+import { launch, press, serverForFile, signIn } from '@/testing/app';
+
+const clinic = serverForFile();
+const heading = (name: string) => screen.findByRole('heading', { name });
+
+beforeEach(async () => {
+  await device.start();
+  await device.setServer(clinic.origin);
+});
+
+test('a link opened while signed out is followed after signing in', async () => {
+  const app = await launch('/admin/audit');
+  await screen.findByLabelText('Password');
+  expect(app.getPathname()).toBe('/sign-in');
+  fireEvent.changeText(screen.getByLabelText('E-mail'), clinic.emails.admin);
+  fireEvent.changeText(screen.getByLabelText('Password'), clinic.password);
+  await press('button', 'Sign in');
+  expect(await heading('Audit log')).toBeVisible();
+});
+
+test('an admin has no Review tab, opens members and settings, and signs out', async () => {
+  await signIn(clinic, 'admin');
+  await launch('/admin');
+  await screen.findByText('Test clinician');
+  expect(screen.queryByRole('tab', { name: /Review/ })).toBeNull();
+  await press('tab', 'Settings');
+  await press('button', 'Sign out');
+  expect(await screen.findByLabelText('Password')).toBeVisible();
+});
+
+test('a clinician is told how many home sets wait, and opens the list', async () => {
+  await signIn(clinic, 'clinician');
+  await launch('/settings');
+  await press('tab', 'Review, 1 waiting');
+  expect(await screen.findByText('Test Patient')).toBeVisible();
+  expect(screen.queryByRole('tab', { name: 'Admin' })).toBeNull();
+});
+
+test("a patient is kept out of the clinic's screens, and moves through the companion", async () => {
+  await signIn(clinic, 'companion');
+  const app = await launch('/admin');
+  await heading('Your record');
+  expect(app.getPathname()).toBe('/home');
+  for (const tab of ['Progress', 'Photos', 'Profile']) {
+    await press('tab', tab);
+    expect(await heading(tab)).toBeVisible();
+  }
+});
