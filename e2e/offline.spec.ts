@@ -1,0 +1,120 @@
+import { expect, test, type Page } from '@playwright/test';
+import { hashPassword } from '../apps/server/src/auth/passwords';
+import { drawScalp } from '../apps/server/src/demo/drawing';
+import type { Client } from '../apps/server/src/testing/client';
+import { startTestServer, type TestServer } from '../apps/server/src/testing/server';
+import { plainFormsIn } from '../tests/testing/markers';
+
+const MARKER = 'Markerwell';
+const password = 'test-password-1';
+let server: TestServer;
+let origin: string;
+
+test.beforeAll(async () => {
+  server = await startTestServer();
+  origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
+});
+
+test.afterAll(async () => {
+  server.app.server.closeAllConnections();
+  await server.close();
+});
+
+async function signIn(page: Page, { user }: Client) {
+  const password_hash = await hashPassword(password);
+  await server.services.db.updateTable('users').set({ password_hash }).where('id', '=', user.id).execute();
+  await page.goto(`${origin}/app/`);
+  await page.getByLabel('E-mail', { exact: true }).fill(user.email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.waitForURL('**/patients');
+}
+
+/** All that the page can find in its origin's storage, but for the app's own cached files. */
+async function storageOf(page: Page) {
+  const places = await page.evaluate(async () => {
+    const done = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const bytesOf = (value: unknown) => [
+      ...(value instanceof Uint8Array ? value : new TextEncoder().encode(JSON.stringify(value))),
+    ];
+    const found: [string, number[]][] = [
+      ['web storage', bytesOf([{ ...localStorage }, { ...sessionStorage }, document.cookie])],
+    ];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await done(indexedDB.open(name!));
+      for (const table of database.objectStoreNames) {
+        const store = database.transaction(table).objectStore(table);
+        const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+        keys.forEach((key, index) => found.push([String(key), bytesOf(values[index])]));
+      }
+    }
+    for (const name of await caches.keys())
+      for (const { url } of await (await caches.open(name)).keys())
+        if (!new URL(url).pathname.startsWith('/app/')) found.push([`cached response ${url}`, []]);
+    return found;
+  });
+  return places.map(([name, bytes]): [string, Uint8Array] => [name, Uint8Array.from(bytes)]);
+}
+
+test('offline work is stored encrypted, survives an hour and a reopening, and uploads on reconnecting', async ({
+  page,
+  context,
+}) => {
+  const practice = await server.newPractice();
+  const { clinician } = practice;
+  const patient = await clinician.addPatient({ display_name: `Test ${MARKER}` });
+  await practice.addCompanion(patient);
+  const encounter = await clinician.addEncounter(patient, { notes: MARKER });
+  const photo = await clinician.addPhoto(encounter, { bytes: await drawScalp({ width: 300 }) });
+  await clinician.sign(encounter);
+  await context.clock.install();
+  await signIn(page, clinician);
+  await page.goto(`${origin}/app/patients/${patient.id}/encounters/${encounter.id}/release`);
+  await page.getByRole('textbox').fill(`${MARKER} message`);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await expect
+    .poll(async () => (await storageOf(page)).some(([name]) => name.includes(`cached.${photo.id}`)))
+    .toBe(true);
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: /^Release/ }).click();
+  await expect(page.getByText('Offline. 1 change waiting to upload')).toBeVisible();
+
+  const sizes = await Promise.all(
+    ['thumb', 'preview'].map((size) => clinician.get(`/media/${photo.media_key}?size=${size}`)),
+  );
+  const places = await storageOf(page);
+  expect(plainFormsIn(places, { texts: [MARKER], images: sizes.map(({ bytes }) => bytes) })).toEqual([]);
+  expect(places.filter(([name]) => name.startsWith('cached response'))).toEqual([]);
+
+  await page.close();
+  const reopened = await context.newPage();
+  await reopened.goto(`${origin}/app/sync`);
+  await expect(reopened.getByText('Release to the companion')).toBeVisible();
+  for (let step = 0; step < 6; step++) await context.clock.fastForward('10:00');
+  await context.setOffline(false);
+  await expect(reopened.getByText('Everything is uploaded')).toBeVisible({ timeout: 60_000 });
+  expect((await clinician.chart(patient)).encounters).toMatchObject([
+    { released: true, release_message: `${MARKER} message` },
+  ]);
+});
+
+test('a second tab takes over, and the first can take back', async ({ page, context }) => {
+  await signIn(page, (await server.newPractice()).staff);
+  const second = await context.newPage();
+  await second.goto(`${origin}/app/sync`);
+  await expect(second.getByText('Everything is uploaded')).toBeVisible();
+  await page.getByRole('button', { name: 'Use it here' }).click();
+  await expect(second.getByText('Dermomap is open in another tab')).toBeVisible();
+});
+
+test('plain HTTP away from localhost explains why HTTPS is needed', async ({ page }) => {
+  await page.route('http://clinic.test/**', async (route) => {
+    const { pathname } = new URL(route.request().url());
+    const { statusCode, headers, rawPayload } = await server.app.inject(pathname);
+    await route.fulfill({ status: statusCode, headers: headers as Record<string, string>, body: rawPayload });
+  });
+  await page.goto('http://clinic.test/app/');
+  await expect(page.getByText('This address needs HTTPS')).toBeVisible();
+});
