@@ -76,7 +76,8 @@ export function TrendChart({
         role="img"
         aria-label={inWords(trend, view)}
         style={[{ height }, onSelect && styles.tappable]}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        // A browser measures a screen beneath the top one as empty.
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         onStartShouldSetResponder={() => onSelect !== undefined}
         onResponderRelease={({ nativeEvent }) => {
           const scoreId = nearestScoreId(layout, nativeEvent.locationX, nativeEvent.locationY);

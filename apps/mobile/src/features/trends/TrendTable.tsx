@@ -56,7 +56,7 @@ export function TrendTable({ trend, view, selectedId, onSelect }: TrendTableProp
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const titles = view.id === 'total' ? ['Total', 'Change'] : view.series.map(({ label }) => label);
-  const [dateWidth, cellWidth] = [104 * fontScale, 92 * fontScale];
+  const [dateWidth, cellWidth] = [104 * fontScale, (view.id === 'total' ? 68 : 92) * fontScale];
   return (
     <ScrollView horizontal contentContainerStyle={styles.grow}>
       <View

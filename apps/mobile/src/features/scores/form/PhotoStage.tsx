@@ -34,6 +34,8 @@ export function PhotoStage({
   const earlier = swapped ? baseline : undefined;
   const [shown, other] = earlier ? [earlier.photo, photo] : [photo, baseline?.photo];
   const label = earlier ? `Baseline, ${formatDate(earlier.date)}` : name;
+  // On a short stage a larger inset would cover the scalp.
+  const inset = height !== undefined && height < 240 ? 48 : 64;
   const otherName = earlier ? 'This visit' : 'Baseline';
   return (
     <View style={height === undefined ? styles.fill : { height }}>
@@ -68,9 +70,9 @@ export function PhotoStage({
           style={styles.inset}
         >
           {other ? (
-            <Photo photo={other} side={INSET} style={styles.insetPhoto} />
+            <Photo photo={other} side={inset} style={styles.insetPhoto} />
           ) : (
-            <View style={{ width: INSET, height: INSET / 2 }} />
+            <View style={{ width: inset, height: inset / 2 }} />
           )}
           <Text variant="tag" align="center" maxFontSizeMultiplier={1.2} style={styles.insetName}>
             {otherName}
@@ -80,8 +82,6 @@ export function PhotoStage({
     </View>
   );
 }
-
-const INSET = 64;
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
@@ -105,6 +105,7 @@ const useStyles = themedStyles((colors) => ({
     padding: space.sm,
   },
   inset: {
+    alignItems: 'center',
     position: 'absolute',
     left: space.sm,
     bottom: space.sm,
