@@ -1,6 +1,6 @@
 import { calendarDateOf, nextPhotosDue } from '@dermomap/core';
 import { useEffect } from 'react';
-import { reportError } from '@/services/crash-reports';
+import { reportCrash } from '@/services/crash-reports';
 import { device } from '@/services/device';
 import { setReminders } from '@/services/reminders';
 import { viewOf } from '@/services/replica/view';
@@ -21,7 +21,7 @@ export function Reminders(): null {
         const record = viewOf(store.held, workspace.id)?.record;
         return (record && nextPhotosDue(record, calendarDateOf(new Date()))) ?? [];
       });
-      if (dates.join() !== scheduled) setReminders(dates).catch(reportError);
+      if (dates.join() !== scheduled) setReminders(dates).catch(reportCrash);
       scheduled = dates.join();
     };
     schedule();

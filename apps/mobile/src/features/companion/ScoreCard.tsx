@@ -1,23 +1,16 @@
-import {
-  changeFromBaseline,
-  findVersion,
-  formatAnswer,
-  type CompanionRecord,
-  type VisitScore,
-} from '@dermomap/core';
+import { changeFromBaseline, findVersion, type CompanionRecord, type VisitScore } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Card, Inline, Notice, Stack, Text } from '@/components/ui';
 import { ResultRing } from '@/features/scores/ResultRing';
-import { ViewGrid } from './ViewGrid';
+import { ScoreBreakdown } from '@/features/scores/ScoreBreakdown';
 
 interface ScoreCardProps {
   record: CompanionRecord;
   score: VisitScore;
-  subtitle: string;
 }
 
 /** A score as a patient reads it: the result, what it measures, its parts and the photos that it rests on. */
-export function ScoreCard({ record, score, subtitle }: ScoreCardProps): ReactElement | null {
+export function ScoreCard({ record, score }: ScoreCardProps): ReactElement | null {
   const definition = findVersion(record.definitions, score.instrument_code, score.instrument_version);
   if (!definition) return null;
   const baseline = record.baselines.find(({ instrument_code }) => instrument_code === definition.code);
@@ -48,20 +41,7 @@ export function ScoreCard({ record, score, subtitle }: ScoreCardProps): ReactEle
       {score.evidence_in_error && (
         <Notice message="A photo that this score was based on has been taken out." />
       )}
-      {definition.items.map((item) => (
-        <Inline key={item.id} justify="space-between" gap="xs" wrap>
-          <Text variant="caption">{item.label}</Text>
-          <Text variant="label" tabular>
-            {formatAnswer(item, score.inputs[item.id])}
-          </Text>
-        </Inline>
-      ))}
-      {score.evidence.length > 0 && (
-        <>
-          <Text variant="overline">Based on these photos</Text>
-          <ViewGrid photos={score.evidence} subtitle={subtitle} />
-        </>
-      )}
+      <ScoreBreakdown everyday definition={definition} score={score} />
     </Card>
   );
 }

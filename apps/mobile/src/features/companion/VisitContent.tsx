@@ -75,7 +75,7 @@ export function VisitContent({ record, visit }: VisitProps): ReactElement {
       {visit.scores.length > 0 && (
         <Section title="Scores">
           {visit.scores.map((score) => (
-            <ScoreCard key={score.id} record={record} score={score} subtitle={subtitle} />
+            <ScoreCard key={score.id} record={record} score={score} />
           ))}
         </Section>
       )}

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ConfirmHost, ToastHost } from '@/components/ui';
+import { Reminders } from '@/features/companion/Reminders';
 import { AppLock } from '@/features/lock/AppLock';
 import { OfflineBanner, StorageScreen } from '@/features/sync';
 import { startCrashReports } from '@/services/crash-reports';
@@ -13,6 +14,7 @@ export function RootLayout(): ReactElement {
   return (
     <ThemedRoot>
       <AppProviders fallback={<StorageScreen />}>
+        <Reminders />
         <AppLock>
           <OfflineBanner>
             <Stack screenOptions={{ headerShown: false }} />

@@ -1,0 +1,1 @@
+export { HomePhotosScreen as default } from '@/features/home-photos/HomePhotosScreen';
