@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { DateField, type DateFieldProps } from './DateField';
 import { Field, type FieldProps } from './Field';
 
 export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
@@ -26,5 +27,18 @@ export function FormField<Values extends FieldValues, Output = Values>({
       onBlur={field.onBlur}
       error={fieldState.error?.message}
     />
+  );
+}
+
+/** A `DateField` bound to a react-hook-form value. */
+export function FormDateField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  ...rest
+}: Pick<FormFieldProps<Values, Output>, 'control' | 'name'> &
+  Omit<DateFieldProps, 'value' | 'onChange' | 'error'>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateField {...rest} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
   );
 }

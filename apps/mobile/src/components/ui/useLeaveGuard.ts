@@ -1,7 +1,15 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { useConfirm } from './Confirm';
+import { useConfirm, type Question } from './Confirm';
+
+export const DISCARD_CHANGES: Question = {
+  title: 'Discard your changes?',
+  message: 'What you entered on this screen has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
 
 /**
  * Asks before leaving a screen that has unsaved input.
@@ -13,15 +21,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    const leave =
-      released.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered on this screen has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        danger: true,
-      }));
+    const leave = released.current || (await confirm(DISCARD_CHANGES));
     if (leave) navigation.dispatch(data.action);
   });
 

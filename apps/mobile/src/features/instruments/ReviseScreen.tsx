@@ -2,6 +2,7 @@ import { parseOrRefuse, Refusal, reviseDefinition, revisionInput, type Instrumen
 import { useState, type ReactElement } from 'react';
 import {
   Button,
+  DISCARD_CHANGES,
   Field,
   messageOf,
   Notice,
@@ -56,16 +57,7 @@ export function ReviseScreen({
     }
   }
   async function close(): Promise<void> {
-    if (
-      !dirty ||
-      (await confirm({
-        title: 'Discard your corrections?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        danger: true,
-      }))
-    )
-      onClose();
+    if (!dirty || (await confirm(DISCARD_CHANGES))) onClose();
   }
 
   return (

@@ -10,8 +10,8 @@ import {
   type TrendPoint,
 } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { Button, Card, DateField, FormField, Inline, Stack, Text } from '@/components/ui';
+import { useForm } from 'react-hook-form';
+import { Button, Card, FormDateField, FormField, Inline, Stack, Text } from '@/components/ui';
 import { newId, useCan } from '@/state';
 import { useQuickWrite } from './useQuickWrite';
 import { WriteDialog } from './WriteDialog';
@@ -44,18 +44,11 @@ function OutsideScoreDialog({ patientId, definition, onClose }: OutsideScoreProp
       })}
       onClose={onClose}
     >
-      <Controller
+      <FormDateField
         control={form.control}
         name="outside_date"
-        render={({ field, fieldState }) => (
-          <DateField
-            label="Date"
-            max={calendarDateOf(new Date())}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label="Date"
+        max={calendarDateOf(new Date())}
       />
       <FormField
         control={form.control}

@@ -1,7 +1,17 @@
 import { calendarDateOf, formatDate, type TrendLabel } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { Badge, Button, Card, DateField, FormField, IconButton, Inline, Stack, Text } from '@/components/ui';
+import { useForm } from 'react-hook-form';
+import {
+  Badge,
+  Button,
+  Card,
+  FormDateField,
+  FormField,
+  IconButton,
+  Inline,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { newId, useCan } from '@/state';
 import { useQuickWrite } from './useQuickWrite';
 import { WriteDialog } from './WriteDialog';
@@ -24,18 +34,7 @@ function LabelDialog({ patientId, onClose }: { patientId: string; onClose: () =>
       onClose={onClose}
     >
       <FormField control={form.control} name="text" label="Label" />
-      <Controller
-        control={form.control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <DateField
-            label="Date"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormDateField control={form.control} name="date" label="Date" />
     </WriteDialog>
   );
 }

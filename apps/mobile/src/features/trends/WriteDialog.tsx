@@ -1,7 +1,7 @@
 import { Refusal, type Write } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { Button, Dialog, messageOf, Notice, useConfirm } from '@/components/ui';
+import { Button, DISCARD_CHANGES, Dialog, messageOf, Notice, useConfirm } from '@/components/ui';
 import { useWrite } from '@/state';
 
 interface WriteDialogProps<Values extends FieldValues> {
@@ -36,16 +36,7 @@ export function WriteDialog<Values extends FieldValues>({
     }
   });
   async function close(): Promise<void> {
-    if (
-      !isDirty ||
-      (await confirm({
-        title: 'Discard what you typed?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        danger: true,
-      }))
-    )
-      onClose();
+    if (!isDirty || (await confirm(DISCARD_CHANGES))) onClose();
   }
 
   return (
