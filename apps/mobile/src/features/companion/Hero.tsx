@@ -46,12 +46,7 @@ export function Hero({ overline, title, stats }: HeroProps): ReactElement {
           </Stack>
           <Inline gap={10} align="stretch" wrap>
             {stats.map(({ value, label, onPress }) => (
-              <Touchable
-                key={label}
-                aria-label={`${label}: ${value}`}
-                onPress={onPress}
-                style={[styles.tile, { flexBasis }]}
-              >
+              <Touchable key={label} onPress={onPress} style={[styles.tile, { flexBasis }]}>
                 <Text variant="heading" color="onAccent" tabular>
                   {value}
                 </Text>

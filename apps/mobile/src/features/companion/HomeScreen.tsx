@@ -116,6 +116,7 @@ function Home({ record }: { record: CompanionRecord }): ReactElement {
           message={`When ${practice.name} shares a visit, its photos and scores appear here. You can send photos from home now.`}
         />
       )}
+      <AddPhotosButton />
       {message && (
         <Card
           overline="From your clinic"
@@ -125,7 +126,6 @@ function Home({ record }: { record: CompanionRecord }): ReactElement {
           <Text numberOfLines={6}>{message.text}</Text>
         </Card>
       )}
-      <AddPhotosButton />
       {earlier.length > 0 && (
         <Section title="Earlier visits">
           {earlier.slice(0, shown).map((visit) => (

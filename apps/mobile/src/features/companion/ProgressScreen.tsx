@@ -58,6 +58,7 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
         <>
           <Choice<string>
             label="View"
+            variant="chips"
             hideLabel
             options={[
               ...views.map((angle) => ({ value: angle, label: SHORT_VIEW_NAMES[angle] })),

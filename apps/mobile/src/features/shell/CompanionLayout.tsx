@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { Reminders } from '@/features/companion/Reminders';
+import { PhotoVeil } from '@/features/viewer/veil';
+import { usePreferences } from '@/state/preferences';
 import { WorkspaceStack } from './WorkspaceStack';
 
 export function CompanionLayout(): ReactElement {
+  const hidden = usePreferences((preferences) => preferences.hidePhotos);
   return (
-    <WorkspaceStack kind="companion">
-      <Reminders />
-    </WorkspaceStack>
+    <PhotoVeil on={hidden}>
+      <WorkspaceStack kind="companion" />
+    </PhotoVeil>
   );
 }
