@@ -20,11 +20,7 @@ export function PhotoRow({ record }: { record: CompanionRecord }): ReactElement 
       style={styles.row}
       contentContainerStyle={styles.items}
     >
-      <Touchable
-        aria-label="Add a set of photos"
-        onPress={() => router.push(routes.homePhotos())}
-        style={styles.item}
-      >
+      <Touchable onPress={() => router.push(routes.homePhotos())} style={styles.item}>
         <View style={[styles.ring, styles.add]}>
           <Icon name="add" size={24} color="accent" />
         </View>
@@ -32,19 +28,20 @@ export function PhotoRow({ record }: { record: CompanionRecord }): ReactElement 
       </Touchable>
       {sets.map(({ id, date, source, photos }) => {
         const photo = photos.find(({ angle_code }) => angle_code === 'vertex') ?? photos[0];
+        const caption = source === 'patient' ? 'Home' : formatDate(date, 'MMM yyyy');
         const released = record.visits.some((visit) => visit.id === id);
         return (
           photo && (
             <Touchable
               key={id}
-              aria-label={`${SOURCE_NAMES[source]}, ${longDate(date)}`}
+              aria-label={`${caption}: ${SOURCE_NAMES[source]}, ${longDate(date)}`}
               onPress={() => router.navigate(released ? routes.visit(id) : routes.photos())}
               style={styles.item}
             >
               <View style={styles.ring}>
                 <Photo photo={photo} side={58} round fit="cover" />
               </View>
-              <Text variant="caption">{source === 'patient' ? 'Home' : formatDate(date, 'MMM yyyy')}</Text>
+              <Text variant="caption">{caption}</Text>
             </Touchable>
           )
         );
