@@ -34,8 +34,8 @@ export function Hero({ overline, title, stats }: HeroProps): ReactElement {
       end={{ x: 1, y: 1 }}
       style={[styles.hero, { paddingTop: top + space.xxl }]}
     >
-      <View style={[styles.disc, styles.upperDisc]} />
-      <View style={[styles.disc, styles.lowerDisc]} />
+      <View style={styles.upperDisc} />
+      <View style={styles.lowerDisc} />
       <SchemeScope value="light">
         <Stack gap="lg" style={styles.column}>
           <Stack gap={2}>
@@ -69,9 +69,23 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
   },
-  disc: { position: 'absolute', width: 260, height: 260, borderRadius: radius.round },
-  upperDisc: { top: -90, right: -80, backgroundColor: 'rgba(203, 174, 128, 0.14)' },
-  lowerDisc: { bottom: -150, left: -110, backgroundColor: 'rgba(26, 23, 20, 0.1)' },
+  upperDisc: {
+    position: 'absolute',
+    width: 260,
+    height: 260,
+    borderRadius: radius.round,
+    top: -90,
+    right: -80,
+    backgroundColor: 'rgba(203, 174, 128, 0.14)',
+  },
+  lowerDisc: {
+    position: 'absolute',
+    bottom: 0,
+    width: 150,
+    height: 110,
+    borderTopRightRadius: 110,
+    backgroundColor: 'rgba(26, 23, 20, 0.1)',
+  },
   column: { width: '100%', maxWidth: size.readingWidth, alignSelf: 'center', paddingHorizontal: space.edge },
   tile: {
     flexGrow: 1,
