@@ -8,3 +8,5 @@ export { useRestingWords } from './resting';
 export { Shooting } from './Shooting';
 export { useQueuePhoto } from './useQueuePhoto';
 export { useShot } from './useShot';
+export * from './gates';
+export { GlobalCaptureScreen } from './GlobalCaptureScreen';

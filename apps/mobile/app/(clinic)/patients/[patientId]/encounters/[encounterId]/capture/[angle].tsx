@@ -1,0 +1,1 @@
+export { GlobalCaptureScreen as default } from '@/features/capture';

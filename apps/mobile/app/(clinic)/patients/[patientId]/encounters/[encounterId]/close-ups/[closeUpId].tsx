@@ -1,0 +1,1 @@
+export { CloseUpScreen as default } from '@/features/close-ups';

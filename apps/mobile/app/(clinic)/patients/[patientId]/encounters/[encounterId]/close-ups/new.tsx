@@ -1,0 +1,1 @@
+export { NewCloseUpScreen as default } from '@/features/close-ups';

@@ -1,0 +1,3 @@
+export { CloseUpScreen } from './CloseUpScreen';
+export { densityOf } from './DensityCard';
+export { NewCloseUpScreen } from './NewCloseUpScreen';
