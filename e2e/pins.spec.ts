@@ -1,0 +1,266 @@
+import { drag, expect, expectAccessible, longPress, pinch, signIn, test } from './testing';
+import { addressOf, addVisit, button, middleOf, near, placeOn, storedRows } from './testing/photos';
+
+const THREE = [
+  { x: 0.3, y: 0.3 },
+  { x: 0.7, y: 0.4 },
+  { x: 0.5, y: 0.7 },
+];
+
+/** A draft with a vertex photo, open on its map, after a signed encounter with these pins. */
+async function openFollowUp(page, { clinician }, earlierPins, pins = []) {
+  const patient = await clinician.addPatient();
+  const earlier = await addVisit(clinician, patient, '2026-01-06', earlierPins);
+  await clinician.sign(earlier.encounter);
+  const visit = await addVisit(clinician, patient, '2026-07-06', pins);
+  await signIn(page, clinician);
+  await page.goto(addressOf(visit.encounter, 'map/vertex'));
+  const holdAt = async (point) => longPress(page, await placeOn(page.getByTestId('map'), point));
+  return {
+    patient,
+    earlier,
+    ...visit,
+    holdAt,
+    stored: (count) => storedRows(clinician, patient, 'close_ups', count),
+  };
+}
+
+async function shoot(page) {
+  await button(page, 'Take photo').click();
+  await button(page, 'Use photo').click();
+}
+
+test('check 2: a long press pins a close-up at the pressed point, and tapping the pin opens it', async ({
+  page,
+  practice,
+}) => {
+  const { holdAt, stored, patient } = await openFollowUp(page, practice, []);
+  const point = { x: 0.35, y: 0.6 };
+  await holdAt(point);
+  await button(page, 'Take photo').click();
+  await page.getByLabel('Magnification').fill('twenty');
+  await button(page, 'Use photo').click();
+  await expect(page.getByText('Magnification must be a number')).toBeVisible();
+  await page.getByLabel('Magnification').fill(' 20x ');
+  await expectAccessible(page);
+  await button(page, 'Use photo').click();
+
+  const pin = button(page, 'Pin: Vertex 1');
+  await expect(pin).toBeVisible();
+  expect(await middleOf(pin)).toEqual(near(await placeOn(page.getByTestId('map'), point), -0.5));
+  const [closeUp] = await stored(1);
+  expect(closeUp).toMatchObject({ ...near(point), magnification: 20 });
+  await expectAccessible(page);
+
+  await pin.tap();
+  await expect(page.getByRole('img', { name: 'Close-up of Vertex 1' })).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(closeUp.id));
+  await page.getByLabel('Hairs per cm²', { exact: true }).fill('501');
+  await page.getByLabel('Thin hairs').fill(' 12,5 % ');
+  await button(page, 'Save density').click();
+  await expect(page.getByText('Hairs per cm² must be from 0 to 500.')).toBeVisible();
+  await page.getByLabel('Hairs per cm²', { exact: true }).fill('180');
+  await button(page, 'Save density').click();
+  await expect
+    .poll(async () => (await practice.clinician.chart(patient)).density_entries)
+    .toMatchObject([{ hairs_per_cm2: 180, fu_per_cm2: null, thin_pct: 12.5 }]);
+  await expect(button(page, 'Save density')).toBeHidden();
+  await expectAccessible(page);
+});
+
+test('check 3: three hollow pins show, and recapturing one shows its ghost and fills it', async ({
+  page,
+  practice,
+}) => {
+  const { earlier, stored } = await openFollowUp(page, practice, THREE);
+  await expect(page.getByTestId('pin-hollow')).toHaveCount(3);
+  const pin = button(page, 'Pin: Vertex 1, due');
+  const moved = { x: 0.4, y: 0.2 };
+  const target = await placeOn(page.getByTestId('map'), moved);
+  await drag(page, await middleOf(pin), target);
+  await expect(async () => {
+    await pin.tap({ timeout: 1000 });
+    await expect(page).toHaveURL(/close-ups\/new/, { timeout: 1000 });
+  }).toPass();
+
+  await expect(page.getByRole('switch', { name: 'Ghost · 6 Jan 2026' })).toBeChecked();
+  await expect(page.getByTestId('outline').locator('img')).toHaveJSProperty('naturalWidth', 1200);
+  await expectAccessible(page);
+  await shoot(page);
+  await expect(page.getByTestId('pin-filled')).toHaveCount(1);
+  await expect(page.getByTestId('pin-hollow')).toHaveCount(2);
+  await expect(page.getByText('1 recaptured · 2 due')).toBeVisible();
+  const rows = await stored(4);
+  expect(rows[0]).toMatchObject(THREE[0]);
+  expect(rows[3]).toMatchObject({ site_id: earlier.closeUps[0].site_id, ...near(moved) });
+});
+
+test('check 4: a pin within 0.03 of a site asks, and yes links the close-up to that site', async ({
+  page,
+  practice,
+}) => {
+  const { earlier, holdAt, stored } = await openFollowUp(page, practice, [THREE[0]]);
+  await holdAt({ x: 0.32, y: 0.31 });
+  await expect(page.getByText("Same site as 'Vertex 1'?")).toBeVisible();
+  await button(page, 'Yes, same site').click();
+  await shoot(page);
+  await expect(page.getByTestId('pin-filled')).toBeVisible();
+  await holdAt({ x: 0.33, y: 0.31 });
+  await button(page, 'No, new site').click();
+  await shoot(page);
+
+  const [, same, other] = await stored(3);
+  expect(same.site_id).toBe(earlier.closeUps[0].site_id);
+  expect(other.site_id).not.toBe(same.site_id);
+});
+
+test('check 6: pinching one image in Compare zooms and pans both, with the dates beneath', async ({
+  page,
+  practice,
+}) => {
+  const { clinician } = practice;
+  const patient = await clinician.addPatient();
+  const first = await addVisit(clinician, patient, '2026-01-06', [THREE[0]]);
+  await addVisit(clinician, patient, '2026-04-06');
+  await addVisit(clinician, patient, '2026-07-06', first.closeUps);
+  await clinician.addScore(first.encounter);
+  await signIn(page, clinician);
+  await page.goto(`/app/patients/${patient.id}/compare?site=${first.closeUps[0].site_id}`);
+
+  const panes = page.getByTestId('pane');
+  await expect(panes).toHaveText([/6 Jan 2026.*SALT 29\.6/, /6 Jul 2026/]);
+  const layers = page.getByTestId('zoom-layer');
+  await expect(layers).toHaveCount(2);
+  const frame = (await layers.first().boundingBox())!;
+  expect((await panes.first().getByText('6 Jan 2026').boundingBox())!.y).toBeGreaterThan(
+    frame.y + frame.height,
+  );
+  const transforms = () => layers.evaluateAll((all) => all.map((layer) => layer.style.transform));
+  const middle = await middleOf(layers.first());
+  for (const gesture of [
+    () => pinch(page, middle),
+    () => drag(page, middle, { x: middle.x + 40, y: middle.y + 30 }),
+  ]) {
+    const [before] = await transforms();
+    await gesture();
+    await expect(async () => {
+      const [left, right] = await transforms();
+      expect(left).not.toBe(before);
+      expect(right).toBe(left);
+    }).toPass();
+  }
+
+  await page.getByRole('checkbox', { name: /6 Apr 2026/ }).click();
+  await expect(panes.nth(1)).toContainText('No close-up of this site');
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Wipe' }).click();
+  const wipe = page.getByRole('slider');
+  await drag(page, await middleOf(wipe), await placeOn(page.getByTestId('wipe'), { x: 0.8, y: 0.5 }));
+  await expect(wipe).toHaveAttribute('aria-valuenow', '80');
+  await wipe.press('ArrowLeft');
+  await expect(wipe).toHaveAttribute('aria-valuenow', '75');
+  await expectAccessible(page);
+});
+
+test('check 7: a pin moves in a draft, and no longer once the encounter is signed', async ({
+  page,
+  practice,
+}) => {
+  const { encounter, holdAt, stored } = await openFollowUp(page, practice, [], [THREE[0]]);
+  const pin = button(page, 'Pin: Vertex 1');
+  await pin.tap();
+  await button(page, /Move pin/).click();
+  await page.getByTestId('pin-placing').press('Shift+ArrowRight');
+  await button(page, 'Pin here').click();
+  await expect.poll(async () => (await stored(1))[0].x).toBeGreaterThan(0.34);
+  const [{ x, y }] = await stored(1);
+
+  await practice.clinician.sign(encounter);
+  await page.reload();
+  await expect(button(page, /Move pin/)).toBeDisabled();
+  await expect(button(page, /Delete/)).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(page.getByText('Signed · read-only').filter({ visible: true })).toBeVisible();
+  await holdAt({ x: 0.7, y: 0.7 });
+  const place = await placeOn(page.getByTestId('map'), { x, y });
+  await drag(page, place, { x: place.x + 80, y: place.y });
+  expect(await middleOf(pin)).toEqual(near(place, -0.5));
+  await expect(page).toHaveURL(/map\/vertex$/);
+  expect(await stored(1)).toMatchObject([{ x, y }]);
+});
+
+test('the 41st site on an angle is refused before the camera opens', async ({ page, practice }) => {
+  const { patient } = await openFollowUp(page, practice, []);
+  for (let site = 0; site < 40; site++) {
+    await practice.clinician.add('site.create', {
+      patient_id: patient.id,
+      angle_code: 'vertex',
+      label: `Site ${site}`,
+    });
+  }
+  await page.reload();
+  await button(page, 'Add pin').click();
+  await button(page, 'Pin here').click();
+  await expect(page.getByRole('alert')).toContainText('Vertex already has 40 active sites');
+});
+
+test('a retake names what rests on the photo, and its close-ups outlive both it and a deletion', async ({
+  page,
+  practice,
+}) => {
+  const { encounter, photo, stored } = await openFollowUp(page, practice, [], [THREE[0]]);
+  await practice.clinician.addScore(encounter, { evidence_ids: [photo.id] });
+  await page.reload();
+  await button(page, 'Photo options').click();
+  await button(page, /Retake/).click();
+  await expect(page.getByText('1 pin (Vertex 1) and 1 score (SALT) rest on this photo.')).toBeVisible();
+  await button(page, 'Retake photo').click();
+  await shoot(page);
+  await expect(page.getByTestId('pin-unplaced')).toBeVisible();
+  await button(page, 'They are in the right place').click();
+  await expect(page.getByTestId('pin-filled')).toBeVisible();
+
+  await button(page, 'Photo options').click();
+  await button(page, /Earlier shots/).click();
+  await button(page, /SALT/).click();
+  await expect(page.getByRole('img', { name: 'Vertex, earlier shot' })).toHaveJSProperty('naturalWidth', 600);
+  await button(page, 'Close').click();
+  await button(page, 'Close').click();
+
+  for (let shots = 2; shots > 0; shots--) {
+    await button(page, 'Photo options').click();
+    await button(page, /Delete/).click();
+    await button(page, 'Delete photo').click();
+  }
+  await expect(page.getByText('No vertex photo')).toBeVisible();
+  await button(page, /Vertex 1/).click();
+  await expect(page.getByRole('img', { name: 'Close-up of Vertex 1' })).toBeVisible();
+  await expect.poll(() => stored(1)).toMatchObject([{ global_photo_id: null }]);
+});
+
+test("a photo is refiled with its pin to another angle, then into a new draft of another patient's", async ({
+  page,
+  practice,
+}) => {
+  const other = await practice.staff.addPatient({ display_name: 'Tést, Other' });
+  const { photo, patient } = await openFollowUp(page, practice, [], [THREE[0]]);
+  await button(page, 'Photo options').click();
+  await button(page, /Refile to another angle/).click();
+  await expect(page.getByText('1 pin (Vertex 1) rests on this photo.')).toBeVisible();
+  await page.getByRole('radio', { name: 'Left' }).click();
+  await button(page, 'Move photo').click();
+  await expect(button(page, 'Pin: Left parietal 1')).toBeVisible();
+
+  await button(page, 'Photo options').click();
+  await button(page, /Refile to another patient/).click();
+  await page.getByLabel('Name or chart number').fill('other test');
+  await button(page, /Tést, Other/).click();
+  await expect(page.getByText('A draft dated 6 Jul 2026 is started for it.')).toBeVisible();
+  await button(page, 'Move photo').click();
+  await expect(page.getByText('No left photo')).toBeVisible();
+  expect(await storedRows(practice.staff, other, 'global_photos', 1)).toMatchObject([
+    { id: photo.id, angle_code: 'left' },
+  ]);
+  expect(await storedRows(practice.staff, other, 'close_ups', 1)).toMatchObject([THREE[0]]);
+  expect((await practice.staff.chart(patient)).close_ups).toEqual([]);
+});
