@@ -1,0 +1,1 @@
+export { AddendumScreen as default } from '@/features/encounter/AddendumScreen';

@@ -1,0 +1,1 @@
+export { PatientFormScreen as default } from '@/features/patients/PatientFormScreen';

@@ -1,0 +1,108 @@
+import {
+  ANGLE_CODES,
+  ANGLES,
+  countOf,
+  idsInError,
+  pinsOf,
+  shotsOf,
+  siteFinder,
+  type AngleCode,
+  type Pin,
+} from '@dermomap/core';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge, Icon, Inline, Section, Text, themedStyles, Touchable } from '@/components/ui';
+import { radius, routes, space } from '@/constants';
+import { Photo } from '@/features/viewer';
+import { useCan } from '@/state';
+import type { OpenEncounter } from './EncounterGate';
+
+function Slot({
+  chart,
+  encounter,
+  angle,
+  pins,
+}: OpenEncounter & { angle: AngleCode; pins: Pin[] }): ReactElement {
+  const styles = useStyles();
+  const editable = useCan('document') && encounter.state === 'draft';
+  const [photo] = shotsOf(chart, encounter.id, angle);
+  const { label } = ANGLES[angle];
+  const siteOf = siteFinder(chart.sites);
+  // Close-ups outlive their photo, and the map is the way to them.
+  const hasMap =
+    photo !== undefined ||
+    chart.close_ups.some(
+      (row) => row.encounter_id === encounter.id && siteOf(row.site_id)?.angle_code === angle,
+    );
+  const captured = pins.filter((pin) => pin.state !== 'hollow').length;
+  const sites =
+    pins.length === 0
+      ? ''
+      : `${captured < pins.length ? `${captured} of ` : ''}${countOf(pins.length, 'site')}`;
+  const route = hasMap ? routes.map : routes.capture;
+  return (
+    <Touchable
+      aria-label={
+        hasMap
+          ? `Open ${label} photo${sites && `, ${sites}`}`
+          : editable
+            ? `Capture ${label}`
+            : `${label}, no photo`
+      }
+      disabled={!hasMap && !editable}
+      onPress={() => router.push(route(chart.patient.id, encounter.id, angle))}
+      style={styles.slot}
+    >
+      <View>
+        {photo ? (
+          <Photo photo={photo} fit="cover" />
+        ) : (
+          <View style={styles.empty}>
+            <Icon name={editable ? 'camera-outline' : 'remove'} size={26} color="accent" />
+          </View>
+        )}
+        {sites !== '' && <Badge tone="photo" label={sites} style={styles.sites} />}
+      </View>
+      <Text variant="caption" align="center" struck={photo && idsInError(chart).has(photo.id)}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function AngleGrid(open: OpenEncounter): ReactElement {
+  const { chart, encounter } = open;
+  const pins = useMemo(() => pinsOf(chart, encounter.id), [chart, encounter.id]);
+  const taken = ANGLE_CODES.filter((angle) => shotsOf(chart, encounter.id, angle).length > 0).length;
+  const due = pins.filter((pin) => pin.state === 'hollow').length;
+  return (
+    <Section
+      title="Photos"
+      aside={`${taken} of 6 angles${due > 0 ? ` · ${countOf(due, 'site')} due` : ''}`}
+      style={{ marginVertical: 0 }}
+    >
+      {[ANGLE_CODES.slice(0, 3), ANGLE_CODES.slice(3)].map((row) => (
+        <Inline key={row[0]} gap="sm" align="flex-start">
+          {row.map((angle) => (
+            <Slot key={angle} {...open} angle={angle} pins={pins.filter((pin) => pin.angle_code === angle)} />
+          ))}
+        </Inline>
+      ))}
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slot: { flex: 1, gap: 6, borderRadius: radius.photo },
+  empty: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.photo,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+  sites: { position: 'absolute', left: space.xs, top: space.xs },
+}));

@@ -1,0 +1,74 @@
+import type { Encounter } from '@dermomap/core';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { messageOf } from '@/components/ui';
+import { useLocalDraft, useWrite } from '@/state';
+
+const PAUSE_MS = 800;
+
+interface Typed {
+  text: string;
+  /** The notes that the typing started from. */
+  seen: string;
+}
+
+export interface Notes {
+  text: string;
+  /** Typed here and not in the record. */
+  unsaved: boolean;
+  error?: string;
+  type(text: string): void;
+  drop(): void;
+  /** Resolves to whether the record now has what was typed. */
+  flush(): Promise<boolean>;
+}
+
+/** Each keystroke is kept on the device; a pause in typing writes the notes to the record. */
+export function useNotes({ id, notes, state }: Encounter): Notes {
+  const { submit } = useWrite();
+  const { draft, save, clear } = useLocalDraft<Typed>(`notes ${id}`);
+  const [own, setOwn] = useState<Typed | null>();
+  const [error, setError] = useState<string>();
+  const typed = own === undefined ? draft : own;
+  const latest = useRef(typed);
+  useEffect(() => void (latest.current = typed), [typed]);
+
+  const keep = useCallback(
+    (next: Typed | null) => {
+      latest.current = next;
+      setOwn(next);
+      (next ? save(next) : clear()).catch((failure) => setError(messageOf(failure)));
+    },
+    [save, clear],
+  );
+
+  const flush = useCallback(async () => {
+    const sent = latest.current;
+    if (!sent) return true;
+    try {
+      await submit({ kind: 'encounter.update', id, body: { notes: sent.text, seen_notes: sent.seen } });
+      const now = latest.current;
+      keep(now && now.text !== sent.text ? { text: now.text, seen: sent.text } : null);
+      setError(undefined);
+      return true;
+    } catch (failure) {
+      setError(messageOf(failure));
+      return false;
+    }
+  }, [submit, id, keep]);
+
+  useEffect(() => {
+    if (!typed || state !== 'draft') return;
+    const timer = setTimeout(() => void flush(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed, state, flush]);
+  useEffect(() => () => void flush(), [flush]);
+
+  return {
+    text: typed?.text ?? notes,
+    unsaved: Boolean(typed && typed.text !== notes),
+    error,
+    type: (text) => keep({ text, seen: latest.current?.seen ?? notes }),
+    drop: () => keep(null),
+    flush,
+  };
+}

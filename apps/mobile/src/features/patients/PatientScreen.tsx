@@ -1,0 +1,89 @@
+import type { Patient } from '@dermomap/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button, IconButton, Inline, messageOf, Notice, Screen, useConfirm, useToast } from '@/components/ui';
+import { routes } from '@/constants';
+import { CompanionLinks } from '@/features/invitations';
+import { HomePlanCard } from '@/features/review';
+import { SiteList } from '@/features/sites/SiteList';
+import { TrendCards } from '@/features/trends/TrendCards';
+import { useCan, useWrite } from '@/state';
+import { ChartGate } from './ChartGate';
+import { NewEncounterButton } from './NewEncounterButton';
+import { PartialNotice } from './PartialNotice';
+import { birthAndChart } from './patientLine';
+import { Timeline } from './Timeline';
+
+function DeleteButton({ patient }: { patient: Patient }): ReactElement {
+  const { submit } = useWrite();
+  const confirm = useConfirm();
+  const toast = useToast();
+  async function remove(): Promise<void> {
+    const message = 'An admin can restore the record until the retention period ends.';
+    if (
+      !(await confirm({
+        title: `Delete ${patient.display_name}?`,
+        message,
+        confirmLabel: 'Delete record',
+        danger: true,
+      }))
+    )
+      return;
+    await submit({ kind: 'patient.delete', id: patient.id, body: {} });
+    router.dismissTo(routes.patients());
+  }
+  return (
+    <Button
+      variant="danger"
+      label="Delete patient"
+      onPress={() => void remove().catch((error) => toast(messageOf(error), { tone: 'error' }))}
+    />
+  );
+}
+
+export function PatientScreen(): ReactElement {
+  const { patientId } = useLocalSearchParams<{ patientId: string }>();
+  const clinical = useCan('view_record');
+  const admin = useCan('administer');
+  return (
+    <ChartGate patientId={patientId}>
+      {(chart, { pendingIds, partial }) => (
+        <Screen
+          title={chart.patient.display_name}
+          subtitle={`${birthAndChart(chart.patient)} · ${chart.patient.sex === 'unknown' ? 'sex unknown' : chart.patient.sex}`}
+          back={routes.patients()}
+          action={
+            <IconButton
+              icon="create-outline"
+              label="Edit patient"
+              onPress={() => router.push(routes.editPatient(patientId))}
+            />
+          }
+        >
+          {partial && <PartialNotice />}
+          {clinical ? (
+            <>
+              <Inline wrap>
+                <NewEncounterButton chart={chart} />
+                <Button
+                  variant="secondary"
+                  icon="git-compare-outline"
+                  label="Compare"
+                  onPress={() => router.push(routes.compare(patientId))}
+                />
+              </Inline>
+              <Timeline chart={chart} pendingIds={pendingIds} />
+              <TrendCards patientId={patientId} />
+              <SiteList chart={chart} />
+              <CompanionLinks patientId={patientId} />
+              <HomePlanCard patientId={patientId} />
+            </>
+          ) : (
+            <Notice message="Photos, scores and notes are shown to clinicians and clinical staff only." />
+          )}
+          {admin && <DeleteButton patient={chart.patient} />}
+        </Screen>
+      )}
+    </ChartGate>
+  );
+}

@@ -1,0 +1,2 @@
+export { ChartGate } from './ChartGate';
+export { patientLine } from './patientLine';

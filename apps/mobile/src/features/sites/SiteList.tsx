@@ -1,0 +1,45 @@
+import { ANGLES, countOf, formatDate, type Chart } from '@dermomap/core';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { Badge, IconDisc, Row, RowGroup, Section, Text } from '@/components/ui';
+import { routes } from '@/constants';
+import { Photo } from '@/features/viewer';
+import { siteHistories, twinOf } from './histories';
+
+export function SiteList({ chart }: { chart: Chart }): ReactElement {
+  const histories = useMemo(() => siteHistories(chart), [chart]);
+  const rows = histories.map((history) => {
+    const { site, captures } = history;
+    const [last] = captures;
+    const twin = twinOf(history, histories);
+    return (
+      <Row
+        key={site.id}
+        title={site.label}
+        subtitle={`${ANGLES[site.angle_code].label} · ${countOf(captures.length, 'close-up')}${last ? ` · last ${formatDate(last.date)}` : ''}`}
+        leading={
+          last ? (
+            <Photo photo={last.closeUp} side={48} fit="cover" round />
+          ) : (
+            <IconDisc name="locate-outline" size={48} />
+          )
+        }
+        onPress={() => router.push(routes.site(site.patient_id, site.id))}
+      >
+        {site.archived && <Badge label="Archived" tone="secondary" />}
+        {twin && <Badge label={`Close to ${twin.label}`} tone="waiting" />}
+      </Row>
+    );
+  });
+  return (
+    <Section title="Sites">
+      {rows.length > 0 ? (
+        <RowGroup>{rows}</RowGroup>
+      ) : (
+        <Text color="secondary">
+          No sites yet. In an encounter, open a photo and long-press it to pin a close-up.
+        </Text>
+      )}
+    </Section>
+  );
+}

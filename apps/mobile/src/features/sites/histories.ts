@@ -1,0 +1,40 @@
+import {
+  ANGLES,
+  groupedBy,
+  isActiveSite,
+  nearby,
+  sortedBy,
+  visitsOf,
+  type Chart,
+  type Site,
+  type VisitCloseUp,
+} from '@dermomap/core';
+
+export interface SiteHistory {
+  site: Site;
+  /** Latest first. */
+  captures: { encounterId: string; date: string; closeUp: VisitCloseUp }[];
+}
+
+export function siteHistories(chart: Chart): SiteHistory[] {
+  const captures = visitsOf(chart)
+    .reverse()
+    .flatMap(({ id, date, close_ups }) => close_ups.map((closeUp) => ({ encounterId: id, date, closeUp })));
+  const capturesOf = groupedBy(captures, ({ closeUp }) => closeUp.site_id);
+  const sites = chart.sites.filter((site) => site.merged_into === null);
+  return sortedBy(
+    sites,
+    (site) => `${Number(site.archived)}${ANGLES[site.angle_code].sort}${site.created_at}`,
+  ).map((site) => ({ site, captures: capturesOf(site.id) }));
+}
+
+/** An active site last pinned within the same-site distance, as when two devices pinned one spot offline. */
+export function twinOf({ site, captures: [last] }: SiteHistory, all: SiteHistory[]): Site | undefined {
+  if (!last || !isActiveSite(site)) return undefined;
+  const others = all.flatMap(({ site: other, captures: [theirs] }) =>
+    theirs && other.id !== site.id && other.angle_code === site.angle_code && isActiveSite(other)
+      ? { ...theirs.closeUp, other }
+      : [],
+  );
+  return nearby(others, last.closeUp)[0]?.other;
+}

@@ -1,0 +1,308 @@
+import { readFile } from 'node:fs/promises';
+import type { Locator, Page } from '@playwright/test';
+import { expect, expectAccessible, test } from './testing';
+import { addScoredHistory, approveAll, encounterPath, VIEWS } from './testing/scores';
+
+const NOTE = 'For documentation only; not a diagnosis or treatment recommendation.';
+const LPPAI_ANSWERS = {
+  Pruritus: 'Moderate',
+  Pain: 'Mild',
+  Burning: 'Absent',
+  'Scalp erythema': 'Mild',
+  'Perifollicular erythema': 'Moderate',
+  'Perifollicular scale': 'Moderate',
+  'Anagen pull test': 'Anagen hairs',
+  Spreading: 'Indeterminate',
+};
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const tile = (page: Page, name: string) =>
+  page.getByRole('region', { name: 'Assessments' }).getByRole('button', { name: new RegExp(`^${name}:`) });
+const answer = (page: Page, item: string, name: string) =>
+  page.getByRole('radiogroup', { name: item, exact: true }).getByRole('radio', { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const live = (page: Page) => page.getByTestId('live-result');
+const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
+
+async function draftWithViews({ clinician }) {
+  const patient = await clinician.addPatient();
+  const encounter = await clinician.addEncounter(patient);
+  const photos = {};
+  for (const angle of VIEWS) photos[angle] = await clinician.addPhoto(encounter, { angle });
+  const scores = async () => (await clinician.chart(patient)).score_entries;
+  return { patient, encounter, photos, scores, path: encounterPath(encounter) };
+}
+
+/** Counts the clicks that really reach the page. */
+async function countTaps(page: Page, targets: Locator[]) {
+  await page.evaluate(() => {
+    globalThis.taps = 0;
+    addEventListener('pointerdown', () => globalThis.taps++, true);
+  });
+  for (const target of targets) await target.click();
+  return () => page.evaluate(() => globalThis.taps);
+}
+
+test.describe('on a phone', () => {
+  test.use({ viewport: { width: 390, height: 844 } });
+
+  test('check 5: SALT 50, 20, 20, 10 shows 29.6, and is saved with its four photos in 6 taps', async ({
+    page,
+    practice,
+    open,
+  }) => {
+    const { path, photos, scores } = await draftWithViews(practice);
+    await open(path);
+    const taps = await countTaps(page, [
+      tile(page, 'SALT'),
+      ...[50, 20, 20, 10].map((value) => button(page, `${value}%`)),
+    ]);
+    await expect(live(page)).toContainText('29.6');
+    await expect(shown(page, NOTE)).toBeInViewport();
+    await button(page, 'Save').click();
+    await expect(tile(page, 'SALT')).toHaveAccessibleName('SALT: 29.6, 4 photos');
+    expect(await taps()).toBe(6);
+    const evidence_by_item = Object.fromEntries(VIEWS.map((angle) => [angle, [photos[angle].id]]));
+    await expect.poll(scores).toMatchObject([{ result: 29.6, evidence_by_item }]);
+  });
+
+  test('LPPAI with one photo is saved in 11 taps, without a connection', async ({ page, practice, open }) => {
+    await approveAll(practice.clinician);
+    const { path, photos, scores } = await draftWithViews(practice);
+    await open(`${path}/score/LPPAI`);
+    await button(page, 'Back').click();
+    await expect(tile(page, 'LPPAI')).toBeVisible();
+    await page.context().setOffline(true);
+    const taps = await countTaps(page, [
+      tile(page, 'LPPAI'),
+      page.getByRole('checkbox', { name: 'Attach Vertex' }),
+      ...Object.entries(LPPAI_ANSWERS).map(([item, name]) => answer(page, item, name)),
+      button(page, 'Save'),
+    ]);
+    await expect(tile(page, 'LPPAI')).toHaveAccessibleName('LPPAI: 5.92, 1 photo');
+    expect(await taps()).toBe(11);
+    await page.context().setOffline(false);
+    await expect.poll(scores).toMatchObject([{ result: 5.92, evidence_ids: [photos.vertex.id] }]);
+  });
+
+  test('typed numbers keep their decimals, bad ones are named, and an unfinished entry survives a reload', async ({
+    page,
+    practice,
+    open,
+  }) => {
+    const { path, scores } = await draftWithViews(practice);
+    await open(`${path}/score/SALT`);
+    await field(page, 'Vertex, percent').pressSequentially('1.01');
+    await expect(field(page, 'Vertex, percent')).toHaveValue('1.01');
+    await button(page, 'Next').click();
+    await field(page, 'Right, percent').fill('120');
+    await expect(shown(page, 'Right must be from 0 to 100.')).toBeVisible();
+    await field(page, 'Right, percent').fill('12,5');
+    await button(page, 'Next').click();
+    await field(page, 'Left, percent').fill(' 50 % ');
+    await button(page, 'Back').click();
+    await expect(tile(page, 'SALT')).toHaveAccessibleName('SALT: 3 of 4, Not saved');
+
+    await page.goto(`/app${path}/score/HAIRLINE`);
+    await field(page, 'Glabella to frontal hairline, cm').fill('6,5 cm');
+    await button(page, 'Save').click();
+    await expect(tile(page, 'Hairline')).toHaveAccessibleName('Hairline: 1 of 3, Measured');
+    await tile(page, 'SALT').click();
+    await expect(live(page)).toContainText('The total appears after Posterior.');
+    await button(page, 'Save').click();
+    await button(page, 'Save as incomplete').click();
+    await expect(tile(page, 'SALT')).toHaveAccessibleName('SALT: 3 of 4, Incomplete');
+    await expect
+      .poll(scores)
+      .toContainEqual(
+        expect.objectContaining({ result: null, inputs: { vertex: 1.01, right: 12.5, left: 50 } }),
+      );
+  });
+
+  test('a total of zero shows in the panel and the trend, and quadrants give a view its value', async ({
+    page,
+    practice,
+    open,
+  }) => {
+    const { path, patient } = await draftWithViews(practice);
+    await open(`${path}/score/SALT`);
+    await button(page, 'Estimate by quadrant').click();
+    for (const value of [100, 50, 0, 0]) await button(page, `${value}%`).click();
+    await expect(field(page, 'Vertex, percent')).toHaveValue('37.5');
+    await button(page, 'Estimate the whole view').click();
+    await countTaps(
+      page,
+      VIEWS.map(() => button(page, '0%')),
+    );
+    await button(page, 'Save').click();
+    await expect(tile(page, 'SALT')).toHaveAccessibleName('SALT: 0.0, 4 photos');
+    await page.goto(`/app/patients/${patient.id}/trend/SALT`);
+    await expect(page.getByRole('img', { name: 'SALT 0.0 of 100' })).toBeVisible();
+    await expect(page.getByRole('img', { name: /1 value: 0\.0 on/ })).toBeVisible();
+  });
+
+  test('the panel names who can approve an instrument', async ({ page, practice, open }) => {
+    const { path } = await draftWithViews(practice);
+    await open(path, await practice.addMember('clinician', { name: 'Test colleague' }));
+    await expect(shown(page, /^The clinical lead, .+, can approve LPPAI and FFASS\.$/)).toBeVisible();
+    await tile(page, 'FFASS').click();
+    await button(page, 'Review the definition').click();
+    await expect(shown(page, 'The points are unverified.')).toBeVisible();
+    await expect(button(page, /^Approve/)).toHaveCount(0);
+  });
+
+  test('the clinical lead corrects and approves FFASS, which then queries a contradiction', async ({
+    page,
+    practice,
+    open,
+  }) => {
+    const { path, scores } = await draftWithViews(practice);
+    await open('/instruments/FFASS');
+    await button(page, 'Correct points').click();
+    await field(page, 'Reason').fill('Checked against the paper');
+    await field(page, 'Eyebrow loss, Total: points').fill('two');
+    await button(page, 'Save as version 2').click();
+    await expect(shown(page, 'Eyebrow loss, Total: points must look like')).toBeVisible();
+    await field(page, 'Eyebrow loss, Total: points').fill('2');
+    await button(page, 'Save as version 2').click();
+    await button(page, 'Save version').click();
+    await expect(shown(page, 'Total from 0 to 26')).toBeVisible();
+    await button(page, 'Approve version 2').click();
+    await button(page, 'Approve').click();
+    await expect(shown(page, /^Approved by .+ on \d/)).toBeVisible();
+
+    await page.goto(`/app${path}/score/FFASS`);
+    await field(page, 'Frontal recession, cm').fill('3');
+    await expect(shown(page, 'Grade 3 · adds 6')).toBeVisible();
+    await answer(page, 'Pain, severity', 'None').click();
+    await answer(page, 'Pain, frequency', 'Daily').click();
+    await button(page, 'Save').click();
+    await expect(page.getByRole('heading', { name: 'These answers disagree' })).toBeVisible();
+    await button(page, 'Save as it is').click();
+    await button(page, 'Save as incomplete').click();
+    await expect.poll(scores).toMatchObject([{ instrument_version: '2' }]);
+  });
+});
+
+test.describe('on a desktop', () => {
+  test.use({
+    viewport: { width: 1280, height: 800 },
+    hasTouch: false,
+    isMobile: false,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+
+  test('SALT and LPPAI are entered by keyboard alone', async ({ page, practice, open }) => {
+    await approveAll(practice.clinician);
+    const { path, scores } = await draftWithViews(practice);
+    await open(path);
+    await tile(page, 'SALT').press('Enter');
+    for (const [view, value] of Object.entries({ Vertex: '50', Right: '30', Left: '10', Posterior: '10' })) {
+      await expect(field(page, `${view}, percent`)).toBeFocused();
+      await page.keyboard.type(`${value}\n`);
+    }
+    await expect(tile(page, 'SALT')).toHaveAccessibleName('SALT: 29.6, 4 photos');
+    await tile(page, 'LPPAI').press('Enter');
+    await expect(live(page)).toContainText('0 of 8');
+    await page.keyboard.type('21012211\n');
+    await expect(tile(page, 'LPPAI')).toHaveAccessibleName(/5\.92/);
+    await expect
+      .poll(scores)
+      .toContainEqual(
+        expect.objectContaining({ inputs: { vertex: 50, right: 30, left: 10, posterior: 10 } }),
+      );
+  });
+
+  test('a trend shows what each point rests on, takes a baseline and labels, and is copied and exported', async ({
+    page,
+    practice,
+    open,
+  }) => {
+    const { patient } = await addScoredHistory(practice.clinician);
+    await open(`/patients/${patient.id}/trend/SALT`);
+    await expect(shown(page, '56% below baseline (68.0)')).toBeVisible();
+    await button(page, 'Copy as text').click();
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Change: −38.4 points');
+
+    await button(page, 'Compare with baseline: Vertex').click();
+    await button(page, 'Zoom in').click();
+    const zooms = () =>
+      page
+        .getByTestId('zoom-layer')
+        .evaluateAll((layers) => layers.map((layer) => getComputedStyle(layer).transform));
+    await expect.poll(async () => (await zooms()).join('|')).toMatch(/^(matrix\((?!1,).*)\|\1$/);
+    await button(page, 'Back').last().click();
+
+    const chart = page.getByRole('img', { name: /^Chart of SALT/ });
+    await chart.click({ position: { x: (await chart.boundingBox())!.width / 2, y: 80 } });
+    await expect(shown(page, '80% → 60%')).toBeVisible();
+    await button(page, 'Use 6 Jul 2025 as the baseline').click();
+    await expect(shown(page, 'Chosen by a clinician.')).toBeVisible();
+
+    await button(page, 'Record outside score').click();
+    await page.getByLabel('Date', { exact: true }).fill('2024-06-01');
+    await field(page, 'Source').fill('Referral letter');
+    await field(page, 'Total').fill('120');
+    await button(page, 'Save').click();
+    await expect(shown(page, 'Total must be from 0 to 100.')).toBeVisible();
+    await field(page, 'Total').fill('96');
+    await button(page, 'Save').click();
+    await expect(shown(page, '50% below outside baseline (96.0)')).toBeVisible();
+
+    await button(page, 'Add label').click();
+    await field(page, 'Label').fill('Treatment started');
+    await button(page, 'Save').click();
+    await expect(button(page, 'Remove label: Treatment started')).toBeVisible();
+    await page.getByRole('checkbox', { name: 'Table' }).click();
+    await expect(page.getByRole('row')).toHaveCount(5);
+
+    await button(page, 'Report').click();
+    const download = page.waitForEvent('download');
+    await button(page, 'Make a PDF of 3 visits').click();
+    expect((await readFile(await (await download).path(), 'latin1')).slice(0, 5)).toBe('%PDF-');
+  });
+
+  test('a signed score is corrected with a reason, and the original stays struck through', async ({
+    page,
+    practice,
+    open,
+  }) => {
+    const { encounter } = await addScoredHistory(practice.clinician);
+    await open(`${encounterPath(encounter)}/score/SALT`);
+    await button(page, 'Correct').click();
+    await field(page, 'Vertex, percent').fill('40');
+    await button(page, 'Save').click();
+    await expect(shown(page, 'Give the reason for the correction.')).toBeVisible();
+    await field(page, 'Reason for the correction').fill('Misread the vertex');
+    await button(page, 'Save').click();
+    await expect(shown(page, 'Entered in error')).toBeVisible();
+    await expect(page.getByRole('img', { name: 'SALT 25.6 of 100' })).toBeVisible();
+    await expect(page.getByText('29.6', { exact: true })).toHaveCSS('text-decoration-line', 'line-through');
+  });
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`every view of a score carries the note and passes axe, in ${colorScheme}`, async ({
+    page,
+    practice,
+    open,
+  }) => {
+    await approveAll(practice.clinician);
+    const { patient, encounter } = await addScoredHistory(practice.clinician);
+    const draft = await practice.clinician.addEncounter(patient);
+    await practice.clinician.addPhoto(draft);
+    await page.emulateMedia({ colorScheme });
+    await open(encounterPath(draft));
+    for (const path of [
+      ...['SALT', 'FFASS'].map((code) => `${encounterPath(draft)}/score/${code}`),
+      `${encounterPath(encounter)}/score/SALT`,
+      `/patients/${patient.id}/trend/SALT`,
+      `/patients/${patient.id}/report`,
+      '/instruments/FFASS',
+    ]) {
+      await page.goto(`/app${path}`);
+      await expect(shown(page, NOTE)).toBeVisible();
+      await expectAccessible(page);
+    }
+  });
+}
