@@ -1,52 +1,28 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
-import { hashPassword } from '../apps/server/src/auth/passwords';
+import type { Page } from '@playwright/test';
 import { ok, type Client } from '../apps/server/src/testing/client';
-import { startTestServer, type TestPractice, type TestServer } from '../apps/server/src/testing/server';
+import { expect, expectAccessible, signIn, test } from './testing';
 
-const password = 'test-password-1';
-let server: TestServer, origin: string, practice: TestPractice, patient, released;
+let patient, released;
 
 test.use({ viewport: { width: 320, height: 700 } });
 
-test.beforeAll(async () => {
-  server = await startTestServer();
-  origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
-});
-
-test.afterAll(async () => {
-  server.app.server.closeAllConnections();
-  await server.close();
-});
-
-async function signIn(page: Page, { user }: Client) {
-  const password_hash = await hashPassword(password);
-  await server.services.db.updateTable('users').set({ password_hash }).where('id', '=', user.id).execute();
-  await page.goto(`${origin}/app/`);
-  await page.getByLabel('E-mail', { exact: true }).fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await press(page, 'Sign in');
-  await page.waitForURL(/\/(home|patients)$/);
-}
-
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
-async function visitOn(date: string) {
-  const encounter = await practice.clinician.add('encounter.create', { patient_id: patient.id, date });
-  await practice.clinician.addPhoto(encounter);
+async function visitOn(clinician: Client, date: string) {
+  const encounter = await clinician.add('encounter.create', { patient_id: patient.id, date });
+  await clinician.addPhoto(encounter);
   return encounter;
 }
 
-test.beforeEach(async ({ page }) => {
-  practice = await server.newPractice();
+test.beforeEach(async ({ page, practice }) => {
   patient = await practice.clinician.addPatient();
-  released = await visitOn('2026-01-06');
+  released = await visitOn(practice.clinician, '2026-01-06');
   await practice.clinician.signAndRelease(released);
-  await practice.clinician.sign(await visitOn('2026-02-06'));
+  await practice.clinician.sign(await visitOn(practice.clinician, '2026-02-06'));
   await signIn(page, await practice.addCompanion(patient));
 });
 
-test('check 11: only the released encounter is listed, until it is withdrawn', async ({ page }) => {
+test('check 11: only the released encounter is listed, until it is withdrawn', async ({ page, practice }) => {
   await expect(page.getByTestId('visit')).toHaveText([/6 January 2026/]);
   ok(await practice.clinician.post(`/encounters/${released.id}/withdraw`, {}));
   await page.reload();
@@ -56,6 +32,7 @@ test('check 11: only the released encounter is listed, until it is withdrawn', a
 test('hands-free takes six views on one tap; sent offline, they arrive and one is asked for again', async ({
   page,
   context,
+  practice,
 }) => {
   // The sequence's seconds pass quickly.
   await page.evaluate(() => {
@@ -76,7 +53,7 @@ test('hands-free takes six views on one tap; sent offline, they arrive and one i
   const set = (await practice.clinician.chart(patient)).encounters.find(({ source }) => source === 'patient');
   const request = { retake_angles: ['posterior'], retake_reason: 'Too dark' };
   ok(await practice.clinician.post(`/encounters/${set.id}/review`, request));
-  await page.goto(`${origin}/app/home`);
+  await page.goto('/app/home');
   await press(page, 'Retake now');
   await press(page, 'Start');
   await press(page, 'Take photo');
@@ -89,16 +66,9 @@ test('each view has the note and nothing serious from axe, in light and dark', a
   for (const path of ['home', 'progress', 'photos', 'profile', 'home-photos', `visits/${released.id}`]) {
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.goto(`${origin}/app/${path}`);
+      await page.goto(`/app/${path}`);
       await expect(page.getByText('For documentation only').filter({ visible: true })).toHaveCount(1);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect
-        .soft(
-          violations
-            .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-            .map(({ id, nodes }) => `${path}, ${colorScheme}: ${id} ${nodes[0]?.html}`),
-        )
-        .toEqual([]);
+      await expectAccessible(page);
     }
   }
 });
@@ -111,12 +81,12 @@ test('hidden photos show once tapped', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Show hidden photo', exact: true })).toHaveCount(0);
 });
 
-test('a clinician previews a visit and releases it with a message', async ({ page, browser }) => {
-  const visit = await visitOn('2026-03-06');
+test('a clinician previews a visit and releases it with a message', async ({ page, browser, practice }) => {
+  const visit = await visitOn(practice.clinician, '2026-03-06');
   await practice.clinician.sign(visit);
   const clinic = await browser.newPage();
   await signIn(clinic, practice.clinician);
-  await clinic.goto(`${origin}/app/patients/${patient.id}/encounters/${visit.id}/release`);
+  await clinic.goto(`/app/patients/${patient.id}/encounters/${visit.id}/release`);
   await clinic.getByLabel(/Message to the patient/).fill('See you in June');
   await expect(clinic.getByTestId('preview')).toContainText('See you in June');
   await Promise.all([clinic.waitForResponse('**/release'), press(clinic, 'Release')]);

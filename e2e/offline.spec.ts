@@ -1,34 +1,9 @@
-import { expect, test, type Page } from '@playwright/test';
-import { hashPassword } from '../apps/server/src/auth/passwords';
+import type { Page } from '@playwright/test';
 import { drawScalp } from '../apps/server/src/demo/drawing';
-import type { Client } from '../apps/server/src/testing/client';
-import { startTestServer, type TestServer } from '../apps/server/src/testing/server';
 import { plainFormsIn } from '../tests/testing/markers';
+import { expect, signIn, test } from './testing';
 
 const MARKER = 'Markerwell';
-const password = 'test-password-1';
-let server: TestServer;
-let origin: string;
-
-test.beforeAll(async () => {
-  server = await startTestServer();
-  origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
-});
-
-test.afterAll(async () => {
-  server.app.server.closeAllConnections();
-  await server.close();
-});
-
-async function signIn(page: Page, { user }: Client) {
-  const password_hash = await hashPassword(password);
-  await server.services.db.updateTable('users').set({ password_hash }).where('id', '=', user.id).execute();
-  await page.goto(`${origin}/app/`);
-  await page.getByLabel('E-mail', { exact: true }).fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await page.waitForURL('**/patients');
-}
 
 /** All that the page can find in its origin's storage, but for the app's own cached files. */
 async function storageOf(page: Page) {
@@ -60,8 +35,8 @@ async function storageOf(page: Page) {
 test('offline work is stored encrypted, survives an hour and a reopening, and uploads on reconnecting', async ({
   page,
   context,
+  practice,
 }) => {
-  const practice = await server.newPractice();
   const { clinician } = practice;
   const patient = await clinician.addPatient({ display_name: `Test ${MARKER}` });
   await practice.addCompanion(patient);
@@ -70,7 +45,7 @@ test('offline work is stored encrypted, survives an hour and a reopening, and up
   await clinician.sign(encounter);
   await context.clock.install();
   await signIn(page, clinician);
-  await page.goto(`${origin}/app/patients/${patient.id}/encounters/${encounter.id}/release`);
+  await page.goto(`/app/patients/${patient.id}/encounters/${encounter.id}/release`);
   await page.getByRole('textbox').fill(`${MARKER} message`);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await expect
@@ -90,7 +65,7 @@ test('offline work is stored encrypted, survives an hour and a reopening, and up
 
   await page.close();
   const reopened = await context.newPage();
-  await reopened.goto(`${origin}/app/sync`);
+  await reopened.goto('/app/sync');
   await expect(reopened.getByText('Release to the companion')).toBeVisible();
   for (let step = 0; step < 6; step++) await context.clock.fastForward('10:00');
   await context.setOffline(false);
@@ -100,20 +75,19 @@ test('offline work is stored encrypted, survives an hour and a reopening, and up
   ]);
 });
 
-test('a second tab takes over, and the first can take back', async ({ page, context }) => {
-  await signIn(page, (await server.newPractice()).staff);
+test('a second tab takes over, and the first can take back', async ({ page, context, practice }) => {
+  await signIn(page, practice.staff);
   const second = await context.newPage();
-  await second.goto(`${origin}/app/sync`);
+  await second.goto('/app/sync');
   await expect(second.getByText('Everything is uploaded')).toBeVisible();
   await page.getByRole('button', { name: 'Use it here' }).click();
   await expect(second.getByText('Dermomap is open in another tab')).toBeVisible();
 });
 
-test('plain HTTP away from localhost explains why HTTPS is needed', async ({ page }) => {
+test('plain HTTP away from localhost explains why HTTPS is needed', async ({ page, server }) => {
   await page.route('http://clinic.test/**', async (route) => {
     const { pathname } = new URL(route.request().url());
-    const { statusCode, headers, rawPayload } = await server.app.inject(pathname);
-    await route.fulfill({ status: statusCode, headers: headers as Record<string, string>, body: rawPayload });
+    await route.fulfill({ response: await page.request.get(server.origin + pathname) });
   });
   await page.goto('http://clinic.test/app/');
   await expect(page.getByText('This address needs HTTPS')).toBeVisible();
