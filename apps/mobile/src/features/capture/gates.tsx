@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { EmptyState, goBack, Screen, type IconName } from '@/components/ui';
 import { routes } from '@/constants';
-import { ChartGate } from '@/features/patients';
+import { EncounterGate as RouteEncounter } from '@/features/encounter/EncounterGate';
 
 export interface InEncounter {
   chart: Chart;
@@ -60,21 +60,10 @@ function Found({
 
 /** Loads the chart and the encounter that the route names. */
 export function EncounterGate(gate: GateProps<InEncounter>): ReactElement {
-  const { patientId, encounterId } = useLocalSearchParams<{ patientId: string; encounterId: string }>();
   return (
-    <ChartGate patientId={patientId}>
-      {(chart) => {
-        const encounter = chart.encounters.find(({ id }) => id === encounterId);
-        if (encounter) return <Found key={encounter.id} {...gate} chart={chart} encounter={encounter} />;
-        return (
-          <DeadEnd
-            title="Encounter not found"
-            message="It may have been discarded."
-            back={routes.patient(patientId)}
-          />
-        );
-      }}
-    </ChartGate>
+    <RouteEncounter>
+      {({ chart, encounter }) => <Found {...gate} chart={chart} encounter={encounter} />}
+    </RouteEncounter>
   );
 }
 

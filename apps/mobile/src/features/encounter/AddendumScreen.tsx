@@ -96,5 +96,5 @@ function AddendumForm({ chart, encounter }: OpenEncounter): ReactElement {
 }
 
 export function AddendumScreen(): ReactElement {
-  return <EncounterGate screen={AddendumForm} />;
+  return <EncounterGate>{(open) => <AddendumForm {...open} />}</EncounterGate>;
 }

@@ -1,6 +1,6 @@
 import type { Chart, Encounter } from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { EmptyState, Screen } from '@/components/ui';
 import { routes } from '@/constants';
 import { ChartGate } from '@/features/patients';
@@ -13,13 +13,18 @@ export interface OpenEncounter {
 }
 
 /** Shows a screen of the encounter that the route names. */
-export function EncounterGate({ screen: Shown }: { screen: ComponentType<OpenEncounter> }): ReactElement {
+export function EncounterGate({
+  children,
+}: {
+  children: (open: OpenEncounter) => ReactElement;
+}): ReactElement {
   const { patientId, encounterId } = useLocalSearchParams<{ patientId: string; encounterId: string }>();
   return (
     <ChartGate patientId={patientId}>
       {(chart, { pendingIds, partial }) => {
         const encounter = chart.encounters.find(({ id }) => id === encounterId);
-        if (encounter) return <Shown key={encounterId} {...{ chart, encounter, pendingIds, partial }} />;
+        if (encounter)
+          return <Fragment key={encounterId}>{children({ chart, encounter, pendingIds, partial })}</Fragment>;
         return (
           <Screen title="Encounter" back={routes.patient(patientId)}>
             <EmptyState

@@ -48,5 +48,5 @@ function EncounterView(open: OpenEncounter): ReactElement {
 }
 
 export function EncounterScreen(): ReactElement {
-  return <EncounterGate screen={EncounterView} />;
+  return <EncounterGate>{(open) => <EncounterView {...open} />}</EncounterGate>;
 }

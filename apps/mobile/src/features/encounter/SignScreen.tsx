@@ -160,5 +160,5 @@ function SignReview({ chart, encounter: { id, date, notes, state } }: OpenEncoun
 }
 
 export function SignScreen(): ReactElement {
-  return <EncounterGate screen={SignReview} />;
+  return <EncounterGate>{(open) => <SignReview {...open} />}</EncounterGate>;
 }

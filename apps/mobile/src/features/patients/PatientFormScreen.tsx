@@ -49,7 +49,11 @@ function PatientForm({ patient }: { patient?: Patient }): ReactElement {
   const invite = useInviteCompanion();
   const mayInvite = useCan('view_record') && !patient;
   const { display_name = '', chart_no = '', birth_date = '', sex } = patient ?? {};
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm<
+    z.input<typeof formSchema>,
+    unknown,
+    z.output<typeof formSchema>
+  >({
     resolver: zodResolver(formSchema),
     defaultValues: { display_name, chart_no, birth_date, sex, email: '' },
   });
