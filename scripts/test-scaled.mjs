@@ -4,12 +4,12 @@ import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
+import { freePort } from './free-port.mjs';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const DEBIAN = '/usr/lib/postgresql';
@@ -25,14 +25,6 @@ const [initdb, postgres, minio] = ['initdb', 'postgres', 'minio'].map((name) => 
   console.error(`${name} was not found. Put PostgreSQL and MinIO on the PATH, or run .ci/install-scaled.`);
   process.exit(1);
 });
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 const started = [];
 const folders = [];
