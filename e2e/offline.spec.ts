@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { drawScalp } from '../apps/server/src/demo/drawing';
 import { plainFormsIn } from '../tests/testing/markers';
 import { expect, signIn, test } from './testing';
+import { openFollowUp, shoot, THREE } from './testing/map';
+import { button } from './testing/photos';
 
 const MARKER = 'Markerwell';
 
@@ -30,6 +32,48 @@ async function storageOf(page: Page) {
     return found;
   });
   return places.map(([name, bytes]): [string, Uint8Array] => [name, Uint8Array.from(bytes)]);
+}
+
+for (const [when, hour, reopen] of [
+  ['at once', false, false],
+  ['after an hour', true, false],
+  ['after the app is reopened', false, true],
+]) {
+  test(`check 10: two close-ups taken offline are pending, and stored within a minute of reconnecting ${when}`, async ({
+    page,
+    context,
+    practice,
+  }) => {
+    if (hour) await context.clock.install();
+    const { patient, holdAt } = await openFollowUp(page, practice, []);
+    await expect(button(page, 'Add pin')).toBeVisible();
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const uploads = async () =>
+      (await practice.clinician.chart(patient)).close_ups.map((row) => row.upload_state);
+
+    await context.setOffline(true);
+    await expect(page.getByText(/^Offline\./)).toBeVisible();
+    for (const count of [1, 2]) {
+      await holdAt(THREE[count - 1]);
+      await shoot(page);
+      await expect(page).toHaveURL(/map\/vertex$/);
+      await expect(page.getByTestId('pin-filled')).toHaveCount(count);
+    }
+    if (hour) for (let step = 0; step < 6; step++) await context.clock.fastForward('10:00');
+    if (reopen) {
+      const address = page.url();
+      await page.close();
+      page = await context.newPage();
+      await page.goto(address);
+    }
+    const pending = page.getByLabel('Upload pending').filter({ visible: true });
+    await expect(pending).toHaveCount(2);
+    expect(await uploads()).toEqual([]);
+
+    await context.setOffline(false);
+    await expect.poll(uploads, { timeout: 60_000 }).toEqual(['stored', 'stored']);
+    await expect(pending).toHaveCount(0);
+  });
 }
 
 test('offline work is stored encrypted, survives an hour and a reopening, and uploads on reconnecting', async ({

@@ -1,34 +1,6 @@
-import { drag, expect, expectAccessible, longPress, pinch, signIn, test } from './testing';
+import { drag, expect, expectAccessible, pinch, signIn, test } from './testing';
+import { openFollowUp, shoot, THREE } from './testing/map';
 import { addressOf, addVisit, button, middleOf, near, placeOn, storedRows } from './testing/photos';
-
-const THREE = [
-  { x: 0.3, y: 0.3 },
-  { x: 0.7, y: 0.4 },
-  { x: 0.5, y: 0.7 },
-];
-
-/** A draft with a vertex photo, open on its map, after a signed encounter with these pins. */
-async function openFollowUp(page, { clinician }, earlierPins, pins = []) {
-  const patient = await clinician.addPatient();
-  const earlier = await addVisit(clinician, patient, '2026-01-06', earlierPins);
-  await clinician.sign(earlier.encounter);
-  const visit = await addVisit(clinician, patient, '2026-07-06', pins);
-  await signIn(page, clinician);
-  await page.goto(addressOf(visit.encounter, 'map/vertex'));
-  const holdAt = async (point) => longPress(page, await placeOn(page.getByTestId('map'), point));
-  return {
-    patient,
-    earlier,
-    ...visit,
-    holdAt,
-    stored: (count) => storedRows(clinician, patient, 'close_ups', count),
-  };
-}
-
-async function shoot(page) {
-  await button(page, 'Take photo').click();
-  await button(page, 'Use photo').click();
-}
 
 test('check 2: a long press pins a close-up at the pressed point, and tapping the pin opens it', async ({
   page,
@@ -162,11 +134,11 @@ test('check 6: pinching one image in Compare zooms and pans both, with the dates
   await expectAccessible(page);
 });
 
-test('check 7: a pin moves in a draft, and no longer once the encounter is signed', async ({
+test('check 7: a pin moves in a draft, and after signing only an addendum can be added', async ({
   page,
   practice,
 }) => {
-  const { encounter, holdAt, stored } = await openFollowUp(page, practice, [], [THREE[0]]);
+  const { patient, encounter, holdAt, stored } = await openFollowUp(page, practice, [], [THREE[0]]);
   const pin = button(page, 'Pin: Vertex 1');
   await pin.tap();
   await button(page, /Move pin/).click();
@@ -175,8 +147,13 @@ test('check 7: a pin moves in a draft, and no longer once the encounter is signe
   await expect.poll(async () => (await stored(1))[0].x).toBeGreaterThan(0.34);
   const [{ x, y }] = await stored(1);
 
-  await practice.clinician.sign(encounter);
-  await page.reload();
+  await expect(page).toHaveURL(/close-ups\/[\w-]+$/);
+  const closeUpAddress = page.url();
+  await page.goto(addressOf(encounter, ''));
+  await button(page, 'Review and sign').click();
+  await button(page, 'Sign').click();
+  await expect(button(page, 'Add addendum')).toBeVisible();
+  await page.goto(closeUpAddress);
   await expect(button(page, /Move pin/)).toBeDisabled();
   await expect(button(page, /Delete/)).toBeHidden();
   await button(page, 'Back').click();
@@ -187,6 +164,17 @@ test('check 7: a pin moves in a draft, and no longer once the encounter is signe
   expect(await middleOf(pin)).toEqual(near(place, -0.5));
   await expect(page).toHaveURL(/map\/vertex$/);
   expect(await stored(1)).toMatchObject([{ x, y }]);
+
+  const text = 'The pin lies 1 cm left of the whorl.';
+  await button(page, 'Back').click();
+  await button(page, 'Add addendum').click();
+  await page.getByLabel('Addendum text').fill(text);
+  await button(page, 'Save addendum').click();
+  await expect(button(page, 'Add addendum')).toBeVisible();
+  await expect(page.getByText(text)).toBeVisible();
+  await expect
+    .poll(async () => (await practice.clinician.chart(patient)).addenda)
+    .toMatchObject([{ encounter_id: encounter.id, text }]);
 });
 
 test('the 41st site on an angle is refused before the camera opens', async ({ page, practice }) => {

@@ -102,6 +102,7 @@ test.describe('on a phone', () => {
     await field(page, 'Left, percent').fill(' 50 % ');
     await button(page, 'Back').click();
     await expect(tile(page, 'SALT')).toHaveAccessibleName('SALT: 3 of 4, Not saved');
+    await expect(page).toHaveURL(`/app${path}`);
 
     await page.goto(`/app${path}/score/HAIRLINE`);
     await field(page, 'Glabella to frontal hairline, cm').fill('6,5 cm');
@@ -136,6 +137,7 @@ test.describe('on a phone', () => {
     );
     await button(page, 'Save').click();
     await expect(tile(page, 'SALT')).toHaveAccessibleName('SALT: 0.0, 4 photos');
+    await expect(page).toHaveURL(`/app${path}`);
     await page.goto(`/app/patients/${patient.id}/trend/SALT`);
     await expect(page.getByRole('img', { name: 'SALT 0.0 of 100' })).toBeVisible();
     await expect(page.getByRole('img', { name: /1 value: 0\.0 on/ })).toBeVisible();

@@ -26,3 +26,4 @@ export * from './Toast';
 export * from './Toggle';
 export * from './Touchable';
 export * from './useLeaveGuard';
+export { selectOnFocus } from './selectOnFocus';

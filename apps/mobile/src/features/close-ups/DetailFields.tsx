@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { FormField, Inline } from '@/components/ui';
+import { FormField, Inline, selectOnFocus } from '@/components/ui';
 
 const detailsInput = closeUpDetailsInput.extend({ label: siteLabelInput });
 
@@ -27,7 +27,7 @@ interface DetailFieldsProps {
 export function DetailFields({ form: { control }, withLabel, lastPower }: DetailFieldsProps): ReactElement {
   return (
     <>
-      {withLabel && <FormField control={control} name="label" label="Site label" selectTextOnFocus />}
+      {withLabel && <FormField control={control} name="label" label="Site label" {...selectOnFocus} />}
       <Inline align="flex-start" wrap>
         <View style={{ flexGrow: 1, flexBasis: 110 }}>
           <FormField

@@ -1,7 +1,7 @@
 import { bandOf, itemLineOf, type MeasurementItem, type NumberItem } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Field, FieldFrame, Inline, Stack, Text } from '@/components/ui';
+import { Field, FieldFrame, Inline, Stack, Text, selectOnFocus } from '@/components/ui';
 import { SERIF } from '@/constants';
 import type { Answers } from './useAnswers';
 
@@ -49,7 +49,7 @@ export function NumberInput({ item, answers, title = item.label, onSubmit }: Num
             inputMode="decimal"
             returnKeyType="done"
             maxLength={16}
-            selectTextOnFocus
+            {...selectOnFocus}
             blurOnSubmit={false}
             value={answers.typed[item.id] ?? ''}
             onChangeText={(text) => answers.answer(item.id, text)}

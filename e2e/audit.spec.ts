@@ -1,0 +1,36 @@
+import { expect, expectAccessible, signIn, test } from './testing';
+import { addressOf, addVisit, button } from './testing/photos';
+
+test.use({ timezoneId: 'UTC' });
+
+test('check 12: after a photo is viewed, the audit log shows the actor, view_image and the time', async ({
+  page,
+  browser,
+  practice,
+}) => {
+  const viewer = await practice.addMember('staff', { name: 'Test Viewer' });
+  const { encounter } = await addVisit(
+    practice.clinician,
+    await practice.clinician.addPatient(),
+    '2026-07-06',
+  );
+  const started = Date.now();
+  await signIn(page, viewer);
+  await page.goto(addressOf(encounter, 'map/vertex'));
+  await expect(page.getByTestId('map').locator('img').last()).toHaveJSProperty('naturalWidth', 600);
+
+  const office = await (await browser.newContext()).newPage();
+  await signIn(office, practice.admin);
+  await office.goto('/app/admin/audit');
+  await office.getByLabel('Search the audit log').fill('view_image');
+  await expect(button(office, /Test clinician/)).toHaveCount(0);
+  const entry = button(office, /Test Viewer/).first();
+  await expect(entry).toContainText('view_image');
+  const [time] = (await entry.innerText()).match(/\d+ \w{3} \d{4}, \d\d:\d\d:\d\d/)!;
+  const logged = Date.parse(`${time} UTC`);
+  // The time is shown in whole seconds.
+  expect(logged).toBeGreaterThan(started - 1000);
+  expect(logged).toBeLessThanOrEqual(Date.now());
+  await expectAccessible(office);
+  await office.context().close();
+});
