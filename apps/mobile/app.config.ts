@@ -39,7 +39,7 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   extra: { crashReports: Boolean(firebaseFiles) },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -1,1 +1,3 @@
-export { ClinicLayout as default } from '@/features/shell/ClinicLayout';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ClinicLayout');

@@ -1,1 +1,3 @@
-export { CompanionLayout as default } from '@/features/shell/CompanionLayout';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('CompanionLayout');

@@ -1,1 +1,3 @@
-export { HomePhotosScreen as default } from '@/features/home-photos/HomePhotosScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('HomePhotosScreen');

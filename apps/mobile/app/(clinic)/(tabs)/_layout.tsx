@@ -1,1 +1,3 @@
-export { ClinicTabs as default } from '@/features/shell/ClinicTabs';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ClinicTabs');

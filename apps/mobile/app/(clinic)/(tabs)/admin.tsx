@@ -1,1 +1,3 @@
-export { AdminScreen as default } from '@/features/admin/AdminScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('AdminScreen');

@@ -1,1 +1,3 @@
-export { PatientListScreen as default } from '@/features/patients/PatientListScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('PatientListScreen');

@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '@/features/review/ReviewScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ReviewScreen');

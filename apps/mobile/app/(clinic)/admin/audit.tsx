@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '@/features/admin/AuditScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('AuditScreen');

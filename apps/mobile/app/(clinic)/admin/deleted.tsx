@@ -1,1 +1,3 @@
-export { DeletedPatientsScreen as default } from '@/features/admin/DeletedPatientsScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('DeletedPatientsScreen');

@@ -1,1 +1,3 @@
-export { InstrumentScreen as default } from '@/features/instruments/InstrumentScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('InstrumentScreen');

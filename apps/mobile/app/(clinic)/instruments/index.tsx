@@ -1,1 +1,3 @@
-export { InstrumentsScreen as default } from '@/features/instruments/InstrumentsScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('InstrumentsScreen');

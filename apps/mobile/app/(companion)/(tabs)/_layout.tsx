@@ -1,1 +1,3 @@
-export { CompanionTabs as default } from '@/features/shell/CompanionTabs';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('CompanionTabs');

@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '@/features/companion/HomeScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('HomeScreen');

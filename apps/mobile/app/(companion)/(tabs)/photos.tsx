@@ -1,1 +1,3 @@
-export { PhotosScreen as default } from '@/features/companion/PhotosScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('PhotosScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/settings/ProfileScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ProfileScreen');

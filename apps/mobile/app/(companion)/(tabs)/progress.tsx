@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '@/features/companion/ProgressScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ProgressScreen');

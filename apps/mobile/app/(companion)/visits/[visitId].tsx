@@ -1,1 +1,3 @@
-export { VisitScreen as default } from '@/features/companion/VisitScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('VisitScreen');

@@ -1,1 +1,3 @@
-export { CompareScreen as default } from '@/features/compare';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('CompareScreen');

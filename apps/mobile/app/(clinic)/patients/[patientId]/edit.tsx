@@ -1,1 +1,3 @@
-export { PatientFormScreen as default } from '@/features/patients/PatientFormScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('PatientFormScreen');

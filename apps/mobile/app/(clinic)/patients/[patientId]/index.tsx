@@ -1,1 +1,3 @@
-export { PatientScreen as default } from '@/features/patients/PatientScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('PatientScreen');

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/features/trends/ReportScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ReportScreen');

@@ -1,1 +1,3 @@
-export { SiteScreen as default } from '@/features/sites/SiteScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('SiteScreen');

@@ -1,1 +1,3 @@
-export { TrendScreen as default } from '@/features/trends/TrendScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('TrendScreen');

@@ -1,1 +1,3 @@
-export { AddendumScreen as default } from '@/features/encounter/AddendumScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('AddendumScreen');

@@ -1,1 +1,3 @@
-export { EncounterScreen as default } from '@/features/encounter/EncounterScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('EncounterScreen');

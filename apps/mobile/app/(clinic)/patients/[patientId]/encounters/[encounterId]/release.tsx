@@ -1,1 +1,3 @@
-export { ReleaseScreen as default } from '@/features/release/ReleaseScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ReleaseScreen');

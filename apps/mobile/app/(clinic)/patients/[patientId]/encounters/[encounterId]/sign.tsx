@@ -1,1 +1,3 @@
-export { SignScreen as default } from '@/features/encounter/SignScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('SignScreen');

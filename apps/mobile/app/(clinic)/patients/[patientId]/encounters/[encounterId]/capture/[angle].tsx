@@ -1,1 +1,3 @@
-export { GlobalCaptureScreen as default } from '@/features/capture';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('GlobalCaptureScreen');

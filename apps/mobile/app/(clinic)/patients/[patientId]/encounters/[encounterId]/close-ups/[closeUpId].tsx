@@ -1,1 +1,3 @@
-export { CloseUpScreen as default } from '@/features/close-ups';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('CloseUpScreen');

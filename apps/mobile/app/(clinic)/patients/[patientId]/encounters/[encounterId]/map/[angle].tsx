@@ -1,1 +1,3 @@
-export { MapScreen as default } from '@/features/map';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('MapScreen');

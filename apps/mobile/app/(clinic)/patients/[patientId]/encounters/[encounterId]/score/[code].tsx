@@ -1,1 +1,3 @@
-export { ScoreScreen as default } from '@/features/scores/ScoreScreen';
+import { signedIn } from '@/features/signed-in';
+
+export default signedIn('ScoreScreen');
