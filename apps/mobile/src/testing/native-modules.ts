@@ -59,3 +59,8 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   clearTimeout: (timer: NodeJS.Timeout) => clearTimeout(timer),
   clearInterval: (timer: NodeJS.Timeout) => clearInterval(timer),
 });
+
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), seekTo: jest.fn(), remove: jest.fn() })),
+  setAudioModeAsync: jest.fn(async () => {}),
+}));
