@@ -32,6 +32,7 @@ export function Comparison({
   const window = useWindowDimensions();
   const height = Math.min(window.width, window.height * 0.55);
 
+  /** The date above the score, since half a phone's width does not hold both on one line. */
   function labelOf({ id, date, source }: Frame): string {
     if (source === 'patient') return `${formatDate(date)} · Home`;
     const score = record.visits
@@ -40,7 +41,7 @@ export function Comparison({
     const definition =
       score && findVersion(record.definitions, score.instrument_code, score.instrument_version);
     if (!definition || score.result === null) return formatDate(date);
-    return `${formatDate(date)} · ${definition.name} ${formatResult(definition, score.result)}`;
+    return `${formatDate(date)}\n${definition.name} ${formatResult(definition, score.result)}`;
   }
 
   const picked = frames.filter(({ id }) => chosen.includes(id));

@@ -7,6 +7,7 @@ import {
   type Trend,
 } from '@dermomap/core';
 import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   Badge,
   Card,
@@ -18,6 +19,7 @@ import {
   SelectField,
   Text,
 } from '@/components/ui';
+import { space } from '@/constants';
 import { TrendChart } from '@/features/trends/TrendChart';
 import { AddPhotosButton } from './AddPhotosButton';
 import { Comparison } from './Comparison';
@@ -56,17 +58,24 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
     <Screen title="Progress">
       {series ? (
         <>
-          <Choice<string>
-            label="View"
-            variant="chips"
-            hideLabel
-            options={[
-              ...views.map((angle) => ({ value: angle, label: SHORT_VIEW_NAMES[angle] })),
-              ...(sites.length > 0 ? [{ value: SITES, label: 'Close-ups' }] : []),
-            ]}
-            value={series.kind === 'site' ? SITES : series.key}
-            onChange={(value) => setKey(value === SITES && sites[0] ? sites[0].key : value)}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.views}
+            contentContainerStyle={styles.chips}
+          >
+            <Choice<string>
+              label="View"
+              variant="chips"
+              hideLabel
+              options={[
+                ...views.map((angle) => ({ value: angle, label: SHORT_VIEW_NAMES[angle] })),
+                ...(sites.length > 0 ? [{ value: SITES, label: 'Close-ups' }] : []),
+              ]}
+              value={series.kind === 'site' ? SITES : series.key}
+              onChange={(value) => setKey(value === SITES && sites[0] ? sites[0].key : value)}
+            />
+          </ScrollView>
           {series.kind === 'site' && (
             <SelectField
               label="Point on the scalp"
@@ -97,3 +106,9 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
 export function ProgressScreen(): ReactElement {
   return <RecordGate title="Progress">{(record) => <Progress record={record} />}</RecordGate>;
 }
+
+const styles = StyleSheet.create({
+  // Runs to the screen's edges, where a chip cut short shows that there are more.
+  views: { flexGrow: 0, marginHorizontal: -space.edge },
+  chips: { paddingHorizontal: space.edge },
+});

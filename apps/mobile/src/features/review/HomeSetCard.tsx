@@ -24,6 +24,8 @@ const STATES = {
   failed: { label: 'Files refused', tone: 'error' },
 } as const;
 
+const FILL = { flexGrow: 1 };
+
 function RetakeDialog({ set, onClose }: { set: Receipt; onClose: () => void }): ReactElement {
   const form = useForm<{ retake_angles: AngleCode[]; retake_reason: string }>({
     defaultValues: { retake_angles: set.retake_angles, retake_reason: set.retake_reason },
@@ -94,6 +96,7 @@ export function HomeSetCard({
         {mayReview && set.status === 'received' && (
           <Button
             compact
+            style={FILL}
             icon="checkmark-done"
             label="Mark reviewed"
             onPress={() => write({ kind: 'home_set.review', id, body: {} })}
@@ -102,6 +105,7 @@ export function HomeSetCard({
         {last && angle && (
           <Button
             compact
+            style={FILL}
             variant="secondary"
             icon="git-compare-outline"
             label="Compare with last visit"
@@ -111,6 +115,7 @@ export function HomeSetCard({
         {mayReview && (
           <Button
             compact
+            style={FILL}
             variant="secondary"
             icon="camera-outline"
             label={asked ? 'Change the request' : 'Ask for a retake'}
