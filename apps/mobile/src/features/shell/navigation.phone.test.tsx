@@ -48,3 +48,25 @@ test("a patient is kept out of the clinic's screens, and moves through the compa
     expect(await heading(tab)).toBeVisible();
   }
 });
+
+test("a clinician goes from the patient list to a signed encounter's map, and finds its pin", async () => {
+  await signIn(clinic, 'clinician');
+  const app = await launch('/patients');
+  await press('button', /Test Patient/);
+  expect(await heading('Encounters')).toBeVisible();
+  expect(app.getPathname()).toBe(`/patients/${clinic.patientId}`);
+  await press('button', /^7 Sep 2026(?! ·)/);
+  await press('button', 'Open Vertex photo, 1 site');
+  expect(await heading('Vertex · 7 Sep 2026')).toBeVisible();
+  expect(screen.getByText(/· Crown 1$/)).toBeVisible();
+  expect(screen.getByText('Signed · read-only')).toBeVisible();
+});
+
+test("a draft's map offers the last visit's site for recapture", async () => {
+  await signIn(clinic, 'clinician');
+  await launch(`/patients/${clinic.patientId}/encounters/${clinic.draftId}`);
+  expect(await screen.findByRole('button', { name: 'Review and sign' })).toBeVisible();
+  await press('button', 'Open Vertex photo, 0 of 1 site');
+  expect(await screen.findByText('0 recaptured · 1 due')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Add pin' })).toBeVisible();
+});
