@@ -37,6 +37,8 @@ function project(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  // One for each platform. Jest would use a single worker on two cores.
+  maxWorkers: 2,
   // With an empty cache, the first test to launch the app waits while all of it is compiled.
   testTimeout: 300_000,
   // An app that a test has launched leaves timers running.
