@@ -1,4 +1,4 @@
-import { longPress, signIn } from '.';
+import { expect, longPress, signIn } from '.';
 import { addressOf, addVisit, button, placeOn, storedRows } from './photos';
 
 export const THREE = [
@@ -15,6 +15,8 @@ export async function openFollowUp(page, { clinician }, earlierPins, pins = []) 
   const visit = await addVisit(clinician, patient, '2026-07-06', pins);
   await signIn(page, clinician);
   await page.goto(addressOf(visit.encounter, 'map/vertex'));
+  await expect(button(page, 'Add pin')).toBeVisible();
+  await expect(page).toHaveURL(/map\/vertex$/);
   const holdAt = async (point) => longPress(page, await placeOn(page.getByTestId('map'), point));
   return {
     patient,
