@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { routes } from '@/constants';
-import { useQuickWrite } from '@/features/trends/useQuickWrite';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { AddPhotosButton } from './AddPhotosButton';
 import { RecordGate } from './RecordGate';
 import { UrgentNote } from './UrgentNote';

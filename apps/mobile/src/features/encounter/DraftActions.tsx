@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, FormDateField, Inline, messageOf, useConfirm, useToast } from '@/components/ui';
 import { routes } from '@/constants';
-import { WriteDialog } from '@/features/trends/WriteDialog';
+import { WriteDialog } from '@/features/writing/WriteDialog';
 import { useCan, useWrite } from '@/state';
 import type { OpenEncounter } from './EncounterGate';
 import type { Notes } from './useNotes';

@@ -1,7 +1,7 @@
 import type { Encounter } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Button, Card, Field, Notice, Section, Text } from '@/components/ui';
-import { useQuickWrite } from '@/features/trends/useQuickWrite';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { newId, useCan } from '@/state';
 import type { Notes } from './useNotes';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Badge, Button, Card, Inline, Text } from '@/components/ui';
 import { routes } from '@/constants';
-import { useQuickWrite } from '@/features/trends/useQuickWrite';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { useCan, useChart } from '@/state';
 
 /** Whether the patient can see a signed encounter, with the way to change that. A draft has no card. */

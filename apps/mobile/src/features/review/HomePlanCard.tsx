@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Choice, Row, RowGroup } from '@/components/ui';
 import { intervalInWords } from '@/features/companion/words';
-import { WriteDialog } from '@/features/trends/WriteDialog';
+import { WriteDialog } from '@/features/writing/WriteDialog';
 import { useCan, useChart } from '@/state';
 import { AnglePicker } from './AnglePicker';
 

@@ -12,8 +12,8 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Badge, Button, Card, FormField, Inline, Notice, Text } from '@/components/ui';
 import { routes } from '@/constants';
-import { useQuickWrite } from '@/features/trends/useQuickWrite';
-import { WriteDialog } from '@/features/trends/WriteDialog';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
+import { WriteDialog } from '@/features/writing/WriteDialog';
 import { useCan, useChart } from '@/state';
 import { AnglePicker } from './AnglePicker';
 

@@ -26,8 +26,8 @@ import {
 } from '@/components/ui';
 import { routes } from '@/constants';
 import { ChartGate, patientLine } from '@/features/patients';
-import { useQuickWrite } from '@/features/trends/useQuickWrite';
-import { WriteDialog } from '@/features/trends/WriteDialog';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
+import { WriteDialog } from '@/features/writing/WriteDialog';
 import { Photo } from '@/features/viewer';
 import { useCan } from '@/state';
 import { siteHistories, twinOf } from './histories';

@@ -13,8 +13,8 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, Card, FormDateField, FormField, Inline, Stack, Text } from '@/components/ui';
 import { newId, useCan } from '@/state';
-import { useQuickWrite } from './useQuickWrite';
-import { WriteDialog } from './WriteDialog';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
+import { WriteDialog } from '@/features/writing/WriteDialog';
 
 const REASONS: Record<Baseline['kind'], string> = {
   earliest: 'The earliest signed clinic score.',

@@ -13,8 +13,8 @@ import {
   Text,
 } from '@/components/ui';
 import { newId, useCan } from '@/state';
-import { useQuickWrite } from './useQuickWrite';
-import { WriteDialog } from './WriteDialog';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
+import { WriteDialog } from '@/features/writing/WriteDialog';
 
 const PURPOSE =
   "A label marks a date on this patient's trends, such as the start of a treatment. Patients do not see it.";
