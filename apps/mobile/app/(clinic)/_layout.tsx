@@ -1,3 +1,4 @@
+import { onlyIn } from '@/features/shell/WorkspaceGate';
 import { signedIn } from '@/features/signed-in';
 
-export default signedIn('ClinicLayout');
+export default onlyIn('clinic', signedIn('ClinicLayout'));

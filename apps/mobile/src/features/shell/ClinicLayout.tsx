@@ -4,7 +4,7 @@ import { WorkspaceStack } from './WorkspaceStack';
 
 export function ClinicLayout(): ReactElement {
   return (
-    <WorkspaceStack kind="clinic">
+    <WorkspaceStack>
       <InvitationSender />
     </WorkspaceStack>
   );

@@ -7,7 +7,7 @@ export function CompanionLayout(): ReactElement {
   const hidden = usePreferences((preferences) => preferences.hidePhotos);
   return (
     <PhotoVeil on={hidden}>
-      <WorkspaceStack kind="companion" />
+      <WorkspaceStack />
     </PhotoVeil>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmHost, ToastHost } from '@/components/ui';
 import { Reminders } from '@/features/companion/Reminders';
 import { AppLock } from '@/features/lock/AppLock';
+import { ScreensFirst } from '@/features/signed-in';
 import { OfflineBanner, StorageScreen } from '@/features/sync';
 import { startCrashReports } from '@/services/crash-reports';
 import { AppProviders } from '@/state';
@@ -17,7 +18,9 @@ export function RootLayout(): ReactElement {
         <Reminders />
         <AppLock>
           <OfflineBanner>
-            <Stack screenOptions={{ headerShown: false }} />
+            <ScreensFirst>
+              <Stack screenOptions={{ headerShown: false }} />
+            </ScreensFirst>
           </OfflineBanner>
           <ConfirmHost />
           <ToastHost />
