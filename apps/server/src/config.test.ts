@@ -76,3 +76,23 @@ describe('the key file', () => {
     for (const server of servers) await server.close();
   });
 });
+
+describe('the start names', () => {
+  async function startWith(change: (folder: string) => Record<string, string>, embedded = true) {
+    const storage = await newStorage({ embedded });
+    onTestFinished(storage.remove);
+    writeFileSync(`${storage.folder}/file`, '');
+    return openServices(readConfig({ ...storage.env, ...change(storage.folder) }));
+  }
+
+  test.each(['DERMOMAP_DATA', 'DERMOMAP_KEY_FILE'])('a %s that cannot be made', async (setting) => {
+    const starting = startWith((folder) => ({ [setting]: `${folder}/file/below` }));
+    await expect(starting).rejects.toThrow(new RegExp(`${setting}\\)? cannot be used: E[A-Z]+: `));
+  });
+
+  test.runIf(onPostgres)('a bucket that does not exist', async () => {
+    await expect(startWith(() => ({ S3_BUCKET: 'mistyped' }), false)).rejects.toThrow(
+      'The store at S3_BUCKET cannot be used: The specified bucket does not exist',
+    );
+  });
+});

@@ -9,6 +9,13 @@ export class SetupError extends Error {
   override name = 'SetupError';
 }
 
+/** A handler for a rejection, which blames the setting that led to it. */
+export function blame(subject: string): (error: NodeJS.ErrnoException) => never {
+  return (error) => {
+    throw new SetupError(`${subject} cannot be used: ${error.message || error.code}`);
+  };
+}
+
 export interface Config {
   port: number;
   host: string;

@@ -2,7 +2,7 @@ import { hkdfSync, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { SetupError } from './config';
+import { blame, SetupError } from './config';
 import { syncFolder } from './media/blobs/files';
 
 /** `check` is stored in the database, to tell the right key from a wrong one. `tokens` is for keyed hashes. */
@@ -34,15 +34,16 @@ async function createKeyFile(keyFile: string): Promise<void> {
 
 /** Reads the key file. It makes one only when there is no data that another key might have encrypted. */
 export async function loadKeys(keyFile: string, { hasData }: { hasData: boolean }): Promise<Keys> {
+  const unusable = blame(`The key file ${keyFile} (DERMOMAP_KEY_FILE)`);
   if (!existsSync(keyFile)) {
     if (hasData) {
       throw new SetupError(
         `The key file ${keyFile} is missing, and the data cannot be read without it. Put it back, or set DERMOMAP_KEY_FILE to where it is. No new key was made.`,
       );
     }
-    await createKeyFile(keyFile);
+    await createKeyFile(keyFile).catch(unusable);
   }
-  const secret = (await readFile(keyFile, 'utf8')).trim();
+  const secret = (await readFile(keyFile, 'utf8').catch(unusable)).trim();
   if (!/^[0-9a-f]{64}$/i.test(secret)) {
     throw new SetupError(`${keyFile} (DERMOMAP_KEY_FILE) is not a Dermomap key, which is 64 hex digits.`);
   }

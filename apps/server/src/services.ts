@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { Config } from './config';
+import { blame, type Config } from './config';
 import { openDatabase } from './db/open';
 import type { Db } from './db/schema';
 import type { Keys } from './keys';
@@ -28,12 +28,14 @@ export const photoFolder = ({ dataDir }: Config): string => join(dataDir, 'photo
 
 /** Opens the data. Close it with `services.db.destroy()`. */
 export async function openServices(config: Config, replacements: Replacements = {}): Promise<Services> {
-  const { db, keys } = await openDatabase(config);
   const {
     blobs = config.s3 ? s3Store(config.s3) : fileStore(photoFolder(config)),
     mailer = config.smtpUrl ? smtpMailer(config.smtpUrl, senderOf(config)) : null,
     clock = () => new Date(),
   } = replacements;
+  // Asking for a photo that is not there shows a wrong bucket or key now, and not at the first upload.
+  if (config.s3) await blobs.get('start-check').catch(blame('The store at S3_BUCKET'));
+  const { db, keys } = await openDatabase(config);
   const sealed = encrypted(blobs, keys.photos);
   return { config, keys, db, blobs: sealed, photos: photoLibrary(sealed), mailer, clock };
 }

@@ -18,4 +18,8 @@ export async function serve(config: Config): Promise<void> {
     );
   }
   console.log(lines.join('\n'));
+  // The server runs on, since records need no mail and the mail server may only be down for now.
+  await services.mailer?.check().catch((error: Error) => {
+    console.error(`Mail cannot be sent through SMTP_URL: ${error.message}`);
+  });
 }

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { SetupError, type Config } from '../config';
+import { blame, type Config } from '../config';
 import { loadKeys, wrongKey, type Keys } from '../keys';
 import { codeOf } from './errors';
 import { migrate } from './migration';
@@ -18,9 +18,17 @@ export function databaseFile({ dataDir }: Config): string {
   return join(dataDir, 'dermomap.db');
 }
 
-async function openEmbedded(config: Config): Promise<OpenDatabase> {
-  const keys = await loadKeys(config.keyFile, { hasData: existsSync(databaseFile(config)) });
+/** SQLite opens a file that it may not write, and fails only at the first change. */
+async function prepareFolder(config: Config, hasData: boolean): Promise<void> {
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  await access(config.dataDir, constants.R_OK | constants.W_OK);
+  if (hasData) await access(databaseFile(config), constants.R_OK | constants.W_OK);
+}
+
+async function openEmbedded(config: Config): Promise<OpenDatabase> {
+  const hasData = existsSync(databaseFile(config));
+  await prepareFolder(config, hasData).catch(blame('The folder at DERMOMAP_DATA'));
+  const keys = await loadKeys(config.keyFile, { hasData });
   try {
     const db = openSqlite(databaseFile(config), keys.database);
     await migrate(db, 'sqlite');
@@ -50,9 +58,7 @@ export async function openDatabase(config: Config): Promise<OpenDatabase> {
   if (!config.databaseUrl) return openEmbedded(config);
   const db = await openPostgres(config.databaseUrl);
   try {
-    await migrate(db, 'postgres').catch((error: Error) => {
-      throw new SetupError(`The database at DATABASE_URL cannot be used: ${error.message || codeOf(error)}`);
-    });
+    await migrate(db, 'postgres').catch(blame('The database at DATABASE_URL'));
     return { db, keys: await checkedKeys(db, config.keyFile) };
   } catch (error) {
     await db.destroy();
