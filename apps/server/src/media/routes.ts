@@ -1,4 +1,4 @@
-import { idSchema, LIMITS, mediaSizeSchema } from '@dermomap/core';
+import { idSchema, LIMITS } from '@dermomap/core';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { Missing } from '../http/problems';
@@ -6,7 +6,7 @@ import type { Routes } from '../http/types';
 import { acceptUpload, storedPhotoSchema } from './accept';
 import { withUpload } from './receive';
 import type { PhotoRecord } from './records';
-import { viewPhoto } from './view';
+import { viewPhoto, viewSchema } from './view';
 
 const uploadSchema = (limit: number) => ({
   tags: ['media'],
@@ -53,11 +53,11 @@ export const mediaRoutes: Routes = async (app) => {
         tags: ['media'],
         summary: 'Fetch a photo as an upright JPEG with no metadata',
         params: z.object({ key: z.string() }),
-        querystring: z.object({ size: mediaSizeSchema.default('full') }),
+        querystring: viewSchema,
       },
     },
     async ({ store, params, query }, reply) => {
-      const image = await viewPhoto(store, params.key, query.size);
+      const image = await viewPhoto(store, params.key, query);
       return reply.type('image/jpeg').send(image);
     },
   );

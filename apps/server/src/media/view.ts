@@ -1,10 +1,19 @@
-import { can, companionPhotoIds, ENTITY_NAMES, idSchema, type MediaSize } from '@dermomap/core';
+import { can, companionPhotoIds, ENTITY_NAMES, idSchema, mediaSizeSchema } from '@dermomap/core';
+import { z } from 'zod';
 import { readLinkedChart } from '../charts/load';
 import { Missing, plainProblem } from '../http/problems';
 import type { Store } from '../store/store';
 import { photoIdOf } from './library';
 import { findPhoto, type PhotoRecord } from './records';
 import { explainStorageFailure } from './storage';
+
+export const viewSchema = z.object({
+  size: mediaSizeSchema.default('full'),
+  purpose: z
+    .enum(['view', 'cache'])
+    .default('view')
+    .describe('`cache` for a copy fetched ahead, which nobody has seen yet.'),
+});
 
 async function maySee(store: Store, { row }: PhotoRecord): Promise<boolean> {
   if (can(store.actor, 'view_record')) return true;
@@ -13,7 +22,11 @@ async function maySee(store: Store, { row }: PhotoRecord): Promise<boolean> {
 }
 
 /** A photo at any size, for a caller who may see it. No byte leaves before the view is in the audit log. */
-export async function viewPhoto(store: Store, key: string, size: MediaSize): Promise<Buffer> {
+export async function viewPhoto(
+  store: Store,
+  key: string,
+  { size, purpose }: z.infer<typeof viewSchema>,
+): Promise<Buffer> {
   const id = idSchema.safeParse(photoIdOf(key)).data;
   if (!id) throw plainProblem(404);
   const photo = await findPhoto(store, id);
@@ -21,6 +34,7 @@ export async function viewPhoto(store: Store, key: string, size: MediaSize): Pro
 
   const image = await store.services.photos.read(key, size).catch(explainStorageFailure);
   const detail = { patient_id: photo.row.patient_id, size };
-  await store.audit({ action: 'view_image', entity: ENTITY_NAMES[photo.table], entity_id: id, detail });
+  const action = purpose === 'cache' ? 'cache_image' : 'view_image';
+  await store.audit({ action, entity: ENTITY_NAMES[photo.table], entity_id: id, detail });
   return image;
 }
