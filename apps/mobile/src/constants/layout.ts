@@ -31,6 +31,8 @@ export const size = {
   formWidth: 460,
   /** From this window width a screen has room for two columns. */
   wideFrom: 900,
+  /** Under this window width, divided by the font scale, a line holds only a few words. */
+  crampedBelow: 270,
 } as const;
 
 export const shadow = {

@@ -23,3 +23,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The most that a variant grows with the text size setting. As in the phones' own type, titles grow least. */
+export const MOST_GROWTH: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.6, heading: 1.8 };

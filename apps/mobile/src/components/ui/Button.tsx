@@ -6,6 +6,7 @@ import { themedStyles, useTheme } from '@/state/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useCramped } from './useCramped';
 
 /** `primary` is the one main action of a screen; `quiet` has no ground. */
 export type ButtonVariant = 'primary' | 'secondary' | 'quiet' | 'danger';
@@ -41,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const cramped = useCramped();
   const ink = INK[variant];
   const corners = { borderRadius: compact ? radius.field : radius.button };
   return (
@@ -54,6 +56,7 @@ export function Button({
         corners,
         styles[variant],
         compact && styles.compact,
+        cramped && styles.cramped,
         disabled && styles.disabled,
         style,
       ]}
@@ -67,7 +70,7 @@ export function Button({
         />
       )}
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {!busy && icon && <Icon name={icon} size={18} color={ink} />}
+      {!busy && !cramped && icon && <Icon name={icon} size={18} color={ink} />}
       <Text variant={compact ? 'label' : 'strong'} color={ink} align="center" style={styles.label}>
         {label}
       </Text>
@@ -117,6 +120,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
   },
   compact: { minHeight: size.target, paddingHorizontal: space.lg, gap: 6 },
+  cramped: { paddingHorizontal: space.md },
   primary: { backgroundColor: colors.gradientEnd, ...shadow.card },
   secondary: { backgroundColor: colors.well, borderWidth: 1, borderColor: `${colors.accent}40` },
   quiet: { paddingHorizontal: space.md },

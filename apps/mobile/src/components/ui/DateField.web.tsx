@@ -33,7 +33,7 @@ export function DateField({
           background: colors.well,
           color: colors.text,
           fontFamily: SANS,
-          fontSize: 16,
+          fontSize: '1rem',
         }}
       />
     </FieldFrame>

@@ -7,6 +7,7 @@ import { themedStyles, useWide } from '@/state/theme';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 export interface DialogProps {
   /** True by default, so a dialog can simply be rendered while it is needed. */
@@ -33,7 +34,10 @@ export function Dialog({
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
+  // In large text the buttons alone can fill the window, so they scroll with the content.
+  const cramped = useCramped();
   if (!visible) return null;
+  const buttons = actions && <Stack gap="sm">{actions}</Stack>;
   return (
     <Modal
       transparent
@@ -48,23 +52,21 @@ export function Dialog({
       <KeyboardAvoidingView behavior="padding" style={[styles.place, wide && styles.centred]}>
         <View style={[styles.sheet, wide ? styles.box : { paddingBottom: space.xl + insets.bottom }]}>
           <Inline style={styles.inset}>
-            <Text variant="heading" level={2} style={styles.title}>
+            <Text variant="heading" level={2} maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </Text>
             <IconButton variant="well" icon="close" label="Close" onPress={onClose} />
           </Inline>
           <ScrollView
+            tabIndex={cramped ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.inset, styles.content]}
           >
             {message ? <Text color="secondary">{message}</Text> : null}
             {children}
+            {cramped && buttons}
           </ScrollView>
-          {actions && (
-            <Stack gap="sm" style={styles.inset}>
-              {actions}
-            </Stack>
-          )}
+          {!cramped && buttons && <View style={styles.inset}>{buttons}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>

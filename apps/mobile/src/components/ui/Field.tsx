@@ -4,8 +4,10 @@ import { noteActivity } from '@/state/activity';
 import { useTheme } from '@/state/theme';
 import { IconButton } from './Button';
 import { FieldFrame, useFieldStyles, type Labelled } from './FieldFrame';
+import { useScaledType } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 export interface FieldProps extends Labelled, TextInputProps {
   icon?: IconName;
@@ -36,10 +38,13 @@ export function Field({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const note = error || hint;
+  const look = [styles.input, input.multiline && styles.multiline, style];
+  const scaled = useScaledType(look, input.maxFontSizeMultiplier);
+  const cramped = useCramped();
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, noteId }}>
       <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
-        {icon && <Icon name={icon} size={18} color="secondary" />}
+        {icon && !cramped && <Icon name={icon} size={18} color="secondary" />}
         <TextInput
           aria-label={label}
           {...{ 'aria-invalid': !!error, 'aria-describedby': note ? noteId : undefined }}
@@ -60,7 +65,7 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          style={[look, scaled]}
         />
         {unit && <Text color="secondary">{unit}</Text>}
         {secureTextEntry && (

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { radius, space, type ColorName } from '@/constants';
 import { useTheme } from '@/state/theme';
 import { Icon, type IconName } from './Icon';
-import { Inline, Stack } from './Layout';
+import { Stack } from './Layout';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 export type NoticeTone = 'info' | 'done' | 'waiting' | 'error';
 
@@ -27,13 +28,14 @@ export const TONES: Record<NoticeTone, { color: ColorName; icon: IconName }> = {
 export function Notice({ tone = 'info', title, message, icon, children }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { color } = TONES[tone];
+  const cramped = useCramped();
   return (
-    <Inline
+    <Stack
       role={tone === 'error' ? 'alert' : undefined}
       aria-live={tone === 'error' ? 'assertive' : 'polite'}
-      align="flex-start"
-      gap={10}
+      gap={cramped ? space.xs : 10}
       style={{
+        flexDirection: cramped ? 'column' : 'row',
         padding: 14,
         borderRadius: radius.field,
         borderWidth: 1,
@@ -42,11 +44,11 @@ export function Notice({ tone = 'info', title, message, icon, children }: Notice
       }}
     >
       <Icon name={icon ?? TONES[tone].icon} size={21} color={color} />
-      <Stack gap={space.xs} grow>
+      <Stack gap={space.xs} grow={!cramped}>
         {title ? <Text variant="strong">{title}</Text> : null}
         {message ? <Text>{message}</Text> : null}
         {children}
       </Stack>
-    </Inline>
+    </Stack>
   );
 }

@@ -6,6 +6,7 @@ import { Icon, IconDisc, type IconName } from './Icon';
 import { Divider, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useCramped } from './useCramped';
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -39,21 +40,26 @@ export function Row({
   style,
   ...rest
 }: RowProps): ReactElement {
+  const cramped = useCramped();
+  const valueText = value ? (
+    <Text color="secondary" tabular style={!cramped && styles.value}>
+      {value}
+    </Text>
+  ) : null;
+  const start = leading ?? (icon && !cramped && <IconDisc name={icon} color={danger ? 'error' : 'accent'} />);
   const content = (
     <>
-      {leading ?? (icon && <IconDisc name={icon} color={danger ? 'error' : 'accent'} />)}
+      {!cramped && start}
       <Stack gap={2} grow>
+        {cramped && start}
         <Text variant="strong" color={danger ? 'error' : 'text'}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {cramped && valueText}
         {children}
       </Stack>
-      {value ? (
-        <Text color="secondary" align="right" tabular style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!cramped && valueText}
       {trailing}
       {chevron && <Icon name="chevron-forward" size={18} color="secondary" />}
     </>
@@ -98,7 +104,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.card,
   },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   disabled: { opacity: 0.45 },
   group: { padding: 0, gap: 0 },
 });

@@ -7,6 +7,7 @@ import { themedStyles } from '@/state/theme';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 /** True inside a tab, where a screen has no back button and the tab bar clears the home bar. */
 export const InTabs = createContext(false);
@@ -71,6 +72,35 @@ export function Screen({
   const onBack =
     typeof back === 'function' ? back : () => goBack(typeof back === 'string' ? back : undefined);
 
+  // In large text a pinned header would leave the content little room. It scrolls away, or else grows less.
+  const cramped = useCramped();
+  const headerScrolls = cramped && scroll;
+  const growth = cramped && !scroll ? { maxFontSizeMultiplier: 1.3 } : undefined;
+  const heading = (
+    <Stack gap={hasBack ? 0 : 2} grow style={headerScrolls && styles.roomyHeading}>
+      <Text
+        variant={hasBack ? 'heading' : 'title'}
+        level={1}
+        numberOfLines={cramped ? undefined : 2}
+        {...growth}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" {...growth}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+  const header = title !== undefined && (
+    <Inline wrap={headerScrolls} style={[column, styles.header, !hasBack && styles.tallHeader]}>
+      {hasBack && <IconButton icon="arrow-back" label="Back" onPress={() => onBack()} />}
+      {heading}
+      {action}
+    </Inline>
+  );
+
   const content = (
     <View
       style={[
@@ -95,18 +125,7 @@ export function Screen({
         { paddingTop: hero ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {title !== undefined && (
-        <Inline style={[column, styles.header, !hasBack && styles.tallHeader]}>
-          {hasBack && <IconButton icon="arrow-back" label="Back" onPress={() => onBack()} />}
-          <Stack gap={hasBack ? 0 : 2} grow>
-            <Text variant={hasBack ? 'heading' : 'title'} level={1} numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-          </Stack>
-          {action}
-        </Inline>
-      )}
+      {!headerScrolls && header}
       {scroll ? (
         // Focusable, so that a keyboard can scroll content that has no control in it.
         <ScrollView
@@ -116,6 +135,7 @@ export function Screen({
           style={styles.scroller}
           contentContainerStyle={styles.grow}
         >
+          {headerScrolls && header}
           {hero}
           {content}
         </ScrollView>
@@ -138,6 +158,7 @@ const useStyles = themedStyles((colors) => ({
   column: { width: '100%', alignSelf: 'center', gap: space.md, paddingHorizontal: space.edge },
   header: { paddingTop: space.lg, paddingBottom: space.sm },
   tallHeader: { paddingTop: space.xl, minHeight: size.target + space.xl + space.sm },
+  roomyHeading: { minWidth: '75%' },
   grow: { flexGrow: 1 },
   fill: { flex: 1 },
   padded: { paddingTop: space.sm },

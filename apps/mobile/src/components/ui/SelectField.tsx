@@ -5,6 +5,7 @@ import { useTheme } from '@/state/theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { FieldFrame, useFieldStyles, type Labelled } from './FieldFrame';
+import { useScaledType } from './fontScale';
 import { PickerButton } from './PickerButton';
 
 export interface SelectFieldProps<Value extends string> extends Labelled {
@@ -24,6 +25,7 @@ export function SelectField<Value extends string>({
 }: SelectFieldProps<Value>): ReactElement {
   const { colors } = useTheme();
   const styles = useFieldStyles();
+  const scaled = useScaledType(styles.input);
   const [open, setOpen] = useState(false);
   const [focused, setFocused] = useState(false);
   const chosen = options.find((option) => option.value === value);
@@ -41,7 +43,7 @@ export function SelectField<Value extends string>({
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       dropdownIconColor={colors.secondary}
-      style={!wheel && [styles.input, { borderWidth: 0, backgroundColor: colors.well }]}
+      style={!wheel && [styles.input, scaled, { borderWidth: 0, backgroundColor: colors.well }]}
     >
       {!chosen && <Picker.Item value="" label={placeholder} />}
       {options.map((option) => (

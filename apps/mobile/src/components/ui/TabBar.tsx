@@ -42,7 +42,9 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps): ReactElement {
       {wide && (
         <Inline gap={10} style={styles.brand}>
           <BrandMark size={34} />
-          <Text variant="heading">Dermomap</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.2}>
+            Dermomap
+          </Text>
         </Inline>
       )}
       <View role="tablist" style={wide ? styles.sideTabs : styles.bottomTabs}>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typography, type ColorName, type TextVariant } from '@/constants';
+import { MOST_GROWTH, typography, type ColorName, type TextVariant } from '@/constants';
 import { useTheme } from '@/state/theme';
+import { useScaledType } from './fontScale';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,20 +26,24 @@ export function Text({
   tabular,
   struck,
   level,
+  maxFontSizeMultiplier = MOST_GROWTH[variant],
   style,
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const scaled = useScaledType([variants[variant], style], maxFontSizeMultiplier);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         variants[variant],
         { color: colors[color], textAlign: align },
         tabular && styles.tabular,
         struck && styles.struck,
         style,
+        scaled,
       ]}
     />
   );

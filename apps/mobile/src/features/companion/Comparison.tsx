@@ -8,7 +8,7 @@ import {
 } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Choice, Inline, Notice, SelectField } from '@/components/ui';
+import { Button, Choice, Inline, Notice, SelectField, useFontScale } from '@/components/ui';
 import { SideBySide, Wipe, ZoomablePhoto } from '@/features/viewer';
 import { Player } from './Player';
 import { SOURCE_NAMES } from './words';
@@ -30,6 +30,7 @@ export function Comparison({
   const [way, setWay] = useState<(typeof WAYS)[number]['value']>('wipe');
   const [chosen, setChosen] = useState<string[]>([]);
   const window = useWindowDimensions();
+  const fontScale = useFontScale();
   const height = Math.min(window.width, window.height * 0.55);
 
   /** The date above the score, since half a phone's width does not hold both on one line. */
@@ -73,7 +74,7 @@ export function Comparison({
   });
   const mixed = before.source !== after.source;
   const picker = (label: string, own: Frame, other: Frame): ReactElement => (
-    <View style={{ flexGrow: 1, flexBasis: 150 * window.fontScale }}>
+    <View style={{ flexGrow: 1, flexBasis: 150 * fontScale }}>
       <SelectField
         label={label}
         options={frames

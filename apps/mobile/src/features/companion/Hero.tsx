@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Inline, SchemeScope, Stack, Text, Touchable, useTheme } from '@/components/ui';
+import { Inline, SchemeScope, Stack, Text, Touchable, useFontScale, useTheme } from '@/components/ui';
 import { palettes, radius, size, space } from '@/constants';
 
 export interface Stat {
@@ -26,7 +26,7 @@ const GROUNDS = {
 export function Hero({ overline, title, stats }: HeroProps): ReactElement {
   const { scheme } = useTheme();
   const { top } = useSafeAreaInsets();
-  const flexBasis = 84 * useWindowDimensions().fontScale;
+  const flexBasis = 84 * useFontScale();
   return (
     <LinearGradient
       colors={GROUNDS[scheme]}
@@ -40,7 +40,7 @@ export function Hero({ overline, title, stats }: HeroProps): ReactElement {
         <Stack gap="lg" style={styles.column}>
           <Stack gap={2}>
             <Text color="onAccent">{overline}</Text>
-            <Text variant="display" color="onAccent" level={1} maxFontSizeMultiplier={1.5}>
+            <Text variant="display" color="onAccent" level={1}>
               {title}
             </Text>
           </Stack>

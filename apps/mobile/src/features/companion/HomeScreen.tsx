@@ -10,7 +10,7 @@ import {
 } from '@dermomap/core';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Button,
   Card,
@@ -20,6 +20,7 @@ import {
   RowGroup,
   Screen,
   Section,
+  ShowMore,
   Text,
 } from '@/components/ui';
 import { routes } from '@/constants';
@@ -32,8 +33,6 @@ import { RetakeCard } from './RetakeCard';
 import { sharedTrends } from './sharedTrends';
 import { VisitCard } from './VisitCard';
 import { STATUS_WORDS } from './words';
-
-const EARLIER_AT_A_TIME = 8;
 
 function statsOf(record: CompanionRecord): Stat[] {
   const today = calendarDateOf(new Date());
@@ -64,7 +63,6 @@ function statsOf(record: CompanionRecord): Stat[] {
 function Home({ record }: { record: CompanionRecord }): ReactElement {
   const { session } = useSession();
   const focused = useIsFocused();
-  const [shown, setShown] = useState(2);
   const { patient, practice } = record;
   const guardian = session?.companions.some(
     (link) => link.patient_id === patient.id && link.relation === 'guardian',
@@ -128,16 +126,9 @@ function Home({ record }: { record: CompanionRecord }): ReactElement {
       )}
       {earlier.length > 0 && (
         <Section title="Earlier visits">
-          {earlier.slice(0, shown).map((visit) => (
-            <VisitCard key={visit.id} record={record} visit={visit} />
-          ))}
-          {earlier.length > shown && (
-            <Button
-              variant="secondary"
-              label={`Show more (${earlier.length - shown})`}
-              onPress={() => setShown(shown + EARLIER_AT_A_TIME)}
-            />
-          )}
+          <ShowMore items={earlier} first={2} step={8}>
+            {(visits) => visits.map((visit) => <VisitCard key={visit.id} record={record} visit={visit} />)}
+          </ShowMore>
         </Section>
       )}
       <DocumentationNote />

@@ -1,6 +1,6 @@
 import { calendarDateOf, nextPhotosDue, type CompanionRecord, type Receipt } from '@dermomap/core';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Badge,
   Button,
@@ -12,6 +12,7 @@ import {
   RowGroup,
   Screen,
   Section,
+  ShowMore,
   Text,
 } from '@/components/ui';
 import { routes } from '@/constants';
@@ -21,8 +22,6 @@ import { RecordGate } from './RecordGate';
 import { UrgentNote } from './UrgentNote';
 import { ViewGrid } from './ViewGrid';
 import { intervalInWords, longDate, STATUS_WORDS, viewsInWords } from './words';
-
-const AT_A_TIME = 4;
 
 function ReceiptCard({ record, receipt }: { record: CompanionRecord; receipt: Receipt }): ReactElement {
   const write = useQuickWrite();
@@ -64,7 +63,6 @@ function ReceiptCard({ record, receipt }: { record: CompanionRecord; receipt: Re
 }
 
 function Photos({ record }: { record: CompanionRecord }): ReactElement {
-  const [shown, setShown] = useState(AT_A_TIME);
   const today = calendarDateOf(new Date());
   const due = nextPhotosDue(record, today);
   const interval = record.patient.home_interval_days;
@@ -90,16 +88,11 @@ function Photos({ record }: { record: CompanionRecord }): ReactElement {
         />
       ) : (
         <Section title="Your sets">
-          {receipts.slice(0, shown).map((receipt) => (
-            <ReceiptCard key={receipt.id} record={record} receipt={receipt} />
-          ))}
-          {receipts.length > shown && (
-            <Button
-              variant="secondary"
-              label={`Show more (${receipts.length - shown})`}
-              onPress={() => setShown(shown + AT_A_TIME)}
-            />
-          )}
+          <ShowMore items={receipts} first={4}>
+            {(shown) =>
+              shown.map((receipt) => <ReceiptCard key={receipt.id} record={record} receipt={receipt} />)
+            }
+          </ShowMore>
         </Section>
       )}
       <DocumentationNote />

@@ -1,7 +1,7 @@
 import { ANGLES, type VisitPhoto } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DocumentationNote, Stack, Text } from '@/components/ui';
+import { DocumentationNote, Stack, Text, useFontScale } from '@/components/ui';
 import { space } from '@/constants';
 import { Photo, PhotoDialog } from '@/features/viewer';
 
@@ -15,8 +15,8 @@ interface ViewGridProps {
 /** Named thumbnails, each of which opens to zoom. */
 export function ViewGrid({ photos, subtitle }: ViewGridProps): ReactElement {
   const [openId, setOpenId] = useState<string>();
-  const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale > 700 ? 6 : width / fontScale > 300 ? 3 : 2;
+  const room = useWindowDimensions().width / useFontScale();
+  const columns = room > 700 ? 6 : room > 300 ? 3 : 2;
   const named = photos.map((photo) => ({
     photo,
     name: photo.site_label ?? ANGLES[photo.angle_code].everyday,
