@@ -1,6 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+export const DAY_MS = 86_400_000;
+
 /** The calendar date (`2027-01-06`) that a moment falls on, where this code runs. */
 export function calendarDateOf(moment: Date): string {
   return format(moment, 'yyyy-MM-dd');

@@ -5,8 +5,13 @@ export interface NumberRule {
   label: string;
   min: number;
   max: number;
-  /** A unit that may follow the digits, such as `%` or `cm`. */
-  unit?: string;
+  /** A unit that may stand before or after the digits, such as `%`, or its spellings in lower case. */
+  unit?: string | readonly string[];
+}
+
+function withoutUnit(text: string, spellings: string[]): string {
+  const [, before = '', digits = '', after = ''] = /^([^\d.,+-]*)([\d.,+-]*)(.*)$/s.exec(text) ?? [];
+  return spellings.includes((before + after).trim()) ? digits : text;
 }
 
 /**
@@ -20,7 +25,7 @@ export function readNumber(typed: unknown, { label, min, max, unit = '' }: Numbe
   if (typeof typed === 'string') {
     const text = typed.normalize('NFKC').trim().toLowerCase().replace('−', '-');
     if (text === '') return { value: null };
-    const digits = unit && text.endsWith(unit) ? text.slice(0, -unit.length).trim() : text;
+    const digits = withoutUnit(text, [unit].flat());
     if (/^[1-9]\d{0,2},\d{3}$/.test(digits)) {
       return { problem: `${label}: ${digits} could be a decimal or thousands. Use a point for decimals.` };
     }

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import {
   chartNumberKey,
+  closeUpDetailsInput,
+  densityInput,
   matchesSearch,
   patientInput,
   readNumber,
@@ -45,6 +47,20 @@ describe('a typed number', () => {
   it.each(['abc', '1e2', '0x10', '1,234', '5 0', '101', '-1', '%', true, [5], NaN])(
     '%j is refused by name',
     (typed) => expect(read(typed).problem).toMatch(/^Vertex/),
+  );
+});
+
+describe('a number typed with its unit', () => {
+  it.each(['20x', '20X', '20×', 'x20', ' × 20 '])('magnification %j is 20', (magnification) =>
+    expect(closeUpDetailsInput.parse({ magnification })).toEqual({ magnification: 20 }),
+  );
+
+  it.each(['92,5/cm²', '92.5 hairs/cm2', '92.5 Hairs per cm²'])('density %j is 92.5', (hairs_per_cm2) =>
+    expect(densityInput.parse({ hairs_per_cm2 })).toEqual({ hairs_per_cm2: 92.5 }),
+  );
+
+  it.each(['92/mm²', '92%', '90-95', '/cm2'])('density %j is refused by name', (hairs_per_cm2) =>
+    expect(() => densityInput.parse({ hairs_per_cm2 })).toThrow('Hairs per cm² must be a number'),
   );
 });
 

@@ -73,6 +73,42 @@ describe('audit events cannot be changed or deleted', () => {
   });
 });
 
+describe('deleting is audited', async () => {
+  const { clinician } = practice;
+  const subject = await staff.addPatient();
+  const expectDeleted = async ({ id }, entity, { user } = clinician) =>
+    expect(await search(`entity_id=${id}&action=delete`)).toMatchObject([
+      { entity, actor_id: user.id, detail: { patient_id: subject.id } },
+    ]);
+  async function fullDraft() {
+    const encounter = await staff.addEncounter(subject);
+    const global_photo = await staff.addPhoto(encounter);
+    const close_up = await staff.addCloseUp(global_photo);
+    const density_entry = await staff.add('density.create', { closeup_id: close_up.id, hairs_per_cm2: 90 });
+    const score_entry = await clinician.addScore(encounter);
+    return { encounter, global_photo, close_up, density_entry, score_entry, site: { id: close_up.site_id } };
+  }
+
+  test.each([
+    ['score.delete', ['score_entry']],
+    ['density.delete', ['density_entry']],
+    ['global_photo.delete', ['global_photo']],
+    ['close_up.delete', ['close_up', 'density_entry', 'site']],
+    ['encounter.discard', ['encounter', 'global_photo', 'close_up', 'density_entry', 'score_entry', 'site']],
+  ])('%s, with each row that goes with it', async (kind, entities) => {
+    const rows = await fullDraft();
+    ok(await clinician.write(kind, rows[entities[0]].id));
+    for (const entity of entities) await expectDeleted(rows[entity], entity);
+  });
+
+  test('for a patient, and so is restoring them', async () => {
+    ok(await admin.write('patient.delete', subject.id));
+    await expectDeleted(subject, 'patient', admin);
+    ok(await admin.write('patient.restore', subject.id));
+    expect(await search(`entity_id=${subject.id}&action=restore`)).toHaveLength(1);
+  });
+});
+
 describe('the log', async () => {
   const viewer = await practice.addMember('staff', { name: 'Zoë Testviewer' });
   await viewer.get(`/media/${draft.closeUp.media_key}`);
@@ -121,6 +157,14 @@ describe("views from a device's cache", () => {
       expect((await staff.post('/image-views', body, { 'idempotency-key': 'views-1' })).status).toBe(204);
     }
     expect(await viewsBy(staff)).toEqual([draft.photo.id]);
+  });
+
+  test("keep the device's time beside the server's", async () => {
+    const [viewer, viewed_at] = [await practice.addMember('staff'), '2020-01-01T09:00:00.000Z'];
+    ok(await viewer.post('/image-views', { photo_ids: [draft.photo.id], viewed_at }));
+    const [event] = await search(`q=${viewer.user.id}`);
+    expect(event.detail).toEqual({ patient_id: patient.id, cached: true, viewed_at });
+    expect(event.at > viewed_at).toBe(true);
   });
 
   test('count for a patient only where they may see the photo', async () => {

@@ -35,12 +35,12 @@ export const auditRoutes: Routes = (app) => {
         tags,
         summary: "Audits photos that were opened from a device's cache",
         headers: idempotencyHeaders,
-        body: z.object({ photo_ids: z.array(idSchema).max(1000) }),
+        body: z.object({ photo_ids: z.array(idSchema).max(1000), viewed_at: z.iso.datetime().optional() }),
         response: { 204: z.undefined() },
       },
     },
     async ({ store, body, headers }, reply) => {
-      await recordViews(store, body.photo_ids, headers['idempotency-key']);
+      await recordViews(store, body, headers['idempotency-key']);
       return reply.status(204).send(undefined);
     },
   );

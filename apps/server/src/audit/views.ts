@@ -3,6 +3,12 @@ import { loadChart } from '../charts/load';
 import { once } from '../store/idempotency';
 import type { Store } from '../store/store';
 
+interface Views {
+  photo_ids: string[];
+  /** By the device's clock, which is only recorded: an event's own time is always the server's. */
+  viewed_at?: string;
+}
+
 async function visibleToCompanion(store: Store): Promise<Set<string>> {
   const visible = new Set<string>();
   for (const patientId of store.actor.companion_of) {
@@ -16,7 +22,11 @@ async function visibleToCompanion(store: Store): Promise<Set<string>> {
  * Audits photos that were opened from a device's own copy. For staff, a photo deleted since still counts. Ids that
  * the caller may not see are passed over in silence, so the answer reveals nothing.
  */
-export async function recordViews(outer: Store, photoIds: string[], key?: string): Promise<void> {
+export async function recordViews(
+  outer: Store,
+  { photo_ids: photoIds, viewed_at }: Views,
+  key?: string,
+): Promise<void> {
   if (photoIds.length === 0) return;
   await once(outer, { key, request: photoIds }, async (store) => {
     const photos = await store
@@ -33,7 +43,7 @@ export async function recordViews(outer: Store, photoIds: string[], key?: string
           action: 'view_image',
           entity: ENTITY_NAMES[table_name],
           entity_id: id,
-          detail: { patient_id, cached: true },
+          detail: { patient_id, cached: true, viewed_at },
         })),
     );
     return { reply: {}, patient_id: null };

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@dermomap/core';
 import { lockCharts } from '../charts/save';
 import { foreignKeysOf, TABLE_NAMES, type Db } from '../db/schema';
 import type { Store } from '../store/store';
 import { discardFiles } from './files';
-
-const DAY_MS = 86_400_000;
 
 export function daysAgo(store: Store, days: number): string {
   return new Date(Date.parse(store.now()) - days * DAY_MS).toISOString();

@@ -1,7 +1,7 @@
 import { ANGLE_CODES, ANGLES } from '../angles';
 import { sortedBy } from '../lists';
 import type { Site } from '../records/chart';
-import type { Visit, VisitCloseUp, VisitPhoto } from './visits';
+import { closeUpIn, type Visit, type VisitCloseUp, type VisitPhoto } from './visits';
 
 /** Something that can be compared across visits. Its key is an angle's code or a site's id. */
 export interface Subject {
@@ -11,10 +11,7 @@ export interface Subject {
 }
 
 export function imageOf(visit: Visit, subjectKey: string): VisitPhoto | VisitCloseUp | undefined {
-  return (
-    visit.photos.find((photo) => photo.angle_code === subjectKey) ??
-    visit.close_ups.find((closeUp) => closeUp.site_id === subjectKey)
-  );
+  return visit.photos.find((photo) => photo.angle_code === subjectKey) ?? closeUpIn(visit, subjectKey);
 }
 
 /** The angles, then the sites, that at least one of the visits has an image of. */

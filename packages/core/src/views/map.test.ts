@@ -3,6 +3,7 @@ import {
   angleMapOf,
   defaultSubject,
   defaultVisits,
+  imageOf,
   nextEmptyAngle,
   restingOn,
   shotsOf,
@@ -10,7 +11,7 @@ import {
   subjectsOf,
   visitsOf,
 } from '..';
-import { clinic, SALT_INPUTS } from '../testing/clinic';
+import { clinic, refusalOf, SALT_INPUTS } from '../testing/clinic';
 
 function followUp() {
   const c = clinic();
@@ -34,6 +35,16 @@ test('a site is due until it is recaptured, a new site counts as neither, and pi
     'C hollow',
     'New filled',
   ]);
+});
+
+test('two merged sites of one encounter keep a pin each, count once, and are compared by the later close-up', () => {
+  const { c, second, sites, photo } = followUp();
+  const twins = [c.closeUp(photo, sites[0]), c.closeUp(photo, c.site('Twin'), 0.51)];
+  c.write('site.merge', twins[1].site_id, { into_id: sites[0].id });
+  const { pins, recaptured } = angleMapOf(c.chart(), second.id, 'vertex');
+  expect(pins.slice(0, 2)).toMatchObject(twins.map(({ id, x }) => ({ id, x, label: 'A' })));
+  expect(recaptured).toBe(1);
+  expect(imageOf(visitsOf(c.chart())[1], sites[0].id).id).toBe(twins[1].id);
 });
 
 test('a close-up whose file was refused is set aside, and its site is due again', () => {
@@ -94,4 +105,19 @@ test('Compare starts with the first and last visits that have the image, and kee
   expect(ids('vertex')).toEqual([first.id, second.id]);
   expect(ids('vertex', [middle.id])).toEqual([middle.id, second.id]);
   expect(ids(sites[0].id)).toEqual([first.id, visits[3].id]);
+});
+
+test('the photo that arrived last is current, however long ago it was taken', () => {
+  const { c, second } = followUp();
+  const old = { ...c.file(), captured_at: '2011-01-13T14:33:39.000Z' };
+  const { id } = c.create('global_photo.create', { ...old, encounter_id: second.id, angle_code: 'vertex' });
+  expect(shotsOf(c.chart(), second.id, 'vertex')[0]).toMatchObject({ ...old, id, superseded: false });
+});
+
+test('an encounter can be back-dated, but not moved into the future', () => {
+  const { c, second } = followUp();
+  c.write('encounter.update', second.id, { date: '2019-03-14' });
+  expect(refusalOf(() => c.write('encounter.update', second.id, { date: '2072-01-06' })).errors).toEqual([
+    { field: 'date', message: 'Date cannot be in the future.' },
+  ]);
 });

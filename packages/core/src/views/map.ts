@@ -1,7 +1,7 @@
 import { ANGLE_CODES, type AngleCode } from '../angles';
 import { sortedBy } from '../lists';
 import type { Chart, CloseUp, GlobalPhoto, ScoreEntry } from '../records/chart';
-import { earlierClinicVisits, firstCloseUpOf, pinsOf, type Pin } from './pins';
+import { countSites, earlierClinicVisits, firstCloseUpOf, pinsOf, type Pin } from './pins';
 import { isActiveSite, nearby, siteFinder, type Point } from './sites';
 import { idsInError, visitsOf } from './visits';
 
@@ -49,10 +49,10 @@ export function angleMapOf(chart: Chart, encounterId: string, angle: AngleCode):
         row.encounter_id === encounterId &&
         !row.superseded &&
         siteOf(row.site_id)?.angle_code === angle &&
-        !captured.some((pin) => pin.close_up.id === row.id),
+        !captured.some((pin) => pin.id === row.id),
     ),
     due: pins.length - captured.length,
-    recaptured: captured.filter((pin) => firstCloseUpOf(earlier, pin.site_id)).length,
+    recaptured: countSites(captured.filter((pin) => firstCloseUpOf(earlier, pin.site_id))),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { AngleCode } from '../angles';
 import type { Chart, Site } from '../records/chart';
 import { isActiveSite, type Point } from './sites';
-import { inDateOrder, visitsOf, type Visit, type VisitCloseUp, type VisitPhoto } from './visits';
+import { closeUpIn, inDateOrder, visitsOf, type Visit, type VisitCloseUp, type VisitPhoto } from './visits';
 
 /** The clinic visits before an encounter, latest first. Home sets give no outline, ghost or hollow pin. */
 export function earlierClinicVisits(chart: Chart, encounterId: string): Visit[] {
@@ -26,12 +26,15 @@ export function firstPhotoOf(visits: readonly Visit[], angle: AngleCode): Dated<
 
 /** The first close-up of a site among the visits given. With `earlierClinicVisits`, that is the ghost. */
 export function firstCloseUpOf(visits: readonly Visit[], siteId: string): Dated<VisitCloseUp> | undefined {
-  return visits.flatMap(({ date, close_ups }) =>
-    close_ups.filter((photo) => photo.site_id === siteId).map((photo) => ({ date, photo })),
-  )[0];
+  return visits.flatMap((visit) => {
+    const photo = closeUpIn(visit, siteId);
+    return photo ? { date: visit.date, photo } : [];
+  })[0];
 }
 
 export interface Pin extends Point {
+  /** Its close-up's. Two merged sites can both have one in an encounter, so a site's id does not tell pins apart. */
+  id: string;
   /**
    * `filled`: captured in this encounter. `hollow`: due, and shown where it was last captured.
    * `unplaced`: captured, but on a photo that has since been retaken or deleted.
@@ -42,27 +45,38 @@ export interface Pin extends Point {
   label: string;
   /** This encounter's close-up or, for a hollow pin, the last one. */
   close_up: VisitCloseUp;
+  /** The date of that close-up's encounter. */
+  date: string;
+}
+
+export function countSites(pins: readonly Pin[]): number {
+  return new Set(pins.map((pin) => pin.site_id)).size;
 }
 
 /** Every pin of an encounter, on all angles. Only a clinic draft has hollow ones. */
 export function pinsOf(chart: Chart, encounterId: string): Pin[] {
   const encounter = chart.encounters.find(({ id }) => id === encounterId);
+  if (!encounter) return [];
   const captured = visitsOf(chart).find(({ id }) => id === encounterId)?.close_ups ?? [];
-  const pin = (close_up: VisitCloseUp, state: Pin['state'], label: string): Pin => {
-    const { x, y, site_id, angle_code } = close_up;
-    return { state, x, y, site_id, angle_code, label, close_up };
+  const pin = ({ photo: close_up, date }: Dated<VisitCloseUp>, state: Pin['state'], label: string): Pin => {
+    const { id, x, y, site_id, angle_code } = close_up;
+    return { id, state, x, y, site_id, angle_code, label, close_up, date };
   };
   const pins = captured.map((closeUp) =>
-    pin(closeUp, closeUp.global_photo_id ? 'filled' : 'unplaced', closeUp.site_label),
+    pin(
+      { photo: closeUp, date: encounter.date },
+      closeUp.global_photo_id ? 'filled' : 'unplaced',
+      closeUp.site_label,
+    ),
   );
-  if (encounter?.state !== 'draft' || encounter.source !== 'clinic') return pins;
+  if (encounter.state !== 'draft' || encounter.source !== 'clinic') return pins;
 
   const earlier = earlierClinicVisits(chart, encounterId);
   const due = (site: Site): boolean =>
     isActiveSite(site) && !captured.some(({ site_id }) => site_id === site.id);
   const hollow = chart.sites.filter(due).flatMap((site) => {
     const last = firstCloseUpOf(earlier, site.id);
-    return last ? [pin(last.photo, 'hollow', site.label)] : [];
+    return last ? [pin(last, 'hollow', site.label)] : [];
   });
   return [...pins, ...hollow];
 }

@@ -77,6 +77,11 @@ export function visitPhotoOf(photo: GlobalPhoto): VisitPhoto {
   return { ...photoOf(photo), angle_code: photo.angle_code };
 }
 
+/** A visit's close-up of a site. Where a merge has left it two, the later. */
+export function closeUpIn({ close_ups }: Visit, siteId: string): VisitCloseUp | undefined {
+  return close_ups.filter((closeUp) => closeUp.site_id === siteId).at(-1);
+}
+
 /** The scores, photos and encounters that an addendum marks "entered in error". */
 export function idsInError(chart: Pick<Chart, 'addenda'>): Set<string> {
   return new Set(chart.addenda.flatMap((addendum) => addendum.in_error_id ?? []));

@@ -7,7 +7,7 @@ import type { Ledger } from './ledger';
 import { awaitingBytes, dropEvidence, photoFileInput } from './photoFile';
 import { draft, newInEncounter, noBody, routesOf, rule, type Ref } from './rule';
 import { removeSiteIfUnused } from './sites';
-import { insertCurrent, settle } from './supersede';
+import { insertCurrent, removeRival, settle } from './supersede';
 
 const routes = routesOf('close_ups');
 const fraction = (axis: string): z.ZodNumber =>
@@ -21,7 +21,7 @@ const pinInput = z.object({
 
 export const closeUpDetailsInput = z
   .object({
-    magnification: optionalNumber({ label: 'Magnification', min: 1, max: 1000, unit: 'x' }).refine(
+    magnification: optionalNumber({ label: 'Magnification', min: 1, max: 1000, unit: ['x', '×'] }).refine(
       (power) => power === null || Number.isInteger(power),
       'Magnification must be a whole number.',
     ),
@@ -58,8 +58,7 @@ export function removeCloseUp(ledger: Ledger, closeUp: CloseUp): void {
     ledger.remove('density_entries', entry.id);
   }
   dropEvidence(ledger, closeUp.id);
-  ledger.remove('close_ups', closeUp.id);
-  settle(ledger, 'close_ups', closeUp.encounter_id);
+  removeRival(ledger, 'close_ups', closeUp.id);
   removeSiteIfUnused(ledger, closeUp.site_id);
 }
 
@@ -108,10 +107,6 @@ export const closeUpWrites = {
     ...routes.remove,
     permission: 'curate',
     body: noBody,
-    apply({ ledger, id }) {
-      const closeUp = ledger.get('close_ups', id);
-      draft(ledger, closeUp.encounter_id);
-      removeCloseUp(ledger, closeUp);
-    },
+    apply: ({ ledger, id }) => removeCloseUp(ledger, ledger.get('close_ups', id)),
   }),
 };

@@ -1,17 +1,27 @@
 import { z } from 'zod';
 import { idSchema, optionalNumber, requiredNumber } from '../fields';
 import { LIMITS } from '../limits';
+import type { NumberRule } from '../typedNumber';
 import { draft, newInEncounter, noBody, routesOf, rule } from './rule';
-import { insertCurrent, settle } from './supersede';
+import { insertCurrent, removeRival } from './supersede';
 
 const routes = routesOf('density_entries');
 
+const perCm2 = (...things: string[]): NumberRule['unit'] =>
+  ['', ...things].flatMap((thing) => [`${thing}/cm2`, `${thing} per cm2`.trim(), thing]);
+
 export const densityInput = z.object({
-  hairs_per_cm2: requiredNumber({ label: 'Hairs per cm²', min: 0, max: LIMITS.densityPerCm2 }),
+  hairs_per_cm2: requiredNumber({
+    label: 'Hairs per cm²',
+    min: 0,
+    max: LIMITS.densityPerCm2,
+    unit: perCm2('hairs'),
+  }),
   fu_per_cm2: optionalNumber({
     label: 'Follicular units per cm²',
     min: 0,
     max: LIMITS.densityPerCm2,
+    unit: perCm2('fu', 'units'),
   }).optional(),
   thin_pct: optionalNumber({ label: 'Thin hairs', min: 0, max: 100, unit: '%' }).optional(),
 });
@@ -49,10 +59,6 @@ export const densityWrites = {
     ...routes.remove,
     permission: 'curate',
     body: noBody,
-    apply({ ledger, id }) {
-      const encounter = draft(ledger, ledger.get('density_entries', id).encounter_id);
-      ledger.remove('density_entries', id);
-      settle(ledger, 'density_entries', encounter.id);
-    },
+    apply: ({ ledger, id }) => removeRival(ledger, 'density_entries', id),
   }),
 };

@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 import { signingDigest } from '../views/digest';
 import { removeCloseUp } from './closeUps';
 import { notFound, type Ledger } from './ledger';
-import { draft, newInChart, noBody, routesOf, rule, signed, type Step } from './rule';
+import { draft, newInChart, noBody, refuseFuture, routesOf, rule, signed, type Step } from './rule';
 
 const routes = routesOf('encounters');
 const notes = freeText('Notes', LIMITS.notes);
@@ -69,8 +69,10 @@ export const encounterWrites = {
     permission: 'document',
     /** `seen_notes` is the text that the writer started from; anything else that it replaces is kept. */
     body: z.object({ date, notes, seen_notes: notes }).partial(),
-    apply({ ledger, id, body: { seen_notes, ...fields } }) {
+    apply({ ledger, id, body: { seen_notes, ...fields }, now }) {
       const encounter = draft(ledger, id);
+      // Only a typed date: a new encounter's comes from the device's clock, which must not cost it the visit.
+      refuseFuture('date', 'Date', fields.date, now);
       const accountedFor = ['', seen_notes, fields.notes, ...encounter.overwritten_notes];
       const unseen =
         fields.notes !== undefined && seen_notes !== undefined && !accountedFor.includes(encounter.notes);

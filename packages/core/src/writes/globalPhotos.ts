@@ -3,7 +3,7 @@ import { idSchema } from '../fields';
 import { awaitingBytes, dropEvidence, photoFileInput } from './photoFile';
 import { refilePhoto } from './refile';
 import { draft, newInEncounter, noBody, routesOf, rule } from './rule';
-import { insertCurrent, settle } from './supersede';
+import { insertCurrent, removeRival } from './supersede';
 
 const routes = routesOf('global_photos');
 const globalPhotoInput = photoFileInput.extend({ encounter_id: idSchema, angle_code: angleCodeSchema });
@@ -44,13 +44,11 @@ export const globalPhotoWrites = {
     permission: 'curate',
     body: noBody,
     apply({ ledger, id }) {
-      const encounter = draft(ledger, ledger.get('global_photos', id).encounter_id);
+      removeRival(ledger, 'global_photos', id);
       for (const closeUp of ledger.where('close_ups', (row) => row.global_photo_id === id)) {
         ledger.update('close_ups', closeUp, { global_photo_id: null });
       }
       dropEvidence(ledger, id);
-      ledger.remove('global_photos', id);
-      settle(ledger, 'global_photos', encounter.id);
     },
   }),
 };

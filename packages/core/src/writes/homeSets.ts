@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { angleCodeSchema } from '../angles';
+import { DAY_MS } from '../dates';
 import { calendarDate, freeText, idSchema } from '../fields';
 import { LIMITS } from '../limits';
 import { invalid, Refusal } from '../refusal';
@@ -9,7 +10,6 @@ import { awaitingBytes, photoFileInput } from './photoFile';
 import { newInEncounter, routesOf, rule, type Step } from './rule';
 import { insertCurrent } from './supersede';
 
-const DAY_MS = 86_400_000;
 const submission = {
   table: 'encounters',
   path: '/companion/patients/:patient_id/submissions/:id',

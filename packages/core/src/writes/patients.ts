@@ -3,13 +3,11 @@ import { angleCodeSchema } from '../angles';
 import { calendarDate, line } from '../fields';
 import { LIMITS } from '../limits';
 import { sexSchema } from '../records/chart';
-import { invalid } from '../refusal';
 import { chartNumberKey } from '../search';
 import { notFound } from './ledger';
-import { noBody, routesOf, rule } from './rule';
+import { noBody, refuseFuture, routesOf, rule } from './rule';
 
 const routes = routesOf('patients');
-const DAY_MS = 86_400_000;
 
 export const patientInput = z.object({
   display_name: line('Name', LIMITS.shortText),
@@ -21,20 +19,13 @@ export const patientInput = z.object({
   sex: sexSchema,
 });
 
-function refuseFutureBirth(birthDate: string | undefined, now: string): void {
-  // A day's grace, since it is already tomorrow somewhere.
-  if (birthDate && Date.parse(birthDate) > Date.parse(now) + DAY_MS) {
-    throw invalid({ field: 'birth_date', message: 'Date of birth cannot be in the future.' });
-  }
-}
-
 export const patientWrites = {
   'patient.create': rule({
     ...routes.create,
     permission: 'demographics',
     body: patientInput,
     apply({ ledger, id, body, actor, now }) {
-      refuseFutureBirth(body.birth_date, now);
+      refuseFuture('birth_date', 'Date of birth', body.birth_date, now);
       ledger.insert('patients', {
         ...body,
         id,
@@ -53,7 +44,7 @@ export const patientWrites = {
     permission: 'demographics',
     body: patientInput.partial(),
     apply({ ledger, id, body, now }) {
-      refuseFutureBirth(body.birth_date, now);
+      refuseFuture('birth_date', 'Date of birth', body.birth_date, now);
       ledger.update('patients', ledger.get('patients', id), body);
     },
   }),

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { DAY_MS } from '../dates';
 import type { Instrument } from '../instruments/definition';
 import type { Actor, Permission } from '../permissions';
 import type { Encounter, Table } from '../records/chart';
-import { Refusal } from '../refusal';
+import { invalid, Refusal } from '../refusal';
 import type { Ledger } from './ledger';
 
 export interface WriteContext {
@@ -80,6 +81,13 @@ export function signed(ledger: Ledger, encounterId: string): Encounter {
   if (encounter.state !== 'signed')
     throw new Refusal('encounter_not_signed', 'This encounter is not signed yet.');
   return encounter;
+}
+
+export function refuseFuture(field: string, label: string, date: string | undefined, now: string): void {
+  // A day's grace, since it is already tomorrow somewhere.
+  if (date && Date.parse(date) > Date.parse(now) + DAY_MS) {
+    throw invalid({ field, message: `${label} cannot be in the future.` });
+  }
 }
 
 type InChart = { id: string; practice_id: string; patient_id: string; created_at: string };

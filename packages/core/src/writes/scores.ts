@@ -6,7 +6,7 @@ import { readInputs, resultOf } from '../instruments/engine';
 import type { ScoreEntry } from '../records/chart';
 import { invalid, Refusal } from '../refusal';
 import { draft, newInEncounter, noBody, routesOf, rule, type Step, type WriteContext } from './rule';
-import { insertCurrent, settle } from './supersede';
+import { insertCurrent, removeRival } from './supersede';
 
 const routes = routesOf('score_entries');
 const name = z.string().max(60);
@@ -149,10 +149,6 @@ export const scoreWrites = {
     ...routes.remove,
     permission: 'curate',
     body: noBody,
-    apply({ ledger, id }) {
-      const encounter = draft(ledger, ledger.get('score_entries', id).encounter_id);
-      ledger.remove('score_entries', id);
-      settle(ledger, 'score_entries', encounter.id);
-    },
+    apply: ({ ledger, id }) => removeRival(ledger, 'score_entries', id),
   }),
 };

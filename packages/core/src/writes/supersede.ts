@@ -1,6 +1,7 @@
 import { sortedBy } from '../lists';
 import type { Rows } from '../records/chart';
 import type { Ledger } from './ledger';
+import { draft } from './rule';
 
 type Rivalrous = 'global_photos' | 'close_ups' | 'density_entries' | 'score_entries';
 
@@ -41,4 +42,11 @@ export function insertCurrent<T extends Rivalrous>(
 ): void {
   ledger.insert(table, { ...row, ...latest(ledger, table, row.encounter_id) } as Rows[T]);
   settle(ledger, table, row.encounter_id);
+}
+
+/** Takes a row out of a draft, which makes its last rival current again. */
+export function removeRival(ledger: Ledger, table: Rivalrous, id: string): void {
+  const encounter = draft(ledger, ledger.get(table, id).encounter_id);
+  ledger.remove(table, id);
+  settle(ledger, table, encounter.id);
 }

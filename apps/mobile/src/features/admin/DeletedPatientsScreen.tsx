@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import type { ReactElement } from 'react';
 import { Button, messageOf, Row, Screen, Text, useToast } from '@/components/ui';
 import { routes } from '@/constants';
+import { birthAndChart } from '@/features/patients';
 import { useApi } from '@/state';
 import { usePractice } from './queries';
 import { SearchedList } from './SearchedList';
@@ -17,7 +18,7 @@ function DeletedPatient({
 }): ReactElement {
   const api = useApi();
   const toast = useToast();
-  const { id, display_name, birth_date, chart_no, deleted_at } = patient;
+  const { id, display_name, deleted_at } = patient;
   const restore = useMutation({
     mutationFn: () => api.send({ kind: 'patient.restore', id, body: {} }),
     onSuccess: () => toast('Patient restored'),
@@ -26,7 +27,7 @@ function DeletedPatient({
   return (
     <Row
       title={display_name}
-      subtitle={`${formatDate(birth_date)} · #${chart_no}`}
+      subtitle={birthAndChart(patient)}
       trailing={
         <Button
           compact

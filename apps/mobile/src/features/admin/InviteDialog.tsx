@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button, Dialog, FormField, messageOf, Notice, SelectField } from '@/components/ui';
+import { useCloseGuard } from '@/features/writing/useCloseGuard';
 import { useAdminChange } from './queries';
 import { ROLE_OPTIONS } from './wording';
 
@@ -14,10 +15,11 @@ export interface InvitingProps {
 
 export function InviteDialog({ practice, onSent, onClose }: InvitingProps): ReactElement {
   const change = useAdminChange<MemberInvitation>();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(inviteMemberInput),
     defaultValues: { email: '', role: 'staff' as const },
   });
+  const close = useCloseGuard(formState.dirtyFields.email === true, onClose);
   const role = useController({ control, name: 'role' }).field;
   const warning = role.value === 'clinician' && seatWarning(practice, 1);
 
@@ -32,7 +34,7 @@ export function InviteDialog({ practice, onSent, onClose }: InvitingProps): Reac
   return (
     <Dialog
       title="Invite a member"
-      onClose={onClose}
+      onClose={close}
       actions={
         <>
           <Button

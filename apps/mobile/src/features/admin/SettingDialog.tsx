@@ -10,6 +10,7 @@ import {
   type FieldProps,
   type IconName,
 } from '@/components/ui';
+import { useCloseGuard } from '@/features/writing/useCloseGuard';
 import { useAdminChange } from './queries';
 
 export type SettingName = keyof typeof practiceInput.shape;
@@ -56,7 +57,9 @@ interface SettingDialogProps {
 export function SettingDialog({ name, practice, onClose }: SettingDialogProps): ReactElement {
   const change = useAdminChange();
   const toast = useToast();
-  const [typed, setTyped] = useState(String(practice[name] ?? ''));
+  const [saved] = useState(String(practice[name] ?? ''));
+  const [typed, setTyped] = useState(saved);
+  const close = useCloseGuard(typed !== saved, onClose);
   const [submitted, setSubmitted] = useState(false);
   const { data: value, error } = practiceInput.shape[name].safeParse(typed);
   const { label } = SETTINGS[name];
@@ -74,7 +77,7 @@ export function SettingDialog({ name, practice, onClose }: SettingDialogProps): 
   return (
     <Dialog
       title={label}
-      onClose={onClose}
+      onClose={close}
       actions={<Button label="Save" busy={change.isPending} onPress={save} />}
     >
       <Field

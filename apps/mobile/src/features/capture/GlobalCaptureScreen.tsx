@@ -12,9 +12,10 @@ import { goBack, Notice, useLeaveGuard } from '@/components/ui';
 import { routes } from '@/constants';
 import { patientLine } from '@/features/patients';
 import type { PreparedPhoto } from '@/services/import';
+import { AngleGate, type AtAngle } from './AngleGate';
 import { AngleSteps } from './AngleSteps';
 import { DarkRoom } from './DarkRoom';
-import { AngleGate, type AtAngle } from './gates';
+import { OtherDayNotice } from './OtherDayNotice';
 import { PhotoReview } from './PhotoReview';
 import { useRestingWords } from './resting';
 import { Shooting } from './Shooting';
@@ -84,6 +85,7 @@ function GlobalCapture({ chart, encounter, angle: opened }: AtAngle): ReactEleme
                 }
               }
             >
+              <OtherDayNotice photo={shot.photo} date={encounter.date} />
               {replaced && (
                 <Notice
                   title={`Replaces this encounter's ${label} photo`}

@@ -8,5 +8,6 @@ export { useRestingWords } from './resting';
 export { Shooting } from './Shooting';
 export { useQueuePhoto } from './useQueuePhoto';
 export { useShot } from './useShot';
-export * from './gates';
+export * from './AngleGate';
 export { GlobalCaptureScreen } from './GlobalCaptureScreen';
+export { OtherDayNotice } from './OtherDayNotice';

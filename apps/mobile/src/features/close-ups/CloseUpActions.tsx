@@ -1,10 +1,12 @@
 import { shotsOf, type CloseUp, type Site } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { goBack, messageOf, Row, RowGroup, useConfirm, useToast } from '@/components/ui';
+import { goBack, Row, RowGroup, useConfirm, useToast } from '@/components/ui';
 import { routes } from '@/constants';
-import { useRestingWords, type InEncounter } from '@/features/capture';
-import { useCan, useWrite } from '@/state';
+import { useRestingWords } from '@/features/capture';
+import type { OpenEncounter } from '@/features/encounter/EncounterGate';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
+import { useCan } from '@/state';
 import { densityOf } from './DensityCard';
 import { EditDetailsDialog } from './EditDetailsDialog';
 
@@ -15,9 +17,9 @@ export function CloseUpActions({
   editable,
   closeUp,
   site,
-}: InEncounter & { closeUp: CloseUp; site: Site }): ReactElement {
+}: OpenEncounter & { closeUp: CloseUp; site: Site }): ReactElement {
   const [editing, setEditing] = useState(false);
-  const { submit } = useWrite();
+  const write = useQuickWrite();
   const confirm = useConfirm();
   const toast = useToast();
   const mayDelete = useCan('curate');
@@ -33,28 +35,25 @@ export function CloseUpActions({
     if (!(await confirm({ title: 'Retake this close-up?', message, confirmLabel: 'Retake close-up' })))
       return;
     router.replace(
-      routes.newCloseUp(patientId, encounter.id, { angle, site: site.id, x: closeUp.x, y: closeUp.y }),
+      routes.newCloseUp(patientId, encounter.id, {
+        angle,
+        site: closeUp.site_id,
+        x: closeUp.x,
+        y: closeUp.y,
+      }),
     );
   };
 
-  const remove = async (): Promise<void> => {
+  const remove = (): void => {
     const message = `${resting} Its pin and density entry go with it. This cannot be undone.`.trim();
-    if (
-      !(await confirm({
-        title: 'Delete this close-up?',
-        message,
-        confirmLabel: 'Delete close-up',
-        danger: true,
-      }))
-    )
-      return;
-    try {
-      await submit({ kind: 'close_up.delete', id: closeUp.id, body: {} });
-      goBack(routes.map(patientId, encounter.id, angle));
-      toast('Close-up deleted');
-    } catch (error) {
-      toast(messageOf(error), { tone: 'error' });
-    }
+    write(
+      { kind: 'close_up.delete', id: closeUp.id, body: {} },
+      { title: 'Delete this close-up?', message, confirmLabel: 'Delete close-up', danger: true },
+      () => {
+        goBack(routes.map(patientId, encounter.id, angle));
+        toast('Close-up deleted');
+      },
+    );
   };
 
   return (

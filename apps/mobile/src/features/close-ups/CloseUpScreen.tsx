@@ -13,7 +13,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Badge, Card, Inline, Notice, Row, RowGroup, Section, Stack, Text, useWide } from '@/components/ui';
 import { routes } from '@/constants';
-import { DeadEnd, EncounterGate, useRestingWords, type InEncounter } from '@/features/capture';
+import { useRestingWords } from '@/features/capture';
+import { DeadEnd } from '@/features/encounter/DeadEnd';
+import { EncounterGate, type OpenEncounter } from '@/features/encounter/EncounterGate';
 import { patientLine } from '@/features/patients';
 import { Photo, PhotoAndPanel, useZoom, ZoomablePhoto, ZoomButtons } from '@/features/viewer';
 import { CloseUpActions } from './CloseUpActions';
@@ -28,7 +30,7 @@ function Fact({ name, value }: { name: string; value: string }): ReactElement {
   );
 }
 
-function CloseUpDetail(props: InEncounter & { closeUp: CloseUp; site: Site }): ReactElement {
+function CloseUpDetail(props: OpenEncounter & { closeUp: CloseUp; site: Site }): ReactElement {
   const { chart, encounter, editable, closeUp, site } = props;
   const zoom = useZoom();
   const wide = useWide();

@@ -18,13 +18,14 @@ import { routes } from '@/constants';
 import {
   AngleGate,
   DarkRoom,
-  DeadEnd,
+  OtherDayNotice,
   PhotoReview,
   Shooting,
   useQueuePhoto,
   useShot,
   type AtAngle,
 } from '@/features/capture';
+import { DeadEnd } from '@/features/encounter/DeadEnd';
 import { patientLine } from '@/features/patients';
 import type { PreparedPhoto } from '@/services/import';
 import { newId } from '@/state';
@@ -36,9 +37,19 @@ interface NewCloseUpProps extends AtAngle {
   globalPhoto: GlobalPhoto;
   /** Undefined for a new site. */
   site: Site | undefined;
+  /** As the link names it: a retake replaces the close-up of its own site, even one that has been merged since. */
+  siteId: string | undefined;
 }
 
-function NewCloseUp({ chart, encounter, angle, point, globalPhoto, site }: NewCloseUpProps): ReactElement {
+function NewCloseUp({
+  chart,
+  encounter,
+  angle,
+  point,
+  globalPhoto,
+  site,
+  siteId,
+}: NewCloseUpProps): ReactElement {
   const shot = useShot();
   const queuePhoto = useQueuePhoto();
   const release = useLeaveGuard(shot.photo !== undefined);
@@ -49,7 +60,7 @@ function NewCloseUp({ chart, encounter, angle, point, globalPhoto, site }: NewCl
   const map = routes.map(chart.patient.id, encounter.id, angle);
 
   const save = async (photo: PreparedPhoto, { label, ...device }: Details): Promise<void> => {
-    const site_id = site?.id ?? newId();
+    const site_id = (site && siteId) ?? newId();
     const newSite: Write = {
       kind: 'site.create',
       id: site_id,
@@ -87,6 +98,7 @@ function NewCloseUp({ chart, encounter, angle, point, globalPhoto, site }: NewCl
               onRetake={shot.clear}
               onAccept={(photo) => form.handleSubmit((details) => save(photo, details))()}
             >
+              <OtherDayNotice photo={shot.photo} date={encounter.date} />
               <DetailFields form={form} withLabel={!site} lastPower={ghost?.photo.magnification} />
             </PhotoReview>
           )
@@ -107,7 +119,7 @@ export function NewCloseUpScreen(): ReactElement {
         const [globalPhoto] = shotsOf(chart, encounter.id, angle);
         const site = params.site ? siteFinder(chart.sites)(params.site) : undefined;
         if (globalPhoto && [point.x, point.y].every((fraction) => fraction >= 0 && fraction <= 1)) {
-          return <NewCloseUp {...place} {...{ point, globalPhoto, site }} />;
+          return <NewCloseUp {...place} {...{ point, globalPhoto, site }} siteId={params.site} />;
         }
         return (
           <DeadEnd

@@ -1,4 +1,4 @@
-import { idsInError } from '@dermomap/core';
+import { addendumTextInput, idsInError } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import {
@@ -35,6 +35,9 @@ function AddendumForm({ chart, encounter }: OpenEncounter): ReactElement {
   const code = target?.code;
 
   async function save(): Promise<void> {
+    const fault = addendumTextInput.safeParse(text).error?.issues[0]?.message;
+    setError(fault);
+    if (fault) return;
     const question = {
       title: `${target?.label}: entered in error?`,
       message: 'This cannot be undone.',

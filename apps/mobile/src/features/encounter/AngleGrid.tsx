@@ -2,6 +2,7 @@ import {
   ANGLE_CODES,
   ANGLES,
   countOf,
+  countSites,
   idsInError,
   pinsOf,
   shotsOf,
@@ -15,17 +16,16 @@ import { View } from 'react-native';
 import { Badge, Icon, Inline, Section, Text, themedStyles, Touchable } from '@/components/ui';
 import { radius, routes, space } from '@/constants';
 import { Photo } from '@/features/viewer';
-import { useCan } from '@/state';
 import type { OpenEncounter } from './EncounterGate';
 
 function Slot({
   chart,
   encounter,
+  editable,
   angle,
   pins,
 }: OpenEncounter & { angle: AngleCode; pins: Pin[] }): ReactElement {
   const styles = useStyles();
-  const editable = useCan('document') && encounter.state === 'draft';
   const [photo] = shotsOf(chart, encounter.id, angle);
   const { label } = ANGLES[angle];
   const siteOf = siteFinder(chart.sites);
@@ -35,11 +35,9 @@ function Slot({
     chart.close_ups.some(
       (row) => row.encounter_id === encounter.id && siteOf(row.site_id)?.angle_code === angle,
     );
-  const captured = pins.filter((pin) => pin.state !== 'hollow').length;
-  const sites =
-    pins.length === 0
-      ? ''
-      : `${captured < pins.length ? `${captured} of ` : ''}${countOf(pins.length, 'site')}`;
+  const all = countSites(pins);
+  const captured = countSites(pins.filter((pin) => pin.state !== 'hollow'));
+  const sites = all === 0 ? '' : `${captured < all ? `${captured} of ` : ''}${countOf(all, 'site')}`;
   const route = hasMap ? routes.map : routes.capture;
   return (
     <Touchable

@@ -2,10 +2,11 @@ import { calendarDateOf, countOf } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, FormDateField, Inline, messageOf, useConfirm, useToast } from '@/components/ui';
+import { Button, FormDateField, Inline } from '@/components/ui';
 import { routes } from '@/constants';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { WriteDialog } from '@/features/writing/WriteDialog';
-import { useCan, useWrite } from '@/state';
+import { useCan } from '@/state';
 import type { OpenEncounter } from './EncounterGate';
 import type { Notes } from './useNotes';
 
@@ -32,30 +33,24 @@ export function DraftActions({
   const maySign = useCan('assess');
   const mayDiscard = useCan('curate');
   const [dating, setDating] = useState(false);
-  const { submit } = useWrite();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const write = useQuickWrite();
 
   async function review(): Promise<void> {
     if (await notes.flush()) router.push(routes.sign(chart.patient.id, id));
   }
-  async function discard(): Promise<void> {
+  function discard(): void {
     const count = (rows: { encounter_id: string }[], name: string): string =>
       countOf(rows.filter((row) => row.encounter_id === id).length, name);
     const lost = `${count(chart.global_photos, 'photo')}, ${count(chart.close_ups, 'close-up')}, ${count(chart.score_entries, 'score')}`;
     const message = `Its ${lost} and notes are deleted. This cannot be undone.`;
-    if (
-      !(await confirm({
-        title: 'Discard this draft?',
-        message,
-        confirmLabel: 'Discard encounter',
-        danger: true,
-      }))
-    )
-      return;
-    await submit({ kind: 'encounter.discard', id, body: {} });
-    notes.drop();
-    router.dismissTo(routes.patient(chart.patient.id));
+    write(
+      { kind: 'encounter.discard', id, body: {} },
+      { title: 'Discard this draft?', message, confirmLabel: 'Discard encounter', danger: true },
+      () => {
+        notes.drop();
+        router.dismissTo(routes.patient(chart.patient.id));
+      },
+    );
   }
 
   return (
@@ -77,13 +72,7 @@ export function DraftActions({
           onPress={() => setDating(true)}
         />
         {mayDiscard && (
-          <Button
-            compact
-            variant="quiet"
-            icon="trash-outline"
-            label="Discard draft"
-            onPress={() => void discard().catch((error) => toast(messageOf(error), { tone: 'error' }))}
-          />
+          <Button compact variant="quiet" icon="trash-outline" label="Discard draft" onPress={discard} />
         )}
       </Inline>
       {dating && <DateDialog id={id} date={date} onClose={() => setDating(false)} />}

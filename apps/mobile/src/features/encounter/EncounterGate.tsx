@@ -1,13 +1,15 @@
 import type { Chart, Encounter } from '@dermomap/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { EmptyState, Screen } from '@/components/ui';
 import { routes } from '@/constants';
 import { ChartGate } from '@/features/patients';
+import { DeadEnd } from './DeadEnd';
 
 export interface OpenEncounter {
   chart: Chart;
   encounter: Encounter;
+  /** False once it is signed. */
+  editable: boolean;
   pendingIds: ReadonlySet<string>;
   partial: boolean;
 }
@@ -23,20 +25,21 @@ export function EncounterGate({
     <ChartGate patientId={patientId}>
       {(chart, { pendingIds, partial }) => {
         const encounter = chart.encounters.find(({ id }) => id === encounterId);
-        if (encounter)
-          return <Fragment key={encounterId}>{children({ chart, encounter, pendingIds, partial })}</Fragment>;
-        return (
-          <Screen title="Encounter" back={routes.patient(patientId)}>
-            <EmptyState
+        if (!encounter) {
+          return (
+            <DeadEnd
               icon="calendar-outline"
               title="Encounter not found"
               message="It may have been discarded."
-              action={{
-                label: 'Open the patient',
-                onPress: () => router.dismissTo(routes.patient(patientId)),
-              }}
+              back={routes.patient(patientId)}
             />
-          </Screen>
+          );
+        }
+        const editable = encounter.state === 'draft';
+        return (
+          <Fragment key={encounterId}>
+            {children({ chart, encounter, editable, pendingIds, partial })}
+          </Fragment>
         );
       }}
     </ChartGate>

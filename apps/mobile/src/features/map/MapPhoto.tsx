@@ -22,10 +22,8 @@ export function MapPhoto({ photo, date, pinning, zoom, pinnable }: MapPhotoProps
   const { height } = useWindowDimensions();
   const { placing, pins } = pinning;
   const crossHair = placing && { x: placing.x, y: placing.y, state: 'placing' as const, mark: undefined };
-  const shown: PhotoPin[] = pins.map((pin) =>
-    pin.site_id === placing?.siteId ? { ...pin, ...crossHair } : pin,
-  );
-  if (crossHair && !placing.siteId) shown.push({ ...crossHair, site_id: NEW_PIN, label: 'New pin' });
+  const shown: PhotoPin[] = pins.map((pin) => (pin.id === placing?.pinId ? { ...pin, ...crossHair } : pin));
+  if (crossHair && !placing.pinId) shown.push({ ...crossHair, id: NEW_PIN, label: 'New pin' });
 
   return (
     <PinnedPhoto
@@ -36,11 +34,11 @@ export function MapPhoto({ photo, date, pinning, zoom, pinnable }: MapPhotoProps
       fill={wide}
       style={!wide && { maxHeight: Math.max(height * 0.6, 240) }}
       pins={shown}
-      onPinPress={({ site_id }) => {
-        const pin = pins.find((each) => each.site_id === site_id);
+      onPinPress={({ id }) => {
+        const pin = pins.find((each) => each.id === id);
         if (!placing && pin) pinning.open(pin);
       }}
-      onPinMove={pinnable ? ({ site_id }, point) => pinning.drag(site_id, point) : undefined}
+      onPinMove={pinnable ? ({ id }, point) => pinning.drag(id, point) : undefined}
       onHold={pinnable && !placing ? pinning.drop : undefined}
       onTap={placing && ((point) => pinning.setPlacing({ ...placing, ...point }))}
     />

@@ -20,12 +20,10 @@ export function PinList({ chart, pins, setAside, onPin, onCloseUp }: PinListProp
     <RowGroup>
       {pins.map((pin) => (
         <Row
-          key={pin.site_id}
+          key={pin.id}
           title={`${pin.mark} · ${pin.label}`}
           subtitle={
-            pin.state === 'hollow'
-              ? `Last ${formatDate(pin.close_up.captured_at)}`
-              : formatInstant(pin.close_up.captured_at)
+            pin.state === 'hollow' ? `Last ${formatDate(pin.date)}` : formatInstant(pin.close_up.captured_at)
           }
           leading={<Photo photo={pin.close_up} side={THUMB} fit="cover" />}
           trailing={

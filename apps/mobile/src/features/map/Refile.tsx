@@ -3,9 +3,6 @@ import {
   ANGLES,
   formatDate,
   inDateOrder,
-  matchesSearch,
-  searchTerms,
-  searchText,
   shotsOf,
   type AngleCode,
   type Patient,
@@ -28,7 +25,7 @@ import {
 } from '@/components/ui';
 import { routes } from '@/constants';
 import { useRestingWords } from '@/features/capture';
-import { patientLine } from '@/features/patients';
+import { birthAndChart, usePatientSearch } from '@/features/patients';
 import { newId, useChart, useRoster, useWrite } from '@/state';
 import type { PhotoMenuProps } from './PhotoMenu';
 
@@ -104,7 +101,11 @@ export function RefileToAngle({ chart, encounter, angle, photo, onClose }: Photo
 
 const MOST_MATCHES = 6;
 
-function ToChosenPatient({ target, ...menu }: PhotoMenuProps & { target: Patient }): ReactElement {
+function ToChosenPatient({
+  target,
+  onChange,
+  ...menu
+}: PhotoMenuProps & { target: Patient; onChange: () => void }): ReactElement {
   const { chart, encounter, angle, photo, onClose } = menu;
   const toast = useToast();
   const { chart: theirs, error } = useChart(target.id);
@@ -132,7 +133,11 @@ function ToChosenPatient({ target, ...menu }: PhotoMenuProps & { target: Patient
       onClose={onClose}
     >
       <RowGroup>
-        <Row icon="person-outline" title={target.display_name} subtitle={patientLine(target)} />
+        <Row
+          title={target.display_name}
+          subtitle={birthAndChart(target)}
+          trailing={<Button compact variant="quiet" label="Change" onPress={onChange} />}
+        />
       </RowGroup>
       {theirs && (
         <Text>
@@ -149,12 +154,9 @@ export function RefileToPatient(menu: PhotoMenuProps): ReactElement {
   const { patients } = useRoster();
   const [query, setQuery] = useState('');
   const [target, setTarget] = useState<Patient>();
-  if (target) return <ToChosenPatient {...menu} target={target} />;
+  const found = usePatientSearch(patients, query).filter(({ id }) => id !== menu.chart.patient.id);
+  if (target) return <ToChosenPatient {...menu} target={target} onChange={() => setTarget(undefined)} />;
 
-  const terms = searchTerms(query);
-  const found = patients.filter(
-    (patient) => patient.id !== menu.chart.patient.id && matchesSearch(searchText(patient), terms),
-  );
   return (
     <Dialog title="Refile to another patient" onClose={menu.onClose}>
       <Field
@@ -171,13 +173,16 @@ export function RefileToPatient(menu: PhotoMenuProps): ReactElement {
             <Row
               key={patient.id}
               title={patient.display_name}
-              subtitle={patientLine(patient)}
+              subtitle={birthAndChart(patient)}
               onPress={() => setTarget(patient)}
             />
           ))}
         </RowGroup>
       ) : (
         <Text color="secondary">No other patient matches. Add them from the patient list first.</Text>
+      )}
+      {found.length > MOST_MATCHES && (
+        <Text variant="caption">{found.length - MOST_MATCHES} more match. Type more to find them.</Text>
       )}
     </Dialog>
   );

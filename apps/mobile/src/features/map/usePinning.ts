@@ -15,9 +15,9 @@ import { routes } from '@/constants';
 import type { AtAngle } from '@/features/capture';
 import { useWrite } from '@/state';
 
-/** A cross-hair that waits to be confirmed: for a new pin, or for the pin of `siteId`. */
+/** A cross-hair that waits to be confirmed: for a new pin, or for the pin `pinId`. */
 export interface Placing extends Point {
-  siteId?: string;
+  pinId?: string;
 }
 
 export interface Pinning extends Omit<AngleMap, 'pins'> {
@@ -35,7 +35,7 @@ export interface Pinning extends Omit<AngleMap, 'pins'> {
   drop: (point: Point) => void;
   answer: (same: boolean) => void;
   dismiss: () => void;
-  drag: (siteId: string, point: Point) => void;
+  drag: (pinId: string, point: Point) => void;
   open: (pin: Pin) => void;
 }
 
@@ -51,14 +51,14 @@ export function usePinning(
   const map = useMemo(() => angleMapOf(chart, encounter.id, angle), [chart, encounter.id, angle]);
   const [draggedTo, setDraggedTo] = useState<Record<string, Point>>({});
   const [placing, setPlacing] = useState<Placing | undefined>(() => {
-    const pin = map.pins.find(({ close_up }) => close_up.id === moveId);
-    return pin && { siteId: pin.site_id, x: pin.x, y: pin.y };
+    const pin = map.pins.find(({ id }) => id === moveId);
+    return pin && { pinId: pin.id, x: pin.x, y: pin.y };
   });
   const [question, setQuestion] = useState<{ point: Point; sites: PlacedSite[] }>();
   const [problem, setProblem] = useState<string>();
   const pins = map.pins.map((pin, index) => ({
     ...pin,
-    ...(pin.state === 'hollow' && draggedTo[pin.site_id]),
+    ...(pin.state === 'hollow' && draggedTo[pin.id]),
     mark: String(index + 1),
   }));
 
@@ -78,7 +78,7 @@ export function usePinning(
       await submit(
         moved.map((pin) => ({
           kind: 'close_up.update' as const,
-          id: pin.close_up.id,
+          id: pin.id,
           body: { global_photo_id: photo?.id, ...rounded(pin) },
         })),
       );
@@ -100,7 +100,7 @@ export function usePinning(
     drop,
     async confirmPlacing() {
       if (!placing) return false;
-      const pin = pins.find(({ site_id }) => site_id === placing.siteId);
+      const pin = pins.find(({ id }) => id === placing.pinId);
       if (!pin) drop(placing);
       else if (!(await place([{ ...pin, x: placing.x, y: placing.y }]))) return false;
       setPlacing(undefined);
@@ -114,14 +114,14 @@ export function usePinning(
       capture(question.point, question.sites[0]?.site_id);
     },
     dismiss: () => setQuestion(undefined),
-    drag(siteId, point) {
-      const pin = pins.find(({ site_id }) => site_id === siteId);
-      if (pin?.state === 'hollow') setDraggedTo((before) => ({ ...before, [siteId]: point }));
-      else setPlacing({ ...point, siteId: pin?.site_id });
+    drag(pinId, point) {
+      const pin = pins.find(({ id }) => id === pinId);
+      if (pin?.state === 'hollow') setDraggedTo((before) => ({ ...before, [pinId]: point }));
+      else setPlacing({ ...point, pinId: pin?.id });
     },
     open(pin) {
       if (pin.state === 'hollow') capture(pin, pin.site_id);
-      else router.push(routes.closeUp(chart.patient.id, encounter.id, pin.close_up.id));
+      else router.push(routes.closeUp(chart.patient.id, encounter.id, pin.id));
     },
   };
 }

@@ -1,14 +1,7 @@
-import {
-  formatDate,
-  matchesSearch,
-  searchTerms,
-  searchText,
-  sortedBy,
-  type RosterEntry,
-} from '@dermomap/core';
+import { formatDate, type RosterEntry } from '@dermomap/core';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import {
   Badge,
   Button,
@@ -30,6 +23,7 @@ import { PendingIcon } from '@/features/sync';
 import { Photo } from '@/features/viewer';
 import { useCan, useRoster } from '@/state';
 import { birthAndChart } from './patientLine';
+import { usePatientSearch } from './usePatientSearch';
 
 function PatientRow({ patient, pending }: { patient: RosterEntry; pending: boolean }): ReactElement {
   const { thumbnail, last_encounter_date: last } = patient;
@@ -64,21 +58,11 @@ export function PatientListScreen(): ReactElement {
   const clinical = useCan('view_record');
   const [query, setQuery] = useState('');
   const [unsignedOnly, setUnsignedOnly] = useState(false);
-  const searched = useDeferredValue(query);
-  const indexed = useMemo(
-    () =>
-      sortedBy(
-        patients.map((patient) => ({ patient, text: searchText(patient) })),
-        ({ text }) => text,
-      ),
-    [patients],
+  const found = usePatientSearch(patients, query);
+  const shown = useMemo(
+    () => (unsignedOnly ? found.filter((patient) => patient.unsigned_count > 0) : found),
+    [found, unsignedOnly],
   );
-  const shown = useMemo(() => {
-    const terms = searchTerms(searched);
-    return indexed.filter(
-      ({ patient, text }) => matchesSearch(text, terms) && (!unsignedOnly || patient.unsigned_count > 0),
-    );
-  }, [indexed, searched, unsignedOnly]);
   const add = { label: 'Add patient', icon: 'add', onPress: () => router.push(routes.newPatient()) } as const;
 
   if (patients.length === 0) {
@@ -118,8 +102,8 @@ export function PatientListScreen(): ReactElement {
       <FlashList
         data={shown}
         extraData={pendingIds}
-        keyExtractor={({ patient }) => patient.id}
-        renderItem={({ item: { patient } }) => (
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: patient }) => (
           <PatientRow patient={patient} pending={pendingIds.has(patient.id)} />
         )}
         keyboardShouldPersistTaps="handled"

@@ -1,13 +1,14 @@
 import type { Patient } from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, IconButton, Inline, messageOf, Notice, Screen, useConfirm, useToast } from '@/components/ui';
+import { Button, IconButton, Inline, Notice, Screen } from '@/components/ui';
 import { routes } from '@/constants';
 import { CompanionLinks } from '@/features/invitations';
 import { HomePlanCard } from '@/features/review';
 import { SiteList } from '@/features/sites/SiteList';
 import { TrendCards } from '@/features/trends/TrendCards';
-import { useCan, useWrite } from '@/state';
+import { useQuickWrite } from '@/features/writing/useQuickWrite';
+import { useCan } from '@/state';
 import { ChartGate } from './ChartGate';
 import { NewEncounterButton } from './NewEncounterButton';
 import { PartialNotice } from './PartialNotice';
@@ -15,30 +16,19 @@ import { birthAndChart } from './patientLine';
 import { Timeline } from './Timeline';
 
 function DeleteButton({ patient }: { patient: Patient }): ReactElement {
-  const { submit } = useWrite();
-  const confirm = useConfirm();
-  const toast = useToast();
-  async function remove(): Promise<void> {
-    const message = 'An admin can restore the record until the retention period ends.';
-    if (
-      !(await confirm({
+  const write = useQuickWrite();
+  const remove = (): void =>
+    write(
+      { kind: 'patient.delete', id: patient.id, body: {} },
+      {
         title: `Delete ${patient.display_name}?`,
-        message,
+        message: 'An admin can restore the record until the retention period ends.',
         confirmLabel: 'Delete record',
         danger: true,
-      }))
-    )
-      return;
-    await submit({ kind: 'patient.delete', id: patient.id, body: {} });
-    router.dismissTo(routes.patients());
-  }
-  return (
-    <Button
-      variant="danger"
-      label="Delete patient"
-      onPress={() => void remove().catch((error) => toast(messageOf(error), { tone: 'error' }))}
-    />
-  );
+      },
+      () => router.dismissTo(routes.patients()),
+    );
+  return <Button variant="danger" label="Delete patient" onPress={remove} />;
 }
 
 export function PatientScreen(): ReactElement {

@@ -1,2 +1,3 @@
 export { ChartGate } from './ChartGate';
-export { patientLine } from './patientLine';
+export { birthAndChart, patientLine } from './patientLine';
+export { usePatientSearch } from './usePatientSearch';

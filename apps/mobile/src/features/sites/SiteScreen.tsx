@@ -25,6 +25,7 @@ import {
   Text,
 } from '@/components/ui';
 import { routes } from '@/constants';
+import { densityOf } from '@/features/close-ups';
 import { ChartGate, patientLine } from '@/features/patients';
 import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { WriteDialog } from '@/features/writing/WriteDialog';
@@ -110,20 +111,21 @@ function SiteView({ chart, siteId }: { chart: Chart; siteId: string }): ReactEle
         </Notice>
       )}
       <Section title="Close-ups and density">
-        {captures.length === 0 && <Text color="secondary">This site has no close-up that counts.</Text>}
-        <RowGroup>
-          {captures.map(({ encounterId, date, closeUp }) => (
-            <Row
-              key={closeUp.id}
-              title={formatDate(date)}
-              subtitle={densityLine(
-                chart.density_entries.find((entry) => entry.closeup_id === closeUp.id && !entry.superseded),
-              )}
-              leading={<Photo photo={closeUp} side={72} />}
-              onPress={() => router.push(routes.closeUp(patient_id, encounterId, closeUp.id))}
-            />
-          ))}
-        </RowGroup>
+        {captures.length === 0 ? (
+          <Text color="secondary">This site has no close-up that counts.</Text>
+        ) : (
+          <RowGroup>
+            {captures.map(({ encounterId, date, closeUp }) => (
+              <Row
+                key={closeUp.id}
+                title={formatDate(date)}
+                subtitle={densityLine(densityOf(chart, closeUp.id))}
+                leading={<Photo photo={closeUp} side={72} />}
+                onPress={() => router.push(routes.closeUp(patient_id, encounterId, closeUp.id))}
+              />
+            ))}
+          </RowGroup>
+        )}
       </Section>
       {mayCurate && others.length > 0 && (
         <SelectField

@@ -6,7 +6,7 @@ import { ZoomablePhoto, type ZoomablePhotoProps } from './ZoomablePhoto';
 
 /** Core's `Pin` and `VisitCloseUp` (with a `label`) both fit. */
 export interface PhotoPin extends Point {
-  site_id: string;
+  id: string;
   label: string;
   /** `filled` by default. */
   state?: PinLook;
@@ -41,12 +41,12 @@ export function PinnedPhoto<Pin extends PhotoPin>(props: PinnedPhotoProps<Pin>):
   useEffect(() => {
     latest.current = props;
   });
-  const press = useCallback((siteId: string) => {
-    const pin = latest.current.pins.find(({ site_id }) => site_id === siteId);
+  const press = useCallback((id: string) => {
+    const pin = latest.current.pins.find((each) => each.id === id);
     if (pin) latest.current.onPinPress?.(pin);
   }, []);
-  const move = useCallback((siteId: string, point: Point) => {
-    const pin = latest.current.pins.find(({ site_id }) => site_id === siteId);
+  const move = useCallback((id: string, point: Point) => {
+    const pin = latest.current.pins.find((each) => each.id === id);
     if (pin) latest.current.onPinMove?.(pin, point);
   }, []);
   const tap = useCallback((point: Point) => latest.current.onTap?.(point), []);
@@ -57,10 +57,10 @@ export function PinnedPhoto<Pin extends PhotoPin>(props: PinnedPhotoProps<Pin>):
   return (
     <ZoomablePhoto {...photo} onTap={onTap && tap} onHold={onHold && hold} onHoldStart={signalHold}>
       {photo.photo.width !== null &&
-        pins.map(({ site_id, x, y, label, mark, state = 'filled' }) => (
+        pins.map(({ id, x, y, label, mark, state = 'filled' }) => (
           <PinMarker
-            key={site_id}
-            {...{ id: site_id, x, y, mark, look: state }}
+            key={id}
+            {...{ id, x, y, mark, look: state }}
             label={`Pin: ${label}${STATE_WORDS[state]}`}
             onPress={onPinPress && press}
             onMove={onPinMove && state !== 'filled' ? move : undefined}

@@ -26,7 +26,7 @@ test('a photo that only the server can decode says so, and is marked as pending'
 });
 
 test('a pin reports its press', () => {
-  const pin = { site_id: 's', label: 'Vertex 1', x: 0.2, y: 0.3, state: 'hollow' };
+  const pin = { id: 'pin', label: 'Vertex 1', x: 0.2, y: 0.3, state: 'hollow' };
   const onPinPress = jest.fn();
   render(
     <PinnedPhoto

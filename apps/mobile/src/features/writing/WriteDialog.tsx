@@ -1,48 +1,48 @@
 import { Refusal, type Write } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { Button, DISCARD_CHANGES, Dialog, messageOf, Notice, useConfirm } from '@/components/ui';
+import { Button, Dialog, messageOf, Notice } from '@/components/ui';
 import { useWrite } from '@/state';
+import { useCloseGuard } from './useCloseGuard';
 
-interface WriteDialogProps<Values extends FieldValues> {
+interface WriteDialogProps<Values extends FieldValues, Parsed> {
   title: string;
   message: string;
-  form: UseFormReturn<Values>;
-  writeFor: (values: Values) => Write;
+  form: UseFormReturn<Values, unknown, Parsed>;
+  writeFor: (values: Parsed) => Write | Write[];
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A small form whose fields are a write's own, so that core's refusal lands beside the field that it names. */
-export function WriteDialog<Values extends FieldValues>({
+export function WriteDialog<Values extends FieldValues, Parsed = Values>({
   form,
   writeFor,
   onClose,
   children,
   ...dialog
-}: WriteDialogProps<Values>): ReactElement {
+}: WriteDialogProps<Values, Parsed>): ReactElement {
   const { submit } = useWrite();
-  const confirm = useConfirm();
   const { errors, isDirty, isSubmitting } = form.formState;
+  const close = useCloseGuard(isDirty, onClose);
 
   const save = form.handleSubmit(async (values) => {
     try {
-      await submit(writeFor(values));
+      const writes = [writeFor(values)].flat();
+      if (writes.length > 0) await submit(writes);
       onClose();
     } catch (error) {
-      const faults = error instanceof Refusal ? error.errors.filter(({ field }) => field in values) : [];
+      const faults =
+        error instanceof Refusal ? error.errors.filter(({ field }) => field in form.getValues()) : [];
       for (const { field, message } of faults) form.setError(field as Path<Values>, { message });
       if (faults.length === 0) form.setError('root', { message: messageOf(error) });
     }
   });
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirm(DISCARD_CHANGES))) onClose();
-  }
 
   return (
     <Dialog
       {...dialog}
-      onClose={() => void close()}
+      onClose={close}
       actions={<Button label="Save" busy={isSubmitting} onPress={() => void save()} />}
     >
       {children}

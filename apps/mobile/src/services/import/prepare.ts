@@ -3,12 +3,14 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { decode } from './codec';
 import { checkFile, DAMAGED, FileRefused } from './header';
+import { takenAt } from './takenAt';
 import type { Bytes, Decoded, PickedFile } from './types';
 import type { Format } from './wholeness';
 
 /** A checked file, ready to queue. Its sizes are null when only the server can decode it. */
 export interface PreparedPhoto extends PickedFile {
   sha256: string;
+  /** The file's own time or, if it has none, now. It is only shown, and orders nothing. */
   captured_at: string;
   /** Upright. */
   width: number | null;
@@ -43,7 +45,7 @@ export async function preparePhoto({ name, bytes }: PickedFile): Promise<Prepare
     name,
     bytes,
     sha256: bytesToHex(new Uint8Array(hash)),
-    captured_at: new Date().toISOString(),
+    captured_at: takenAt(bytes) ?? new Date().toISOString(),
   };
   if (!image) {
     if (!SERVER_DECODES.includes(format)) throw new FileRefused(name, DAMAGED);
@@ -71,7 +73,7 @@ export async function reencodePhoto(
     image.toJpeg({ ...within(image, maxSide), quality: 0.94, flip }),
   );
   const photo = await preparePhoto({ name: file.name, bytes });
-  return { ...photo, captured_at: file.captured_at ?? photo.captured_at };
+  return { ...photo, captured_at: file.captured_at ?? takenAt(file.bytes) ?? photo.captured_at };
 }
 
 /** The photo's RGBA pixels, scaled to a width. */
