@@ -14,7 +14,7 @@ import { useServerForm } from './useServerForm';
 
 const ENDED = {
   expired: 'Your sign-in has expired. Anything not yet sent is safe, and goes once you sign in again.',
-  deactivated: `Your access has ended. ${NO_PRACTICE_MESSAGE}.`,
+  deactivated: `Your access has ended. ${NO_PRACTICE_MESSAGE}. Anything not yet sent is kept on this device, and goes if your access is restored.`,
 };
 const NEEDS_SETUP = 'This server has no practice yet. Open the set-up link that it printed when it started.';
 

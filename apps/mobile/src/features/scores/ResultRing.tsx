@@ -1,8 +1,8 @@
 import { formatResult, type Definition } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Text, useTheme } from '@/components/ui';
+import { Text, useTheme, useFontScale } from '@/components/ui';
 
 export interface ResultRingProps {
   definition: Pick<Definition, 'name' | 'decimals' | 'range_min' | 'range_max'>;
@@ -18,7 +18,7 @@ const MAX_GROWTH = 1.5;
 /** A result within its instrument's range. The colour is the same at every value: it gives no verdict. */
 export function ResultRing({ definition, result, size = 76, struck }: ResultRingProps): ReactElement {
   const { colors } = useTheme();
-  const side = size * Math.min(useWindowDimensions().fontScale, MAX_GROWTH);
+  const side = size * Math.min(useFontScale(), MAX_GROWTH);
   const { name, range_min: min, range_max: max } = definition;
   const shown = result === null ? null : formatResult(definition, result);
   const share = result === null ? 0 : Math.min(1, (result - min) / (max - min));

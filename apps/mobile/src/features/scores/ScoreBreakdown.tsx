@@ -9,7 +9,7 @@ import {
   type VisitScore,
 } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Inline, Stack, Text } from '@/components/ui';
+import { DocumentationNote, Inline, Stack, Text } from '@/components/ui';
 import { Photo, PhotoDialog } from '@/features/viewer';
 import { Bar } from './Bar';
 import { GroupHeading } from './GroupHeading';
@@ -70,7 +70,11 @@ export function ScoreBreakdown({ definition, score, everyday = false }: ScoreBre
           </Inline>
         </Stack>
       )}
-      {opened && <PhotoDialog photo={opened} title={nameOf(opened)} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <PhotoDialog photo={opened} title={nameOf(opened)} onClose={() => setOpened(undefined)}>
+          <DocumentationNote />
+        </PhotoDialog>
+      )}
     </Stack>
   );
 }

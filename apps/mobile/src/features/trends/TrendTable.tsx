@@ -9,8 +9,8 @@ import {
   type TrendView,
 } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Text, themedStyles, Touchable } from '@/components/ui';
+import { ScrollView, View } from 'react-native';
+import { Text, themedStyles, Touchable, useFontScale } from '@/components/ui';
 import { radius, size, space } from '@/constants';
 
 interface TrendTableProps {
@@ -54,7 +54,7 @@ function rowsOf({ points, baseline }: Trend, view: TrendView): TableRow[] {
 /** The chart's values, newest first. A date selects its score. */
 export function TrendTable({ trend, view, selectedId, onSelect }: TrendTableProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const titles = view.id === 'total' ? ['Total', 'Change'] : view.series.map(({ label }) => label);
   const [dateWidth, cellWidth] = [104 * fontScale, (view.id === 'total' ? 68 : 92) * fontScale];
   return (

@@ -1,7 +1,7 @@
 import { bandOf, itemLineOf, type MeasurementItem, type NumberItem } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Field, FieldFrame, Inline, Stack, Text, selectOnFocus } from '@/components/ui';
+import { View } from 'react-native';
+import { Field, FieldFrame, Inline, Stack, Text, selectOnFocus, useFontScale } from '@/components/ui';
 import { SERIF } from '@/constants';
 import type { Answers } from './useAnswers';
 
@@ -24,7 +24,7 @@ function captionOf(item: NumberItem | MeasurementItem, { definition, inputs }: A
 
 /** A typed percentage or measurement, with the grade that it gives and the points that it adds. */
 export function NumberInput({ item, answers, title = item.label, onSubmit }: NumberInputProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const caption = captionOf(item, answers);
   const problem = answers.problems[item.id];
   return (

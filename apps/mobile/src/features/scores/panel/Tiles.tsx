@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Icon, Text, themedStyles, Touchable } from '@/components/ui';
+import { ScrollView, View } from 'react-native';
+import { Icon, Text, themedStyles, Touchable, useFontScale } from '@/components/ui';
 import { radius, shadow, space } from '@/constants';
 import type { Assessment } from './assessments';
 
@@ -16,7 +16,7 @@ const MAX_GROWTH = 1.5;
 /** Each instrument's value or progress, in one row. */
 export function Tiles({ assessments, mayAdd, onOpen }: TilesProps): ReactElement {
   const styles = useStyles();
-  const minWidth = 80 * Math.min(useWindowDimensions().fontScale, MAX_GROWTH);
+  const minWidth = 80 * Math.min(useFontScale(), MAX_GROWTH);
   const line = { numberOfLines: 1, maxFontSizeMultiplier: MAX_GROWTH };
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tiles}>
