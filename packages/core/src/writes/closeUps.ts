@@ -29,7 +29,7 @@ export const closeUpDetailsInput = z
   })
   .partial();
 
-type Pin = Partial<z.infer<typeof pinInput>>;
+type Pin = Partial<Pick<CloseUp, 'site_id' | 'global_photo_id'>>;
 
 function pinRefs({ site_id, global_photo_id }: Pin): Ref[] {
   return [
@@ -66,7 +66,13 @@ export const closeUpWrites = {
   'close_up.create': rule({
     ...routes.create,
     permission: 'document',
-    body: photoFileInput.extend({ encounter_id: idSchema, ...pinInput.shape, ...closeUpDetailsInput.shape }),
+    body: photoFileInput.extend({
+      encounter_id: idSchema,
+      ...pinInput.shape,
+      ...closeUpDetailsInput.shape,
+      /** Null for one whose global photo is gone: it is stored unplaced. */
+      global_photo_id: idSchema.nullable(),
+    }),
     refs: (body) => [{ table: 'encounters', id: body.encounter_id }, ...pinRefs(body)],
     apply(step) {
       const { ledger, body, now } = step;
