@@ -6,6 +6,7 @@ import { Button, Dialog, FormField, messageOf, Notice, Row, RowGroup, useToast }
 import { useApi, useSession } from '@/state';
 import { CODE, NEW_PASSWORD, PASSWORD } from './fields';
 import { useServerForm } from './useServerForm';
+import { useSignInOptions } from './useSignInOptions';
 
 function ChangePassword({ onClose }: { onClose: () => void }): ReactElement {
   const api = useApi();
@@ -71,12 +72,13 @@ function ConfirmEmail({ email, onClose }: { email: string; onClose: () => void }
 
 export function AccountRows(): ReactElement {
   const user = useSession().session?.user;
+  const options = useSignInOptions();
   const [open, setOpen] = useState<'password' | 'email'>();
   const close = (): void => setOpen(undefined);
   return (
     <>
       <RowGroup>
-        {user?.email_verified === false && (
+        {options?.mail && user?.email_verified === false && (
           <Row
             icon="mail-unread-outline"
             title="Confirm your e-mail"

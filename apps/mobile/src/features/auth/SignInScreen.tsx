@@ -1,5 +1,4 @@
-import { emailSchema, loginInput, NO_PRACTICE_MESSAGE, type SignInOptions } from '@dermomap/core';
-import { useQuery } from '@tanstack/react-query';
+import { emailSchema, loginInput, NO_PRACTICE_MESSAGE } from '@dermomap/core';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { z } from 'zod';
@@ -11,10 +10,11 @@ import { EMAIL, PASSWORD } from './fields';
 import { RedeemForm } from './RedeemForm';
 import { ServerChoice } from './ServerChoice';
 import { useServerForm } from './useServerForm';
+import { useSignInOptions } from './useSignInOptions';
 
 const ENDED = {
-  expired: 'Your sign-in has expired. Anything not yet sent is safe, and goes once you sign in again.',
-  deactivated: `Your access has ended. ${NO_PRACTICE_MESSAGE}. Anything not yet sent is kept on this device, and goes if your access is restored.`,
+  expired: 'Your sign-in has expired. Anything not yet sent is safe, and is sent once you sign in again.',
+  deactivated: `Your access has ended. ${NO_PRACTICE_MESSAGE}. Anything not yet sent is kept on this device, and is sent if your access is restored.`,
 };
 const NEEDS_SETUP = 'This server has no practice yet. Open the set-up link that it printed when it started.';
 
@@ -26,11 +26,8 @@ interface StepProps {
 
 function WithPassword({ email, after, onSwitch }: StepProps): ReactElement {
   const api = useApi();
-  const { ended, server, startSession } = useSession();
-  const options = useQuery({
-    queryKey: [server, 'options'],
-    queryFn: () => api.get<SignInOptions>('/auth/options'),
-  });
+  const { ended, startSession } = useSession();
+  const options = useSignInOptions();
   const { control, submit, busy, failure, getValues, setFocus } = useServerForm(
     loginInput,
     { email, password: '' },
@@ -38,7 +35,7 @@ function WithPassword({ email, after, onSwitch }: StepProps): ReactElement {
   );
   return (
     <AuthFrame title="Welcome back" message="For clinic teams and their patients." after={after}>
-      {options.data?.needs_setup && <Notice message={NEEDS_SETUP} />}
+      {options?.needs_setup && <Notice message={NEEDS_SETUP} />}
       {failure ?? (ended && <Notice tone="waiting" message={ENDED[ended]} />)}
       <FormField
         control={control}
