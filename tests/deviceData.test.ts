@@ -5,6 +5,7 @@ import {
   deactivate,
   fullRecord,
   ok,
+  reactivate,
   revokeLinks,
   serverForFile,
   sha256Of,
@@ -53,6 +54,7 @@ describe('sign-in', () => {
     phone.network = async () => problem(401, 'unauthenticated');
     await phone.write('encounter.update', draft.id, { notes: 'Mine' });
     await expect.poll(() => phone.state).toMatchObject({ status: 'signed_out', ended: 'expired' });
+    expect(userData(phone)).toEqual([expect.stringContaining('.outbox.')]);
 
     phone.network = online;
     await phone.signIn(practice.staff);
@@ -90,6 +92,27 @@ describe('sign-in', () => {
     await expect.poll(() => phone.state).toMatchObject({ status: 'signed_out', ended: 'deactivated' });
     expect(userData(phone)).toEqual([]);
   });
+
+  test('unsent work outlives a deactivation and a sign-out elsewhere, and is sent on reactivation', async () => {
+    const { phone, practice, clinician, patient, draft } = await clinicWithDraft(server);
+    await (await server.newPractice()).addMember('staff', { as: clinician });
+    await phone.signIn(clinician);
+    phone.network = offline;
+    const id = await phone.addPhoto(draft.id);
+
+    await deactivate(server.services, clinician.user.id, practice.id);
+    await phone.reconnect();
+    await expect.poll(() => phone.state.engines).toHaveLength(1);
+    await phone.device.signOut();
+    expect(userData(phone).map((name) => name.split('.')[2])).toEqual(['outbox', 'photos', 'photos']);
+
+    await reactivate(server.services, clinician.user.id, practice.id);
+    await phone.signIn(clinician);
+    await phone.reconnect();
+    expect((await practice.staff.chart(patient)).global_photos).toMatchObject([
+      { id, upload_state: 'stored' },
+    ]);
+  });
 });
 
 describe('the key', () => {
@@ -122,23 +145,56 @@ describe('the key', () => {
 });
 
 describe('copies and photos', () => {
-  test("a follow-up's outline and ghost show offline, and those views reach the audit log later", async () => {
+  test("a follow-up's outline and ghost show offline, and are audited as views only once opened", async () => {
     const { phone, practice, clinician, patient, draft } = await clinicWithDraft(server);
     const outline = await clinician.addPhoto(draft);
     const ghost = await clinician.addCloseUp(outline);
     await phone.open(patient.id);
     await phone.engine.prefetch(patient.id);
-    const views = async () =>
-      ok(await practice.admin.get(`/audit-events?entity_id=${ghost.id}&action=view_image`)).items.length;
-    const before = await views();
+    const events = async (action: string) =>
+      ok(await practice.admin.get(`/audit-events?entity_id=${ghost.id}&action=${action}`)).items;
+    expect([await events('cache_image'), await events('view_image')]).toMatchObject([{ length: 2 }, []]);
 
     phone.network = offline;
     await expect.poll(() => filesOf(phone, ghost.id)).toHaveLength(2);
     await phone.launch();
     for (const photo of [outline, ghost])
       expect(await phone.engine.photos.open(photo, 'preview')).toBeInstanceOf(Uint8Array);
+    await phone.engine.views.send();
+    await phone.device.signOut();
+
+    phone.network = (request, pass) => pass().then(() => offline(request, pass));
+    await phone.signIn(clinician);
     await phone.reconnect();
-    expect(await views()).toBe(before + 1);
+    await phone.engine.views.send();
+    expect(await events('view_image')).toMatchObject([{ detail: { viewed_at: expect.any(String) } }]);
+  });
+
+  test('a view stored in the earlier format is still sent', async () => {
+    const { phone, practice, clinician, draft } = await clinicWithDraft(server);
+    const { id } = await clinician.addPhoto(draft);
+    await phone.engine.vault.commit({ [`views.${randomUUID()}`]: id });
+    await phone.reconnect();
+    expect(
+      ok(await practice.admin.get(`/audit-events?entity_id=${id}&action=view_image`)).items,
+    ).toHaveLength(1);
+  });
+
+  test('charts beyond the cap go with their photos, least recently opened first, unless they have unsent work', async () => {
+    const { phone, clinician, patient, draft } = await clinicWithDraft(server, { mostCharts: 2 });
+    phone.network = async ({ method }, pass) => (method === 'GET' ? pass() : problem(503, 'busy'));
+    await phone.write('encounter.update', draft.id, { notes: 'Unsent' });
+    const [reopened, oldest, latest] = await Promise.all([1, 2, 3].map(() => clinician.addPatient()));
+    const photo = await clinician.addCloseUp(await clinician.addPhoto(await clinician.addEncounter(oldest)));
+    for (const { id } of [reopened, oldest]) await phone.open(id);
+    await phone.engine.prefetch(oldest.id);
+    await expect.poll(() => filesOf(phone, photo.id)).toHaveLength(2);
+    await phone.launch();
+    for (const { id } of [reopened, latest]) await phone.open(id);
+
+    expect(await phone.engine.store.storedPatientIds()).toEqual([patient.id, reopened.id, latest.id].sort());
+    expect(filesOf(phone, photo.id)).toEqual([]);
+    expect(phone.view(oldest.id).partial).toBe(true);
   });
 
   test('the cache keeps under its cap, and never evicts an unsent photo', async () => {
@@ -170,6 +226,20 @@ describe('copies and photos', () => {
     );
   });
 
+  test('after the server is restored, a chart is fetched again though its revision is the same', async () => {
+    const { phone, practice, patient, draft } = await clinicWithDraft(server);
+    await phone.engine.fetcher.roster();
+    const { db } = server.services;
+    await db.updateTable('encounters').set({ notes: 'Restored' }).where('id', '=', draft.id).execute();
+    await db
+      .updateTable('rosters')
+      .set({ epoch: randomUUID() })
+      .where('practice_id', '=', practice.id)
+      .execute();
+    await phone.engine.fetcher.roster();
+    expect((await phone.open(patient.id)).chart.encounters).toMatchObject([{ notes: 'Restored' }]);
+  });
+
   test('a member who is now only an admin keeps no chart or photo', async () => {
     const { phone, practice, clinician, patient, draft } = await clinicWithDraft(server);
     await clinician.addPhoto(draft);
@@ -187,8 +257,9 @@ describe('copies and photos', () => {
     await phone.engine.drafts.write('set', draft);
     await phone.launch();
     expect(await phone.engine.drafts.read('set')).toEqual(draft);
+    expect(phone.engine.drafts.withPhotos.getState()).toBe(1);
     await phone.engine.drafts.write('set', undefined);
-    expect(phone.files.size).toBe(0);
+    expect([phone.files.size, phone.engine.drafts.withPhotos.getState()]).toEqual([0, 0]);
   });
 });
 

@@ -49,6 +49,26 @@ test('held work moves into a new draft, with a copy of the photo that it was pin
   });
 });
 
+test('a close-up whose draft and global photo were discarded meanwhile is filed with no pin', async () => {
+  const { phone, clinician, patient, draft } = await clinicWithDraft(server);
+  const photo = await clinician.addPhoto(draft);
+  const earlier = await clinician.addCloseUp(photo);
+  await phone.open(patient.id);
+  phone.network = offline;
+  const closeUp = await phone.addCloseUp(patient.id, draft.id, photo.id);
+  await phone.addScore(draft.id, [photo.id, closeUp]);
+  const stranded = await phone.add('density.create', { closeup_id: earlier.id, hairs_per_cm2: 88 });
+  await clinician.write('encounter.discard', draft.id);
+  await phone.reconnect();
+
+  await fileIntoNewDraft(phone.engine, phone.notices[0]!, randomUUID);
+  await phone.wait(0);
+  const chart = await clinician.chart(patient);
+  expect(chart.close_ups).toMatchObject([{ global_photo_id: null, upload_state: 'stored' }]);
+  expect(chart.score_entries).toMatchObject([{ evidence_ids: [chart.close_ups[0].id] }]);
+  expect(phone.items).toMatchObject([{ write: { id: stranded } }]);
+});
+
 test('an addendum takes the held text and numbers, and leaves the photos in the notice', async () => {
   const { phone } = await workOnASignedEncounter();
   const notice = phone.notices[0]!;

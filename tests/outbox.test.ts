@@ -160,9 +160,22 @@ describe('sending', () => {
 
   test('a full device says so, and queues nothing', async () => {
     const { phone, draft } = await clinicWithDraft(server);
-    phone.disk.writeFile = () => Promise.reject(new Error('ENOSPC'));
+    phone.fill(500);
     await expect(phone.addPhoto(draft.id)).rejects.toThrow('Free some storage');
-    expect(phone.items).toEqual([]);
+    expect([phone.items, phone.files.size]).toEqual([[], 0]);
+  });
+
+  test('on a full device, cached photos make way for a new one, and the app still opens', async () => {
+    const { phone, clinician, patient, draft } = await clinicWithDraft(server);
+    for (let count = 0; count < 12; count++)
+      await phone.engine.photos.open(await clinician.addPhoto(draft), 'preview');
+    await phone.open(patient.id);
+    phone.network = offline;
+    phone.fill();
+    const id = await phone.addPhoto(draft.id);
+    phone.fill();
+    await phone.launch();
+    expect(await phone.engine.photos.original(id)).toBeDefined();
   });
 });
 

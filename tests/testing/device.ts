@@ -29,17 +29,36 @@ export function problem(status: number, code: string) {
   );
 }
 
-function memoryDisk(rows: Map<string, Uint8Array>, files: Map<string, Uint8Array>): Disk {
+function bytesIn(...maps: Map<string, Uint8Array>[]) {
+  return maps.flatMap((map) => [...map.values()]).reduce((sum, bytes) => sum + bytes.length, 0);
+}
+
+function memoryDisk(
+  rows: Map<string, Uint8Array>,
+  files: Map<string, Uint8Array>,
+  quota: () => number,
+): Disk {
+  const makeRoom = (bytes: number) => {
+    if (bytes > 0 && bytesIn(rows, files) + bytes > quota()) throw new Error('ENOSPC');
+  };
   const names = (map: typeof rows, prefix: string) =>
     [...map.keys()].filter((name) => name.startsWith(prefix)).sort();
   return {
     rows: async (prefix) => names(rows, prefix).map((name) => [name, rows.get(name)!]),
     names: async (prefix) => names(rows, prefix),
-    commit: async (changes) =>
-      changes.forEach(([name, value]) => (value ? rows.set(name, value) : rows.delete(name))),
+    async commit(changes) {
+      makeRoom(changes.reduce((sum, [, value]) => sum + (value?.length ?? 0), 0));
+      for (const [name, value] of changes) {
+        if (value) rows.set(name, value);
+        else rows.delete(name);
+      }
+    },
     files: async (prefix) => names(files, prefix),
     readFile: async (name) => files.get(name),
-    writeFile: async (name, bytes) => void files.set(name, bytes),
+    async writeFile(name, bytes) {
+      makeRoom(bytes.length);
+      files.set(name, bytes);
+    },
     removeFile: async (name) => void files.delete(name),
   };
 }
@@ -48,7 +67,8 @@ function memoryDisk(rows: Map<string, Uint8Array>, files: Map<string, Uint8Array
 export class TestDevice {
   readonly rows = new Map<string, Uint8Array>();
   readonly files = new Map<string, Uint8Array>();
-  readonly disk = memoryDisk(this.rows, this.files);
+  quota = Infinity;
+  readonly disk = memoryDisk(this.rows, this.files, () => this.quota);
   readonly secrets: { key?: Cipher; tokens?: string } = {};
   readonly keychain: Keychain = {
     loadKey: async () => this.secrets.key,
@@ -85,6 +105,7 @@ export class TestDevice {
       newId: randomUUID,
       server: 'http://clinic.test',
       photoCacheBytes: 1_000_000,
+      mostCharts: 100,
       fetch: (url, init) => this.fetch(url.replace('http://clinic.test', ''), init),
       clock: () => Date.now() + this.clockError,
       schedule: (task, delayMs) => {
@@ -115,6 +136,11 @@ export class TestDevice {
 
   get notices() {
     return noticesOf(this.items);
+  }
+
+  /** Leaves this many bytes free. */
+  fill(spare = 0) {
+    this.quota = bytesIn(this.rows, this.files) + spare;
   }
 
   view(patientId: string) {

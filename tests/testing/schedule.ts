@@ -1,7 +1,8 @@
 import { Refusal, signingDigest, sortedBy, type Chart, type Write } from '@dermomap/core';
 import { expect } from 'vitest';
+import { NotSaved } from '@/services/vault/vault';
 import { seeded } from '../../apps/server/src/demo/drawing/random';
-import type { TestPractice, TestServer } from '../../apps/server/src/testing';
+import { deactivate, reactivate, type TestPractice, type TestServer } from '../../apps/server/src/testing';
 import { offline, problem, TestDevice, type Network } from './device';
 
 const STEPS = 24;
@@ -25,7 +26,8 @@ function inOrder(chart: Chart) {
 /** One thing that a user does with the chart as their device shows it. Returns nothing when it does not apply. */
 function act(phone: TestDevice, patient_id: string, random: () => number, label: string) {
   const pick = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
-  const { chart } = phone.view(patient_id);
+  const chart = phone.view(patient_id)?.chart;
+  if (!chart) return undefined;
   const draft = pick(chart.encounters.filter(({ state }) => state === 'draft'));
   const signed = pick(chart.encounters.filter(({ state }) => state === 'signed'));
   const newEncounter = () => phone.add('encounter.create', { patient_id, date: '2026-03-02' });
@@ -97,28 +99,45 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
     });
   phones.forEach(watch);
 
+  /** Deactivates the staff member until their device has noticed. */
+  async function suspend(phone: TestDevice) {
+    const { network } = phone;
+    await deactivate(server.services, staff.user.id, practice.id);
+    phone.network = watched;
+    await phone.device.refreshAccount().catch(() => undefined);
+    await expect.poll(() => phone.state.ended, { interval: 1, timeout: 20_000 }).toBe('deactivated');
+    await reactivate(server.services, staff.user.id, practice.id);
+    phone.network = network;
+  }
+
   for (let step = 0; step < STEPS; step++) {
     const index = Math.floor(random() * phones.length);
     const [phone, roll] = [phones[index]!, random()];
     if (roll < 0.58) {
       await act(phone, patient.id, random, `Step ${step}`)?.catch((error: unknown) => {
-        if (!(error instanceof Refusal)) throw error;
+        if (!(error instanceof Refusal || error instanceof NotSaved)) throw error;
       });
-    } else if (roll < 0.68) phone.network = phone.network === offline ? networks[index]! : offline;
-    else if (roll < 0.78) await phone.wait(35_000);
-    else if (roll < 0.86) await phone.engine.fetcher.patient(patient.id).catch(() => undefined);
-    else if (roll < 0.9) await echoes.shift()?.();
-    else {
-      if (roll < 0.95) phone.secrets.tokens = undefined;
+    } else if (roll < 0.66) phone.network = phone.network === offline ? networks[index]! : offline;
+    else if (roll < 0.75) await phone.wait(35_000);
+    else if (roll < 0.83) await phone.open(patient.id).catch(() => undefined);
+    else if (roll < 0.87) await echoes.shift()?.();
+    else if (roll < 0.89) {
+      if (phone.quota === Infinity) phone.fill(random() * 4_000);
+      else phone.quota = Infinity;
+    } else {
+      phone.quota = Infinity;
+      if (roll < 0.93) phone.secrets.tokens = undefined;
+      else if (roll < 0.97 && users[index] === staff) await suspend(phone);
       await phone.launch();
-      if (phone.state.status === 'signed_out') await phone.signIn(users[index]!);
-      await phone.engine.store.load([patient.id]);
+      const cleared = phone.state.status === 'signed_out';
+      if (cleared) await phone.signIn(users[index]!);
       watch(phone);
+      await (cleared ? phone.open(patient.id).catch(() => undefined) : phone.engine.store.load([patient.id]));
     }
   }
 
   // A release on one device may wait for a file on another, hence two rounds.
-  for (const phone of phones) phone.network = watched;
+  for (const phone of phones) Object.assign(phone, { network: watched, quota: Infinity });
   for (const phone of [...phones, ...phones]) await phone.device.resume();
   for (const echo of echoes) await echo();
   const chart: Chart = await clinician.chart(patient);

@@ -29,7 +29,7 @@ function refetching(api: Api): Api {
   };
   return {
     ...api,
-    post: <Reply>(path: string, body?: object) => api.post<Reply>(path, body).then(after),
+    post: <Reply>(...call: Parameters<Api['post']>) => api.post<Reply>(...call).then(after),
     put: <Reply>(path: string, body: object) => api.put<Reply>(path, body).then(after),
     patch: <Reply>(path: string, body: object) => api.patch<Reply>(path, body).then(after),
     delete: <Reply>(path: string) => api.delete<Reply>(path).then(after),

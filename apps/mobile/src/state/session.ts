@@ -31,7 +31,7 @@ export type SessionState = typeof actions & {
   workspace: Workspace | undefined;
   /** The server's origin. Empty on a phone that has not been given one. */
   server: string;
-  /** Why the last sign-in ended, for the sign-in screen. After `expired`, unsent work is still there. */
+  /** Why the last sign-in ended, for the sign-in screen. Unsent work is still there. */
   ended: DeviceState['ended'];
 };
 
@@ -58,17 +58,27 @@ export function useOnline(): boolean {
   return useStore(device.connection.state, (state) => state.online);
 }
 
-/** How many changes and photos, in all of the user's workspaces, the server does not have. */
-export function useUnsentCount(): number {
+/**
+ * How many changes and photos, in all of the user's workspaces, the server does not have. With `drafts`, a set of
+ * photos that was begun and never sent counts too.
+ */
+export function useUnsentCount({ drafts = false } = {}): number {
   const engines = useStore(device.state, (state) => state.engines);
   const subscribe = useMemo(
     () => (notify: () => void) => {
-      const stops = engines.map(({ store }) => store.state.subscribe(notify));
+      const stops = engines.flatMap((engine) => [
+        engine.store.state.subscribe(notify),
+        engine.drafts.withPhotos.subscribe(notify),
+      ]);
       return () => stops.forEach((stop) => stop());
     },
     [engines],
   );
   return useSyncExternalStore(subscribe, () =>
-    engines.reduce((count, { store }) => count + store.held.items.length, 0),
+    engines.reduce(
+      (count, engine) =>
+        count + engine.store.held.items.length + (drafts ? engine.drafts.withPhotos.getState() : 0),
+      0,
+    ),
   );
 }

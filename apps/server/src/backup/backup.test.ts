@@ -113,6 +113,17 @@ test.each([
   expect([(await allRows(services)).practices, await allBlobs(services)]).toEqual([[], []]);
 });
 
+test('a restore that fails leaves the photos that were already there', async () => {
+  const [file, target] = [newFile(), await emptyTarget()];
+  await backUp(config, file);
+  writeFileSync(file, readFileSync(file).subarray(0, -20));
+  const { blobs } = (await target.start()).services;
+  const name = `${record.draft.photo.media_key}.original`;
+  await blobs.put(name, record.draft.photo.bytes);
+  await expect(restore(target.config, file)).rejects.toThrow('is damaged or cut short');
+  expect(await blobs.get(name)).toEqual(record.draft.photo.bytes);
+});
+
 test('a restore without the right key says so, and makes no key and no data', async () => {
   const [file, keyFile] = [newFile(), join(home.folder, 'other-key')];
   await backUp(config, file);

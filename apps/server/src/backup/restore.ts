@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { SetupError, type Config } from '../config';
+import { isStorageFull } from '../db/errors';
 import type { Db, TableName, Tables } from '../db/schema';
 import { loadKeys } from '../keys';
 import type { BlobStore } from '../media/blobs';
@@ -68,6 +69,9 @@ async function restoreAll({ db, blobs }: Services, next: Next, progress: Progres
     );
   }
   const digests: Digests = new Map();
+  // A folder or bucket that has outlived its database may hold the only good copy of a photo.
+  const existing = new Set<string>();
+  for await (const name of blobs.list()) existing.add(name);
   let needed = new Set<string>();
   try {
     let entry = await next();
@@ -82,7 +86,7 @@ async function restoreAll({ db, blobs }: Services, next: Next, progress: Progres
     needed = restored.needed;
     return restored.summary;
   } finally {
-    for (const name of digests.keys()) if (!needed.has(name)) await blobs.delete(name);
+    for (const name of digests.keys()) if (!needed.has(name) && !existing.has(name)) await blobs.delete(name);
   }
 }
 
@@ -108,6 +112,8 @@ export async function restore(
     }
     const services = await openServices(config);
     return await restoreAll(services, next, progress).finally(() => services.db.destroy());
+  } catch (error) {
+    throw isStorageFull(error) ? new SetupError('The disk is full. Nothing was restored.') : error;
   } finally {
     await entries.return(undefined);
   }

@@ -37,7 +37,7 @@ const BY_STATUS: Record<number, [code: string, detail: string]> = {
   415: ['unsupported_media_type', 'This route does not take that content type.'],
   429: ['rate_limited', 'Too many tries. Wait a little, then try again.'],
   500: ['internal', 'Something went wrong on the server. Try again.'],
-  507: ['storage_full', "The server's disk is full, so this was not saved. Tell whoever runs the server."],
+  507: ['storage_full', "The server's disk is full. Tell whoever runs the server."],
 };
 
 export function plainProblem(status: number): HttpProblem {

@@ -50,13 +50,18 @@ export async function insertLink(
   return id;
 }
 
-export async function deactivate({ db }: Services, userId: string, practiceId: string) {
-  await db
-    .updateTable('memberships')
-    .set({ status: 'deactivated' })
-    .where((row) => row.and({ user_id: userId, practice_id: practiceId }))
-    .execute();
+function settingStatus(status: 'active' | 'deactivated') {
+  return async ({ db }: Services, userId: string, practiceId: string) => {
+    await db
+      .updateTable('memberships')
+      .set({ status })
+      .where((row) => row.and({ user_id: userId, practice_id: practiceId }))
+      .execute();
+  };
 }
+
+export const deactivate = settingStatus('deactivated');
+export const reactivate = settingStatus('active');
 
 export async function revokeLinks({ db }: Services, userId: string) {
   await db.updateTable('companion_links').set({ status: 'revoked' }).where('user_id', '=', userId).execute();

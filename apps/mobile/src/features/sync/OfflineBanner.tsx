@@ -3,9 +3,11 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Icon, Text, themedStyles, Touchable, type IconName } from '@/components/ui';
 import { size, space, type ColorName } from '@/constants';
 import { routes } from '@/constants/routes';
+import { newVersion } from '@/services/page/shared';
 import { useOnline, useSession } from '@/state';
 import { useOutboxCounts } from '@/state/outbox';
 
@@ -13,6 +15,8 @@ interface Message {
   text: string;
   icon: IconName;
   color: ColorName;
+  /** What a press does, in place of showing the uploads. */
+  onPress?: () => void;
 }
 
 /** Sending that ends sooner than this is not worth moving the screen for. */
@@ -36,6 +40,7 @@ function useMessage(): Message | undefined {
   const { status } = useSession();
   const { waiting, held } = useOutboxCounts();
   const slow = useLasting(waiting > 0);
+  const { open } = useStore(newVersion);
   if (held > 0) {
     const text = `${online ? '' : 'Offline. '}${countOf(held, 'change')} could not be saved`;
     return { text, icon: 'alert-circle-outline', color: 'error' };
@@ -46,6 +51,10 @@ function useMessage(): Message | undefined {
     const text = `Offline. ${waiting > 0 ? `${countOf(waiting, 'change')} waiting to upload` : idle}`;
     return { text, icon: 'cloud-offline-outline', color: 'waiting' };
   }
+  if (open) {
+    const text = 'A new version is ready. Reload';
+    return { text, icon: 'refresh', color: 'secondary', onPress: open };
+  }
   if (!slow) return undefined;
   return {
     text: `${countOf(waiting, 'change')} waiting to upload`,
@@ -54,30 +63,31 @@ function useMessage(): Message | undefined {
   };
 }
 
-/** Says when the device is offline, or has work that is waiting or was refused. Wrap the navigator in it. */
+/** Says when the device is offline, or has work that is waiting or was refused, or a new version. Wrap the navigator in it. */
 export function OfflineBanner({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const message = useMessage();
   const { workspace } = useSession();
-  const opens = usePathname() !== routes.sync() && workspace !== undefined;
+  const showsUploads = usePathname() !== routes.sync() && workspace !== undefined;
+  const onPress = message?.onPress ?? (showsUploads ? () => router.push(routes.sync()) : undefined);
   const content = message && (
     <>
       <Icon name={message.icon} size={18} color={message.color} />
       <Text variant="label" style={styles.text}>
         {message.text}
       </Text>
-      {opens && <Icon name="chevron-forward" size={16} color="secondary" />}
+      {onPress && <Icon name="chevron-forward" size={16} color="secondary" />}
     </>
   );
 
   return (
     <>
       <View role="status" aria-live="polite" style={message && [styles.banner, { paddingTop: insets.top }]}>
-        {content && opens ? (
+        {content && onPress ? (
           <Touchable
-            aria-label={`${message.text}. Show uploads`}
-            onPress={() => router.push(routes.sync())}
+            aria-label={message.onPress ? message.text : `${message.text}. Show uploads`}
+            onPress={onPress}
             style={styles.line}
           >
             {content}

@@ -6,7 +6,7 @@ export interface Api {
   get<Reply>(path: string): Promise<Reply>;
   /** Every item of a paged list. */
   all<Item>(path: string): Promise<Item[]>;
-  post<Reply = unknown>(path: string, body?: object): Promise<Reply>;
+  post<Reply = unknown>(path: string, body?: object, idempotencyKey?: string): Promise<Reply>;
   put<Reply = unknown>(path: string, body: object): Promise<Reply>;
   patch<Reply = unknown>(path: string, body: object): Promise<Reply>;
   delete<Reply = unknown>(path: string): Promise<Reply>;
@@ -24,6 +24,8 @@ const SLOWEST_BYTES_PER_MS = 20;
 export function withQuery(path: string, name: string, value: string | null | undefined): string {
   return value ? `${path}${path.includes('?') ? '&' : '?'}${name}=${encodeURIComponent(value)}` : path;
 }
+
+const keyed = (key: string | undefined): Call['headers'] => (key ? { 'idempotency-key': key } : {});
 
 /** Built by hand because a phone's FormData takes no bytes from memory, and a plain file must not be made. */
 function multipart(photoId: string, file: Uint8Array): Pick<Call, 'body' | 'headers'> {
@@ -56,11 +58,11 @@ export function createApi(exchange: (call: Call) => Promise<unknown>): Api {
       } while (cursor);
       return items;
     },
-    post: (path, body = {}) => call({ method: 'POST', path, body }),
+    post: (path, body = {}, key) => call({ method: 'POST', path, body, headers: keyed(key) }),
     put: (path, body) => call({ method: 'PUT', path, body }),
     patch: (path, body) => call({ method: 'PATCH', path, body }),
     delete: (path) => call({ method: 'DELETE', path }),
-    send: (write, key) => call({ ...requestFor(write), headers: key ? { 'idempotency-key': key } : {} }),
+    send: (write, key) => call({ ...requestFor(write), headers: keyed(key) }),
     download: (path, body) =>
       call({ method: body ? 'POST' : 'GET', path, body, binary: true, timeoutMs: FILE_TIMEOUT_MS }),
     upload: (path, photoId, bytes) =>

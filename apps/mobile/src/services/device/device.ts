@@ -7,6 +7,7 @@ import { inTurn } from '../inTurn';
 import { Connection, type ConnectionPorts } from '../network/connection';
 import type { Disk, Keychain } from '../vault/ports';
 import { eraseDisk, KeyMissing, Vault } from '../vault/vault';
+import { keepWorkspaces } from './clearing';
 import { openEngine, type Engine } from './engine';
 import { workspacesOf } from './workspaces';
 
@@ -18,6 +19,8 @@ export interface Platform extends ConnectionPorts {
   /** The server's address until another is chosen. */
   server: string;
   photoCacheBytes: number;
+  /** How many patients' charts a workspace keeps. */
+  mostCharts: number;
 }
 
 export interface DeviceState {
@@ -77,7 +80,9 @@ export class Device {
           keychain.loadTokens(),
         ]);
         this.state.setState({ server: saved.server ?? this.platform.server });
-        if (!saved.account || !tokens) return this.state.setState({ status: 'signed_out' });
+        if (!saved.account) return this.state.setState({ status: 'signed_out' });
+        // The app was closed while a sign-in was ending.
+        if (!tokens) return await this.leave('expired', saved.account);
         this.signIn = this.signInWith(JSON.parse(tokens));
         await this.admit(saved.account, saved.workspace_id);
       } catch (error) {
@@ -135,7 +140,7 @@ export class Device {
     });
   }
 
-  /** Clears all that the device holds for this user, unsent work included. */
+  /** Clears the user's open workspaces, unsent work included. */
   signOut(): Promise<void> {
     this.signIn?.end();
     return this.turn(() => this.leave());
@@ -208,7 +213,7 @@ export class Device {
       await this.admit(account, this.now.chosen?.workspace.id);
   }
 
-  /** Opens the account's workspaces, and clears those that it no longer has. */
+  /** Opens the account's workspaces, and clears those that it no longer has of all but unsent work. */
   private async admit(account: Account, workspaceId: string | undefined): Promise<void> {
     const { signIn, platform, connection } = this;
     const { server, engines: before } = this.now;
@@ -230,27 +235,35 @@ export class Device {
     );
     const ids = workspaces.map(({ id }) => id);
     const chosen = engines.length === 1 ? engines[0] : engines[ids.indexOf(workspaceId ?? '')];
-    await this.vault.commit({
-      [SAVED]: { server, account, workspace_id: chosen?.workspace.id } satisfies Saved,
-    });
+    const saved: Saved = { server, account, workspace_id: chosen?.workspace.id };
+    // A launch writes nothing, so that a full device still opens and sends its work.
+    if (JSON.stringify(saved) !== JSON.stringify(await this.vault.read(SAVED)))
+      await this.vault.commit({ [SAVED]: saved });
     this.state.setState({ status: 'signed_in', account, engines, chosen, ended: undefined });
 
     for (const engine of before) if (!ids.includes(engine.workspace.id)) engine.close();
-    const known = (await vault.read<string[]>('workspaces')) ?? [];
-    for (const id of known) if (!ids.includes(id)) await vault.within(id).erase();
-    if (known.join() !== ids.join()) await vault.commit({ workspaces: ids });
+    await keepWorkspaces(vault, ids, { keepUnsent: true });
     await Promise.all(engines.map((engine) => engine.dropForbidden()));
     void this.resume();
   }
 
-  /** Ends the sign-in. After an expiry the user's data stays, encrypted, until they sign in again. */
-  private async leave(ended?: DeviceState['ended']): Promise<void> {
-    const { account, engines, server } = this.now;
+  /** Ends the sign-in and clears the copy. Unsent work goes too only if the user ended it, having been warned. */
+  private async leave(ended?: DeviceState['ended'], account = this.now.account): Promise<void> {
+    const { engines, server } = this.now;
     this.signIn = undefined;
     for (const engine of engines) engine.close();
-    await this.platform.keychain.saveTokens(undefined);
-    await this.vault.commit({ [SAVED]: { server } satisfies Saved });
-    if (account && ended !== 'expired') await this.vaultOf(account).erase();
-    this.state.setState({ status: 'signed_out', account: undefined, engines: [], chosen: undefined, ended });
+    try {
+      await this.platform.keychain.saveTokens(undefined);
+      if (account) await keepWorkspaces(this.vaultOf(account), [], { keepUnsent: ended !== undefined });
+      await this.vault.commit({ [SAVED]: { server } satisfies Saved });
+    } finally {
+      this.state.setState({
+        status: 'signed_out',
+        account: undefined,
+        engines: [],
+        chosen: undefined,
+        ended,
+      });
+    }
   }
 }

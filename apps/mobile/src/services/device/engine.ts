@@ -6,6 +6,7 @@ import { ViewLog } from '../media/viewLog';
 import type { Schedule } from '../outbox/lane';
 import { Outbox } from '../outbox/outbox';
 import { Fetcher } from '../replica/fetcher';
+import { RecentCharts } from '../replica/recent';
 import { HeldStore } from '../replica/store';
 import { Drafts } from '../vault/drafts';
 import type { Vault } from '../vault/vault';
@@ -17,6 +18,7 @@ export interface EnginePorts {
   newId(): string;
   schedule: Schedule;
   photoCacheBytes: number;
+  mostCharts: number;
 }
 
 /** One user's data in one workspace: its copies, outbox, photos and drafts. */
@@ -56,7 +58,8 @@ export async function openEngine(
     { api, capBytes: ports.photoCacheBytes, onViewed: (id) => views.add(id) },
     store.held.items.flatMap((item) => item.photo_ids),
   );
-  const fetcher = new Fetcher(store, { api, companion, forgetPhotos: (ids) => photos.forget(ids) });
+  const recent = new RecentCharts(vault, store, ports.mostCharts);
+  const fetcher = new Fetcher(store, { api, companion, recent, forgetPhotos: (ids) => photos.forget(ids) });
   const outbox = new Outbox(store, {
     ...ports,
     photos,
@@ -71,7 +74,7 @@ export async function openEngine(
   const prefetching = new Map<string, Promise<void>>();
   return {
     ...{ scope: ports.newId(), workspace, api, vault, store, fetcher, outbox, photos, views },
-    drafts: new Drafts(vault.within('drafts'), ports.newId),
+    drafts: await Drafts.open(vault.within('drafts'), ports.newId),
     prefetch(patientId) {
       const run = (prefetching.get(patientId) ?? Promise.resolve()).then(() => {
         const copy = store.held.copies.get(patientId);

@@ -52,7 +52,8 @@ export class PhotoStore {
   /** Also removes the files that a crash left with nothing to name them. */
   static async open(vault: Vault, ports: PhotoStorePorts, unsentIds: readonly string[]): Promise<PhotoStore> {
     const [listed, files] = await Promise.all([vault.read<[string, number][]>(INDEX), vault.files('')]);
-    const index = new Map(listed);
+    const present = new Set(files);
+    const index = new Map(listed?.filter(([name]) => present.has(name)));
     const wanted = new Set(unsentIds.flatMap((id) => SIZES.map((size) => unsent(id, size))));
     await vault.removeFiles(files.filter((name) => !index.has(name) && !wanted.has(name)));
     return new PhotoStore(vault, ports, index);
@@ -60,9 +61,7 @@ export class PhotoStore {
 
   async keep({ id, bytes, thumb, preview }: LocalPhoto): Promise<void> {
     const files = { full: bytes, thumb, preview };
-    await Promise.all(
-      SIZES.map((size) => files[size] && this.vault.writeFile(unsent(id, size), files[size])),
-    );
+    for (const size of SIZES) if (files[size]) await this.vault.writeFile(unsent(id, size), files[size]);
   }
 
   original(id: string): Promise<Uint8Array | undefined> {
@@ -85,8 +84,18 @@ export class PhotoStore {
     }
   }
 
-  release(ids: readonly string[]): Promise<void> {
-    return this.vault.removeFiles(ids.flatMap((id) => SIZES.map((size) => unsent(id, size))));
+  /** A file that cannot be removed now goes at the next launch. */
+  async release(ids: readonly string[]): Promise<void> {
+    const names = ids.flatMap((id) => SIZES.map((size) => unsent(id, size)));
+    await this.vault.removeFiles(names).catch(() => undefined);
+  }
+
+  /** Gives up the older half of the cache, on a full disk. False when the cache was already empty. */
+  async makeRoom(): Promise<boolean> {
+    const oldest = [...this.index.keys()].slice(0, Math.ceil(this.index.size / 2));
+    for (const name of oldest) this.index.delete(name);
+    await this.vault.removeFiles(oldest);
+    return oldest.length > 0;
   }
 
   /** The photo at a size: from the device if it is there, or else from the server. */
@@ -94,7 +103,7 @@ export class PhotoStore {
     const { id, media_key } = photo;
     const kept = await this.fromCache(id, [size]);
     if (kept) return kept;
-    if (media_key) return this.download(id, media_key, size);
+    if (media_key) return this.download(id, media_key, size, 'view');
 
     const preview = await this.vault.readFile(unsent(id, 'preview'));
     if (!preview) {
@@ -105,6 +114,11 @@ export class PhotoStore {
     return (size !== 'preview' && (await this.vault.readFile(unsent(id, size)))) || preview;
   }
 
+  /** A stored photo's bytes, for a copy of it. Nobody is looking, so it is not a view. */
+  async fetch(id: string, mediaKey: string, size: MediaSize): Promise<Uint8Array> {
+    return (await this.vault.readFile(cached(id, size))) ?? this.download(id, mediaKey, size, 'cache');
+  }
+
   /** Another size from the cache, to show while the one wanted cannot be fetched. */
   standIn(id: string, size: MediaSize): Promise<Uint8Array | undefined> {
     return this.fromCache(id, STAND_INS[size]);
@@ -113,8 +127,9 @@ export class PhotoStore {
   /** Fetches what is not yet cached. It gives up quietly once the server is out of reach. */
   async prefetch(wanted: readonly { photo: Photo; size: MediaSize }[]): Promise<void> {
     for (const { photo, size } of wanted) {
-      if (!photo.media_key || this.touch(cached(photo.id, size))) continue;
-      const failure = await this.download(photo.id, photo.media_key, size).catch((error: unknown) => error);
+      const { id, media_key } = photo;
+      if (!media_key || this.touch(cached(id, size))) continue;
+      const failure = await this.download(id, media_key, size, 'cache').catch((error: unknown) => error);
       if (isUnanswered(failure)) return;
     }
   }
@@ -124,8 +139,14 @@ export class PhotoStore {
     await this.evict(names.filter((name) => this.index.has(name)));
   }
 
-  private async download(id: string, mediaKey: string, size: MediaSize): Promise<Uint8Array> {
-    const { bytes } = await this.ports.api.download(`/media/${mediaKey}?size=${size}`);
+  /** The server audits it as `view_image` or `cache_image`, by its purpose. */
+  private async download(
+    id: string,
+    mediaKey: string,
+    size: MediaSize,
+    purpose: 'view' | 'cache',
+  ): Promise<Uint8Array> {
+    const { bytes } = await this.ports.api.download(`/media/${mediaKey}?size=${size}&purpose=${purpose}`);
     void this.cache(cached(id, size), bytes);
     return bytes;
   }

@@ -1,6 +1,7 @@
-import { calendarDateOf, type Chart, type CloseUp, type GlobalPhoto, type Write } from '@dermomap/core';
+import { calendarDateOf, type Chart, type CloseUp, type Photo, type Write } from '@dermomap/core';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { isRefused } from '../api/errors';
 import type { Engine } from '../device/engine';
 import type { LocalPhoto } from '../media/photoStore';
 import { viewOf } from '../replica/view';
@@ -8,10 +9,15 @@ import { rowOf } from './describe';
 import type { Item } from './items';
 import { draftWorkIn, type HeldNotice } from './notices';
 
-/** Builds the writes of a new draft. A photo that the work rests on is copied, since a signed one cannot move. */
+/**
+ * Builds the writes of a new draft. A photo that the work rests on is copied, since a signed one cannot move. If it
+ * has been deleted, a close-up is filed with no pin, and a score without that evidence.
+ */
 class NewDraft {
   readonly writes: Write[] = [];
   readonly photos: LocalPhoto[] = [];
+  /** Changes to a photo that has been deleted, which have nowhere to go. */
+  readonly stranded: Item[] = [];
   readonly id: string;
   private readonly copied = new Map<string, string>();
 
@@ -48,11 +54,11 @@ class NewDraft {
       if (density) {
         const { hairs_per_cm2, fu_per_cm2, thin_pct } = density;
         const closeup_id = await this.photo(density.closeup_id);
-        this.writes.push({
-          kind: 'density.create',
-          id: this.newId(),
-          body: { closeup_id, hairs_per_cm2, fu_per_cm2, thin_pct },
-        });
+        if (!closeup_id) this.stranded.push(item);
+        else {
+          const body = { closeup_id, hairs_per_cm2, fu_per_cm2, thin_pct };
+          this.writes.push({ kind: 'density.create', id: this.newId(), body });
+        }
       } else if (score) {
         const { instrument_code, instrument_version, inputs } = score;
         for (const id of score.evidence_ids) await this.photo(id);
@@ -69,21 +75,22 @@ class NewDraft {
           evidence_ids: moved(score.evidence_ids),
         };
         this.writes.push({ kind: 'score.create', id: this.newId(), body });
-      } else if (!rowOf(item, 'encounters')) await this.photo(item.write.id);
+      } else if (!rowOf(item, 'encounters') && !(await this.photo(item.write.id))) this.stranded.push(item);
     }
   }
 
-  /** The id that a photo or close-up has in the new draft. */
-  private async photo(oldId: string): Promise<string> {
+  /** The id that a photo or close-up has in the new draft, or null if it is gone. */
+  private async photo(oldId: string | null): Promise<string | null> {
+    if (!oldId) return null;
     const known = this.copied.get(oldId);
     if (known) return known;
     const held = this.work.find(({ write }) => write.id === oldId);
     const charted = [...this.chart.global_photos, ...this.chart.close_ups].find(({ id }) => id === oldId);
     const row = (held && (rowOf(held, 'global_photos') ?? rowOf(held, 'close_ups'))) ?? charted;
-    if (!row) throw new Error('A photo that this work rests on has been deleted from the record.');
+    const file = (await this.engine.photos.local(oldId)) ?? (charted && (await this.storedFile(charted)));
+    if (!row || !file) return null;
 
     const id = this.newId();
-    const file = await this.fileOf({ ...row, media_key: charted?.media_key ?? null });
     const { width, height, captured_at } = row;
     const shared = {
       encounter_id: this.id,
@@ -95,7 +102,7 @@ class NewDraft {
     if ('site_id' in row) {
       const { x, y, magnification, device_note } = row;
       const pin = {
-        global_photo_id: await this.photo(row.global_photo_id ?? ''),
+        global_photo_id: await this.photo(row.global_photo_id),
         site_id: this.site(row, held),
       };
       this.writes.push({
@@ -120,16 +127,15 @@ class NewDraft {
     return id;
   }
 
-  private async fileOf(photo: GlobalPhoto | CloseUp): Promise<LocalPhoto> {
-    const local = await this.engine.photos.local(photo.id);
-    if (local) return local;
-    if (!photo.media_key)
+  private async storedFile({ id, media_key, upload_state }: Photo): Promise<LocalPhoto | undefined> {
+    if (upload_state === 'failed') return undefined;
+    if (!media_key)
       throw new Error('A photo that this work rests on has not been uploaded yet. Try again later.');
     const [bytes, preview] = await Promise.all([
-      this.engine.photos.open(photo, 'full'),
-      this.engine.photos.open(photo, 'preview'),
+      this.engine.photos.fetch(id, media_key, 'full'),
+      this.engine.photos.fetch(id, media_key, 'preview'),
     ]);
-    return { id: photo.id, bytes: bytes as Uint8Array, preview: preview as Uint8Array };
+    return { id, bytes, preview };
   }
 }
 
@@ -139,13 +145,22 @@ export async function fileIntoNewDraft(
   { first, items }: HeldNotice,
   newId: () => string,
 ): Promise<string> {
-  const chart = viewOf(engine.store.held, first.patient_ids[0] ?? '')?.chart;
+  const [patientId = ''] = first.patient_ids;
+  const failure = await engine.fetcher.patient(patientId).catch((error: unknown) => error);
+  const { chart, partial } = viewOf(engine.store.held, patientId) ?? {};
+  // Without the whole chart, a photo that is merely not on this device would be taken for a deleted one.
+  if (failure && !isRefused(failure) && (!chart || partial)) throw failure;
   if (!chart) throw new Error('This patient is no longer in the practice. An admin can restore them.');
   const date = chart.encounters.find(({ id }) => id === first.subject.encounter_id)?.date;
-  const draft = new NewDraft(engine, chart, draftWorkIn(items), newId);
+  const work = draftWorkIn(items);
+  const draft = new NewDraft(engine, chart, work, newId);
   await draft.build(date ?? calendarDateOf(new Date(first.queued_at)));
+  if (draft.stranded.length === work.length)
+    throw new Error('The photo that this belongs to has been deleted from the record.');
   // An addendum belongs to the signed encounter, so it stays in the notice.
-  const filed = items.filter(({ write }) => write.kind !== 'addendum.create');
+  const filed = items.filter(
+    (item) => item.write.kind !== 'addendum.create' && !draft.stranded.includes(item),
+  );
   await engine.outbox.submit(draft.writes, draft.photos, filed);
   return draft.id;
 }

@@ -5,6 +5,7 @@ import { ApiError, isRefused } from '../api/errors';
 import type { LocalPhoto, PhotoStore } from '../media/photoStore';
 import type { Held } from '../replica/copies';
 import type { HeldStore, Update } from '../replica/store';
+import { NotSaved } from '../vault/vault';
 import { itemsFor, patientsNamedBy } from './enqueue';
 import { holdWithDependants, nextToSend, uploadPathOf, type Hold, type Item } from './items';
 import { Lane, type Schedule, type Setback } from './lane';
@@ -23,10 +24,6 @@ export interface OutboxPorts {
 }
 
 const FILE_LOST = 'The photo is no longer on this device, so it cannot be uploaded.';
-
-function notSaved(cause: unknown): Error {
-  return new Error('This device could not save that. Free some storage, then try again.', { cause });
-}
 
 /** The one way that a chart is changed: stored on the device first, then sent, records ahead of files. */
 export class Outbox {
@@ -61,7 +58,6 @@ export class Outbox {
     replacing: readonly Item[] = [],
   ): Promise<void> {
     await this.store.load(patientsNamedBy(writes));
-    let checked = false;
     await this.change(async (held) => {
       const dropped = [...replacing, ...supersededBy(writes, held.items)];
       const kept = held.items.filter(({ key }) => !dropped.some((item) => item.key === key));
@@ -72,11 +68,16 @@ export class Outbox {
         .flatMap((item) => item.photo_ids)
         .map((id) => photos.find((photo) => photo.id === id));
       if (!files.every((file) => file !== undefined)) throw new Error('A photo was saved without its file.');
-      checked = true;
-      await Promise.all(files.map((file) => this.ports.photos.keep(file)));
+      for (const file of files) await this.ports.photos.keep(file);
       return { put, remove: dropped };
-    }).catch((error: unknown) => {
-      throw checked ? notSaved(error) : error;
+    }).catch(async (error: unknown) => {
+      // In turn, so that a second try's files are not taken for this one's leavings.
+      await this.store.update(async ({ items }) => {
+        const queued = items.flatMap((item) => item.photo_ids);
+        await this.ports.photos.release(photos.flatMap(({ id }) => (queued.includes(id) ? [] : id)));
+        return undefined;
+      });
+      throw error;
     });
   }
 
@@ -116,15 +117,23 @@ export class Outbox {
     for (const lane of this.lanes) lane.stop();
   }
 
-  /** Changes the items, lets go of the files that none needs any more, and sends what is then due. */
+  /**
+   * Changes the items, lets go of the files that none needs any more, and sends what is then due. On a full disk,
+   * cached photos make way: they can be fetched again, and new work cannot.
+   */
   private async change(decide: (held: Held) => Update | undefined | Promise<Update>): Promise<void> {
     let released: string[] = [];
-    await this.store.update(async (held) => {
-      const update = await decide(held);
-      const kept = new Set(update?.put?.flatMap((item) => item.photo_ids));
-      released = (update?.remove ?? []).flatMap((item) => item.photo_ids).filter((id) => !kept.has(id));
-      return update;
-    });
+    try {
+      await this.store.update(async (held) => {
+        const update = await decide(held);
+        const kept = new Set(update?.put?.flatMap((item) => item.photo_ids));
+        released = (update?.remove ?? []).flatMap((item) => item.photo_ids).filter((id) => !kept.has(id));
+        return update;
+      });
+    } catch (error) {
+      if (error instanceof NotSaved && (await this.ports.photos.makeRoom())) return this.change(decide);
+      throw error;
+    }
     for (const lane of this.lanes) void lane.run();
     await this.ports.photos.release(released);
   }

@@ -1,22 +1,10 @@
-import type { Claim } from './claim';
+import type { Claim } from './shared';
+import { keepAppCurrent } from './webUpdates';
 
 const LOCK = 'dermomap';
 const PARKED = 'dermomap-parked';
-/** Caching the whole app waits until the first screen has had the connection to itself. */
-const CACHE_AFTER_MS = 1_000;
 
 let claim: Promise<Claim> | undefined;
-
-/** A new version takes over only at a launch, when nothing has been typed that a reload could lose. */
-async function runWorker(workers: ServiceWorkerContainer): Promise<void> {
-  const update = (await workers.getRegistration())?.waiting;
-  if (update) {
-    workers.addEventListener('controllerchange', () => location.reload());
-    update.postMessage({ type: 'SKIP_WAITING' });
-  }
-  await new Promise((resolve) => setTimeout(resolve, CACHE_AFTER_MS));
-  await workers.register('/app/sw.js');
-}
 
 function requestClaim(onLost: () => void): Promise<Claim> {
   if (!window.isSecureContext) return Promise.resolve('insecure');
@@ -24,8 +12,7 @@ function requestClaim(onLost: () => void): Promise<Claim> {
     sessionStorage.removeItem(PARKED);
     return Promise.resolve('other_tab');
   }
-  // Without the worker the app still runs; it only cannot be reloaded offline.
-  if (!__DEV__) runWorker(navigator.serviceWorker).catch(() => undefined);
+  if (!__DEV__) keepAppCurrent();
   return new Promise((resolve) => {
     navigator.locks
       .request(LOCK, { steal: true }, () => new Promise(() => resolve('owned')))

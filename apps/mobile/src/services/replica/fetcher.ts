@@ -10,11 +10,13 @@ import {
 import { withQuery, type Api } from '../api/client';
 import { isRefused } from '../api/errors';
 import { chartOfReceipts, rosterEntryOf, type Copy, type Held } from './copies';
+import type { RecentCharts } from './recent';
 import type { HeldStore, Update } from './store';
 
 export interface FetcherPorts {
   api: Api;
   companion: boolean;
+  recent: RecentCharts;
   /** These photos are no longer the user's to see. */
   forgetPhotos(photoIds: string[]): Promise<void>;
 }
@@ -61,27 +63,11 @@ export class Fetcher {
 
   async patient(id: string): Promise<void> {
     await this.store.load([id]);
-    for (let overtaken = true; overtaken;) {
-      const unborn = this.store.held.items.some(
-        ({ write }) => write.kind === 'patient.create' && write.id === id,
-      );
-      if (unborn) return;
-      const asked = ++this.moment;
-      const before = this.store.held.copies.get(id);
-      const copy = await this.ask(id, before).catch(async (error: unknown) => {
-        if (isRefused(error) && [403, 404].includes(error.status)) await this.forget([id]);
-        throw error;
-      });
-      await this.store.update((held) => {
-        const outdated = (this.heldAsOf.get(id) ?? 0) > asked;
-        overtaken = outdated && held.copies.get(id)?.amended !== false;
-        if (outdated || !copy) return undefined;
-        this.heldAsOf.set(id, asked);
-        return withCopies(held, new Map([[id, copy]]));
-      });
-      if (!copy?.record || overtaken) continue;
-      const visible = new Set(photosOf(this.store.held.copies.get(id)));
-      await this.ports.forgetPhotos(photosOf(before).filter((photoId) => !visible.has(photoId)));
+    try {
+      await this.refresh(id);
+    } finally {
+      // Opening a chart offline counts too. If the order cannot be stored, the next opening tries again.
+      await this.clearOldest(id).catch(() => undefined);
     }
   }
 
@@ -93,8 +79,10 @@ export class Fetcher {
     let page: RosterDelta | undefined;
     do {
       page = await this.ports.api.get<RosterDelta>(withQuery('/roster', 'since', page?.sync_token ?? since));
-      if (page.reset)
+      if (page.reset) {
         for (const id of [...changed.keys(), ...this.store.held.roster.keys()]) changed.set(id, undefined);
+        if (since) await this.distrustRevisions();
+      }
       for (const entry of page.items) changed.set(entry.id, entry);
       for (const id of page.removed) changed.set(id, undefined);
     } while (page.next);
@@ -128,6 +116,55 @@ export class Fetcher {
       roster.get(id)?.thumbnail?.id ?? id,
     ]);
     await this.store.update((held) => withCopies(held, new Map(patientIds.map((id) => [id, undefined]))));
+    await this.ports.forgetPhotos(photoIds);
+  }
+
+  private async refresh(id: string): Promise<void> {
+    for (let overtaken = true; overtaken;) {
+      const unborn = this.store.held.items.some(
+        ({ write }) => write.kind === 'patient.create' && write.id === id,
+      );
+      if (unborn) return;
+      const asked = ++this.moment;
+      const before = this.store.held.copies.get(id);
+      const copy = await this.ask(id, before).catch(async (error: unknown) => {
+        if (isRefused(error) && [403, 404].includes(error.status)) await this.forget([id]);
+        throw error;
+      });
+      await this.store.update((held) => {
+        const outdated = (this.heldAsOf.get(id) ?? 0) > asked;
+        overtaken = outdated && held.copies.get(id)?.amended !== false;
+        if (outdated || !copy) return undefined;
+        this.heldAsOf.set(id, asked);
+        return withCopies(held, new Map([[id, copy]]));
+      });
+      if (!copy || overtaken) continue;
+      const visible = new Set(photosOf(this.store.held.copies.get(id)));
+      await this.ports.forgetPhotos(photosOf(before).filter((photoId) => !visible.has(photoId)));
+    }
+  }
+
+  /** A server restored from a backup counts revisions again, so one number can name two contents. */
+  private async distrustRevisions(): Promise<void> {
+    await this.store.load(await this.store.storedPatientIds());
+    await this.store.update(({ copies }) => ({
+      copies: new Map([...copies].map(([id, copy]) => [id, { ...copy, amended: true }])),
+    }));
+  }
+
+  /** Clears the charts beyond the cap, with their photos. The patients stay in the list. */
+  private async clearOldest(openedId: string): Promise<void> {
+    const oldest = await this.ports.recent.opened(openedId);
+    if (oldest.length === 0) return;
+    await this.store.load(oldest);
+    let photoIds: string[] = [];
+    await this.store.update(({ items, copies, roster }) => {
+      const idle = oldest.filter((id) => !items.some((item) => item.patient_ids.includes(id)));
+      photoIds = idle.flatMap((id) =>
+        photosOf(copies.get(id)).filter((photoId) => photoId !== roster.get(id)?.thumbnail?.id),
+      );
+      return { copies: new Map(idle.map((id) => [id, undefined])) };
+    });
     await this.ports.forgetPhotos(photoIds);
   }
 

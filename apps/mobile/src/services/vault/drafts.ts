@@ -1,5 +1,6 @@
-import { inTurn } from '../inTurn';
 import { hashOf } from '@dermomap/core';
+import { createStore } from 'zustand/vanilla';
+import { inTurn } from '../inTurn';
 import type { Vault } from './vault';
 
 interface Stored {
@@ -9,14 +10,23 @@ interface Stored {
 
 /** Unfinished input that survives closing the app. A value is JSON that may hold `Uint8Array`s. */
 export class Drafts {
+  /** How many drafts hold photos, which a sign-out would destroy. */
+  readonly withPhotos = createStore(() => 0);
   private readonly turn = inTurn();
   /** Bytes already on disk are not written again when the text beside them changes. */
   private readonly fileOf = new WeakMap<Uint8Array, string>();
 
-  constructor(
+  private constructor(
     private readonly vault: Vault,
     private readonly newId: () => string,
   ) {}
+
+  static async open(vault: Vault, newId: () => string): Promise<Drafts> {
+    const drafts = new Drafts(vault, newId);
+    const stored = await vault.entries<Stored>('');
+    drafts.withPhotos.setState(stored.filter(([, { files }]) => files.length > 0).length);
+    return drafts;
+  }
 
   read<Value>(key: string): Promise<Value | undefined> {
     return this.turn(async () => {
@@ -50,6 +60,7 @@ export class Drafts {
       await this.vault.commit({
         [row]: value === undefined ? undefined : { json, files: [...files.keys()] },
       });
+      this.withPhotos.setState((count) => count + Math.sign(files.size) - Math.sign(before.length));
       await this.vault.removeFiles(before.filter((name) => !files.has(name)));
     });
   }

@@ -10,6 +10,13 @@ const KEY_CHECK = 'key-check';
 /** The device holds data, but not the key that opens it. */
 export class KeyMissing extends Error {}
 
+/** The disk refused a write, which nearly always means that it is full. */
+export class NotSaved extends Error {}
+
+function notSaved(cause: unknown): never {
+  throw new NotSaved('This device could not save that. Free some storage, then try again.', { cause });
+}
+
 /** Encrypted JSON rows and files under a prefix. Names are not encrypted, so they hold ids only. */
 export class Vault {
   private closed = false;
@@ -71,7 +78,7 @@ export class Vault {
         ]),
       );
       this.refuseIfClosed();
-      await this.disk.commit(sealed);
+      await this.disk.commit(sealed).catch(notSaved);
     });
   }
 
@@ -88,10 +95,11 @@ export class Vault {
   async writeFile(name: string, bytes: Uint8Array): Promise<void> {
     const sealed = await this.seal(name, bytes);
     this.refuseIfClosed();
-    await this.disk.writeFile(this.prefix + name, sealed);
+    await this.disk.writeFile(this.prefix + name, sealed).catch(notSaved);
   }
 
   async removeFiles(names: readonly string[]): Promise<void> {
+    this.refuseIfClosed();
     await Promise.all(names.map((name) => this.disk.removeFile(this.prefix + name)));
   }
 
@@ -100,8 +108,9 @@ export class Vault {
     this.closed = true;
   }
 
-  erase(): Promise<void> {
-    return this.turn(() => eraseDisk(this.disk, this.prefix));
+  /** Removes every row and file, but for those whose names start with one of `kept`. */
+  erase(kept: readonly string[] = []): Promise<void> {
+    return this.turn(() => eraseDisk(this.disk, this.prefix, kept));
   }
 
   private seal(name: string, plain: Uint8Array): Promise<Uint8Array> {
@@ -114,7 +123,9 @@ export class Vault {
   }
 }
 
-export async function eraseDisk(disk: Disk, prefix = ''): Promise<void> {
-  await disk.commit((await disk.names(prefix)).map((name) => [name, undefined]));
-  await Promise.all((await disk.files(prefix)).map((name) => disk.removeFile(name)));
+export async function eraseDisk(disk: Disk, prefix = '', kept: readonly string[] = []): Promise<void> {
+  const unwanted = (name: string): boolean => !kept.some((start) => name.startsWith(prefix + start));
+  // Files go first: on a full disk, SQLite needs room even to delete.
+  await Promise.all((await disk.files(prefix)).filter(unwanted).map((name) => disk.removeFile(name)));
+  await disk.commit((await disk.names(prefix)).filter(unwanted).map((name) => [name, undefined]));
 }

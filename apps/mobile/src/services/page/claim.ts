@@ -1,1 +1,0 @@
-export type Claim = 'owned' | 'other_tab' | 'insecure';
