@@ -104,8 +104,11 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
     const { network } = phone;
     await deactivate(server.services, staff.user.id, practice.id);
     phone.network = watched;
-    await phone.device.refreshAccount().catch(() => undefined);
-    await expect.poll(() => phone.state.ended, { interval: 1, timeout: 20_000 }).toBe('deactivated');
+    // A request can join a refresh that the bad network is about to lose, so one may not be enough.
+    const ask = () => phone.device.refreshAccount().catch(() => undefined);
+    await expect
+      .poll(() => ask().then(() => phone.state.ended), { interval: 1, timeout: 20_000 })
+      .toBe('deactivated');
     await reactivate(server.services, staff.user.id, practice.id);
     phone.network = network;
   }
