@@ -8,5 +8,5 @@ export function isUniqueViolation(error: unknown): boolean {
 }
 
 export function isStorageFull(error: unknown): boolean {
-  return ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'].includes(codeOf(error) ?? '');
+  return ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'].includes(codeOf(error) ?? '');
 }

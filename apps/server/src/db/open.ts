@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { blame, type Config } from '../config';
+import { blame, SetupError, type Config } from '../config';
 import { loadKeys, wrongKey, type Keys } from '../keys';
-import { codeOf } from './errors';
+import { codeOf, isStorageFull } from './errors';
 import { migrate } from './migration';
 import { openPostgres } from './postgres';
 import type { Db } from './schema';
@@ -34,6 +34,8 @@ async function openEmbedded(config: Config): Promise<OpenDatabase> {
     await migrate(db, 'sqlite');
     return { db, keys };
   } catch (error) {
+    if (isStorageFull(error))
+      throw new SetupError(`The disk that holds ${config.dataDir} is full. Free some space, then try again.`);
     throw codeOf(error) === 'SQLITE_NOTADB' ? wrongKey(config.keyFile) : error;
   }
 }

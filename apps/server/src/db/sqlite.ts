@@ -37,6 +37,9 @@ export function openSqlite(file: string, key: Buffer): Db {
     max: 500,
     memoMethod: (source) => sqlite.prepare(source),
   });
-  const database = { prepare: (source: string) => statements.memo(source), close: () => sqlite.close() };
+  // On a full disk SQLite rolls back by itself, and a second rollback's error would hide that cause.
+  const prepare = (source: string): Database.Statement =>
+    statements.memo(source === 'rollback' && !sqlite.inTransaction ? 'select 1' : source);
+  const database = { prepare, close: () => sqlite.close() };
   return new Kysely({ dialect: new Dialect({ database }), plugins: [decoding] });
 }
