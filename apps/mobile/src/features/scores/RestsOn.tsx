@@ -13,7 +13,18 @@ import {
 } from '@dermomap/core';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Divider, Icon, Inline, Notice, Stack, Text, themedStyles, Touchable } from '@/components/ui';
+import {
+  Card,
+  Divider,
+  Icon,
+  Inline,
+  Notice,
+  Stack,
+  Text,
+  themedStyles,
+  Touchable,
+  useFontScale,
+} from '@/components/ui';
 import { radius, space } from '@/constants';
 import { Photo } from '@/features/viewer';
 import { Bar } from './Bar';
@@ -70,6 +81,7 @@ export function RestsOn(props: RestsOnProps): ReactElement {
   const { point, baselinePoint, struck } = props;
   const { definition, score } = point;
   const styles = useStyles();
+  const fontScale = useFontScale();
   const [shown, setShown] = useState<number>();
   const groups = breakdownOf(definition, score.inputs);
   const working = workingOf(definition, score.inputs);
@@ -83,7 +95,7 @@ export function RestsOn(props: RestsOnProps): ReactElement {
 
   const row = (key: string, words: ReactNode, shownPairs: ShownPair[]): ReactElement => (
     <Inline key={key} wrap>
-      <View style={styles.words}>{words}</View>
+      <View style={{ flex: 1, minWidth: 72 * fontScale }}>{words}</View>
       {shownPairs.length > 0 && (
         <Stack gap="sm">
           {shownPairs.map((pair) => (
@@ -145,7 +157,6 @@ export function RestsOn(props: RestsOnProps): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  words: { flex: 1, minWidth: 72 },
   pair: { flexDirection: 'row', gap: space.sm, borderRadius: radius.photo },
   missing: {
     width: SIDE,

@@ -8,7 +8,7 @@ import {
   type TrendPoint,
 } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { Inline, Stack, Text } from '@/components/ui';
+import { Inline, Stack, Text, useFontScale } from '@/components/ui';
 import { ResultRing } from './ResultRing';
 
 interface ScoreHeadlineProps {
@@ -22,6 +22,7 @@ interface ScoreHeadlineProps {
 /** A result in its ring, with its date, its state and its change from baseline. */
 export function ScoreHeadline({ point, baseline, withdrawn, size }: ScoreHeadlineProps): ReactElement {
   const { visit, score, definition } = point;
+  const fontScale = useFontScale();
   const change = withdrawn ? undefined : changeFromBaseline(definition, score, baseline);
   const state = [formatDate(visit.date), MARK_NAMES[markOf(visit)], score.corrected && 'Corrected'];
   const unchanged = score.result === null ? entrySummary(definition, score.inputs) : 'No baseline yet';
@@ -29,11 +30,11 @@ export function ScoreHeadline({ point, baseline, withdrawn, size }: ScoreHeadlin
     score.result !== null && !withdrawn ? 'The first signed clinic score will be the baseline' : '';
   const detail = change?.detail ?? (definition.has_total ? waiting : definition.full_name);
   return (
-    <Inline gap={14}>
+    <Inline gap={14} wrap>
       {definition.has_total && (
         <ResultRing definition={definition} result={score.result} size={size} struck={!!withdrawn} />
       )}
-      <Stack gap={2} grow>
+      <Stack gap={2} grow style={{ minWidth: 110 * fontScale }}>
         <Text variant="overline">{state.filter(Boolean).join(' · ')}</Text>
         <Text variant="heading">{withdrawn ?? change?.headline ?? unchanged}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}

@@ -1,6 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Card, Inline, Screen, Stack, useWide, type ScreenProps } from '@/components/ui';
+import {
+  Card,
+  DocumentationNote,
+  Inline,
+  Screen,
+  Stack,
+  useCramped,
+  useWide,
+  type ScreenProps,
+} from '@/components/ui';
 import { space } from '@/constants';
 
 interface FormFrameProps extends Pick<
@@ -13,14 +22,23 @@ interface FormFrameProps extends Pick<
 
 export function FormFrame({ photo, footer, children, ...screen }: FormFrameProps): ReactElement {
   const beside = useWide() && !!photo;
+  // In large text the note would leave the form little room, so it scrolls with it.
+  const cramped = useCramped();
+  const pinned = (
+    <>
+      {footer}
+      {!cramped && <DocumentationNote />}
+    </>
+  );
   const form = (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
       {children}
+      {cramped && <DocumentationNote />}
     </ScrollView>
   );
   if (!beside) {
     return (
-      <Screen {...screen} scroll={false} padded={false} footer={footer}>
+      <Screen {...screen} scroll={false} padded={false} footer={pinned}>
         <Stack grow gap={0}>
           {photo && (
             <Stack gap="sm" style={styles.above}>
@@ -40,7 +58,7 @@ export function FormFrame({ photo, footer, children, ...screen }: FormFrameProps
         </Stack>
         <Stack gap={0} style={styles.column}>
           {form}
-          <Card style={styles.result}>{footer}</Card>
+          <Card style={styles.result}>{pinned}</Card>
         </Stack>
       </Inline>
     </Screen>

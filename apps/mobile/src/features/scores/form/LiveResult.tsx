@@ -1,6 +1,6 @@
 import { changeFromBaseline, countOf, progressOf, type Baseline } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { Inline, Stack, Text } from '@/components/ui';
+import { Inline, Stack, Text, useCramped } from '@/components/ui';
 import { ResultRing } from '../ResultRing';
 import type { Answers } from './useAnswers';
 
@@ -35,14 +35,17 @@ export function LiveResult({
 }: LiveResultProps): ReactElement {
   const { definition, result } = answers;
   const [headline, detail] = wordsFor(answers, baseline, alone);
+  const growth = useCramped() && { maxFontSizeMultiplier: 1.3 };
   return (
     <Inline grow aria-live="polite" testID="live-result" style={{ minWidth: 160, minHeight: 66 }}>
       {result !== null && <ResultRing definition={definition} result={result} size={66} />}
       <Stack gap={2} grow>
-        <Text variant={result === null ? 'overline' : 'strong'} tabular>
+        <Text variant={result === null ? 'overline' : 'strong'} tabular {...growth}>
           {headline}
         </Text>
-        <Text variant="caption">{detail}</Text>
+        <Text variant="caption" {...growth}>
+          {detail}
+        </Text>
       </Stack>
     </Inline>
   );

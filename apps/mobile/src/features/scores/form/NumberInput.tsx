@@ -29,8 +29,8 @@ export function NumberInput({ item, answers, title = item.label, onSubmit }: Num
   const problem = answers.problems[item.id];
   return (
     <FieldFrame label={item.label} hideLabel error={problem}>
-      <Inline>
-        <Stack gap={0} grow>
+      <Inline wrap>
+        <Stack gap={0} grow style={{ minWidth: 96 * fontScale }}>
           <Text variant="strong">{title}</Text>
           {caption ? (
             <Text variant="caption" tabular>

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
   Button,
-  DocumentationNote,
   Field,
   goBack,
   IconButton,
@@ -188,7 +187,6 @@ export function ScoreForm({
               />
             )}
           </Inline>
-          <DocumentationNote />
         </>
       }
     >
