@@ -64,6 +64,7 @@ test('a close-up whose draft and global photo were discarded meanwhile is filed 
   await fileIntoNewDraft(phone.engine, phone.notices[0]!, randomUUID);
   await phone.wait(0);
   const chart = await clinician.chart(patient);
+  expect(chart.encounters).toMatchObject([{ date: draft.date }]);
   expect(chart.close_ups).toMatchObject([{ global_photo_id: null, upload_state: 'stored' }]);
   expect(chart.score_entries).toMatchObject([{ evidence_ids: [chart.close_ups[0].id] }]);
   expect(phone.items).toMatchObject([{ write: { id: stranded } }]);

@@ -165,6 +165,13 @@ describe('sending', () => {
     expect([phone.items, phone.files.size]).toEqual([[], 0]);
   });
 
+  test("a full device still shows the server's latest", async () => {
+    const { phone, clinician, patient, draft } = await clinicWithDraft(server);
+    await clinician.write('encounter.update', draft.id, { notes: 'Latest' });
+    phone.fill();
+    expect((await phone.open(patient.id)).chart.encounters).toMatchObject([{ notes: 'Latest' }]);
+  });
+
   test('on a full device, cached photos make way for a new one, and the app still opens', async () => {
     const { phone, clinician, patient, draft } = await clinicWithDraft(server);
     for (let count = 0; count < 12; count++)

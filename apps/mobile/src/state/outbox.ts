@@ -6,7 +6,13 @@ import { device, newId } from '@/services/device';
 import { fileIntoNewDraft } from '@/services/outbox/filing';
 import type { Item } from '@/services/outbox/items';
 import type { Setback } from '@/services/outbox/lane';
-import { noticesOf, photoWorkIn, withChartNumber, type HeldNotice } from '@/services/outbox/notices';
+import {
+  noticesOf,
+  photoWorkIn,
+  withChartNumber,
+  withoutEarlierNotes,
+  type HeldNotice,
+} from '@/services/outbox/notices';
 import type { Held } from '@/services/replica/copies';
 import { useEngine, useHeld } from './engine';
 
@@ -18,8 +24,8 @@ export function useOutboxCounts(): { waiting: number; held: number } {
   return useStore(
     store as typeof NO_WORKSPACE,
     useShallow(({ items }) => {
-      const held = items.filter((item) => item.hold).length;
-      return { waiting: items.length - held, held };
+      const { length: held } = withoutEarlierNotes(items.filter((item) => item.hold));
+      return { waiting: items.filter((item) => !item.hold).length, held };
     }),
   );
 }

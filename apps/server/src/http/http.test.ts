@@ -83,6 +83,11 @@ test.skipIf(onPostgres)(
     await sql`pragma max_page_count = 1`.execute(services.db);
     expect((await save()).body).toMatchObject({ status: 507, code: 'storage_full' });
     expect(ok(await staff.get(`/encounters/${encounter.id}`)).notes).toBe('');
+    // Here SQLite rolls the whole transaction back by itself, as it does when a commit finds no room.
+    const fact = { id: 'large', fact: notes.repeat(50) };
+    await expect(
+      services.db.transaction().execute((db) => db.insertInto('server_facts').values(fact).execute()),
+    ).rejects.toMatchObject({ code: 'SQLITE_FULL' });
     await sql`pragma max_page_count = 1000000`.execute(services.db);
     expect(ok(await save()).notes).toBe(notes);
   },

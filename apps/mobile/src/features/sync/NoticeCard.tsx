@@ -1,10 +1,10 @@
-import { chartNumberKey, parseOrRefuse, patientInput } from '@dermomap/core';
+import { chartNumberKey, formatDate, parseOrRefuse, patientInput } from '@dermomap/core';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Field, Notice, Stack, Text, useConfirm, useToast } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { addendumOf, draftWorkIn, type HeldNotice } from '@/services/outbox/notices';
+import { addendumOf, draftWorkIn, withoutEarlierNotes, type HeldNotice } from '@/services/outbox/notices';
 import { useCan } from '@/state';
 import { useHeld } from '@/state/engine';
 import type { OutboxState } from '@/state/outbox';
@@ -14,6 +14,11 @@ const WORDS: Record<HeldNotice['kind'], { title: string; message?: string }> = {
   signed: {
     title: 'The encounter was already signed',
     message: 'Your changes were discarded from it. They are kept here until you file or delete them.',
+  },
+  deleted: {
+    title: 'The record was deleted meanwhile',
+    message:
+      'What this belongs to is no longer on the server. Your work is kept here until you file or delete it.',
   },
   chart_number: {
     title: 'This chart number is already in use',
@@ -29,6 +34,7 @@ const WORDS: Record<HeldNotice['kind'], { title: string; message?: string }> = {
 /** Refused work, why it was refused, and the ways to keep it. */
 export function NoticeCard({ notice, outbox }: { notice: HeldNotice; outbox: OutboxState }): ReactElement {
   const { kind, first, items, hold } = notice;
+  const { patient_name, date } = first.subject;
   const confirm = useConfirm();
   const toast = useToast();
   const [mayAssess, mayDocument] = [useCan('assess'), useCan('document')];
@@ -41,8 +47,7 @@ export function NoticeCard({ notice, outbox }: { notice: HeldNotice; outbox: Out
   });
   const [patientId = '', encounterId = ''] = [first.patient_ids[0], first.subject.encounter_id];
   const addendum = kind === 'signed' && mayAssess ? addendumOf(notice, instruments ?? []) : '';
-  const draftable =
-    mayDocument && (kind === 'signed' || hold.code === 'not_found') && draftWorkIn(items).length > 0;
+  const draftable = mayDocument && (kind === 'signed' || kind === 'deleted') && draftWorkIn(items).length > 0;
 
   async function correct(): Promise<void> {
     const typed = parseOrRefuse(patientInput.shape.chart_no, chartNo);
@@ -70,7 +75,7 @@ export function NoticeCard({ notice, outbox }: { notice: HeldNotice; outbox: Out
     router.push(routes.encounter(patientId, await outbox.fileIntoNewDraft(notice)));
 
   return (
-    <Card overline={first.subject.patient_name}>
+    <Card overline={date ? `${patient_name} · ${formatDate(date)}` : patient_name}>
       <Stack gap="lg">
         <Stack gap="xs">
           <Text variant="heading" level={3}>
@@ -78,7 +83,7 @@ export function NoticeCard({ notice, outbox }: { notice: HeldNotice; outbox: Out
           </Text>
           <Text color="secondary">{WORDS[kind].message ?? hold.message}</Text>
         </Stack>
-        {items.map((item) => (
+        {withoutEarlierNotes(items).map((item) => (
           <ItemRow key={item.key} item={item} />
         ))}
         {kind === 'chart_number' ? (
@@ -101,7 +106,7 @@ export function NoticeCard({ notice, outbox }: { notice: HeldNotice; outbox: Out
           {addendum ? (
             <Button variant="secondary" label="Add as an addendum" {...press(fileAsAddendum)} />
           ) : null}
-          {kind === 'other' && (
+          {(kind === 'other' || kind === 'deleted') && (
             <Button
               variant="secondary"
               icon="refresh"

@@ -44,10 +44,12 @@ function subjectOf(ledger: Ledger, write: Write): Item['subject'] | undefined {
   const { table } = ruleOf(write.kind);
   const row = ledger.find(table, write.id);
   if (!row) return undefined;
+  const encounter_id = 'encounter_id' in row ? row.encounter_id : table === 'encounters' ? row.id : undefined;
   return {
     row,
     patient_name: ledger.find('patients', 'patient_id' in row ? row.patient_id : row.id)?.display_name ?? '',
-    encounter_id: 'encounter_id' in row ? row.encounter_id : table === 'encounters' ? row.id : undefined,
+    encounter_id,
+    date: ledger.find('encounters', encounter_id ?? '')?.date,
     site: 'site_id' in row ? ledger.find('sites', row.site_id) : undefined,
   };
 }

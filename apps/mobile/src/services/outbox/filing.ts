@@ -154,7 +154,7 @@ export async function fileIntoNewDraft(
   const date = chart.encounters.find(({ id }) => id === first.subject.encounter_id)?.date;
   const work = draftWorkIn(items);
   const draft = new NewDraft(engine, chart, work, newId);
-  await draft.build(date ?? calendarDateOf(new Date(first.queued_at)));
+  await draft.build(date ?? first.subject.date ?? calendarDateOf(new Date(first.queued_at)));
   if (draft.stranded.length === work.length)
     throw new Error('The photo that this belongs to has been deleted from the record.');
   // An addendum belongs to the signed encounter, so it stays in the notice.

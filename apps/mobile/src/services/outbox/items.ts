@@ -22,7 +22,7 @@ export interface Item {
   /** The photos whose bytes the device keeps for it. */
   photo_ids: string[];
   /** What it was about when it was queued, so that it can be named and filed whatever happens to the chart. */
-  subject: { patient_name: string; encounter_id?: string; row?: Rows[Table]; site?: Site };
+  subject: { patient_name: string; encounter_id?: string; date?: string; row?: Rows[Table]; site?: Site };
   /** Set once it is refused. It is then kept, unsent, until the user decides. */
   hold?: Hold;
 }

@@ -5,7 +5,7 @@ import { awaitsChartNumber, type Hold, type Item } from './items';
 /** Refused work that has one cause, and so one remedy. */
 export interface HeldNotice {
   id: string;
-  kind: 'signed' | 'chart_number' | 'review' | 'other';
+  kind: 'signed' | 'deleted' | 'chart_number' | 'review' | 'other';
   hold: Hold;
   first: Item;
   items: Item[];
@@ -22,6 +22,7 @@ const DRAFT_TABLES: Table[] = [
 function kindOf(item: Item): HeldNotice['kind'] {
   if (awaitsChartNumber(item)) return 'chart_number';
   if (item.hold?.code === 'changed_since_review') return 'review';
+  if (item.hold?.code === 'not_found') return 'deleted';
   return item.hold?.code === 'encounter_signed' ? 'signed' : 'other';
 }
 
@@ -40,6 +41,13 @@ export function noticesOf(all: readonly Item[]): HeldNotice[] {
   });
 }
 
+/** Notes are saved at each pause in typing, and the last version stands for them all. */
+export function withoutEarlierNotes(items: readonly Item[]): Item[] {
+  const isNotes = ({ write }: Item): boolean => write.kind === 'encounter.update' && 'notes' in write.body;
+  const last = new Map(items.filter(isNotes).map((item) => [item.write.id, item]));
+  return items.filter((item) => !isNotes(item) || last.get(item.write.id) === item);
+}
+
 /** The last held change to each row of a draft, leaving out rows that the user went on to delete. */
 export function draftWorkIn(items: readonly Item[]): Item[] {
   const latest = new Map<string, Item>();
@@ -53,8 +61,9 @@ export function draftWorkIn(items: readonly Item[]): Item[] {
   return [...latest.values()];
 }
 
-/** The held text, scores and measurements, as the text of an addendum. Photos cannot go in one. */
+/** The held text, scores and measurements, as the text of an addendum. Empty once only photo work is left. */
 export function addendumOf({ items }: HeldNotice, definitions: readonly Definition[]): string {
+  if (photoWorkIn(items).length === items.length) return '';
   const addenda = items.filter(({ write }) => write.kind === 'addendum.create');
   return [...draftWorkIn(items), ...addenda]
     .flatMap((item) => {

@@ -88,7 +88,7 @@ export class Fetcher {
     } while (page.next);
 
     const { sync_token } = page;
-    await this.store.update((held) => {
+    await this.store.receive((held) => {
       if (held.rosterToken !== since) changed.clear();
       if (held.rosterToken !== since || (changed.size === 0 && sync_token === since)) return undefined;
       const overtaken = [...changed.keys()].filter((id) => (this.amendedAt.get(id) ?? 0) > asked);
@@ -102,7 +102,7 @@ export class Fetcher {
 
   async instruments(): Promise<void> {
     const instruments = await this.ports.api.all<Instrument>('/instruments');
-    await this.store.update((held) =>
+    await this.store.receive((held) =>
       JSON.stringify(held.instruments) === JSON.stringify(instruments) ? undefined : { instruments },
     );
   }
@@ -131,7 +131,7 @@ export class Fetcher {
         if (isRefused(error) && [403, 404].includes(error.status)) await this.forget([id]);
         throw error;
       });
-      await this.store.update((held) => {
+      await this.store.receive((held) => {
         const outdated = (this.heldAsOf.get(id) ?? 0) > asked;
         overtaken = outdated && held.copies.get(id)?.amended !== false;
         if (outdated || !copy) return undefined;

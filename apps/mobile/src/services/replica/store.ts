@@ -2,7 +2,7 @@ import { sortedBy, type Actor, type Instrument, type RosterEntry } from '@dermom
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { inTurn } from '../inTurn';
 import type { Item } from '../outbox/items';
-import type { Changes, Vault } from '../vault/vault';
+import { NotSaved, type Changes, type Vault } from '../vault/vault';
 import type { Copy, Held } from './copies';
 
 /** A change to what is held. In its maps, an undefined value removes the entry. */
@@ -113,12 +113,25 @@ export class HeldStore {
 
   /** Decides a change from what is held, with no other change in between. If storing fails, nothing changes. */
   update(decide: (held: Held) => Update | undefined | Promise<Update | undefined>): Promise<void> {
+    return this.turn(async () => this.save(await decide(this.held)));
+  }
+
+  /** As `update`, for what came from the server: a full device still shows it, until the app is closed. */
+  receive(decide: (held: Held) => Update | undefined): Promise<void> {
     return this.turn(async () => {
-      const update = await decide(this.held);
-      if (!update) return;
-      const after = applied(this.held, update);
-      await this.vault.commit(rowsOf(update, after));
-      this.state.setState({ ...after, actor: this.held.actor });
+      const update = decide(this.held);
+      await this.save(update).catch((error: unknown) => {
+        if (!(error instanceof NotSaved)) throw error;
+        // With the old token, the list's changes come again until they are stored.
+        this.state.setState(applied(this.held, { ...update, rosterToken: undefined }));
+      });
     });
+  }
+
+  private async save(update: Update | undefined): Promise<void> {
+    if (!update) return;
+    const after = applied(this.held, update);
+    await this.vault.commit(rowsOf(update, after));
+    this.state.setState({ ...after, actor: this.held.actor });
   }
 }
