@@ -31,6 +31,7 @@ export * from './instruments/trend';
 export * from './views/baseline';
 export * from './views/companion';
 export * from './views/compare';
+export * from './views/density';
 export * from './views/digest';
 export * from './views/homePhotos';
 export * from './views/map';

@@ -5,6 +5,7 @@ import {
   densityInput,
   matchesSearch,
   patientInput,
+  practiceInput,
   readNumber,
   retryDelayMs,
   searchTerms,
@@ -61,6 +62,18 @@ describe('a number typed with its unit', () => {
 
   it.each(['92/mm²', '92%', '90-95', '/cm2'])('density %j is refused by name', (hairs_per_cm2) =>
     expect(() => densityInput.parse({ hairs_per_cm2 })).toThrow('Hairs per cm² must be a number'),
+  );
+});
+
+describe('a retention period', () => {
+  const { retention_days } = practiceInput.shape;
+
+  it.each(['3650', '3,650', '3.650', ' 3650 Days'])('%j is ten years, never three days', (typed) =>
+    expect(retention_days.parse(typed)).toBe(3650),
+  );
+
+  it.each(['7 years', '1.5', '0'])('%j is refused, naming the unit', (typed) =>
+    expect(() => retention_days.parse(typed)).toThrow('Retention in days must be'),
   );
 });
 

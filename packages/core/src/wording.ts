@@ -5,3 +5,13 @@ export const NO_PRACTICE_MESSAGE = 'Ask your practice admin for an invitation';
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
+
+/** A date or a measure that a line never breaks within. */
+export function unbroken(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
+/** Short facts parted by dots. A line breaks only between them. */
+export function factLine(facts: readonly (string | false | null | undefined)[]): string {
+  return facts.flatMap((fact) => (fact ? unbroken(fact) : [])).join(' · ');
+}

@@ -81,14 +81,14 @@ export const practiceInput = z.object({
   name: line('Practice name', LIMITS.shortText),
   phone: freeText('Phone', 40).trim(),
   billing_contact: line('Billing contact', 254),
-  seat_count: requiredNumber({ label: 'Seats', min: 1, max: 10_000, unit: ['seats', 'seat'] }).refine(
-    Number.isInteger,
-    'Seats must be a whole number.',
-  ),
-  retention_days: optionalNumber({ label: 'Retention', min: 1, max: 36_500, unit: ['days', 'day'] }).refine(
-    (days) => days === null || Number.isInteger(days),
-    'Retention must be a whole number of days.',
-  ),
+  seat_count: requiredNumber({ label: 'Seats', min: 1, max: 10_000, unit: ['seats', 'seat'], whole: true }),
+  retention_days: optionalNumber({
+    label: 'Retention in days',
+    min: 1,
+    max: 36_500,
+    unit: ['days', 'day'],
+    whole: true,
+  }),
 });
 
 /** A practice and its first user, who is admin, clinician and clinical lead. */

@@ -47,6 +47,15 @@ test('two merged sites of one encounter keep a pin each, count once, and are com
   expect(imageOf(visitsOf(c.chart())[1], sites[0].id).id).toBe(twins[1].id);
 });
 
+test('merged sites leave no empty site behind when their draft is discarded', () => {
+  const c = clinic();
+  const photo = c.photo(c.encounter());
+  const [kept, merged] = ['A', 'B'].map((label) => c.closeUp(photo, c.site(label)).site_id);
+  c.write('site.merge', merged, { into_id: kept });
+  c.write('encounter.discard', photo.encounter_id);
+  expect(c.chart().sites).toEqual([]);
+});
+
 test('a close-up whose file was refused is set aside, and its site is due again', () => {
   const { c, second, sites, photo } = followUp();
   const closeUp = c.closeUp(photo, sites[0]);

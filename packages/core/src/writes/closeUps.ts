@@ -21,10 +21,13 @@ const pinInput = z.object({
 
 export const closeUpDetailsInput = z
   .object({
-    magnification: optionalNumber({ label: 'Magnification', min: 1, max: 1000, unit: ['x', '×'] }).refine(
-      (power) => power === null || Number.isInteger(power),
-      'Magnification must be a whole number.',
-    ),
+    magnification: optionalNumber({
+      label: 'Magnification',
+      min: 1,
+      max: 1000,
+      unit: ['x', '×'],
+      whole: true,
+    }),
     device_note: freeText('Device note', LIMITS.shortText).trim(),
   })
   .partial();

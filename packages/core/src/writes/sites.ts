@@ -21,7 +21,10 @@ export function removeSiteIfUnused(ledger: Ledger, siteId: string): void {
   const used =
     ledger.where('close_ups', (closeUp) => closeUp.site_id === siteId).length > 0 ||
     ledger.where('sites', (site) => site.merged_into === siteId).length > 0;
-  if (!used) ledger.remove('sites', siteId);
+  const site = ledger.find('sites', siteId);
+  if (used || !site) return;
+  ledger.remove('sites', siteId);
+  if (site.merged_into) removeSiteIfUnused(ledger, site.merged_into);
 }
 
 export const siteWrites = {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Button, messageOf, Row, Screen, Text, useToast } from '@/components/ui';
 import { routes } from '@/constants';
 import { birthAndChart } from '@/features/patients';
-import { useApi } from '@/state';
+import { ApiError, useApi } from '@/state';
 import { usePractice } from './queries';
 import { SearchedList } from './SearchedList';
 
@@ -22,8 +22,8 @@ function DeletedPatient({
   const restore = useMutation({
     mutationFn: () => api.send({ kind: 'patient.restore', id, body: {} }),
     onSuccess: () => toast('Patient restored'),
-    onError: (error) => toast(messageOf(error), { tone: 'error' }),
   });
+  const numberTaken = restore.error instanceof ApiError && restore.error.code === 'chart_no_taken';
   return (
     <Row
       title={display_name}
@@ -45,6 +45,12 @@ function DeletedPatient({
           {retentionDays
             ? `, purged from ${formatDate(addDays(deleted_at, retentionDays).toISOString())}`
             : ''}
+        </Text>
+      )}
+      {restore.error && (
+        <Text variant="caption" color="error" role="alert">
+          {messageOf(restore.error)}
+          {numberTaken && ' Give that patient another number, then restore this one.'}
         </Text>
       )}
     </Row>

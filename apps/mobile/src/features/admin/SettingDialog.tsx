@@ -44,7 +44,7 @@ export const SETTINGS: Record<SettingName, FieldProps & { icon: IconName }> = {
     icon: 'hourglass-outline',
     inputMode: 'numeric',
     unit: 'days',
-    hint: 'How long a deleted patient can be restored. Leave it blank to never purge.',
+    hint: 'How long a deleted patient can be restored. Ten years is 3650. Leave it blank to never purge.',
   },
 };
 

@@ -31,7 +31,12 @@ export function AngleSteps({ current, taken, onChoose }: AngleStepsProps): React
           style={[styles.step, angle === current && styles.current]}
         >
           <View style={[styles.bar, taken(angle) && styles.taken]} />
-          <Text variant="tag" color={angle === current ? 'text' : 'secondary'} align="center">
+          <Text
+            variant="tag"
+            maxFontSizeMultiplier={1.3}
+            color={angle === current ? 'text' : 'secondary'}
+            align="center"
+          >
             {SHORT_NAMES[angle] ?? ANGLES[angle].label}
           </Text>
         </Touchable>

@@ -1,4 +1,4 @@
-import { shotsOf, type CloseUp, type Site } from '@dermomap/core';
+import { densityOf, shotsOf, type CloseUp, type Site } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { goBack, Row, RowGroup, useConfirm, useToast } from '@/components/ui';
@@ -7,7 +7,6 @@ import { useRestingWords } from '@/features/capture';
 import type { OpenEncounter } from '@/features/encounter/EncounterGate';
 import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { useCan } from '@/state';
-import { densityOf } from './DensityCard';
 import { EditDetailsDialog } from './EditDetailsDialog';
 
 /** Edits stay in the list once the encounter is signed, switched off, so that it is plain why nothing moves. */

@@ -11,7 +11,19 @@ import {
 } from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Badge, Card, Inline, Notice, Row, RowGroup, Section, Stack, Text, useWide } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  Inline,
+  Notice,
+  Row,
+  RowGroup,
+  Section,
+  Stack,
+  Text,
+  useFontScale,
+  useWide,
+} from '@/components/ui';
 import { routes } from '@/constants';
 import { useRestingWords } from '@/features/capture';
 import { DeadEnd } from '@/features/encounter/DeadEnd';
@@ -23,7 +35,7 @@ import { DensityCard } from './DensityCard';
 
 function Fact({ name, value }: { name: string; value: string }): ReactElement {
   return (
-    <Stack gap={0} style={{ flexGrow: 1, flexBasis: 130 }}>
+    <Stack gap={0} style={{ flexGrow: 1, flexBasis: 110 * useFontScale() }}>
       <Text variant="caption">{name}</Text>
       <Text>{value}</Text>
     </Stack>

@@ -1,8 +1,8 @@
-import { densityInput, type Chart, type DensityEntry } from '@dermomap/core';
+import { densityInput, densityOf, type Chart, type DensityEntry } from '@dermomap/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -13,6 +13,7 @@ import {
   Notice,
   Stack,
   Text,
+  useFontScale,
   useLeaveGuard,
   useToast,
 } from '@/components/ui';
@@ -24,9 +25,8 @@ const MEASURES = [
   { name: 'thin_pct', label: 'Thin hairs', unit: '%' },
 ] as const;
 
-export function densityOf(chart: Chart, closeUpId: string): DensityEntry | undefined {
-  return chart.density_entries.find((entry) => entry.closeup_id === closeUpId && !entry.superseded);
-}
+/** The first takes a line, and the other two share one where their labels fit. */
+const FIELD_WIDTHS = { hairs_per_cm2: 600, fu_per_cm2: 165, thin_pct: 90 };
 
 function DensityForm({
   closeUpId,
@@ -37,6 +37,7 @@ function DensityForm({
 }): ReactElement {
   const { submit } = useWrite();
   const toast = useToast();
+  const fontScale = useFontScale();
   const mayDelete = useCan('curate');
   const text = (value: number | null | undefined): string => String(value ?? '');
   const form = useForm({
@@ -76,8 +77,11 @@ function DensityForm({
   return (
     <>
       <Inline align="flex-start" wrap>
-        {MEASURES.map((measure, index) => (
-          <View key={measure.name} style={index === 0 ? styles.whole : styles.half}>
+        {MEASURES.map((measure) => (
+          <View
+            key={measure.name}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: FIELD_WIDTHS[measure.name] * fontScale }}
+          >
             <FormField
               {...measure}
               control={form.control}
@@ -111,6 +115,7 @@ export function DensityCard({
   editable: boolean;
 }): ReactElement {
   const entry = densityOf(chart, closeUpId);
+  const fontScale = useFontScale();
   return (
     <Card overline="Hair density">
       {editable && <DensityForm closeUpId={closeUpId} entry={entry} />}
@@ -118,7 +123,7 @@ export function DensityCard({
       {!editable && entry && (
         <Inline align="flex-start" wrap>
           {MEASURES.map(({ name, label, unit }) => (
-            <Stack key={name} gap={0} style={styles.figure}>
+            <Stack key={name} gap={0} style={{ flexGrow: 1, flexBasis: 84 * fontScale }}>
               <Text variant="title" tabular>
                 {entry[name] === null ? '–' : `${entry[name]}${unit}`}
               </Text>
@@ -131,9 +136,3 @@ export function DensityCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  whole: { width: '100%' },
-  half: { flexGrow: 1, minWidth: 100, flexBasis: 'auto', maxWidth: '100%' },
-  figure: { flexGrow: 1, flexBasis: 84 },
-});

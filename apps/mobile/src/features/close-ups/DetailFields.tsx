@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { FormField, Inline, selectOnFocus } from '@/components/ui';
+import { FormField, Inline, selectOnFocus, useFontScale } from '@/components/ui';
 
 const detailsInput = closeUpDetailsInput.extend({ label: siteLabelInput });
 
@@ -25,11 +25,12 @@ interface DetailFieldsProps {
 }
 
 export function DetailFields({ form: { control }, withLabel, lastPower }: DetailFieldsProps): ReactElement {
+  const fontScale = useFontScale();
   return (
     <>
       {withLabel && <FormField control={control} name="label" label="Site label" {...selectOnFocus} />}
       <Inline align="flex-start" wrap>
-        <View style={{ flexGrow: 1, flexBasis: 110 }}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale }}>
           <FormField
             control={control}
             name="magnification"
@@ -38,7 +39,7 @@ export function DetailFields({ form: { control }, withLabel, lastPower }: Detail
             hint={lastPower ? `Last time ${lastPower}×` : undefined}
           />
         </View>
-        <View style={{ flexGrow: 3, flexBasis: 150 }}>
+        <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: 150 * fontScale }}>
           <FormField control={control} name="device_note" label="Device note" />
         </View>
       </Inline>

@@ -1,3 +1,2 @@
 export { CloseUpScreen } from './CloseUpScreen';
-export { densityOf } from './DensityCard';
 export { NewCloseUpScreen } from './NewCloseUpScreen';

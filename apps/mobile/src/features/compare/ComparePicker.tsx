@@ -36,7 +36,7 @@ export function ComparePicker({
         />
       </View>
       <View style={styles.visits}>
-        <FieldFrame label="Encounters">
+        <FieldFrame label={`Encounters · ${chosenIds.length} of ${visits.length} chosen`}>
           <ScrollView
             ref={row}
             onContentSizeChange={() => row.current?.scrollToEnd({ animated: false })}

@@ -1,7 +1,15 @@
-import { entrySummary, findVersion, imageOf, type Chart, type Definition, type Visit } from '@dermomap/core';
+import {
+  densityOf,
+  entrySummary,
+  factLine,
+  findVersion,
+  imageOf,
+  type Chart,
+  type Definition,
+  type Visit,
+} from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Stack, Text } from '@/components/ui';
-import { densityOf } from '@/features/close-ups';
 
 interface VisitFiguresProps {
   chart: Chart;
@@ -15,16 +23,16 @@ export function VisitFigures({ chart, visit, subjectKey, definitions }: VisitFig
   const image = imageOf(visit, subjectKey);
   const power = image && 'magnification' in image && image.magnification;
   const density = image && densityOf(chart, image.id);
-  const notes = [
+  const notes = factLine([
     visit.source === 'patient' ? 'Home photos' : visit.state === 'draft' && 'Draft',
-    power && `${power}×`,
+    power ? `${power}×` : undefined,
     density && `${density.hairs_per_cm2} hairs/cm²`,
-  ].filter(Boolean);
+  ]);
   return (
     <Stack gap={2}>
-      {notes.length > 0 && (
+      {notes !== '' && (
         <Text variant="caption" align="center" tabular>
-          {notes.join(' · ')}
+          {notes}
         </Text>
       )}
       {visit.scores.map(({ id, instrument_code, instrument_version, inputs }) => {

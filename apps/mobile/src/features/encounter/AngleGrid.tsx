@@ -12,11 +12,25 @@ import {
 } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Badge, Icon, Inline, Section, Text, themedStyles, Touchable } from '@/components/ui';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  Badge,
+  Icon,
+  Inline,
+  Section,
+  Text,
+  themedStyles,
+  Touchable,
+  useCramped,
+  useFontScale,
+  useWide,
+} from '@/components/ui';
 import { radius, routes, space } from '@/constants';
 import { Photo } from '@/features/viewer';
 import type { OpenEncounter } from './EncounterGate';
+
+/** Below this width, the word "sites" would take a second line over the photo. */
+const NARROW_BELOW = 360;
 
 function Slot({
   chart,
@@ -38,21 +52,22 @@ function Slot({
   const all = countSites(pins);
   const captured = countSites(pins.filter((pin) => pin.state !== 'hollow'));
   const sites = all === 0 ? '' : `${captured < all ? `${captured} of ` : ''}${countOf(all, 'site')}`;
+  const narrow = useWindowDimensions().width / useFontScale() < NARROW_BELOW;
   const route = hasMap ? routes.map : routes.capture;
   return (
-    <Touchable
-      aria-label={
-        hasMap
-          ? `Open ${label} photo${sites && `, ${sites}`}`
-          : editable
-            ? `Capture ${label}`
-            : `${label}, no photo`
-      }
-      disabled={!hasMap && !editable}
-      onPress={() => router.push(route(chart.patient.id, encounter.id, angle))}
-      style={styles.slot}
-    >
-      <View>
+    <View style={styles.place}>
+      <Touchable
+        aria-label={
+          hasMap
+            ? `Open ${label} photo${sites && `, ${sites}`}`
+            : editable
+              ? `Capture ${label}`
+              : `${label}, no photo`
+        }
+        disabled={!hasMap && !editable}
+        onPress={() => router.push(route(chart.patient.id, encounter.id, angle))}
+        style={styles.slot}
+      >
         {photo ? (
           <Photo photo={photo} fit="cover" />
         ) : (
@@ -60,12 +75,16 @@ function Slot({
             <Icon name={editable ? 'camera-outline' : 'remove'} size={26} color="accent" />
           </View>
         )}
-        {sites !== '' && <Badge tone="photo" label={sites} style={styles.sites} />}
-      </View>
-      <Text variant="caption" align="center" struck={photo && idsInError(chart).has(photo.id)}>
-        {label}
-      </Text>
-    </Touchable>
+        <Text variant="caption" align="center" struck={photo && idsInError(chart).has(photo.id)}>
+          {label}
+        </Text>
+      </Touchable>
+      {sites !== '' && (
+        <View aria-hidden style={styles.sites}>
+          <Badge tone="photo" label={narrow ? `${captured} of ${all}` : sites} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -73,6 +92,11 @@ export function AngleGrid(open: OpenEncounter): ReactElement {
   const { chart, encounter } = open;
   const pins = useMemo(() => pinsOf(chart, encounter.id), [chart, encounter.id]);
   const taken = ANGLE_CODES.filter((angle) => shotsOf(chart, encounter.id, angle).length > 0).length;
+  const cramped = useCramped();
+  const across = useWide() ? 6 : cramped ? 2 : 3;
+  const rows = Array.from({ length: 6 / across }, (_, at) =>
+    ANGLE_CODES.slice(at * across, (at + 1) * across),
+  );
   const due = pins.filter((pin) => pin.state === 'hollow').length;
   return (
     <Section
@@ -80,7 +104,7 @@ export function AngleGrid(open: OpenEncounter): ReactElement {
       aside={`${taken} of 6 angles${due > 0 ? ` · ${countOf(due, 'site')} due` : ''}`}
       style={{ marginVertical: 0 }}
     >
-      {[ANGLE_CODES.slice(0, 3), ANGLE_CODES.slice(3)].map((row) => (
+      {rows.map((row) => (
         <Inline key={row[0]} gap="sm" align="flex-start">
           {row.map((angle) => (
             <Slot key={angle} {...open} angle={angle} pins={pins.filter((pin) => pin.angle_code === angle)} />
@@ -92,7 +116,8 @@ export function AngleGrid(open: OpenEncounter): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  slot: { flex: 1, gap: 6, borderRadius: radius.photo },
+  place: { flex: 1 },
+  slot: { gap: 6, borderRadius: radius.photo },
   empty: {
     aspectRatio: 1,
     alignItems: 'center',
@@ -102,5 +127,5 @@ const useStyles = themedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  sites: { position: 'absolute', left: space.xs, top: space.xs },
+  sites: { position: 'absolute', left: space.xs, top: space.xs, pointerEvents: 'none' },
 }));

@@ -1,5 +1,4 @@
 import {
-  ANGLES,
   blankItems,
   countOf,
   entrySummary,
@@ -28,9 +27,9 @@ import {
 import { routes } from '@/constants';
 import { patientLine } from '@/features/patients';
 import { useUnsavedScores } from '@/features/scores';
-import { Photo } from '@/features/viewer';
 import { useCan, useInstruments, useWrite } from '@/state';
 import { EncounterGate, type OpenEncounter } from './EncounterGate';
+import { SignedPhotos } from './SignedPhotos';
 
 function SignReview({ chart, encounter: { id, date, notes, state } }: OpenEncounter): ReactElement {
   const patientId = chart.patient.id;
@@ -125,19 +124,7 @@ function SignReview({ chart, encounter: { id, date, notes, state } }: OpenEncoun
         title="What you are signing"
         description="Signing locks the encounter. After that, only an addendum can add to it."
       >
-        <Card
-          overline="Photos"
-          aside={`${countOf(visit?.photos.length ?? 0, 'angle')} · ${countOf(visit?.close_ups.length ?? 0, 'close-up')}`}
-        >
-          <Inline gap="sm" wrap>
-            {visit?.photos.map((photo) => (
-              <Photo key={photo.id} photo={photo} side={92} label={ANGLES[photo.angle_code].label} />
-            ))}
-            {visit?.close_ups.map((photo) => (
-              <Photo key={photo.id} photo={photo} side={92} label={photo.site_label} />
-            ))}
-          </Inline>
-        </Card>
+        {visit && <SignedPhotos chart={chart} visit={visit} />}
         {scores.length > 0 && (
           <RowGroup>
             {scores.map(({ definition, inputs, evidence }) => (

@@ -1,6 +1,6 @@
-import { ANGLES, countOf, formatDate, idsInError, shotsOf } from '@dermomap/core';
+import { ANGLES, countOf, formatDate, idsInError, shotsOf, unbroken } from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Badge, Button, EmptyState, goBack, IconButton, Inline, Notice, Stack, Text } from '@/components/ui';
 import { routes } from '@/constants';
 import { AngleGate, type AtAngle } from '@/features/capture';
@@ -12,9 +12,9 @@ import { PinList } from './PinList';
 import { SameSiteDialog } from './SameSiteDialog';
 import { usePinning } from './usePinning';
 
-function AngleMapView(place: AtAngle): ReactElement {
+/** Memoised: every navigation renders the route again, and 40 rows would hold up the close-up that opens. */
+const AngleMapView = memo(function AngleMapView({ move, ...place }: AtAngle & { move: string | undefined }) {
   const { chart, encounter, angle, editable } = place;
-  const { move } = useLocalSearchParams<{ move?: string }>();
   const zoom = useZoom();
   const [menuOpen, setMenuOpen] = useState(false);
   const [photo] = shotsOf(chart, encounter.id, angle);
@@ -51,7 +51,7 @@ function AngleMapView(place: AtAngle): ReactElement {
 
   return (
     <PhotoAndPanel
-      title={`${label} · ${formatDate(encounter.date)}`}
+      title={`${label} · ${unbroken(formatDate(encounter.date))}`}
       subtitle={patientLine(chart.patient)}
       back={routes.encounter(patientId, encounter.id)}
       action={
@@ -166,8 +166,9 @@ function AngleMapView(place: AtAngle): ReactElement {
       {photo && menuOpen && <PhotoMenu {...place} photo={photo} onClose={() => setMenuOpen(false)} />}
     </PhotoAndPanel>
   );
-}
+});
 
 export function MapScreen(): ReactElement {
-  return <AngleGate>{(place) => <AngleMapView key={place.angle} {...place} />}</AngleGate>;
+  const { move } = useLocalSearchParams<{ move?: string }>();
+  return <AngleGate>{(place) => <AngleMapView key={place.angle} {...place} move={move} />}</AngleGate>;
 }

@@ -1,4 +1,4 @@
-import { ANGLES, formatInstant, restingOn, shotsOf, type GlobalPhoto } from '@dermomap/core';
+import { ANGLES, formatInstant, shotsOf, type GlobalPhoto } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button, Dialog, messageOf, Notice, Row, RowGroup, useToast } from '@/components/ui';
@@ -27,7 +27,6 @@ export function PhotoMenu(props: PhotoMenuProps): ReactElement {
   const { describe } = useRestingWords(chart);
   const { label } = ANGLES[angle];
   const earlier = shotsOf(chart, encounter.id, angle).slice(1);
-  const { pins, scores } = restingOn(chart, photo.id);
   const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
   const cancel = <Button variant="quiet" label="Cancel" onPress={onClose} />;
 
@@ -65,10 +64,11 @@ export function PhotoMenu(props: PhotoMenuProps): ReactElement {
         <Dialog
           title={`Retake the ${label} photo?`}
           message={sentences(
-            describe(photo.id),
-            'It is kept as an earlier shot.',
-            pins.length > 0 && 'The close-ups stay, and their pins need placing on the new photo.',
-            scores.length > 0 && 'The scores keep this one as their evidence.',
+            'This one is kept as an earlier shot.',
+            describe(photo.id, {
+              pins: 'The close-ups stay, and their pins need placing on the new photo.',
+              scores: 'The scores keep this one as their evidence.',
+            }),
           )}
           onClose={onClose}
           actions={
@@ -87,9 +87,10 @@ export function PhotoMenu(props: PhotoMenuProps): ReactElement {
         <Dialog
           title={`Delete the ${label} photo?`}
           message={sentences(
-            describe(photo.id),
-            pins.length > 0 && 'The close-ups are kept, and their pins need placing again.',
-            scores.length > 0 && 'The scores keep their values and lose this photo.',
+            describe(photo.id, {
+              pins: 'The close-ups are kept, and their pins need placing again.',
+              scores: 'The scores keep their values and lose this photo.',
+            }),
             earlier.length > 0 && 'The shot before it takes its place.',
             'This cannot be undone.',
           )}

@@ -68,14 +68,14 @@ const replaces = (angle: AngleCode): string =>
 export function RefileToAngle({ chart, encounter, angle, photo, onClose }: PhotoMenuProps): ReactElement {
   const [target, setTarget] = useState<AngleCode>();
   const toast = useToast();
-  const resting = useRestingWords(chart).describe(photo.id);
+  const resting = useRestingWords(chart).describe(photo.id, {
+    pins: 'Pins move with it, as new sites.',
+    scores: 'Scores keep it, but no longer for a single item.',
+  });
   return (
     <RefileDialog
       title="Refile to another angle"
-      message={
-        resting &&
-        `${resting} Pins move with it, as new sites. Scores keep it, but no longer for a single item.`
-      }
+      message={resting}
       writes={target && (() => [{ kind: 'global_photo.refile', id: photo.id, body: { angle_code: target } }])}
       onMoved={() => {
         if (!target) return;
@@ -109,7 +109,11 @@ function ToChosenPatient({
   const { chart, encounter, angle, photo, onClose } = menu;
   const toast = useToast();
   const { chart: theirs, error } = useChart(target.id);
-  const resting = useRestingWords(chart).describe(photo.id, true);
+  const resting = useRestingWords(chart).describe(photo.id, {
+    withPins: true,
+    pins: 'Pins and their close-ups move with it.',
+    scores: 'Scores stay here and lose these photos.',
+  });
   const draft = inDateOrder(theirs?.encounters ?? [])
     .filter(({ state, source, date }) => state === 'draft' && source === 'clinic' && date === encounter.date)
     .at(-1);
@@ -125,9 +129,7 @@ function ToChosenPatient({
   return (
     <RefileDialog
       title="Refile to another patient"
-      message={
-        resting && `${resting} Pins and their close-ups move with it. Scores stay here and lose these photos.`
-      }
+      message={resting}
       writes={theirs && writes}
       onMoved={() => toast(`Moved to ${target.display_name}`)}
       onClose={onClose}

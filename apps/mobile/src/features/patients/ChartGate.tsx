@@ -10,13 +10,27 @@ interface ChartGateProps {
   children: (chart: Chart, state: ChartState) => ReactNode;
 }
 
+/** Apart from the gate, so that going to another screen does not render this one again. */
+function LiveWhileInFront({ patientId }: { patientId: string }): null {
+  useChart(patientId, { live: useIsFocused() });
+  return null;
+}
+
 /** Holds a screen back until the patient's chart is here, and keeps it current while the screen is in front. */
 export function ChartGate({ patientId, children }: ChartGateProps): ReactElement {
-  const state = useChart(patientId, { live: useIsFocused() });
+  const state = useChart(patientId);
+  const live = <LiveWhileInFront patientId={patientId} />;
   // Keyed, so that nothing typed or chosen for one patient lingers for the next.
-  if (state.chart) return <Fragment key={patientId}>{children(state.chart, state)}</Fragment>;
+  if (state.chart)
+    return (
+      <Fragment key={patientId}>
+        {live}
+        {children(state.chart, state)}
+      </Fragment>
+    );
   return (
     <Screen title="Patient" back={routes.patients()}>
+      {live}
       {state.loading && <Skeleton rows={4} />}
       {state.error && <ErrorState error={state.error} onRetry={state.refetch} />}
       {state.notFound && (

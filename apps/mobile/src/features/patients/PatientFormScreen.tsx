@@ -120,6 +120,7 @@ function PatientForm({ patient }: { patient?: Patient }): ReactElement {
         name="chart_no"
         label="Chart number"
         autoCapitalize="characters"
+        onSubmitEditing={() => void save()}
         autoCorrect={false}
         autoComplete="off"
       />
@@ -130,6 +131,7 @@ function PatientForm({ patient }: { patient?: Patient }): ReactElement {
           label="Companion invite e-mail"
           hint="Optional. The patient gets an invitation to follow their record."
           inputMode="email"
+          onSubmitEditing={() => void save()}
           autoCapitalize="none"
           autoComplete="off"
         />

@@ -1,8 +1,8 @@
-import type { Patient } from '@dermomap/core';
+import type { Chart, Patient } from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, IconButton, Inline, Notice, Screen } from '@/components/ui';
-import { routes } from '@/constants';
+import { Button, IconButton, Inline, Notice, Screen, Stack, useWide } from '@/components/ui';
+import { routes, space } from '@/constants';
 import { CompanionLinks } from '@/features/invitations';
 import { HomePlanCard } from '@/features/review';
 import { SiteList } from '@/features/sites/SiteList';
@@ -31,9 +31,45 @@ function DeleteButton({ patient }: { patient: Patient }): ReactElement {
   return <Button variant="danger" label="Delete patient" onPress={remove} />;
 }
 
+/** The encounters, then what they add up to: beside them in a wide window. */
+function ClinicalRecord({
+  chart,
+  pendingIds,
+}: {
+  chart: Chart;
+  pendingIds: ReadonlySet<string>;
+}): ReactElement {
+  const patientId = chart.patient.id;
+  const wide = useWide();
+  return (
+    <Stack style={wide && { flexDirection: 'row', gap: space.section }}>
+      <Stack grow={wide}>
+        <Inline wrap>
+          <NewEncounterButton chart={chart} />
+          <Button
+            variant="secondary"
+            icon="git-compare-outline"
+            label="Compare"
+            onPress={() => router.push(routes.compare(patientId))}
+            style={{ flexGrow: 1 }}
+          />
+        </Inline>
+        <Timeline chart={chart} pendingIds={pendingIds} />
+      </Stack>
+      <Stack grow={wide}>
+        <TrendCards patientId={patientId} />
+        <SiteList chart={chart} />
+        <CompanionLinks patientId={patientId} />
+        <HomePlanCard patientId={patientId} />
+      </Stack>
+    </Stack>
+  );
+}
+
 export function PatientScreen(): ReactElement {
   const { patientId } = useLocalSearchParams<{ patientId: string }>();
   const clinical = useCan('view_record');
+  const wide = useWide();
   const admin = useCan('administer');
   return (
     <ChartGate patientId={patientId}>
@@ -42,6 +78,7 @@ export function PatientScreen(): ReactElement {
           title={chart.patient.display_name}
           subtitle={`${birthAndChart(chart.patient)} · ${chart.patient.sex === 'unknown' ? 'sex unknown' : chart.patient.sex}`}
           back={routes.patients()}
+          width={wide && clinical ? 'full' : 'reading'}
           action={
             <IconButton
               icon="create-outline"
@@ -52,22 +89,7 @@ export function PatientScreen(): ReactElement {
         >
           {partial && <PartialNotice />}
           {clinical ? (
-            <>
-              <Inline wrap>
-                <NewEncounterButton chart={chart} />
-                <Button
-                  variant="secondary"
-                  icon="git-compare-outline"
-                  label="Compare"
-                  onPress={() => router.push(routes.compare(patientId))}
-                />
-              </Inline>
-              <Timeline chart={chart} pendingIds={pendingIds} />
-              <TrendCards patientId={patientId} />
-              <SiteList chart={chart} />
-              <CompanionLinks patientId={patientId} />
-              <HomePlanCard patientId={patientId} />
-            </>
+            <ClinicalRecord chart={chart} pendingIds={pendingIds} />
           ) : (
             <Notice message="Photos, scores and notes are shown to clinicians and clinical staff only." />
           )}

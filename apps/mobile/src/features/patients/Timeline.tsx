@@ -1,22 +1,22 @@
 import {
   countOf,
   entrySummary,
+  factLine,
   findVersion,
   formatDate,
   idsInError,
   inDateOrder,
   visitsOf,
   type Chart,
+  type Encounter,
 } from '@dermomap/core';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Button, IconDisc, Inline, Row, RowGroup, Section, Text } from '@/components/ui';
+import { useMemo, type ReactElement } from 'react';
+import { IconDisc, Inline, Row, RowGroup, Section, ShowMore, Text, useWide } from '@/components/ui';
 import { routes } from '@/constants';
 import { StateBadges } from '@/features/encounter/StateBadges';
 import { Photo } from '@/features/viewer';
 import { useInstruments } from '@/state';
-
-const SHOWN_AT_FIRST = 6;
 
 export function Timeline({
   chart,
@@ -26,24 +26,27 @@ export function Timeline({
   pendingIds: ReadonlySet<string>;
 }): ReactElement {
   const { instruments } = useInstruments();
-  const [all, setAll] = useState(false);
+  const wide = useWide();
   const visits = useMemo(() => new Map(visitsOf(chart).map((visit) => [visit.id, visit])), [chart]);
   const encounters = inDateOrder(chart.encounters).reverse();
   const inError = idsInError(chart);
 
-  const rows = encounters.slice(0, all ? undefined : SHOWN_AT_FIRST).map((encounter) => {
+  const rowOf = (encounter: Encounter): ReactElement => {
     const { photos = [], close_ups = [], scores = [] } = visits.get(encounter.id) ?? {};
     const cover = photos.find((photo) => photo.angle_code === 'vertex') ?? photos[0];
     const results = scores.flatMap((score) => {
       const definition = findVersion(instruments, score.instrument_code, score.instrument_version);
       return definition ? `${definition.name} ${entrySummary(definition, score.inputs)}` : [];
     });
-    const counts = [countOf(photos.length, 'photo'), countOf(close_ups.length, 'close-up')];
+    const counts = factLine([
+      countOf(photos.length, 'photo'),
+      close_ups.length > 0 && countOf(close_ups.length, 'close-up'),
+    ]);
     return (
       <Row
         key={encounter.id}
         title={formatDate(encounter.date)}
-        subtitle={inError.has(encounter.id) ? undefined : [...results, ...counts].join(' · ')}
+        subtitle={inError.has(encounter.id) ? undefined : [...results, counts].join(' · ')}
         leading={
           cover ? (
             <Photo photo={cover} side={56} fit="cover" />
@@ -62,17 +65,16 @@ export function Timeline({
         </Inline>
       </Row>
     );
-  });
+  };
 
   return (
     <Section title="Encounters">
-      {rows.length > 0 ? (
-        <RowGroup>{rows}</RowGroup>
+      {encounters.length > 0 ? (
+        <ShowMore items={encounters} first={wide ? 8 : 4} step={20}>
+          {(shown) => <RowGroup>{shown.map(rowOf)}</RowGroup>}
+        </ShowMore>
       ) : (
         <Text color="secondary">No encounters yet. Start one to take the first photos.</Text>
-      )}
-      {rows.length < encounters.length && (
-        <Button variant="quiet" label={`Show all ${encounters.length}`} onPress={() => setAll(true)} />
       )}
     </Section>
   );

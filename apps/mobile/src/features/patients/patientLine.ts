@@ -1,7 +1,7 @@
-import { formatDate, type Patient } from '@dermomap/core';
+import { formatDate, unbroken, type Patient } from '@dermomap/core';
 
 export function birthAndChart({ birth_date, chart_no }: Patient): string {
-  return `${formatDate(birth_date)} · #${chart_no.replace(/^#/, '')}`;
+  return `${unbroken(formatDate(birth_date))} · #${chart_no.replace(/^#/, '')}`;
 }
 
 /** Shown wherever something is captured or scored, so that it goes to the right patient. */

@@ -1,5 +1,5 @@
 import { matchesSearch, searchTerms, searchText, sortedBy, type RosterEntry } from '@dermomap/core';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 /** The list is rebuilt with every write on the device, but an unchanged patient stays the same object. */
 const folded = new WeakMap<RosterEntry, string>();
@@ -10,7 +10,7 @@ function textOf(patient: RosterEntry): string {
   return text;
 }
 
-/** The patients who match what is typed, by name. Typing never waits for it. */
+/** The patients who match what is typed, by name. */
 export function usePatientSearch(patients: readonly RosterEntry[], query: string): RosterEntry[] {
   const indexed = useMemo(
     () =>
@@ -20,9 +20,8 @@ export function usePatientSearch(patients: readonly RosterEntry[], query: string
       ),
     [patients],
   );
-  const searched = useDeferredValue(query);
   return useMemo(() => {
-    const terms = searchTerms(searched);
+    const terms = searchTerms(query);
     return indexed.filter(({ text }) => matchesSearch(text, terms)).map(({ patient }) => patient);
-  }, [indexed, searched]);
+  }, [indexed, query]);
 }

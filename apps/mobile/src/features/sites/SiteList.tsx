@@ -1,7 +1,7 @@
-import { ANGLES, countOf, formatDate, type Chart } from '@dermomap/core';
+import { ANGLES, countOf, factLine, formatDate, type Chart } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { Badge, IconDisc, Row, RowGroup, Section, Text } from '@/components/ui';
+import { Badge, IconDisc, Row, RowGroup, Section, ShowMore, Text } from '@/components/ui';
 import { routes } from '@/constants';
 import { Photo } from '@/features/viewer';
 import { siteHistories, twinOf } from './histories';
@@ -16,7 +16,11 @@ export function SiteList({ chart }: { chart: Chart }): ReactElement {
       <Row
         key={site.id}
         title={site.label}
-        subtitle={`${ANGLES[site.angle_code].label} · ${countOf(captures.length, 'close-up')}${last ? ` · last ${formatDate(last.date)}` : ''}`}
+        subtitle={factLine([
+          ANGLES[site.angle_code].label,
+          countOf(captures.length, 'close-up'),
+          last && `last ${formatDate(last.date)}`,
+        ])}
         leading={
           last ? (
             <Photo photo={last.closeUp} side={48} fit="cover" round />
@@ -34,7 +38,9 @@ export function SiteList({ chart }: { chart: Chart }): ReactElement {
   return (
     <Section title="Sites">
       {rows.length > 0 ? (
-        <RowGroup>{rows}</RowGroup>
+        <ShowMore items={rows} first={8} step={40}>
+          {(shown) => <RowGroup>{shown}</RowGroup>}
+        </ShowMore>
       ) : (
         <Text color="secondary">
           No sites yet. In an encounter, open a photo and long-press it to pin a close-up.

@@ -1,10 +1,11 @@
 import {
   ANGLES,
+  densityLine,
+  densityOf,
   formatDate,
   isActiveSite,
   siteFinder,
   type Chart,
-  type DensityEntry,
   type Site,
 } from '@dermomap/core';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
@@ -25,21 +26,12 @@ import {
   Text,
 } from '@/components/ui';
 import { routes } from '@/constants';
-import { densityOf } from '@/features/close-ups';
 import { ChartGate, patientLine } from '@/features/patients';
 import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { WriteDialog } from '@/features/writing/WriteDialog';
 import { Photo } from '@/features/viewer';
 import { useCan } from '@/state';
 import { siteHistories, twinOf } from './histories';
-
-function densityLine(entry: DensityEntry | undefined): string {
-  if (!entry) return 'No density entry';
-  const { hairs_per_cm2: hairs, fu_per_cm2: units, thin_pct: thin } = entry;
-  return [`${hairs} hairs/cm²`, units !== null && `${units} units/cm²`, thin !== null && `${thin}% thin`]
-    .filter(Boolean)
-    .join(' · ');
-}
 
 function LabelDialog({ site: { id, label }, onClose }: { site: Site; onClose: () => void }): ReactElement {
   const form = useForm({ defaultValues: { label } });
@@ -71,6 +63,10 @@ function SiteView({ chart, siteId }: { chart: Chart; siteId: string }): ReactEle
   const others = chart.sites.filter(
     (other) => other.id !== id && other.angle_code === site.angle_code && isActiveSite(other),
   );
+  function densityAt(closeUpId: string): string {
+    const entry = densityOf(chart, closeUpId);
+    return entry ? densityLine(entry) : 'No density entry';
+  }
   function merge(into_id: string): void {
     const into = others.find((other) => other.id === into_id);
     if (!into) return;
@@ -94,17 +90,31 @@ function SiteView({ chart, siteId }: { chart: Chart; siteId: string }): ReactEle
           icon="git-compare-outline"
           label="Compare"
           onPress={() => router.push(routes.compare(patient_id, { site: id }))}
+          style={{ flexGrow: 1 }}
         />
-        <Button compact variant="secondary" label="Relabel" onPress={() => setRelabelling(true)} />
+        <Button
+          compact
+          variant="secondary"
+          label="Relabel"
+          onPress={() => setRelabelling(true)}
+          style={{ flexGrow: 1 }}
+        />
         {mayCurate && (
           <Button
             compact
             variant="secondary"
             label={archived ? 'Restore' : 'Archive'}
             onPress={() => write({ kind: 'site.update', id, body: { archived: !archived } })}
+            style={{ flexGrow: 1 }}
           />
         )}
       </Inline>
+      {archived && (
+        <Notice
+          icon="archive-outline"
+          message="An archived site keeps its close-ups, and is no longer due at new encounters."
+        />
+      )}
       {mayCurate && twin && (
         <Notice tone="waiting" message={`This may be the same spot as '${twin.label}'.`}>
           <Button compact variant="secondary" label="Merge" onPress={() => merge(twin.id)} />
@@ -119,7 +129,7 @@ function SiteView({ chart, siteId }: { chart: Chart; siteId: string }): ReactEle
               <Row
                 key={closeUp.id}
                 title={formatDate(date)}
-                subtitle={densityLine(densityOf(chart, closeUp.id))}
+                subtitle={densityAt(closeUp.id)}
                 leading={<Photo photo={closeUp} side={72} />}
                 onPress={() => router.push(routes.closeUp(patient_id, encounterId, closeUp.id))}
               />

@@ -46,7 +46,8 @@ export function Photo(props: PhotoProps): ReactElement {
   const { photo, label, side, round, onPress, style, testID, children } = props;
   const { colors } = useTheme();
   const { veiled, reveal } = useVeil(photo.id);
-  const [iconOnly, setIconOnly] = useState(true);
+  const [measured, setMeasured] = useState(0);
+  const iconOnly = (side ?? measured) < ROOM_FOR_WORDS;
   const given = StyleSheet.flatten(style) ?? {};
   const shaped = given.height !== undefined || given.position === 'absolute';
   const box = {
@@ -62,7 +63,7 @@ export function Photo(props: PhotoProps): ReactElement {
     <>
       <View
         style={StyleSheet.absoluteFill}
-        onLayout={({ nativeEvent }) => setIconOnly(nativeEvent.layout.width < ROOM_FOR_WORDS)}
+        onLayout={side ? undefined : ({ nativeEvent }) => setMeasured(nativeEvent.layout.width || measured)}
       >
         {veiled ? (
           <Placeholder icon="eye-off-outline" message="Tap to show" iconOnly={iconOnly} />

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect, useMemo, useReducer, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '@/components/ui';
 import { radius } from '@/constants';
 import { useDesktopZoom } from './desktopInput';
+import { measureNow } from './measureNow';
 import { useFrameGestures, type PointHandlers, type Touches } from './useFrameGestures';
 import { useZoom, type Zoom } from './useZoom';
 import { clamp, layOut, type Layout, type Size } from './zoomMath';
@@ -40,6 +41,12 @@ interface ZoomFrameProps extends FrameProps, PointHandlers {
   children: ReactNode;
 }
 
+function resized(size: Size | null, { width, height }: Size): Size | null {
+  // A browser measures a screen beneath the top one as empty.
+  if (!(width > 0 && height > 0)) return size;
+  return width === size?.width && height === size.height ? size : { width, height };
+}
+
 /** A neutral ground that takes the gestures. Its `ZoomLayer`s move with them and its other children stay put. */
 export function ZoomFrame(props: ZoomFrameProps): ReactElement {
   const { label, pixels, fill, style, testID, children } = props;
@@ -48,7 +55,10 @@ export function ZoomFrame(props: ZoomFrameProps): ReactElement {
   const ownZoom = useZoom();
   const zoom = props.zoom ?? ownZoom;
   const element = useRef<View>(null);
-  const [size, setSize] = useState<Size | null>(null);
+  const [size, resize] = useReducer(resized, null);
+  useLayoutEffect(() => {
+    if (element.current) measureNow(element.current, resize);
+  }, []);
   const layout = useMemo(
     () => size && layOut(size, width && height ? { width, height } : null),
     [size, width, height],
@@ -70,10 +80,7 @@ export function ZoomFrame(props: ZoomFrameProps): ReactElement {
         aria-label={label}
         tabIndex={0}
         testID={testID}
-        onLayout={({ nativeEvent: { layout: box } }) => {
-          // A browser measures a screen beneath the top one as empty.
-          if (box.width > 0 && box.height > 0) setSize({ width: box.width, height: box.height });
-        }}
+        onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
         style={[
           styles.frame,
           { backgroundColor: colors.photoGround },

@@ -1,0 +1,87 @@
+import { formatDate, unbroken, type RosterEntry } from '@dermomap/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Badge, Card, EmptyState, IconDisc, Inline, Row, Text } from '@/components/ui';
+import { routes, space } from '@/constants';
+import { PendingIcon } from '@/features/sync';
+import { Photo } from '@/features/viewer';
+import { birthAndChart } from './patientLine';
+
+/** The list lays out every item that it is given, so it is given more only as it is scrolled. */
+const BATCH = 100;
+
+const PatientRow = memo(function PatientRow({
+  patient,
+  pending,
+}: {
+  patient: RosterEntry;
+  pending: boolean;
+}) {
+  const { thumbnail, last_encounter_date: last } = patient;
+  return (
+    <Card style={{ padding: 0, marginBottom: space.sm }}>
+      <Row
+        testID="patient-row"
+        title={patient.display_name}
+        subtitle={birthAndChart(patient)}
+        leading={
+          thumbnail ? (
+            <Photo photo={thumbnail} side={56} fit="cover" />
+          ) : (
+            <IconDisc name="person-outline" size={56} />
+          )
+        }
+        trailing={<PendingIcon pending={pending} />}
+        onPress={() => router.push(routes.patient(patient.id))}
+      >
+        {last && (
+          <Inline gap="sm" wrap>
+            <Text variant="caption">Last encounter {unbroken(formatDate(last))}</Text>
+            {patient.unsigned_count > 0 && <Badge label="Unsigned" tone="waiting" />}
+          </Inline>
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+interface PatientListProps {
+  /** Never a deferred value: FlashList changes its state while it renders, and crashes if that is interrupted. */
+  patients: readonly RosterEntry[];
+  pendingIds: ReadonlySet<string>;
+  /** When this changes, the list starts again from its top. */
+  search: string;
+}
+
+export function PatientList({ patients, pendingIds, search }: PatientListProps): ReactElement {
+  const list = useRef<FlashListRef<RosterEntry>>(null);
+  const [reached, setReached] = useState({ search, count: BATCH });
+  const count = reached.search === search ? reached.count : BATCH;
+  const shown = useMemo(() => patients.slice(0, count), [patients, count]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+  return (
+    <FlashList
+      ref={list}
+      data={shown}
+      onEndReached={() => {
+        if (count < patients.length) setReached({ search, count: count + BATCH });
+      }}
+      onEndReachedThreshold={3}
+      extraData={pendingIds}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: patient }) => (
+        <PatientRow patient={patient} pending={pendingIds.has(patient.id)} />
+      )}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title="No patient matches"
+          message="Check the spelling, or clear the search and the filter."
+        />
+      }
+    />
+  );
+}
