@@ -6,7 +6,7 @@ import { SignIn, type Tokens } from '../api/signIn';
 import { inTurn } from '../inTurn';
 import { Connection, type ConnectionPorts } from '../network/connection';
 import type { Disk, Keychain } from '../vault/ports';
-import { eraseDisk, KeyMissing, Vault } from '../vault/vault';
+import { eraseDisk, KeyMissing, notSaved, Vault } from '../vault/vault';
 import { keepWorkspaces } from './clearing';
 import { openEngine, type Engine } from './engine';
 import { workspacesOf } from './workspaces';
@@ -135,7 +135,7 @@ export class Device {
     return this.turn(async () => {
       if (server === this.now.server) return;
       if (this.now.account) await this.leave('expired');
-      await this.vault.commit({ [SAVED]: { server } satisfies Saved });
+      await this.saveServer(server);
       this.state.setState({ server, ended: undefined });
     });
   }
@@ -173,7 +173,13 @@ export class Device {
   }
 
   private saveTokens({ token, refresh_token }: Tokens): Promise<void> {
-    return this.platform.keychain.saveTokens(JSON.stringify({ token, refresh_token }));
+    return this.platform.keychain.saveTokens(JSON.stringify({ token, refresh_token })).catch(notSaved);
+  }
+
+  /** Forgets who was signed in. With the usual server that takes no room, so it works on a full device. */
+  private saveServer(server: string): Promise<void> {
+    const saved: Saved | undefined = server === this.platform.server ? undefined : { server };
+    return this.vault.commit({ [SAVED]: saved });
   }
 
   private whileSignedIn(signIn: SignIn, task: () => Promise<void>): Promise<void> {
@@ -255,7 +261,7 @@ export class Device {
     try {
       await this.platform.keychain.saveTokens(undefined);
       if (account) await keepWorkspaces(this.vaultOf(account), [], { keepUnsent: ended !== undefined });
-      await this.vault.commit({ [SAVED]: { server } satisfies Saved });
+      await this.saveServer(server);
     } finally {
       this.state.setState({
         status: 'signed_out',

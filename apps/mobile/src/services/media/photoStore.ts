@@ -2,7 +2,7 @@ import type { MediaSize, Photo } from '@dermomap/core';
 import type { Api } from '../api/client';
 import { isUnanswered } from '../api/errors';
 import { inTurn } from '../inTurn';
-import type { Vault } from '../vault/vault';
+import { NotSaved, type Vault } from '../vault/vault';
 
 /** A photo's bytes, handed to `submit` with the write that makes its record. */
 export interface LocalPhoto {
@@ -179,8 +179,10 @@ export class PhotoStore {
       await this.vault.writeFile(name, bytes);
       // It may have been withdrawn or evicted while it was being written.
       await this.evict(this.index.has(name) ? oldest : [...oldest, name], true);
-    } catch {
+    } catch (error) {
       this.index.delete(name);
+      // The cache must not keep the disk full, or even a renewed token could not be stored.
+      if (error instanceof NotSaved) await this.makeRoom().catch(() => undefined);
     }
   }
 

@@ -13,7 +13,7 @@ export class KeyMissing extends Error {}
 /** The disk refused a write, which nearly always means that it is full. */
 export class NotSaved extends Error {}
 
-function notSaved(cause: unknown): never {
+export function notSaved(cause: unknown): never {
   throw new NotSaved('This device could not save that. Free some storage, then try again.', { cause });
 }
 
