@@ -18,7 +18,7 @@ import { queryClient } from './queryClient';
 export { ApiError, type Api } from '@/services/api';
 
 /** Fetches again all that is on screen, photos aside. */
-export function refetchAll(): Promise<void> {
+function refetchAll(): Promise<void> {
   return queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] !== 'photo' });
 }
 

@@ -110,11 +110,9 @@ describe('the web app', async () => {
     }
   });
 
-  test('may run wasm and show blobs on plain HTTP, and load nothing from elsewhere', async () => {
+  test('may show blobs on plain HTTP, and load nothing from elsewhere', async () => {
     const { headers } = await app.inject('/app/');
-    expect(headers['content-security-policy']).toMatch(
-      /script-src 'self' 'wasm-unsafe-eval';.*img-src 'self' blob:/,
-    );
+    expect(headers['content-security-policy']).toMatch(/script-src 'self';.*img-src 'self' blob:/);
     expect(headers['content-security-policy']).not.toMatch(/upgrade-insecure-requests|https?:|\*/);
     expect(headers).not.toHaveProperty('strict-transport-security');
   });

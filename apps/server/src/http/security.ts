@@ -4,14 +4,14 @@ import type { App } from './types';
 
 const SELF = "'self'";
 
-/** Nothing loads from another origin. The web app needs wasm for SQLite, and blob: for decrypted photos. */
+/** Nothing loads from another origin. The web app needs blob: for decrypted photos. */
 export async function secureHeaders(app: App, { publicUrl }: Config): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
         defaultSrc: [SELF],
-        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+        scriptSrc: [SELF],
         workerSrc: [SELF, 'blob:'],
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'blob:', 'data:'],
