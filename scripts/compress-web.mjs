@@ -7,7 +7,7 @@ export function compressWeb(folder) {
   // Brotli's top level would add half a minute to the build.
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
   for (const name of readdirSync(folder, { recursive: true })) {
-    if (!/\.(js|css|html|json|ttf|wasm|svg)$/.test(name)) continue;
+    if (!/\.(js|css|html|json|ttf|svg)$/.test(name)) continue;
     const file = join(folder, name);
     const bytes = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));

@@ -4,8 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// In browsers, expo-sqlite runs on WebAssembly and the sans font is a WOFF2 file.
-config.resolver.assetExts.push('wasm', 'woff2');
+// In browsers, the sans font is a WOFF2 file.
+config.resolver.assetExts.push('woff2');
 config.maxWorkers = Math.min(availableParallelism(), 2);
 
 // Cached modules have the routes folder inlined, so two checkouts must not share a cache.

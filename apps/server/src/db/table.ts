@@ -12,7 +12,6 @@ export interface Column<Value = unknown> {
 
 export const text = <Value extends string = string>(): Column<Value> => ({ kind: 'text', nullable: false });
 export const integer = (): Column<number> => ({ kind: 'integer', nullable: false });
-export const real = (): Column<number> => ({ kind: 'real', nullable: false });
 export const boolean = (): Column<boolean> => ({ kind: 'boolean', nullable: false });
 export const json = <Value extends object>(): Column<Value> => ({ kind: 'json', nullable: false });
 export const nullable = <Value>(column: Column<Value>): Column<Value | null> => ({

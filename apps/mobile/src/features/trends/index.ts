@@ -1,2 +1,0 @@
-export * from './TrendCards';
-export * from './TrendChart';
