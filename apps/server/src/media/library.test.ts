@@ -1,17 +1,21 @@
 import sharp, { type Sharp } from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { memoryStore } from './blobs';
-import { inspect } from './images/inspect';
+import { inspect, webpCanvas } from './images/inspect';
 import { renderFull } from './images/render';
 import { photoLibrary } from './library';
+import { heicOf } from './testing/heic';
 import {
   bmpOf,
   colourAt,
   difference,
+  GROUND,
   hasPublicImages,
+  jpegWithSegments,
   MARK,
   marked,
   pngClaiming,
+  pngWithText,
   publicImage,
 } from './testing/images';
 
@@ -181,6 +185,41 @@ test('too many pixels are refused from the header alone, with the size', async (
     expect(message).toMatch(/30000 by 30000.*100 megapixels/);
   }
   expect(await refusalOf(await pngClaiming(70_000, 2))).toMatchObject({ code: 'too_many_pixels' });
+});
+
+test.each([
+  ['lossy', marked(1500, 1100).webp({ effort: 0 })],
+  ['lossless', marked(1500, 1100).webp({ effort: 0, lossless: true })],
+  ['extended', marked(1500, 1100).withIccProfile('p3').webp({ effort: 0 })],
+])('the canvas of a %s WebP is read from its first bytes', async (_name, picture) => {
+  expect(webpCanvas(await picture.toBuffer())).toEqual({ width: 1500, height: 1100 });
+});
+
+test('a HEIC comes back upright with its colours', async () => {
+  const { size, all } = await stored(heicOf(600, 400));
+  expect(size).toEqual({ width: 400, height: 600 });
+  for (const image of all) expect(difference(await colourAt(image, MARK), GROUND)).toBeLessThan(4);
+});
+
+test('a kind of file that takes more memory has a lower limit, which the refusal gives', async () => {
+  const { code, message } = await refusalOf(heicOf(10_000, 6000));
+  expect(code).toBe('too_many_pixels');
+  expect(message).toMatch(/6000 by 10000.*51 megapixels.*JPEG/);
+});
+
+test("a PNG's compressed text is never unpacked", async () => {
+  const png = await pngWithText(3);
+  expect((await inspect(png)).bytes).toEqual(await marked().png().toBuffer());
+  expect((await stored(png)).size).toEqual({ width: 400, height: 300 });
+});
+
+test('a small image that would fill memory by other means is refused', async () => {
+  const palette = Buffer.concat([await bmpOf(marked(8, 8)), Buffer.alloc(4000)]);
+  palette.writeUInt32LE(1000, 46);
+  const understated = heicOf(15_872, 15_872, { width: 512, height: 512 });
+  for (const file of [palette, understated, await jpegWithSegments(2000)]) {
+    expect(await refusalOf(file)).toMatchObject({ code: 'damaged_image' });
+  }
 });
 
 describe.skipIf(!hasPublicImages)('real camera files (skipped without ../shared/images)', () => {

@@ -2,7 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 import { hashOf, type MediaSize } from '@dermomap/core';
 import { LRUCache } from 'lru-cache';
 import type { BlobStore } from './blobs';
+import { budgetOf } from './budget';
 import { inspect } from './images/inspect';
+import { refuseIfTooCostly } from './images/refused';
 import { isOwnPreview, renderFull, renderSmall } from './images/render';
 
 /** Photos by media key. It checks nobody's access: whoever reads must have done that, and must audit it. */
@@ -29,7 +31,9 @@ export function blobNamesOf(key: string): [original: string, ...sizes: string[]]
   return [`${key}.original`, `${key}.preview`, `${key}.thumb`];
 }
 
-const CACHE_BYTES = 96 * 2 ** 20;
+const CACHE_BYTES = 64 * 2 ** 20;
+/** An original's size is not known until it has been read, so they are counted. */
+const ORIGINALS_AT_ONCE = 2;
 
 export function photoLibrary(blobs: BlobStore): PhotoLibrary {
   async function load(key: string, size: MediaSize): Promise<Buffer> {
@@ -42,10 +46,15 @@ export function photoLibrary(blobs: BlobStore): PhotoLibrary {
     return whole ? renderFull(image) : (await renderSmall(image))[size];
   }
 
+  const originals = budgetOf(ORIGINALS_AT_ONCE);
+  const loadInTurn = (key: string, size: MediaSize) =>
+    size === 'full' ? originals(1, () => load(key, size)) : load(key, size);
+
   const recent = new LRUCache<string, Buffer, () => Promise<Buffer>>({
     maxSize: CACHE_BYTES,
     maxEntrySize: CACHE_BYTES / 8,
-    sizeCalculation: (bytes) => bytes.length,
+    // A stripped JPEG can be a small part of the memory that it lies in.
+    sizeCalculation: (bytes) => bytes.buffer.byteLength,
     fetchMethod: (_name, _stale, { context }) => context(),
     // A read that is under way finishes even if its entry is evicted.
     ignoreFetchAbort: true,
@@ -59,6 +68,7 @@ export function photoLibrary(blobs: BlobStore): PhotoLibrary {
   return {
     async add(key, bytes) {
       const image = await inspect(bytes);
+      refuseIfTooCostly(image);
       const sizes = renderSmall(image).then(({ thumb, preview }) =>
         Promise.all([
           blobs.put(`${key}.thumb`, thumb),
@@ -72,7 +82,7 @@ export function photoLibrary(blobs: BlobStore): PhotoLibrary {
       }
       return { width: image.width, height: image.height };
     },
-    read: (key, size) => recent.forceFetch(`${key}.${size}`, { context: () => load(key, size) }),
+    read: (key, size) => recent.forceFetch(`${key}.${size}`, { context: () => loadInTurn(key, size) }),
     remove,
   };
 }

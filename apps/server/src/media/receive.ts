@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { finished } from 'node:stream/promises';
 import type { MultipartFile } from '@fastify/multipart';
-import { idSchema, invalid, parseOrRefuse } from '@dermomap/core';
+import { idSchema, invalid, LIMITS, parseOrRefuse } from '@dermomap/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { HttpProblem } from '../http/problems';
@@ -24,41 +24,44 @@ const FORM_BYTES = 64 * 1024;
 const STALLED_MS = 60_000;
 
 /** Files are held in memory, never on disk in plain form, so only this many bytes are taken in at once. */
-const inMemory = budgetOf(128 * 2 ** 20);
+const inMemory = budgetOf(2 * (LIMITS.photoBytes + FORM_BYTES));
+
+const isOversized = (declared: number, limit: number) => declared > limit + FORM_BYTES;
 
 const fieldsSchema = z.object({
   photo_id: z.string('photo_id is required, before the file.').pipe(idSchema),
 });
 
-async function readFile({ file }: MultipartFile, limit: number): Promise<Upload['file']> {
-  const chunks: Buffer[] = [];
+async function readFile({ file }: MultipartFile, limit: number, declared: number): Promise<Upload['file']> {
+  const bytes = Buffer.allocUnsafeSlow(declared);
   const hash = createHash('sha256');
   let size = 0;
   for await (const chunk of file as AsyncIterable<Buffer>) {
-    if ((size += chunk.length) > limit) return tooManyBytes(limit);
+    if (size + chunk.length > limit) return tooManyBytes(limit);
     hash.update(chunk);
-    chunks.push(chunk);
+    size += chunk.copy(bytes, size);
   }
-  return { bytes: Buffer.concat(chunks), sha256: hash.digest('hex') };
+  return { bytes: bytes.subarray(0, size), sha256: hash.digest('hex') };
 }
 
-async function readForm(request: FastifyRequest, limit: number, oversized: boolean) {
+async function readForm(request: FastifyRequest, limit: number, declared: number) {
   let photo_id: unknown;
   let file: Upload['file'] | undefined;
   const limits = { fileSize: limit + 1, files: 1, fields: 20, fieldSize: 1024 };
   for await (const part of request.parts({ limits })) {
     if (part.type === 'field' && part.fieldname === 'photo_id') photo_id = part.value;
     if (part.type === 'file' && part.fieldname !== 'file') break;
-    if (part.type === 'file') file = oversized ? tooManyBytes(limit) : await readFile(part, limit);
+    if (part.type === 'file')
+      file = isOversized(declared, limit) ? tooManyBytes(limit) : await readFile(part, limit, declared);
     if (file instanceof Error || (file && photo_id)) break;
   }
   return { photo_id, file };
 }
 
-async function receive(request: FastifyRequest, limit: number, oversized: boolean): Promise<Upload> {
+async function receive(request: FastifyRequest, limit: number, declared: number): Promise<Upload> {
   const { raw } = request;
   const stalled = setTimeout(() => raw.destroy(), STALLED_MS);
-  const form = readForm(request, limit, oversized);
+  const form = readForm(request, limit, declared);
   const progress = () => stalled.refresh();
   raw.on('data', progress);
   // The parser never hears of a connection that closed while it waited for its turn.
@@ -87,6 +90,6 @@ export function withUpload<Result>(
     throw new HttpProblem(415, 'unsupported_media_type', 'Send the photo as multipart/form-data.');
   }
   const declared = Number(request.headers['content-length'] ?? limit);
-  const run = async (oversized: boolean) => use(await receive(request, limit, oversized));
-  return declared > limit + FORM_BYTES ? run(true) : inMemory(declared, () => run(false));
+  const run = async () => use(await receive(request, limit, declared));
+  return isOversized(declared, limit) ? run() : inMemory(declared, run);
 }

@@ -1,19 +1,31 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, randomBytes, type Cipher, type Decipher } from 'node:crypto';
 import type { BlobStore } from './store';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+const SLICE_BYTES = 2 ** 16;
 
 export class BlobDamaged extends Error {
   override name = 'BlobDamaged';
+}
+
+/** In slices, since one call would make two more copies of a whole photo. */
+function pass(cipher: Cipher | Decipher, from: Buffer, to: Buffer): void {
+  for (let at = 0; at < from.length; at += SLICE_BYTES) {
+    cipher.update(from.subarray(at, at + SLICE_BYTES)).copy(to, at);
+  }
+  cipher.final();
 }
 
 /** Encrypts under a 32-byte key, as nonce, ciphertext and tag. It opens again only under the same name. */
 export function seal(key: Uint8Array, name: string, bytes: Buffer): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(CIPHER, key, nonce).setAAD(Buffer.from(name));
-  return Buffer.concat([nonce, cipher.update(bytes), cipher.final(), cipher.getAuthTag()]);
+  const sealed = Buffer.allocUnsafe(NONCE_BYTES + bytes.length + TAG_BYTES);
+  pass(cipher, bytes, sealed.subarray(nonce.copy(sealed)));
+  cipher.getAuthTag().copy(sealed, NONCE_BYTES + bytes.length);
+  return sealed;
 }
 
 export function unseal(key: Uint8Array, name: string, sealed: Buffer): Buffer {
@@ -22,8 +34,8 @@ export function unseal(key: Uint8Array, name: string, sealed: Buffer): Buffer {
       authTagLength: TAG_BYTES,
     });
     decipher.setAAD(Buffer.from(name)).setAuthTag(sealed.subarray(-TAG_BYTES));
-    const bytes = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
-    decipher.final();
+    const bytes = Buffer.allocUnsafe(sealed.length - NONCE_BYTES - TAG_BYTES);
+    pass(decipher, sealed.subarray(NONCE_BYTES, -TAG_BYTES), bytes);
     return bytes;
   } catch {
     throw new BlobDamaged(`${name} is damaged.`);

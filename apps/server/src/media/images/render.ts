@@ -1,17 +1,13 @@
 import { PHOTO_SIDES } from '@dermomap/core';
 import type { default as Sharp, Sharp as Pipeline } from 'sharp';
-import { budgetOf } from '../budget';
 import type { Image } from './inspect';
-import { damaged } from './refused';
+import { whenMemoryAllows } from './memory';
+import { blameTheFile } from './refused';
 import { loadSharp } from './sharp';
 import { stripJpeg } from './strip';
 import { readableBySharp } from './transcode';
 
 const LARGEST_UNCHANGED_PREVIEW_BYTES = 2 ** 20;
-
-/** Two phone photos at a time, and a larger one alone, which bounds memory and leaves threads for files. */
-const decoding = budgetOf(26_000_000);
-const costOf = ({ width, height }: Image) => Math.max(width * height, 9_000_000);
 
 /** Cameras write harmless oddities that the default level refuses. A cut-off file is still an error. */
 const READING = { autoOrient: true, failOn: 'error' } as const;
@@ -33,14 +29,13 @@ async function fromBareInks(sharp: typeof Sharp, input: Buffer): Promise<Pipelin
 
 /** Runs a pipeline on the upright image in 8-bit sRGB. sharp writes no metadata unless told to. */
 function decoded<Result>(image: Image, finish: (pipeline: Pipeline) => Promise<Result>): Promise<Result> {
-  return decoding(costOf(image), async () => {
-    const [sharp, input] = await Promise.all([loadSharp(), readableBySharp(image)]);
+  return whenMemoryAllows(image.width * image.height * image.pixelBytes, async (shareBytes) => {
+    const [sharp, input] = await Promise.all([loadSharp(), readableBySharp(image, shareBytes)]);
     try {
       if (image.bareInks) return await finish(await fromBareInks(sharp, input));
       return await finish(sharp(input, READING).flatten({ background: 'white' }));
     } catch (error) {
-      // sharp's errors have no codes. A server that ran short is worth another try; a bad file is not.
-      throw /out of memory|insufficient memory|unable to allocate/i.test(String(error)) ? error : damaged();
+      return blameTheFile(error);
     }
   });
 }

@@ -1,24 +1,34 @@
-import type { Piscina } from 'piscina';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import type { Image } from './inspect';
 import { damaged } from './refused';
 
-let pool: Promise<Piscina> | undefined;
-
-/** The worker ends when idle, since the HEIC decoder never gives back the memory that it has grown into. */
-const decoder = () =>
-  (pool ??= import('piscina').then(
-    ({ Piscina }) =>
-      new Piscina({
-        filename: new URL('./decode.worker.js', import.meta.url).href,
-        execArgv: [],
-        minThreads: 0,
-        maxThreads: 1,
-        idleTimeout: 2_000,
-      }),
-  ));
-
 const [SHORT, LONG, BYTES] = [3, 4, 7];
 const HEADER_BYTES = 256;
+
+/**
+ * Upright RGB, at the start of the returned memory. Each image has a worker of its own, since the HEIC
+ * decoder gives back the memory that it has grown into only by ending.
+ */
+async function decodeInWorker(
+  { format, bytes, width, height, profile }: Image,
+  shareBytes: number,
+): Promise<Buffer> {
+  const mostHeapBytes = shareBytes - width * height * 3;
+  const spareBytes = HEADER_BYTES + (profile?.length ?? 0);
+  const worker = new Worker(new URL('./decode.worker.js', import.meta.url), {
+    execArgv: [],
+    workerData: { format, bytes, width, height, spareBytes, mostHeapBytes },
+    // The HEIC decoder prints its complaints, which have no place in the server's log.
+    stdout: true,
+  });
+  worker.stdout.resume();
+  let pixels: ArrayBuffer | undefined;
+  worker.once('message', (message: ArrayBuffer) => (pixels = message));
+  await once(worker, 'exit');
+  if (!pixels) throw damaged();
+  return Buffer.from(pixels);
+}
 
 /** Makes the pixels an uncompressed TIFF where they lie, because sharp can attach no profile to bare ones. */
 function tiffOf(pixels: Buffer, { width, height, profile }: Image): Buffer {
@@ -62,10 +72,7 @@ function tiffOf(pixels: Buffer, { width, height, profile }: Image): Buffer {
 }
 
 /** The image in a format that sharp reads. HEIC and BMP are decoded off the main thread. */
-export async function readableBySharp(image: Image): Promise<Buffer> {
-  const { format, bytes, width, height } = image;
-  if (format !== 'heic' && format !== 'bmp') return bytes;
-  const decoded: ArrayBuffer | null = await (await decoder()).run({ format, bytes, width, height });
-  if (!decoded) throw damaged();
-  return tiffOf(Buffer.from(decoded), image);
+export async function readableBySharp(image: Image, shareBytes: number): Promise<Buffer> {
+  const foreign = image.format === 'heic' || image.format === 'bmp';
+  return foreign ? tiffOf(await decodeInWorker(image, shareBytes), image) : image.bytes;
 }

@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { crc32 } from 'node:zlib';
+import { crc32, deflateSync } from 'node:zlib';
 import sharp, { type Sharp } from 'sharp';
 
 export const PUBLIC_IMAGES = new URL('../../../../../../shared/images/', import.meta.url);
@@ -39,6 +39,22 @@ export async function pngClaiming(width: number, height: number) {
   png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
+}
+
+/** A small PNG with this many compressed notes, each of which unpacks to 7 MB. */
+export async function pngWithText(notes: number) {
+  const png = await marked().png().toBuffer();
+  const body = Buffer.concat([Buffer.from('zTXtNote\0\0'), deflateSync(Buffer.alloc(7e6, 'a'))]);
+  const note = Buffer.concat([Buffer.alloc(4), body, Buffer.alloc(4)]);
+  note.writeUInt32BE(body.length - 4);
+  note.writeUInt32BE(crc32(body), body.length + 4);
+  return Buffer.concat([png.subarray(0, 33), ...Array<Buffer>(notes).fill(note), png.subarray(33)]);
+}
+
+/** A small JPEG with this many empty metadata segments. */
+export async function jpegWithSegments(count: number) {
+  const jpeg = await marked().jpeg().toBuffer();
+  return Buffer.concat([jpeg.subarray(0, 2), Buffer.alloc(count * 4, 'ffe10002', 'hex'), jpeg.subarray(2)]);
 }
 
 /** A 24-bit BMP of a picture whose width is a multiple of four. */
