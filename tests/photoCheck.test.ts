@@ -43,6 +43,20 @@ test('dark skin against a dark wall is not taken for a dark photo', async () => 
   expect(await flawsOf(sharp(photo))).toEqual([]);
 });
 
+test('black hair on dark skin is not too bright for a white window beside it', async () => {
+  const look = { skin: 'dark', hair: 'black' } as const;
+  const photo = await drawScalp({ angle: 'posterior', look, backdrop: 'home', width: WIDTH });
+  const window = {
+    create: { width: WIDTH * 0.25, height: WIDTH, channels: 3, background: 'white' },
+  } as const;
+  expect(await flawsOf(sharp(photo).composite([{ input: window, gravity: 'west' }]))).toEqual([]);
+});
+
+test('a frame of even, pale skin is dark three stops under', async () => {
+  const skin = sharp({ create: { width: WIDTH, height: WIDTH, channels: 3, background: '#f3d0be' } });
+  expect(await flawsOf(exposed(await skin.png().toBuffer(), -3))).toContain('dark');
+});
+
 test.each([320, 1])('a covered lens is dark in a frame of %d pixels', (side) => {
   expect(checkPhoto({ data: new Uint8Array(side * side * 4), width: side, height: side })).toContain('dark');
 });

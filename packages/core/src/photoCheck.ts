@@ -10,47 +10,67 @@ export interface Pixels {
 /** Scale a photo to this width before checking it: the limit on blur holds at this size only. */
 export const PHOTO_CHECK_WIDTH = 320;
 
-/** None of these depends on the average tone, which says more about the person than about the photo. */
+/** A pixel's level is that of its strongest channel, from 0 to 255. */
 export interface PhotoMeasures {
-  /** From 0 to 255: how bright the brightest small part is. */
+  /** The level of the darkest small part. */
+  black: number;
+  /** The median level. It says as much about the person as about the photo, so it never flags one by itself. */
+  middle: number;
+  /** The level of the brightest small part. */
   highlight: number;
-  /** From 0 to 1: the share of the frame that is burnt out, with the middle counting most. */
+  /** From 0 to 1: the share of all channel values that are burnt out, with the centre counting most. */
   burnt: number;
   /** Fine detail over coarse detail where the photo has most of it, such as hair or the head's outline. */
   crispness: number;
 }
 
-/** Just above what white becomes three stops under. Any higher would flag dark skin against a dark wall. */
-const DARKEST_HIGHLIGHT = 102;
-const MOST_BURNT = 0.13;
+/** A little above what white becomes three stops under. */
+const DARKEST_HIGHLIGHT = 106;
+/** A dim photo passes if it is of a dark subject in good light: then its middle holds up, and highlights stand out. */
+const DARKEST_MIDDLE = 72;
+const LEAST_RANGE = 25;
+/** Too much light lifts the blacks too. Where they hold, a burnt-out part is more likely a window or a white wall. */
+const TRUE_BLACK = 25;
+const MOST_BURNT = { withBlacks: 0.15, without: 0.05 };
 const LEAST_CRISPNESS = 0.26;
 
-const HIGHLIGHT_SHARE = 0.002;
+const BLACK_SHARE = 0.005;
+const HIGHLIGHT_SHARE = 0.0005;
 const BURNT_LEVEL = 250;
 const TILE = 16;
 const COARSE_STEP = 3;
 const DETAILED_SHARE = 0.15;
 
-function exposureOf({ data, width, height }: Pixels): Pick<PhotoMeasures, 'highlight' | 'burnt'> {
-  const counts = new Array<number>(256).fill(0);
-  let [burnt, total] = [0, 0];
+function exposureOf({ data, width, height }: Pixels): Omit<PhotoMeasures, 'crispness'> {
+  const counts = new Uint32Array(256);
+  let [seen, burnt, total] = [0, 0, 0];
   for (let y = 0; y < height; y += 2) {
     for (let x = 0; x < width; x += 2) {
-      const at = (y * width + x) * 4;
-      const level = Math.max(data[at] as number, data[at + 1] as number, data[at + 2] as number);
       const weight = (x + 1) * (width - x) * (y + 1) * (height - y);
+      let level = 0;
+      for (let channel = 0; channel < 3; channel++) {
+        const value = data[(y * width + x) * 4 + channel] as number;
+        if (value > level) level = value;
+        if (value >= BURNT_LEVEL) burnt += weight;
+      }
       counts[level] = (counts[level] as number) + 1;
-      total += weight;
-      if (level >= BURNT_LEVEL) burnt += weight;
+      seen++;
+      total += 3 * weight;
     }
   }
-  let highlight = 256;
-  for (let left = ((width * height) / 4) * HIGHLIGHT_SHARE; left > 0;) left -= counts[--highlight] as number;
-  return { highlight, burnt: burnt / total };
+  function levelAt(share: number): number {
+    let left = seen * share;
+    return counts.findIndex((count) => (left -= count) <= 0);
+  }
+  return {
+    black: levelAt(BLACK_SHARE),
+    middle: levelAt(0.5),
+    highlight: levelAt(1 - HIGHLIGHT_SHARE),
+    burnt: burnt / total,
+  };
 }
 
 function crispnessOf({ data, width, height }: Pixels): number {
-  // Green carries most of the detail, and is the sharpest channel of a camera's sensor.
   const bend = (at: number, step: number): number =>
     (data[at - step] as number) + (data[at + step] as number) - 2 * (data[at] as number);
   const row = width * 4;
@@ -60,7 +80,8 @@ function crispnessOf({ data, width, height }: Pixels): number {
       let [fine, coarse] = [0, 0];
       for (let y = top; y < top + TILE; y++) {
         for (let x = left + (y % 2); x < left + TILE; x += 2) {
-          const at = y * row + x * 4 + 1;
+          // The channels take turns, since a bald scalp can match the wall in one or two of them.
+          const at = y * row + x * 4 + (y % 3);
           fine += bend(at, 4) ** 2 + bend(at, row) ** 2;
           coarse += bend(at, 4 * COARSE_STEP) ** 2 + bend(at, row * COARSE_STEP) ** 2;
         }
@@ -81,10 +102,11 @@ export function measurePhoto(pixels: Pixels): PhotoMeasures {
 
 /** What would make a home photo hard to use; empty when nothing would. It advises and never blocks. */
 export function checkPhoto(pixels: Pixels): PhotoFlaw[] {
-  const { highlight, burnt, crispness } = measurePhoto(pixels);
+  const { black, middle, highlight, burnt, crispness } = measurePhoto(pixels);
   const flaws: PhotoFlaw[] = [];
-  if (highlight < DARKEST_HIGHLIGHT) flaws.push('dark');
-  if (burnt > MOST_BURNT) flaws.push('bright');
+  const lit = middle >= DARKEST_MIDDLE && highlight - middle >= LEAST_RANGE;
+  if (highlight < DARKEST_HIGHLIGHT && !lit) flaws.push('dark');
+  if (burnt > MOST_BURNT[black <= TRUE_BLACK ? 'withBlacks' : 'without']) flaws.push('bright');
   if (crispness < LEAST_CRISPNESS) flaws.push('blurred');
   return flaws;
 }

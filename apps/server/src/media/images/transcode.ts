@@ -14,7 +14,9 @@ async function decodeInWorker(
   { format, bytes, width, height, profile }: Image,
   shareBytes: number,
 ): Promise<Buffer> {
-  const mostHeapBytes = shareBytes - width * height * 3;
+  // More than any honest file of this size needs, so that one which understates its size is stopped early.
+  const ample = 2 ** 26 + 3 * bytes.length + 32 * width * height;
+  const mostHeapBytes = Math.min(ample, shareBytes - width * height * 3);
   const spareBytes = HEADER_BYTES + (profile?.length ?? 0);
   const worker = new Worker(new URL('./decode.worker.js', import.meta.url), {
     execArgv: [],
