@@ -78,6 +78,23 @@ test('search ignores accents and word order, offline too', async ({ page, open, 
   await expect(button(page, /García, José/)).toBeVisible();
 });
 
+test('a long list scrolls to its end, and a search starts again from the top', async ({
+  page,
+  open,
+  practice: { staff },
+}) => {
+  const names = Array.from({ length: 120 }, (_, at) => `Patient ${100 + at}`);
+  await Promise.all(names.map((display_name, at) => staff.addPatient({ display_name, chart_no: `X${at}` })));
+  await open('/patients');
+  await button(page, /^Patient 101/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(button(page, /^Patient 219/)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await field(page, 'Search patients').pressSequentially('patient 2');
+  await expect(button(page, /^Patient 102/)).toBeInViewport();
+});
+
 for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });

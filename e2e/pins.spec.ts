@@ -1,6 +1,17 @@
+import sharp from 'sharp';
 import { drag, expect, expectAccessible, pinch, signIn, test } from './testing';
 import { openFollowUp, shoot, THREE } from './testing/map';
-import { addressOf, addVisit, button, middleOf, near, placeOn, storedRows } from './testing/photos';
+import {
+  addressOf,
+  addVisit,
+  button,
+  drawings,
+  importFile,
+  middleOf,
+  near,
+  placeOn,
+  storedRows,
+} from './testing/photos';
 
 test('check 2: a long press pins a close-up at the pressed point, and tapping the pin opens it', async ({
   page,
@@ -251,4 +262,21 @@ test("a photo is refiled with its pin to another angle, then into a new draft of
   ]);
   expect(await storedRows(practice.staff, other, 'close_ups', 1)).toMatchObject([THREE[0]]);
   expect((await practice.staff.chart(patient)).close_ups).toEqual([]);
+});
+
+test('an imported close-up shows when it was taken, and the review says that this was another day', async ({
+  page,
+  practice,
+}) => {
+  const { holdAt } = await openFollowUp(page, practice, []);
+  const [, closeUp] = await drawings();
+  const old = await sharp(closeUp)
+    .withExif({ IFD2: { DateTimeOriginal: '2019:03:14 09:30:00' } })
+    .toBuffer();
+  await holdAt({ x: 0.5, y: 0.5 });
+  await importFile(page, 'old.jpg', old);
+  await expect(page.getByText('Taken on 14 Mar 2019')).toBeVisible();
+  await button(page, 'Use photo').click();
+  await button(page, 'Pin: Vertex 1').click();
+  await expect(page.getByText('Captured', { exact: true }).locator('..')).toContainText('14 Mar 2019, 09:30');
 });

@@ -41,3 +41,16 @@ export function searchTerms(query: string): string[] {
 export function matchesSearch(text: string, terms: string[]): boolean {
   return terms.every((term) => text.includes(term));
 }
+
+/**
+ * The entries whose `searchText` matches a query, in the order given. Whoever has exactly that chart number comes
+ * first, since `42` is also part of hundreds of others.
+ */
+export function matching<Entry extends { text: string }>(entries: readonly Entry[], query: string): Entry[] {
+  const terms = searchTerms(query);
+  const found = entries.filter(({ text }) => matchesSearch(text, terms));
+  const ending = ` ${terms.join('')}`;
+  const holder = found.findIndex(({ text }) => text.endsWith(ending));
+  if (holder > 0) found.unshift(...found.splice(holder, 1));
+  return found;
+}

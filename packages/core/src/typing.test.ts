@@ -4,6 +4,7 @@ import {
   closeUpDetailsInput,
   densityInput,
   matchesSearch,
+  matching,
   patientInput,
   practiceInput,
   readNumber,
@@ -23,6 +24,14 @@ describe('search', () => {
     ['  smith-jones ', 'Smith Jones'],
     ['明', '王小明'],
   ])('%s finds %s', (query, name) => expect(finds(query, name)).toBe(true));
+
+  it('puts the holder of exactly that chart number first', () => {
+    const entries = ['142', '420', '7', '42'].map((chart_no) => ({
+      chart_no,
+      text: searchText({ display_name: 'Test', chart_no }),
+    }));
+    expect(matching(entries, '#42').map(({ chart_no }) => chart_no)).toEqual(['42', '142', '420']);
+  });
 
   it('needs every word', () => expect(finds('jose lopez', 'García, José')).toBe(false));
 

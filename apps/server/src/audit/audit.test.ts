@@ -128,6 +128,12 @@ describe('the log', async () => {
     expect((await search(query)).map((event) => event.action)).toEqual(actions);
   });
 
+  test("an action's whole name finds that action only, whatever the actor is called", async () => {
+    const named = await practice.addMember('staff', { name: 'Test Signal' });
+    await named.addPatient();
+    expect(new Set((await search('q=sign')).map((event) => event.action))).toEqual(new Set(['sign']));
+  });
+
   test.each(['', 'e'])('comes newest first, and its pages add up to the whole (q=%s)', async (q) => {
     const whole = await search(`q=${q}&limit=1000`);
     const paged = [];

@@ -37,17 +37,23 @@ async function namesOf(db: Db, userIds: (string | null)[]): Promise<Map<string |
 
 /** For each word of the query, the ways in which an event can match it. */
 async function readQuery(store: Store, db: Db, q: string): Promise<Lookup[][]> {
-  const words = q.split(/\s+/);
-  const ids = words.flatMap((word) => idSchema.safeParse(word).data ?? []);
-  const byId = ids.map((id): Lookup[] => [{ entity_id: id }, { actor_id: id }, { id }]);
-  const rest = words.filter((word) => !ids.includes(word.toLowerCase()));
-  const terms = searchTerms(rest.join(' '));
-  if (terms.length === 0) return byId;
+  if (q.trim() === '') return [];
+  const actions = await valuesOf(store, db, 'action');
+  const exact: Lookup[][] = [];
+  const terms: string[] = [];
+  for (const word of q.toLowerCase().split(/\s+/)) {
+    const id = idSchema.safeParse(word).data;
+    if (id) exact.push([{ entity_id: id }, { actor_id: id }, { id }]);
+    // An action's whole name means that action, and not its parts: `view_image` is no `cache_image` by a Mr Viewer.
+    else if (actions.includes(word)) exact.push([{ action: word }]);
+    else terms.push(...searchTerms(word));
+  }
+  if (terms.length === 0) return exact;
 
   const actors = await namesOf(db, await valuesOf(store, db, 'actor_id'));
   const known: [string, Lookup][] = [
     ...[...actors].map(([actor_id, name]): [string, Lookup] => [name, { actor_id }]),
-    ...(await valuesOf(store, db, 'action')).map((action): [string, Lookup] => [action, { action }]),
+    ...actions.map((action): [string, Lookup] => [action, { action }]),
     ...(await valuesOf(store, db, 'entity')).map((entity): [string, Lookup] => [entity, { entity }]),
   ];
   const byTerm: Lookup[][] = [];
@@ -55,7 +61,7 @@ async function readQuery(store: Store, db: Db, q: string): Promise<Lookup[][]> {
     const named = known.filter(([label]) => foldText(label).includes(term)).map(([, lookup]) => lookup);
     byTerm.push([...named, ...(await idsStartingWith(store, term))]);
   }
-  return [...byId, ...byTerm];
+  return [...exact, ...byTerm];
 }
 
 /** Screens show an id by its first digits. */

@@ -1,5 +1,5 @@
 import { LIMITS } from '@dermomap/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Button,
   EmptyState,
@@ -11,6 +11,7 @@ import {
   Skeleton,
   type EmptyStateProps,
 } from '@/components/ui';
+import { useAfterPause } from '@/features/patients';
 import { withQuery } from '@/services/api';
 import { useServerPages } from '@/state';
 
@@ -23,8 +24,6 @@ interface SearchedListProps<Item> {
   renderRow: (item: Item) => ReactElement;
 }
 
-const TYPING_PAUSE_MS = 250;
-
 /** A search field over a list that the server searches and pages. */
 export function SearchedList<Item>({
   path,
@@ -34,12 +33,7 @@ export function SearchedList<Item>({
   renderRow,
 }: SearchedListProps<Item>): ReactElement {
   const [typed, setTyped] = useState('');
-  const [q, setQ] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
+  const q = useAfterPause(typed.trim());
   const pages = useServerPages<Item>(withQuery(path, 'q', q));
   const items = pages.data;
 

@@ -2,7 +2,7 @@ import { ANGLES, type AngleCode } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Chip, Inline, messageOf, Notice, Stack, Text, useFontScale, useWide } from '@/components/ui';
+import { Button, Chip, Inline, messageOf, Notice, Stack, Text, useWide } from '@/components/ui';
 import { size, space } from '@/constants';
 import { reencodePhoto, type PreparedPhoto } from '@/services/import';
 import { LocalPhoto } from './LocalPhoto';
@@ -40,7 +40,6 @@ export function PhotoReview(props: PhotoReviewProps): ReactElement {
     children,
   } = props;
   const wide = useWide();
-  const action = { flexGrow: 1, flexShrink: 1, flexBasis: 120 * useFontScale() };
   const { bottom } = useSafeAreaInsets();
   // Flipping waits for acceptance, so that flipping back costs the file nothing.
   const [flippedHash, setFlippedHash] = useState<string>();
@@ -100,8 +99,14 @@ export function PhotoReview(props: PhotoReviewProps): ReactElement {
         </ScrollView>
         {problem && <Notice tone="error" title="The photo was not saved" message={problem} />}
         <Inline gap="sm" wrap>
-          <Button variant="secondary" label="Retake" disabled={busy} onPress={onRetake} style={action} />
-          <Button label={acceptLabel} busy={busy} onPress={() => accept(onAccept)} style={action} />
+          <Button
+            variant="secondary"
+            label="Retake"
+            disabled={busy}
+            onPress={onRetake}
+            style={styles.action}
+          />
+          <Button label={acceptLabel} busy={busy} onPress={() => accept(onAccept)} style={styles.action} />
         </Inline>
         {next && (
           <Button
@@ -125,4 +130,5 @@ const styles = StyleSheet.create({
   side: { width: 360 },
   scroller: { flexGrow: 0 },
   details: { gap: space.md },
+  action: { flexGrow: 1, flexBasis: 120 },
 });

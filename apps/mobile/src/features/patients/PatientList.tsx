@@ -1,23 +1,40 @@
-import { formatDate, unbroken, type RosterEntry } from '@dermomap/core';
+import { formatDate, unbroken, type Photo as PhotoRecord, type RosterEntry } from '@dermomap/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Badge, Card, EmptyState, IconDisc, Inline, Row, Text } from '@/components/ui';
-import { routes, space } from '@/constants';
+import { View } from 'react-native';
+import { Badge, Card, EmptyState, IconDisc, Inline, Row, Text, useTheme } from '@/components/ui';
+import { radius, routes, space } from '@/constants';
 import { PendingIcon } from '@/features/sync';
 import { Photo } from '@/features/viewer';
 import { birthAndChart } from './patientLine';
+import { useAfterPause } from './useAfterPause';
 
 /** The list lays out every item that it is given, so it is given more only as it is scrolled. */
 const BATCH = 100;
+const DRAWN_AHEAD = 250;
+const THUMB = 56;
 
-const PatientRow = memo(function PatientRow({
-  patient,
-  pending,
-}: {
+/** A row that only flits past while the user types fetches no photo, and so logs no view of one. */
+function Thumbnail({ photo, typing }: { photo: PhotoRecord; typing: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const [shownId, setShownId] = useState(typing ? undefined : photo.id);
+  if (!typing && shownId !== photo.id) setShownId(photo.id);
+  if (shownId === photo.id) return <Photo photo={photo} side={THUMB} fit="cover" />;
+  return (
+    <View
+      style={{ width: THUMB, height: THUMB, borderRadius: radius.photo, backgroundColor: colors.photoGround }}
+    />
+  );
+}
+
+interface PatientRowProps {
   patient: RosterEntry;
   pending: boolean;
-}) {
+  typing: boolean;
+}
+
+const PatientRow = memo(function PatientRow({ patient, pending, typing }: PatientRowProps) {
   const { thumbnail, last_encounter_date: last } = patient;
   return (
     <Card style={{ padding: 0, marginBottom: space.sm }}>
@@ -27,9 +44,9 @@ const PatientRow = memo(function PatientRow({
         subtitle={birthAndChart(patient)}
         leading={
           thumbnail ? (
-            <Photo photo={thumbnail} side={56} fit="cover" />
+            <Thumbnail photo={thumbnail} typing={typing} />
           ) : (
-            <IconDisc name="person-outline" size={56} />
+            <IconDisc name="person-outline" size={THUMB} />
           )
         }
         trailing={<PendingIcon pending={pending} />}
@@ -58,6 +75,7 @@ export function PatientList({ patients, pendingIds, search }: PatientListProps):
   const list = useRef<FlashListRef<RosterEntry>>(null);
   const [reached, setReached] = useState({ search, count: BATCH });
   const count = reached.search === search ? reached.count : BATCH;
+  const typing = useAfterPause(search) !== search;
   const shown = useMemo(() => patients.slice(0, count), [patients, count]);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   return (
@@ -68,10 +86,10 @@ export function PatientList({ patients, pendingIds, search }: PatientListProps):
         if (count < patients.length) setReached({ search, count: count + BATCH });
       }}
       onEndReachedThreshold={3}
-      extraData={pendingIds}
+      drawDistance={typing ? 0 : DRAWN_AHEAD}
       keyExtractor={({ id }) => id}
       renderItem={({ item: patient }) => (
-        <PatientRow patient={patient} pending={pendingIds.has(patient.id)} />
+        <PatientRow patient={patient} pending={pendingIds.has(patient.id)} typing={typing} />
       )}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -6,10 +6,12 @@ import {
   EmptyState,
   ErrorState,
   Field,
+  IconButton,
   Inline,
   Screen,
   Skeleton,
   Stack,
+  useCramped,
   useFontScale,
 } from '@/components/ui';
 import { routes } from '@/constants';
@@ -20,6 +22,7 @@ import { usePatientSearch } from './usePatientSearch';
 export function PatientListScreen(): ReactElement {
   const { patients, pendingIds, loading, error, refetch } = useRoster();
   const clinical = useCan('view_record');
+  const cramped = useCramped();
   const fontScale = useFontScale();
   const [query, setQuery] = useState('');
   const [unsignedOnly, setUnsignedOnly] = useState(false);
@@ -47,7 +50,11 @@ export function PatientListScreen(): ReactElement {
     );
   }
   return (
-    <Screen title="Patients" scroll={false} action={<Button compact {...add} />}>
+    <Screen
+      title="Patients"
+      scroll={false}
+      action={cramped ? <IconButton {...add} /> : <Button compact {...add} />}
+    >
       <Inline gap="sm" wrap>
         <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 * fontScale }}>
           <Field

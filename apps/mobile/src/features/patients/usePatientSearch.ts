@@ -1,4 +1,4 @@
-import { matchesSearch, searchTerms, searchText, sortedBy, type RosterEntry } from '@dermomap/core';
+import { matching, searchText, sortedBy, type RosterEntry } from '@dermomap/core';
 import { useMemo } from 'react';
 
 /** The list is rebuilt with every write on the device, but an unchanged patient stays the same object. */
@@ -20,8 +20,5 @@ export function usePatientSearch(patients: readonly RosterEntry[], query: string
       ),
     [patients],
   );
-  return useMemo(() => {
-    const terms = searchTerms(query);
-    return indexed.filter(({ text }) => matchesSearch(text, terms)).map(({ patient }) => patient);
-  }, [indexed, query]);
+  return useMemo(() => matching(indexed, query).map(({ patient }) => patient), [indexed, query]);
 }

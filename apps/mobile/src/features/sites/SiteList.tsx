@@ -16,11 +16,7 @@ export function SiteList({ chart }: { chart: Chart }): ReactElement {
       <Row
         key={site.id}
         title={site.label}
-        subtitle={factLine([
-          ANGLES[site.angle_code].label,
-          countOf(captures.length, 'close-up'),
-          last && `last ${formatDate(last.date)}`,
-        ])}
+        subtitle={factLine([ANGLES[site.angle_code].label, countOf(captures.length, 'close-up')])}
         leading={
           last ? (
             <Photo photo={last.closeUp} side={48} fit="cover" round />
@@ -30,6 +26,7 @@ export function SiteList({ chart }: { chart: Chart }): ReactElement {
         }
         onPress={() => router.push(routes.site(site.patient_id, site.id))}
       >
+        {last && <Text variant="caption">Last {formatDate(last.date)}</Text>}
         {site.archived && <Badge label="Archived" tone="secondary" />}
         {twin && <Badge label={`Close to ${twin.label}`} tone="waiting" />}
       </Row>

@@ -130,7 +130,7 @@ function SiteView({ chart, siteId }: { chart: Chart; siteId: string }): ReactEle
                 key={closeUp.id}
                 title={formatDate(date)}
                 subtitle={densityAt(closeUp.id)}
-                leading={<Photo photo={closeUp} side={72} />}
+                leading={<Photo photo={closeUp} side={56} fit="cover" />}
                 onPress={() => router.push(routes.closeUp(patient_id, encounterId, closeUp.id))}
               />
             ))}
