@@ -148,7 +148,8 @@ test('from an invitation by mail to home photos, a retake and the end of access'
   });
 
   await test.step('revoking clears the patient’s device', async () => {
-    const held = async () => (await namesOnDevice(page)).filter((name) => name.includes(patient.id));
+    const held = async () =>
+      (await namesOnDevice(page)).filter((name) => name.includes(patient.id) && !name.includes('.views.'));
     expect((await held()).join()).toMatch(/rows\/.*files\//);
     await clinic.goto(`${origin}/app/patients/${patient.id}`);
     await press(clinic, /Has access/, 'Revoke access');

@@ -29,6 +29,7 @@ export const size = {
   control: 50,
   readingWidth: 720,
   formWidth: 460,
+  columnsWidth: 1040,
   /** From this window width a screen has room for two columns. */
   wideFrom: 900,
   /** Under this window width, divided by the font scale, a line holds only a few words. */

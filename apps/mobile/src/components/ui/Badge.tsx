@@ -13,6 +13,9 @@ export interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Any larger, and a pill hides what it labels. */
+const MOST_GROWTH_ON_PHOTO = 1.3;
+
 export function Badge({ label, tone = 'accent', icon, style }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const [ink, backgroundColor] =
@@ -21,7 +24,12 @@ export function Badge({ label, tone = 'accent', icon, style }: BadgeProps): Reac
     <View style={[styles.place, style]}>
       <View style={[styles.pill, { backgroundColor }]}>
         {icon && <Icon name={icon} size={13} tint={ink} />}
-        <Text variant="tag" tabular style={{ color: ink, flexShrink: 1 }}>
+        <Text
+          variant="tag"
+          tabular
+          maxFontSizeMultiplier={tone === 'photo' ? MOST_GROWTH_ON_PHOTO : undefined}
+          style={{ color: ink, flexShrink: 1 }}
+        >
           {label}
         </Text>
       </View>

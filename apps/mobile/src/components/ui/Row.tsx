@@ -47,6 +47,8 @@ export function Row({
     </Text>
   ) : null;
   const start = leading ?? (icon && !cramped && <IconDisc name={icon} color={danger ? 'error' : 'accent'} />);
+  // A badge or button needs a line of its own then. The mark of a switch or a radio button is small enough to stay.
+  const trailingBeneath = cramped && rest.role === undefined;
   const content = (
     <>
       {!cramped && start}
@@ -58,9 +60,10 @@ export function Row({
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {cramped && valueText}
         {children}
+        {trailingBeneath && <View style={styles.beneath}>{trailing}</View>}
       </Stack>
       {!cramped && valueText}
-      {trailing}
+      {!trailingBeneath && trailing}
       {chevron && <Icon name="chevron-forward" size={18} color="secondary" />}
     </>
   );
@@ -105,6 +108,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   value: { maxWidth: '45%', textAlign: 'right' },
+  beneath: { alignItems: 'flex-start' },
   disabled: { opacity: 0.45 },
   group: { padding: 0, gap: 0 },
 });

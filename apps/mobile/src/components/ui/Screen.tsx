@@ -33,8 +33,8 @@ export interface ScreenProps {
   hero?: ReactNode;
   /** Pinned at the bottom, on a sheet, above the keyboard. */
   footer?: ReactNode;
-  /** At most 720 wide by default; `form` is 460. */
-  width?: 'reading' | 'form' | 'full';
+  /** At most 720 wide by default; `form` is 460, and `columns` has room for two. */
+  width?: 'reading' | 'form' | 'columns' | 'full';
   /** False when the content fills the screen or scrolls by itself. */
   scroll?: boolean;
   /** False takes away the padding around the content. */
@@ -45,7 +45,12 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
-const MAX_WIDTHS = { reading: size.readingWidth, form: size.formWidth, full: undefined };
+const MAX_WIDTHS = {
+  reading: size.readingWidth,
+  form: size.formWidth,
+  columns: size.columnsWidth,
+  full: undefined,
+};
 
 /** The frame of every screen. Its children stand 12 apart. */
 export function Screen({

@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { TONES, type NoticeTone } from './Notice';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 export interface ToastOptions {
   /** `done` by default. */
@@ -32,10 +33,13 @@ export function useToast(): (message: string, options?: ToastOptions) => void {
 
 function Toast({ message, tone = 'done', action }: Shown): ReactElement {
   const styles = useStyles();
+  const stacked = useCramped() && action !== undefined;
   return (
-    <View style={[styles.toast, { pointerEvents: action ? 'auto' : 'none' }]}>
-      <Icon name={TONES[tone].icon} color={TONES[tone].color} />
-      <Text style={styles.message}>{message}</Text>
+    <View style={[styles.toast, stacked && styles.stacked, { pointerEvents: action ? 'auto' : 'none' }]}>
+      {!stacked && <Icon name={TONES[tone].icon} color={TONES[tone].color} />}
+      <Text maxFontSizeMultiplier={1.5} style={styles.message}>
+        {message}
+      </Text>
       {action && (
         <Button
           compact
@@ -90,5 +94,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.well,
     ...shadow.floating,
   },
+  stacked: { flexDirection: 'column', gap: 0 },
   message: { flexShrink: 1, paddingVertical: space.md },
 }));

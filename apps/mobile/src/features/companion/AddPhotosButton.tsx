@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
 import { routes } from '@/constants';
+import { useUnfinishedSet } from './useUnfinishedSet';
 
 export function AddPhotosButton(): ReactElement {
-  return <Button icon="camera" label="Add home photos" onPress={() => router.push(routes.homePhotos())} />;
+  const label = useUnfinishedSet().draft ? 'Finish your home photos' : 'Add home photos';
+  return <Button icon="camera" label={label} onPress={() => router.push(routes.homePhotos())} />;
 }

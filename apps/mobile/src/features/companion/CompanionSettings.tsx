@@ -1,12 +1,16 @@
 import { calendarDateOf, nextPhotosDue } from '@dermomap/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { messageOf, Row, RowGroup, Section, Toggle, useConfirm, useToast } from '@/components/ui';
+import { routes } from '@/constants';
 import { saveFile } from '@/services/files';
 import { allowReminders, CAN_REMIND } from '@/services/reminders';
 import { calendarEntry } from '@/services/reminders/calendar';
 import { newId, useApi, useCompanionRecord, useDownload, useSession } from '@/state';
 import { setPreferences, usePreferences } from '@/state/preferences';
+import { useUnfinishedSet } from './useUnfinishedSet';
+import { useWhose } from './useWhose';
 import { longDate } from './words';
 
 /** The rows of Profile that only a patient has. */
@@ -14,7 +18,9 @@ export function CompanionSettings(): ReactElement | null {
   const { record, pendingIds } = useCompanionRecord();
   const { reminders, hidePhotos } = usePreferences();
   const { download, busy } = useDownload();
-  const { refreshAccount } = useSession();
+  const { refreshAccount, signOut, workspaces } = useSession();
+  const unfinished = useUnfinishedSet().draft;
+  const whose = useWhose();
   const api = useApi();
   const confirm = useConfirm();
   const toast = useToast();
@@ -40,16 +46,19 @@ export function CompanionSettings(): ReactElement | null {
   }
 
   async function leave(): Promise<void> {
-    const unsent = pendingIds.size > 0 ? ' Photos still waiting to send are deleted.' : '';
-    const message = `You lose access to this record, and it is cleared from this device.${unsent} The clinic keeps its own record, and can invite you again.`;
+    const unsent = pendingIds.size > 0 || unfinished ? ' Photos that are not sent yet are deleted.' : '';
+    const message = `You lose access to ${whose ? `the record of ${whose}` : 'your record'}, and it is cleared from this device.${unsent} The clinic keeps its own record, and can invite you again.`;
     if (!(await confirm({ title: 'Leave the companion?', message, confirmLabel: 'Leave', danger: true })))
       return;
     await api.post(`${path}/leave`);
-    await refreshAccount();
+    // With nothing left to open, the server refuses the account, which would show as an error.
+    await (workspaces.length > 1 ? refreshAccount() : signOut());
+    router.replace(routes.start());
+    toast(whose ? `You have left the record of ${whose}` : 'You have left the companion');
   }
 
   return (
-    <Section title="Your record">
+    <Section title={whose ? 'This record' : 'Your record'}>
       <RowGroup>
         {CAN_REMIND ? (
           <Toggle
@@ -62,7 +71,7 @@ export function CompanionSettings(): ReactElement | null {
         ) : (
           <Row
             icon="calendar-outline"
-            title="Add a reminder to my calendar"
+            title={due ? 'Add a reminder to my calendar' : 'No photos are due'}
             subtitle={dueWords}
             onPress={due ? () => attempt(addToCalendar(due)) : undefined}
           />

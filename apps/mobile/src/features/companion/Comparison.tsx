@@ -7,10 +7,11 @@ import {
   type Frame,
 } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Choice, Inline, Notice, SelectField, useFontScale } from '@/components/ui';
 import { SideBySide, Wipe, ZoomablePhoto } from '@/features/viewer';
 import { Player } from './Player';
+import { useFrameHeight } from './useFrameHeight';
 import { SOURCE_NAMES } from './words';
 
 const WAYS = [
@@ -18,6 +19,10 @@ const WAYS = [
   { value: 'sides', label: 'Side by side' },
   { value: 'play', label: 'Play' },
 ] as const;
+
+function dateOf({ date, source }: Frame): string {
+  return source === 'patient' ? `${formatDate(date)} · Home` : formatDate(date);
+}
 
 /** Two photos of one view or site against each other, or all of them in turn. */
 export function Comparison({
@@ -29,13 +34,13 @@ export function Comparison({
 }): ReactElement | null {
   const [way, setWay] = useState<(typeof WAYS)[number]['value']>('wipe');
   const [chosen, setChosen] = useState<string[]>([]);
-  const window = useWindowDimensions();
   const fontScale = useFontScale();
-  const height = Math.min(window.width, window.height * 0.55);
+  const height = useFrameHeight(frames.at(-1)?.photo);
 
   /** The date above the score, since half a phone's width does not hold both on one line. */
-  function labelOf({ id, date, source }: Frame): string {
-    if (source === 'patient') return `${formatDate(date)} · Home`;
+  function labelOf(frame: Frame): string {
+    const { id, date, source } = frame;
+    if (source === 'patient') return dateOf(frame);
     const score = record.visits
       .find((visit) => visit.id === id)
       ?.scores.find(({ result }) => result !== null);
@@ -74,15 +79,12 @@ export function Comparison({
   });
   const mixed = before.source !== after.source;
   const picker = (label: string, own: Frame, other: Frame): ReactElement => (
-    <View style={{ flexGrow: 1, flexBasis: 150 * fontScale }}>
+    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale }}>
       <SelectField
         label={label}
         options={frames
           .filter((frame) => frame !== other)
-          .map(({ id, date, source }) => ({
-            value: id,
-            label: source === 'patient' ? `${formatDate(date)} · Home` : formatDate(date),
-          }))}
+          .map((frame) => ({ value: frame.id, label: dateOf(frame) }))}
         value={own.id}
         onChange={(id) => setChosen([id, other.id])}
       />
@@ -94,7 +96,7 @@ export function Comparison({
       {way === 'sides' && <SideBySide panes={[before, after].map(side)} maxHeight={height} />}
       {way === 'play' && (
         <Player
-          key={`${mixed}${before.source}`}
+          key={`${mixed}${before.photo.id}`}
           frames={frames.filter(({ source }) => mixed || source === before.source)}
           labelOf={labelOf}
           height={height}

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Inline, SchemeScope, Stack, Text, Touchable, useFontScale, useTheme } from '@/components/ui';
@@ -15,6 +15,8 @@ export interface HeroProps {
   overline: string;
   title: string;
   stats: Stat[];
+  /** Beside the title. */
+  action?: ReactNode;
 }
 
 const GROUNDS = {
@@ -23,7 +25,7 @@ const GROUNDS = {
 } as const;
 
 /** The gradient header of Home. Its text is white in both themes. */
-export function Hero({ overline, title, stats }: HeroProps): ReactElement {
+export function Hero({ overline, title, stats, action }: HeroProps): ReactElement {
   const { scheme } = useTheme();
   const { top } = useSafeAreaInsets();
   const flexBasis = 84 * useFontScale();
@@ -38,16 +40,19 @@ export function Hero({ overline, title, stats }: HeroProps): ReactElement {
       <View style={styles.lowerDisc} />
       <SchemeScope value="light">
         <Stack gap="lg" style={styles.column}>
-          <Stack gap={2}>
-            <Text color="onAccent">{overline}</Text>
-            <Text variant="display" color="onAccent" level={1}>
-              {title}
-            </Text>
-          </Stack>
+          <Inline>
+            <Stack gap={2} grow>
+              <Text color="onAccent">{overline}</Text>
+              <Text variant="display" color="onAccent" level={1}>
+                {title}
+              </Text>
+            </Stack>
+            {action}
+          </Inline>
           <Inline gap={10} align="stretch" wrap>
             {stats.map(({ value, label, onPress }) => (
               <Touchable key={label} onPress={onPress} style={[styles.tile, { flexBasis }]}>
-                <Text variant="heading" color="onAccent" tabular>
+                <Text variant="heading" color="onAccent">
                   {value}
                 </Text>
                 <Text variant="tag" color="onAccent" style={styles.label}>

@@ -16,8 +16,7 @@ import {
   Card,
   DocumentationNote,
   EmptyState,
-  Row,
-  RowGroup,
+  IconButton,
   Screen,
   Section,
   ShowMore,
@@ -30,9 +29,10 @@ import { Hero, type Stat } from './Hero';
 import { PhotoRow } from './PhotoRow';
 import { RecordGate } from './RecordGate';
 import { RetakeCard } from './RetakeCard';
+import { SetStatus } from './SetStatus';
 import { sharedTrends } from './sharedTrends';
+import { useWhose } from './useWhose';
 import { VisitCard } from './VisitCard';
-import { STATUS_WORDS } from './words';
 
 function statsOf(record: CompanionRecord): Stat[] {
   const today = calendarDateOf(new Date());
@@ -43,43 +43,51 @@ function statsOf(record: CompanionRecord): Stat[] {
   const toProgress = (): void => router.navigate(routes.progress());
   const toPhotos = (): void => router.navigate(routes.photos());
   const visits = record.visits.length;
-  return [
+  const stats: Stat[] = [
     { value: `${visits}`, label: visits === 1 ? 'Visit shared' : 'Visits shared', onPress: toProgress },
-    latest?.score.result != null
-      ? {
-          value: formatResult(latest.definition, latest.score.result),
-          label: `Latest ${latest.definition.name}`,
-          onPress: toProgress,
-        }
-      : { value: `${record.receipts.length}`, label: 'Home sets', onPress: toPhotos },
-    {
-      value: !due ? 'Any time' : due <= today ? 'Now' : formatDate(due, 'd MMM'),
+  ];
+  if (latest?.score.result != null) {
+    const value = formatResult(latest.definition, latest.score.result);
+    stats.push({ value, label: `Latest ${latest.definition.name}`, onPress: toProgress });
+  }
+  if (!due || stats.length === 1) {
+    const sets = record.receipts.length;
+    stats.push({ value: `${sets}`, label: sets === 1 ? 'Home set' : 'Home sets', onPress: toPhotos });
+  }
+  if (due)
+    stats.push({
+      value: due <= today ? 'Now' : formatDate(due, 'd MMM'),
       label: 'Next photos',
       onPress: toPhotos,
-    },
-  ];
+    });
+  return stats;
 }
 
 function Home({ record }: { record: CompanionRecord }): ReactElement {
-  const { session } = useSession();
+  const { workspaces } = useSession();
   const focused = useIsFocused();
-  const { patient, practice } = record;
-  const guardian = session?.companions.some(
-    (link) => link.patient_id === patient.id && link.relation === 'guardian',
-  );
+  const whose = useWhose();
+  const { practice } = record;
   const [latest, ...earlier] = [...record.visits].reverse();
   const [message] = clinicMessages(record);
   const retakes = openRetakes(record);
-  const sent = record.receipts.find(({ status }) => status === 'waiting') ?? record.receipts.at(-1);
-  const words = sent && STATUS_WORDS[sent.status];
 
   return (
     <Screen
       hero={
         <Hero
           overline={practice.name}
-          title={guardian ? patient.display_name : 'Your record'}
+          title={whose ?? 'Your record'}
           stats={statsOf(record)}
+          action={
+            workspaces.length > 1 && (
+              <IconButton
+                icon="swap-horizontal"
+                label="Switch record"
+                onPress={() => router.push(routes.switchWorkspace())}
+              />
+            )
+          }
         />
       }
     >
@@ -95,16 +103,7 @@ function Home({ record }: { record: CompanionRecord }): ReactElement {
           />
         </RetakeCard>
       ))}
-      {sent && words && (
-        <RowGroup>
-          <Row
-            icon={words.icon}
-            title={words.title}
-            subtitle={`${formatDate(sent.date, 'd MMM')} · ${words.detail}`}
-            onPress={() => router.navigate(routes.photos())}
-          />
-        </RowGroup>
-      )}
+      <SetStatus receipts={record.receipts} />
       {latest ? (
         <VisitCard record={record} visit={latest} />
       ) : (

@@ -24,7 +24,9 @@ export function PhotoRow({ record }: { record: CompanionRecord }): ReactElement 
         <View style={[styles.ring, styles.add]}>
           <Icon name="add" size={24} color="accent" />
         </View>
-        <Text variant="caption">Add</Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.5}>
+          Add
+        </Text>
       </Touchable>
       {sets.map(({ id, date, source, photos }) => {
         const photo = photos.find(({ angle_code }) => angle_code === 'vertex') ?? photos[0];
@@ -41,7 +43,9 @@ export function PhotoRow({ record }: { record: CompanionRecord }): ReactElement 
               <View style={styles.ring}>
                 <Photo photo={photo} side={58} round fit="cover" />
               </View>
-              <Text variant="caption">{caption}</Text>
+              <Text variant="caption" maxFontSizeMultiplier={1.5}>
+                {caption}
+              </Text>
             </Touchable>
           )
         );
@@ -52,8 +56,8 @@ export function PhotoRow({ record }: { record: CompanionRecord }): ReactElement 
 
 const useStyles = themedStyles((colors) => ({
   row: { flexGrow: 0, marginHorizontal: -space.edge },
-  items: { gap: space.sm, paddingHorizontal: space.edge, paddingTop: space.xs },
-  item: { alignItems: 'center', gap: space.xs },
+  items: { gap: 6, paddingHorizontal: space.edge, paddingTop: space.xs },
+  item: { alignItems: 'center', gap: space.xs, paddingHorizontal: 2 },
   ring: {
     width: 66,
     height: 66,

@@ -20,6 +20,7 @@ import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { AddPhotosButton } from './AddPhotosButton';
 import { RecordGate } from './RecordGate';
 import { UrgentNote } from './UrgentNote';
+import { useWhose } from './useWhose';
 import { ViewGrid } from './ViewGrid';
 import { intervalInWords, longDate, STATUS_WORDS, viewsInWords } from './words';
 
@@ -32,7 +33,7 @@ function ReceiptCard({ record, receipt }: { record: CompanionRecord; receipt: Re
       { kind: 'home_set.take_back', id, body: { patient_id: record.patient.id } },
       {
         title: 'Take these photos back?',
-        message: 'The photos and your note are deleted from your record and from this device.',
+        message: 'The photos and your note are deleted from the record and from this device.',
         confirmLabel: 'Take back and delete',
         danger: true,
       },
@@ -63,12 +64,13 @@ function ReceiptCard({ record, receipt }: { record: CompanionRecord; receipt: Re
 }
 
 function Photos({ record }: { record: CompanionRecord }): ReactElement {
+  const whose = useWhose();
   const today = calendarDateOf(new Date());
   const due = nextPhotosDue(record, today);
   const interval = record.patient.home_interval_days;
   const receipts = [...record.receipts].reverse();
   return (
-    <Screen title="Photos">
+    <Screen title="Photos" subtitle={whose}>
       {due && interval && (
         <RowGroup>
           <Row

@@ -1,9 +1,8 @@
 import type { Frame } from '@dermomap/core';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { IconButton, Inline, Text, useReducedMotion, useTheme } from '@/components/ui';
-import { radius } from '@/constants';
+import { IconButton, Inline, Stack, Text, useReducedMotion } from '@/components/ui';
+import { Slider } from '@/features/scores/form/Slider';
 import { usePicture, useVeil, ZoomablePhoto } from '@/features/viewer';
 
 const FRAME_MS = 1400;
@@ -19,9 +18,8 @@ function Preload({ photo }: Pick<Frame, 'photo'>): null {
   return null;
 }
 
-/** The photos one after another in date order. It plays once, and can be stepped by hand. */
+/** The photos one after another in date order. It plays once, and can be scrubbed. */
 export function Player({ frames, labelOf, height }: PlayerProps): ReactElement | null {
-  const { colors } = useTheme();
   const { veiled, reveal } = useVeil(...frames.map(({ photo }) => photo.id));
   const still = useReducedMotion() || veiled;
   const [{ at, wanted }, setPlay] = useState({ at: 0, wanted: !still });
@@ -49,33 +47,18 @@ export function Player({ frames, labelOf, height }: PlayerProps): ReactElement |
             setPlay({ at: at < last ? at : 0, wanted: !playing });
           }}
         />
-        <View style={{ flex: 1, height: 6, borderRadius: radius.round, backgroundColor: colors.hairline }}>
-          <View
-            style={{
-              width: `${(100 * (at + 1)) / frames.length}%`,
-              height: 6,
-              borderRadius: radius.round,
-              backgroundColor: colors.accent,
-            }}
+        <Stack grow>
+          <Slider
+            label="Photo in date order"
+            min={1}
+            max={frames.length}
+            value={at + 1}
+            onChange={(place) => setPlay({ at: place - 1, wanted: false })}
           />
-        </View>
+        </Stack>
         <Text variant="caption" tabular>
           {at + 1} of {frames.length}
         </Text>
-        <IconButton
-          variant="well"
-          icon="chevron-back"
-          label="Earlier photo"
-          disabled={at === 0}
-          onPress={() => setPlay({ at: at - 1, wanted: false })}
-        />
-        <IconButton
-          variant="well"
-          icon="chevron-forward"
-          label="Later photo"
-          disabled={at >= last}
-          onPress={() => setPlay({ at: at + 1, wanted: false })}
-        />
       </Inline>
     </>
   );

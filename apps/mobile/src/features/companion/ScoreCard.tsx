@@ -1,6 +1,6 @@
 import { changeFromBaseline, findVersion, type CompanionRecord, type VisitScore } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { Card, Inline, Notice, Stack, Text } from '@/components/ui';
+import { Card, Inline, Notice, Stack, Text, useFontScale } from '@/components/ui';
 import { ResultRing } from '@/features/scores/ResultRing';
 import { ScoreBreakdown } from '@/features/scores/ScoreBreakdown';
 
@@ -11,6 +11,7 @@ interface ScoreCardProps {
 
 /** A score as a patient reads it: the result, what it measures, its parts and the photos that it rests on. */
 export function ScoreCard({ record, score }: ScoreCardProps): ReactElement | null {
+  const fontScale = useFontScale();
   const definition = findVersion(record.definitions, score.instrument_code, score.instrument_version);
   if (!definition) return null;
   const baseline = record.baselines.find(({ instrument_code }) => instrument_code === definition.code);
@@ -20,7 +21,7 @@ export function ScoreCard({ record, score }: ScoreCardProps): ReactElement | nul
     <Card>
       <Inline gap="lg" wrap>
         {definition.has_total && <ResultRing definition={definition} result={score.result} />}
-        <Stack gap={2} grow style={{ minWidth: 140 }}>
+        <Stack gap={2} grow style={{ minWidth: 120 * fontScale }}>
           <Text variant="heading" level={3}>
             {definition.name}
           </Text>

@@ -16,7 +16,10 @@ interface ViewGridProps {
 export function ViewGrid({ photos, subtitle }: ViewGridProps): ReactElement {
   const [openId, setOpenId] = useState<string>();
   const room = useWindowDimensions().width / useFontScale();
-  const columns = room > 700 ? 6 : room > 300 ? 3 : 2;
+  const onPhone = photos.length === 4 && room > 360 ? 4 : 3;
+  const columns = room > 700 ? 6 : room > 300 ? onPhone : 2;
+  // Close-ups are mostly wide and whole-scalp photos tall, so the tiles take the shape of the first.
+  const aspectRatio = (photos[0]?.width ?? 0) > (photos[0]?.height ?? 0) ? 4 / 3 : 3 / 4;
   const named = photos.map((photo) => ({
     photo,
     name: photo.site_label ?? ANGLES[photo.angle_code].everyday,
@@ -26,7 +29,7 @@ export function ViewGrid({ photos, subtitle }: ViewGridProps): ReactElement {
     <View style={styles.grid}>
       {named.map(({ photo, name }) => (
         <Stack key={photo.id} gap="xs" style={[styles.cell, { width: `${100 / columns}%` }]}>
-          <Photo photo={photo} label={name} onPress={() => setOpenId(photo.id)} style={styles.photo} />
+          <Photo photo={photo} label={name} onPress={() => setOpenId(photo.id)} style={{ aspectRatio }} />
           <Text aria-hidden variant="tag" color="secondary" align="center">
             {name}
           </Text>
@@ -49,5 +52,4 @@ export function ViewGrid({ photos, subtitle }: ViewGridProps): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs },
-  photo: { aspectRatio: 3 / 4 },
 });

@@ -2,7 +2,7 @@ import { entrySummary, findVersion } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge, Card, Icon, Inline, Stack, Text } from '@/components/ui';
+import { Badge, Card, Icon, Inline, Stack, Text, useFontScale } from '@/components/ui';
 import { routes } from '@/constants';
 import { ResultRing } from '@/features/scores/ResultRing';
 import { Photo } from '@/features/viewer';
@@ -12,6 +12,7 @@ import { longDate, SOURCE_NAMES } from './words';
 const SLOTS = [0, 1, 2, 3];
 
 export function VisitCard({ record, visit }: VisitProps): ReactElement {
+  const fontScale = useFontScale();
   const scores = visit.scores.flatMap((score) => {
     const definition = findVersion(record.definitions, score.instrument_code, score.instrument_version);
     return definition ? { score, definition } : [];
@@ -21,8 +22,8 @@ export function VisitCard({ record, visit }: VisitProps): ReactElement {
   const photos = [...visit.photos, ...visit.close_ups];
   return (
     <Card testID="visit" onPress={() => router.push(routes.visit(visit.id))}>
-      <Inline>
-        <Stack gap="xs" grow>
+      <Inline wrap>
+        <Stack gap="xs" grow style={{ minWidth: 100 * fontScale }}>
           <Text variant="overline">{SOURCE_NAMES[visit.source]}</Text>
           <Text variant="heading">{longDate(visit.date)}</Text>
         </Stack>

@@ -1,9 +1,9 @@
 import { ANGLES, type CompanionRecord, type Visit } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Card, Choice, DocumentationNote, Inline, Section, Text } from '@/components/ui';
 import { PhotoDialog, PinnedPhoto, useZoom, ZoomButtons } from '@/features/viewer';
 import { ScoreCard } from './ScoreCard';
+import { useFrameHeight } from './useFrameHeight';
 import { ViewGrid } from './ViewGrid';
 import { longDate, SHORT_VIEW_NAMES, SOURCE_NAMES } from './words';
 
@@ -17,11 +17,11 @@ export function VisitContent({ record, visit }: VisitProps): ReactElement {
   const [photoId, setPhotoId] = useState<string>();
   const [closeUpId, setCloseUpId] = useState<string>();
   const zoom = useZoom();
-  const { width, height } = useWindowDimensions();
   const photo =
     visit.photos.find(({ id }) => id === photoId) ??
     visit.photos.find(({ id }) => visit.close_ups.some((closeUp) => closeUp.global_photo_id === id)) ??
     visit.photos[0];
+  const height = useFrameHeight(photo);
   const pins = visit.close_ups
     .filter((closeUp) => closeUp.global_photo_id === photo?.id)
     .map((closeUp) => ({ ...closeUp, label: closeUp.site_label }));
@@ -57,11 +57,11 @@ export function VisitContent({ record, visit }: VisitProps): ReactElement {
             zoom={zoom}
             pins={pins}
             onPinPress={({ id }) => setCloseUpId(id)}
-            style={{ height: Math.min(width * 1.15, height * 0.6) }}
+            style={{ height }}
           />
           <Inline justify="space-between" gap="xs" wrap>
             <Text variant="caption">
-              {pins.length > 0 ? 'Tap a pin for its close-up.' : 'Pinch to zoom.'}
+              {pins.length > 0 ? 'Tap a pin for its close-up.' : 'Zoom in to look closer.'}
             </Text>
             <ZoomButtons zoom={zoom} />
           </Inline>

@@ -51,11 +51,13 @@ export function HandsFree({
   const countdown = (
     <View testID="countdown" style={styles.countdown}>
       {(phase === 'position' || phase === 'count') && (
-        <Text variant="display" tabular>
+        <Text variant="display" tabular maxFontSizeMultiplier={1}>
           {secondsLeft(sequence)}
         </Text>
       )}
-      <Text variant="label">{words}</Text>
+      <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
+        {words}
+      </Text>
     </View>
   );
   return (
@@ -72,6 +74,18 @@ export function HandsFree({
       }}
       problem={problem ?? refused}
       onSkip={skip}
+      settings={
+        live &&
+        paused && (
+          <PaceChoice
+            value={sequence.pace}
+            onChange={(chosen) => {
+              onPace(chosen);
+              dispatch({ type: 'pace', pace: chosen });
+            }}
+          />
+        )
+      }
     >
       {live && (
         <Button
@@ -79,15 +93,6 @@ export function HandsFree({
           icon={paused ? 'play' : 'pause'}
           label={paused ? 'Resume' : 'Pause'}
           onPress={() => dispatch({ type: paused ? 'resume' : 'pause' })}
-        />
-      )}
-      {live && paused && (
-        <PaceChoice
-          value={sequence.pace}
-          onChange={(chosen) => {
-            onPace(chosen);
-            dispatch({ type: 'pace', pace: chosen });
-          }}
         />
       )}
     </StepFrame>

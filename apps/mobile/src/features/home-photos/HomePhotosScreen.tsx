@@ -1,9 +1,11 @@
 import type { AngleCode, CompanionRecord } from '@dermomap/core';
-import { useRef, useState, type ReactElement } from 'react';
-import { Screen, Skeleton } from '@/components/ui';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { DocumentationNote, Screen, Skeleton } from '@/components/ui';
 import { RecordGate } from '@/features/companion/RecordGate';
+import { useUnfinishedSet } from '@/features/companion/useUnfinishedSet';
+import { reportCrash } from '@/services/crash-reports';
 import { prepareSound } from '@/services/speech';
-import { newId, useLocalDraft } from '@/state';
+import { newId, useCompanionRecord, useLocalDraft } from '@/state';
 import { chosenPhotos, withShots, type Draft } from './draft';
 import { HandsFree } from './HandsFree';
 import type { Pace } from './sequence';
@@ -19,10 +21,7 @@ interface FlowProps {
 }
 
 function Flow({ record, stored, store }: FlowProps): ReactElement {
-  // The app may have closed between sending a set and clearing its draft.
-  const [draft, setDraft] = useState(
-    record.receipts.some(({ id }) => id === stored?.id) ? undefined : stored,
-  );
+  const [draft, setDraft] = useState(stored);
   const latest = useRef(draft);
   const [taking, setTaking] = useState<AngleCode[]>();
   const [pace, setPace] = useState<Pace>('steady');
@@ -53,7 +52,8 @@ function Flow({ record, stored, store }: FlowProps): ReactElement {
       <WithHelper {...capture} />
     );
   }
-  if (draft && (chosenPhotos(draft).length > 0 || draft.note !== '')) {
+  // The review stays when its last photo is left out, so that this can be undone.
+  if (draft && (Object.keys(draft.slots).length > 0 || draft.note !== '')) {
     return (
       <SetReview
         record={record}
@@ -80,14 +80,34 @@ function Flow({ record, stored, store }: FlowProps): ReactElement {
 /** Checklist, camera, then review. Each photo is stored encrypted as it is taken, so the set can be resumed. */
 export function HomePhotosScreen(): ReactElement {
   const { draft, loaded, save, clear } = useLocalDraft<Draft>('home-photos');
+  const { save: saveProgress, clear: clearProgress } = useUnfinishedSet();
+  const { record } = useCompanionRecord();
+  const store = useCallback(
+    async (next: Draft | undefined) => {
+      const taken = next ? chosenPhotos(next).length : 0;
+      await Promise.all([
+        next ? save(next) : clear(),
+        next && taken > 0 ? saveProgress({ taken, views: next.angles.length }) : clearProgress(),
+      ]);
+    },
+    [save, clear, saveProgress, clearProgress],
+  );
+
+  // The app may have closed between sending a set and clearing its draft.
+  const sent = record?.receipts.some(({ id }) => id === draft?.id);
+  useEffect(() => {
+    if (sent) store(undefined).catch(reportCrash);
+  }, [sent, store]);
+
   return (
     <RecordGate title="Home photos">
       {(record) =>
         loaded ? (
-          <Flow record={record} stored={draft} store={(next) => (next ? save(next) : clear())} />
+          <Flow record={record} stored={sent ? undefined : draft} store={store} />
         ) : (
           <Screen title="Home photos">
             <Skeleton rows={3} />
+            <DocumentationNote />
           </Screen>
         )
       }

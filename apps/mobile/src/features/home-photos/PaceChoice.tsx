@@ -8,6 +8,6 @@ const OPTIONS = [
   { value: 'quick', label: 'Quick' },
 ] as const;
 
-export function PaceChoice(props: Pick<ChoiceProps<Pace>, 'value' | 'onChange' | 'hideLabel'>): ReactElement {
+export function PaceChoice(props: Pick<ChoiceProps<Pace>, 'value' | 'onChange'>): ReactElement {
   return <Choice<Pace> label="Pace" options={OPTIONS} {...props} />;
 }

@@ -1,6 +1,6 @@
 import { calendarDateOf, countOf, LIMITS, type AngleCode, type CompanionRecord } from '@dermomap/core';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import {
   Button,
   DocumentationNote,
@@ -13,8 +13,9 @@ import {
 } from '@/components/ui';
 import { routes } from '@/constants';
 import { UrgentNote } from '@/features/companion/UrgentNote';
+import { useWhose } from '@/features/companion/useWhose';
 import { newId, useWrite } from '@/state';
-import { chosenPhotos, missingAngles, withSidesSwapped, withSlot, type Draft } from './draft';
+import { chosenPhotos, dayTaken, missingAngles, withSidesSwapped, withSlot, type Draft } from './draft';
 import { SlotCard } from './SlotCard';
 
 interface SetReviewProps {
@@ -30,16 +31,14 @@ export function SetReview({ record, draft, onChange, onTake, onClear }: SetRevie
   const { submit } = useWrite();
   const confirm = useConfirm();
   const toast = useToast();
+  const whose = useWhose();
   const [note, setNote] = useState(draft.note);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
   const chosen = chosenPhotos(draft);
   const missing = missingAngles(draft);
   const show = (error: unknown): void => setProblem(messageOf(error));
-  const hasSides =
-    draft.angles.includes('left') &&
-    draft.angles.includes('right') &&
-    Boolean(draft.slots.left ?? draft.slots.right);
+  const hasSides = draft.angles.includes('left') && Boolean(draft.slots.left ?? draft.slots.right);
 
   async function send(): Promise<void> {
     const files = chosen.map(({ angle, photo }) => ({ ...photo, id: newId(), angle_code: angle }));
@@ -51,14 +50,7 @@ export function SetReview({ record, draft, onChange, onTake, onClear }: SetRevie
       height,
       captured_at,
     }));
-    const date = calendarDateOf(
-      new Date(
-        photos
-          .map(({ captured_at }) => captured_at)
-          .sort()
-          .at(-1) ?? Date.now(),
-      ),
-    );
+    const date = dayTaken(files, calendarDateOf(new Date()));
     await submit(
       {
         kind: 'home_set.send',
@@ -86,7 +78,9 @@ export function SetReview({ record, draft, onChange, onTake, onClear }: SetRevie
   return (
     <Screen
       title="Check your photos"
-      subtitle={`${chosen.length} of ${countOf(draft.angles.length, 'view')} · kept here until you send`}
+      subtitle={[whose, `${chosen.length} of ${countOf(draft.angles.length, 'view')}`, 'not sent yet']
+        .filter(Boolean)
+        .join(' · ')}
       back={routes.home()}
       footer={
         <>
@@ -120,22 +114,24 @@ export function SetReview({ record, draft, onChange, onTake, onClear }: SetRevie
         </Notice>
       )}
       {draft.angles.map((angle) => (
-        <SlotCard
-          key={angle}
-          angle={angle}
-          slot={draft.slots[angle]}
-          onChange={(slot) => onChange((now) => withSlot(now, angle, slot))}
-          onRetake={() => onTake([angle])}
-        />
+        <Fragment key={angle}>
+          {angle === 'right' && hasSides && (
+            <Button
+              compact
+              variant="quiet"
+              icon="swap-vertical"
+              label="Swap left and right"
+              onPress={() => void onChange(withSidesSwapped).catch(show)}
+            />
+          )}
+          <SlotCard
+            angle={angle}
+            slot={draft.slots[angle]}
+            onChange={(slot) => onChange((now) => withSlot(now, angle, slot))}
+            onRetake={() => onTake([angle])}
+          />
+        </Fragment>
       ))}
-      {hasSides && (
-        <Button
-          variant="secondary"
-          icon="repeat"
-          label="Swap left and right"
-          onPress={() => void onChange(withSidesSwapped).catch(show)}
-        />
-      )}
       <Field
         multiline
         label="Note for the clinic (optional)"

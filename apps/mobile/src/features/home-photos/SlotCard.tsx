@@ -1,43 +1,29 @@
-import { ANGLES, type AngleCode } from '@dermomap/core';
+import { ANGLES, calendarDateOf, formatDate, type AngleCode } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   Button,
   Card,
   Dialog,
   DocumentationNote,
-  Icon,
   IconButton,
   Inline,
   messageOf,
   Notice,
   Stack,
   Text,
-  themedStyles,
-  Touchable,
-  type TouchableProps,
+  useCramped,
+  useToast,
 } from '@/components/ui';
-import { radius, space } from '@/constants';
 import { LocalPhoto } from '@/features/capture';
 import { IMPORT_BUTTONS } from '@/features/capture/ShutterRow';
-import { useJpegUri } from '@/features/capture/useJpegUri';
-import { Picture } from '@/features/viewer';
 import { IMPORT_SOURCES, pickFile, type ImportSource } from '@/services/import';
 import { checkedPhoto } from './checked';
-import type { CheckedPhoto, Slot } from './draft';
+import { dayTaken, type Slot } from './draft';
 import { ViewSketch } from './PoseDrawing';
+import { Shot, ShotChoice } from './Shots';
 import { adviceOn } from './steps';
-
-function Shot({ photo, children, ...press }: TouchableProps & { photo: CheckedPhoto }): ReactElement {
-  const styles = useStyles();
-  const uri = useJpegUri(photo.thumb);
-  return (
-    <Touchable {...press} style={[styles.shot, press['aria-checked'] && styles.chosen]}>
-      {uri && <Picture uri={uri} />}
-      {children}
-    </Touchable>
-  );
-}
 
 interface SlotCardProps {
   angle: AngleCode;
@@ -46,13 +32,25 @@ interface SlotCardProps {
   onRetake: () => void;
 }
 
+function captionOf(slot: Slot | undefined): string {
+  const photo = slot?.shots[slot.chosen];
+  if (!photo) return 'No photo';
+  if (slot.shots.length > 1) return 'Choose the clearest shot';
+  const today = calendarDateOf(new Date());
+  const taken = dayTaken([photo], today);
+  return taken === today ? 'Ready to send' : `Taken on ${formatDate(taken)}`;
+}
+
 /** One view in the review: its shots to choose from, what the check found, and the ways to change it. */
 export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): ReactElement {
-  const styles = useStyles();
+  const cramped = useCramped();
+  const toast = useToast();
   const [enlarged, setEnlarged] = useState(false);
   const [work, setWork] = useState<{ busy?: boolean; problem?: string }>({});
   const name = ANGLES[angle].everyday;
   const photo = slot?.shots[slot.chosen];
+  const several = slot !== undefined && slot.shots.length > 1;
+  const enlarge = (): void => setEnlarged(true);
 
   function attempt(task: Promise<void>): void {
     setWork({ busy: true });
@@ -65,96 +63,89 @@ export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): Re
     const file = await pickFile(source);
     if (file) await onChange({ shots: [await checkedPhoto(file)], chosen: 0 });
   }
+  /** A camera that mirrored one shot mirrored them all. They go in turn, since each is decoded whole. */
   async function flip({ shots, chosen }: Slot): Promise<void> {
-    await onChange({
-      chosen,
-      shots: await Promise.all(shots.map((shot) => (shot === photo ? checkedPhoto(shot, true) : shot))),
-    });
+    const flipped = [];
+    for (const shot of shots) flipped.push(await checkedPhoto(shot, true));
+    await onChange({ shots: flipped, chosen });
+  }
+  async function leaveOut(kept: Slot): Promise<void> {
+    await onChange(undefined);
+    toast(`${name} left out`, { action: { label: 'Undo', onPress: () => attempt(onChange(kept)) } });
   }
 
+  const imports = IMPORT_SOURCES.map((source) => (
+    <IconButton
+      key={source}
+      {...IMPORT_BUTTONS[source]}
+      variant="well"
+      disabled={work.busy}
+      onPress={() => attempt(importFrom(source))}
+    />
+  ));
   return (
     <Card role="group" aria-label={name}>
-      <Inline>
-        <ViewSketch angle={angle} size={44} />
-        <Stack gap={0} grow>
+      <Inline wrap>
+        {photo && !several ? (
+          <Shot photo={photo} aria-label="Look closer" onPress={enlarge} style={styles.only} />
+        ) : (
+          !cramped && <ViewSketch angle={angle} size={44} />
+        )}
+        <Stack gap={0} grow style={{ minWidth: cramped ? 180 : 96 }}>
           <Text variant="strong" level={2}>
             {name}
           </Text>
-          <Text variant="caption">
-            {!slot ? 'No photo' : slot.shots.length > 1 ? 'Choose the clearest shot' : 'Ready to send'}
-          </Text>
+          <Text variant="caption">{captionOf(slot)}</Text>
         </Stack>
-        {photo && (
-          <IconButton
-            variant="well"
-            icon="expand-outline"
-            label="Look closer"
-            onPress={() => setEnlarged(true)}
-          />
+        {several && <IconButton variant="well" icon="expand-outline" label="Look closer" onPress={enlarge} />}
+        {!slot && (
+          <Inline gap={6}>
+            {imports}
+            <IconButton
+              variant="accent"
+              icon="camera"
+              label="Take photo"
+              disabled={work.busy}
+              onPress={onRetake}
+            />
+          </Inline>
         )}
       </Inline>
-      {slot && (
-        <Inline role="radiogroup" aria-label="Shot to send" gap="sm">
-          {slot.shots.map((shot, index) => (
-            <Shot
-              key={index}
-              photo={shot}
-              role="radio"
-              aria-label={`Shot ${index + 1}`}
-              aria-checked={index === slot.chosen}
-              onPress={() => attempt(onChange({ ...slot, chosen: index }))}
-            >
-              {index === slot.chosen && (
-                <Stack style={styles.tick}>
-                  <Icon name="checkmark" size={16} color="onAccent" />
-                </Stack>
-              )}
-            </Shot>
-          ))}
-        </Inline>
+      {several && (
+        <ShotChoice slot={slot} onChoose={(chosen) => work.busy || attempt(onChange({ ...slot, chosen }))} />
       )}
       {photo && photo.flaws.length > 0 && (
         <Notice tone="waiting" icon="bulb-outline" {...adviceOn(photo.flaws)} />
       )}
       {work.problem && <Notice tone="error" message={work.problem} />}
-      <Inline gap={6} wrap>
-        <Button
-          compact
-          variant="secondary"
-          icon="camera-outline"
-          label={slot ? 'Retake' : 'Take photo'}
-          disabled={work.busy}
-          onPress={onRetake}
-        />
-        {IMPORT_SOURCES.map((source) => (
-          <IconButton
-            key={source}
-            {...IMPORT_BUTTONS[source]}
-            variant="well"
+      {slot && (
+        <Inline gap={6} wrap>
+          <Button
+            compact
+            variant="secondary"
+            label="Retake"
             disabled={work.busy}
-            onPress={() => attempt(importFrom(source))}
+            onPress={onRetake}
+            style={styles.action}
           />
-        ))}
-        {slot && (
-          <>
-            <Button
-              compact
-              variant="quiet"
-              icon="swap-horizontal"
-              label="Flip"
-              disabled={work.busy}
-              onPress={() => attempt(flip(slot))}
-            />
-            <IconButton
-              variant="plain"
-              icon="trash-outline"
-              label="Leave this view out"
-              disabled={work.busy}
-              onPress={() => attempt(onChange(undefined))}
-            />
-          </>
-        )}
-      </Inline>
+          <Button
+            compact
+            variant="secondary"
+            label="Flip"
+            disabled={work.busy}
+            onPress={() => attempt(flip(slot))}
+            style={styles.action}
+          />
+          {imports}
+          <IconButton
+            variant="well"
+            icon="trash-outline"
+            label="Leave this view out"
+            disabled={work.busy}
+            onPress={() => attempt(leaveOut(slot))}
+          />
+        </Inline>
+      )}
       {enlarged && photo && (
         <Dialog title={name} onClose={() => setEnlarged(false)}>
           <GestureHandlerRootView style={styles.enlarged}>
@@ -167,25 +158,8 @@ export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): Re
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  shot: {
-    flex: 1,
-    maxWidth: 160,
-    aspectRatio: 3 / 4,
-    overflow: 'hidden',
-    borderRadius: radius.photo,
-    borderWidth: 3,
-    borderColor: 'transparent',
-    backgroundColor: colors.photoGround,
-  },
-  chosen: { borderColor: colors.accent },
-  tick: {
-    position: 'absolute',
-    top: space.xs,
-    right: space.xs,
-    padding: 3,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
-  },
+const styles = StyleSheet.create({
+  only: { width: 96 },
+  action: { flexGrow: 1 },
   enlarged: { width: '100%' },
-}));
+});

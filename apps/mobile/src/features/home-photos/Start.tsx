@@ -23,6 +23,7 @@ import {
 import { routes } from '@/constants';
 import { RetakeCard } from '@/features/companion/RetakeCard';
 import { UrgentNote } from '@/features/companion/UrgentNote';
+import { useWhose } from '@/features/companion/useWhose';
 import { PaceChoice } from './PaceChoice';
 import { PoseDrawing } from './PoseDrawing';
 import { minutesFor, type Pace } from './sequence';
@@ -60,6 +61,7 @@ interface StartProps {
 export function Start({ record, pace, onPace, onStart }: StartProps): ReactElement {
   const [mode, setMode] = useState<Mode>('helper');
   const [whole, setWhole] = useState(false);
+  const whose = useWhose();
   const retakes = openRetakes(record);
   const asked = anglesAskedAgain(retakes);
   const planned = plannedAngles(record.patient);
@@ -67,7 +69,13 @@ export function Start({ record, pace, onPace, onStart }: StartProps): ReactEleme
   return (
     <Screen
       title="Home photos"
-      subtitle={`About ${countOf(minutesFor(angles.length, pace), 'minute')} · ${countOf(angles.length, 'view')}`}
+      subtitle={[
+        whose,
+        `About ${countOf(minutesFor(angles.length, pace), 'minute')}`,
+        countOf(angles.length, 'view'),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       back={routes.home()}
       footer={<Button label="Start" onPress={() => onStart(mode, angles)} />}
     >

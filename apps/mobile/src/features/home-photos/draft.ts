@@ -1,4 +1,4 @@
-import type { AngleCode, PhotoFlaw } from '@dermomap/core';
+import { calendarDateOf, type AngleCode, type PhotoFlaw } from '@dermomap/core';
 import type { PreparedPhoto } from '@/services/import';
 import type { Mode } from './steps';
 
@@ -34,6 +34,15 @@ export function withShots(draft: Draft, angle: AngleCode, shots: CheckedPhoto[])
 
 export function withSidesSwapped(draft: Draft): Draft {
   return { ...draft, slots: { ...draft.slots, left: draft.slots.right, right: draft.slots.left } };
+}
+
+/** The day of the latest photo. An import keeps its camera's time, which may be set wrong, so it is never after today. */
+export function dayTaken(photos: readonly CheckedPhoto[], today: string): string {
+  const latest = photos
+    .map(({ captured_at }) => calendarDateOf(new Date(captured_at)))
+    .sort()
+    .at(-1);
+  return latest && latest < today ? latest : today;
 }
 
 export function missingAngles({ angles, slots }: Draft): AngleCode[] {

@@ -12,10 +12,11 @@ import {
   Skeleton,
   type BadgeProps,
 } from '@/components/ui';
-import { useChart, useOnline, useServerQuery } from '@/state';
+import { useChart, useOnline } from '@/state';
 import { HandOver } from './HandOver';
 import { InviteCompanionDialog } from './InviteCompanionDialog';
 import { holderName, LinkDialog } from './LinkDialog';
+import { useCompanionLinks } from './useCompanionLinks';
 import { useWaitingInvitations } from './waitingInvitations';
 
 const STATES = {
@@ -28,11 +29,27 @@ const STATES = {
   left: { label: 'Left', tone: 'secondary' },
 } satisfies Record<string, BadgeProps>;
 
-function Waiting({ patientId }: { patientId: string }): ReactElement | null {
+function Waiting({
+  patientId,
+  onHandOver,
+}: {
+  patientId: string;
+  onHandOver: (invitation: CompanionInvitation) => void;
+}): ReactElement | null {
   const { waiting, set } = useWaitingInvitations();
   const invitation = waiting[patientId];
   if (!invitation) return null;
-  const { email, failure } = invitation;
+  const { email, failure, unmailed } = invitation;
+  if (unmailed) {
+    return (
+      <Notice
+        icon="qr-code-outline"
+        message={`The invitation for ${email} was not mailed. Hand it over instead.`}
+      >
+        <Button compact variant="secondary" label="Show QR code" onPress={() => onHandOver(unmailed)} />
+      </Notice>
+    );
+  }
   return (
     <Notice
       tone={failure ? 'error' : 'waiting'}
@@ -68,17 +85,16 @@ export function CompanionLinks({ patientId }: { patientId: string }): ReactEleme
   const online = useOnline();
   const unsent = useChart(patientId).pendingIds.has(patientId);
   const [open, setOpen] = useState<Open>({});
-  const {
-    data: links,
-    error,
-    refetch,
-  } = useServerQuery<CompanionLink[]>(`/companion-links?patient_id=${patientId}`, {
-    all: true,
-    enabled: !unsent,
-    // While a QR code is shown, the list behind it follows the patient's phone.
-    refetchInterval: open.sent ? 3_000 : 30_000,
-  });
-  const dialog = { onSent: (sent: CompanionInvitation) => setOpen({ sent }), onClose: () => setOpen({}) };
+  // While a QR code is shown, the list behind it follows the patient's phone.
+  const { data: links, error, refetch } = useCompanionLinks(patientId, open.sent ? 3_000 : undefined);
+  const { set: setWaiting } = useWaitingInvitations();
+  const onClose = (): void => setOpen({});
+  function onSent(sent: CompanionInvitation): void {
+    setOpen({ sent });
+    // Its link may just have been replaced.
+    void setWaiting(patientId);
+  }
+  const accepted = links?.find(({ id, status }) => id === open.sent?.id && status === 'active');
 
   function list(): ReactElement | null {
     if (!links && (unsent || !online)) {
@@ -117,7 +133,7 @@ export function CompanionLinks({ patientId }: { patientId: string }): ReactEleme
       title="Companion"
       description="The patient or a guardian sees released visits, and can send photos from home."
     >
-      <Waiting patientId={patientId} />
+      <Waiting patientId={patientId} onHandOver={onSent} />
       {list()}
       <Button
         variant="secondary"
@@ -126,9 +142,11 @@ export function CompanionLinks({ patientId }: { patientId: string }): ReactEleme
         disabled={unsent}
         onPress={() => setOpen({ invite: true })}
       />
-      {open.invite && <InviteCompanionDialog patientId={patientId} {...dialog} />}
-      {open.link && <LinkDialog link={open.link} {...dialog} />}
-      {open.sent && <HandOver invitation={open.sent} onClose={dialog.onClose} />}
+      {open.invite && <InviteCompanionDialog patientId={patientId} {...{ onSent, onClose }} />}
+      {open.link && <LinkDialog link={open.link} {...{ onSent, onClose }} />}
+      {open.sent && (
+        <HandOver invitation={open.sent} acceptedBy={accepted && holderName(accepted)} onClose={onClose} />
+      )}
     </Section>
   );
 }

@@ -31,20 +31,33 @@ const WHY_NOT_MAILED: Partial<Record<Delivery['delivery'], string>> = {
 
 export interface HandOverProps {
   invitation: Delivery & { email: string | null; warning?: string | null };
+  /** Who has accepted it while it was on show. */
+  acceptedBy?: string;
   onClose: () => void;
 }
 
 /** Says that an invitation was mailed, or shows its link and QR code to hand over. */
-export function HandOver({ invitation, onClose }: HandOverProps): ReactElement {
+export function HandOver({ invitation, acceptedBy, onClose }: HandOverProps): ReactElement {
   const { delivery, link, email, warning } = invitation;
   const [copied, setCopied] = useState(false);
   const why = WHY_NOT_MAILED[delivery];
+  const done = <Button label="Done" onPress={onClose} />;
+  if (acceptedBy) {
+    return (
+      <Dialog
+        title="Invitation accepted"
+        message={`${acceptedBy} now has access.`}
+        onClose={onClose}
+        actions={done}
+      />
+    );
+  }
   return (
     <Dialog
       title={link ? 'Hand over this link' : 'Invitation sent'}
       message={`The invitation${email ? ` for ${email}` : ''} works once, within ${INVITATION_DAYS} days.`}
       onClose={onClose}
-      actions={<Button label="Done" onPress={onClose} />}
+      actions={done}
     >
       {warning && <Notice tone="waiting" icon="people-outline" message={warning} />}
       {why && <Notice tone="waiting" icon="mail-outline" message={why} />}

@@ -1,12 +1,19 @@
 import type { CompanionInvitation } from '@dermomap/core';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { messageOf, useToast } from '@/components/ui';
 import { isUnanswered } from '@/services/api';
 import { useApi, useChart, useOnline } from '@/state';
+import { HandOver } from './HandOver';
 import { useWaitingInvitations } from './waitingInvitations';
 
-function Sending({ patientId, email }: { patientId: string; email: string }): null {
+interface SendingProps {
+  patientId: string;
+  email: string;
+  onShow: (invitation: CompanionInvitation) => void;
+}
+
+function Sending({ patientId, email, onShow }: SendingProps): null {
   const api = useApi();
   const toast = useToast();
   const { set } = useWaitingInvitations();
@@ -20,8 +27,14 @@ function Sending({ patientId, email }: { patientId: string; email: string }): nu
     mutationFn: () => api.post<CompanionInvitation>('/companion-links', { patient_id: patientId, email }),
     // Without an answer the device counts as offline, and this is tried again when it is back.
     onError: (error) => isUnanswered(error) || fail(messageOf(error)),
-    onSuccess({ delivery }) {
-      if (delivery !== 'mailed') return fail('The server could not mail it. Show a QR code instead.');
+    onSuccess(invitation) {
+      if (invitation.link) {
+        toast('The invitation was not mailed.', {
+          tone: 'info',
+          action: { label: 'Show QR code', onPress: () => onShow(invitation) },
+        });
+        return set(patientId, { email, unmailed: invitation });
+      }
       toast('Invitation sent');
       return set(patientId);
     },
@@ -37,14 +50,27 @@ function Sending({ patientId, email }: { patientId: string; email: string }): nu
 /** Sends each waiting invitation once the server has its patient. The clinic's layout renders it. */
 export function InvitationSender(): ReactElement {
   const online = useOnline();
-  const { waiting } = useWaitingInvitations();
+  const { waiting, set } = useWaitingInvitations();
+  const [shown, setShown] = useState<CompanionInvitation>();
   return (
     <>
       {Object.entries(waiting).map(
         ([id, invitation]) =>
           online &&
           invitation &&
-          !invitation.failure && <Sending key={id} patientId={id} email={invitation.email} />,
+          !invitation.failure &&
+          !invitation.unmailed && (
+            <Sending key={id} patientId={id} email={invitation.email} onShow={setShown} />
+          ),
+      )}
+      {shown && (
+        <HandOver
+          invitation={shown}
+          onClose={() => {
+            setShown(undefined);
+            void set(shown.patient_id);
+          }}
+        />
       )}
     </>
   );

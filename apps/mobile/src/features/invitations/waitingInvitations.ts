@@ -1,9 +1,12 @@
+import type { CompanionInvitation } from '@dermomap/core';
 import { useLocalDraft } from '@/state';
 
 export interface WaitingInvitation {
   email: string;
   /** Why it did not go. It is then left for the user to send another way. */
   failure?: string;
+  /** The server made the invitation but did not mail it, so it waits to be handed over. */
+  unmailed?: CompanionInvitation;
 }
 
 interface WaitingInvitations {

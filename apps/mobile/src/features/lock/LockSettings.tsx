@@ -6,7 +6,6 @@ import { setPreferences, usePreferences } from '@/state/preferences';
 import { ProveIdentity } from './ProveIdentity';
 import { LOCK_DESCRIPTION } from './useLockTriggers';
 
-// Hands-free home photos take a few minutes without a touch, so nothing shorter is offered.
 const IDLE_OPTIONS = [5, 15, 30].map((value) => ({ value, label: `${value} min` }));
 
 export function LockSettings(): ReactElement {

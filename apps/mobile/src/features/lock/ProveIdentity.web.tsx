@@ -39,6 +39,7 @@ function PasswordForm({
         icon="lock-closed-outline"
         hint={`For ${session?.user.email}`}
         secureTextEntry
+        autoFocus
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={() => check.mutate()}

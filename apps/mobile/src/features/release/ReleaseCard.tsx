@@ -6,6 +6,8 @@ import { routes } from '@/constants';
 import { useQuickWrite } from '@/features/writing/useQuickWrite';
 import { useCan, useChart } from '@/state';
 
+const FILL = { flexGrow: 1 };
+
 /** Whether the patient can see a signed encounter, with the way to change that. A draft has no card. */
 export function ReleaseCard({
   patientId,
@@ -55,12 +57,13 @@ export function ReleaseCard({
         <Inline gap="sm" wrap>
           <Button
             compact
+            style={FILL}
             variant={released ? 'secondary' : 'primary'}
             icon={released ? 'eye-outline' : 'paper-plane-outline'}
-            label={released ? 'Preview or edit message' : 'Release to patient'}
+            label={released ? 'Preview or edit' : 'Release to patient'}
             onPress={() => router.push(routes.release(patientId, id))}
           />
-          {released && <Button compact variant="danger" label="Withdraw" onPress={withdraw} />}
+          {released && <Button compact style={FILL} variant="danger" label="Withdraw" onPress={withdraw} />}
         </Inline>
       )}
     </Card>

@@ -26,6 +26,8 @@ import {
 import { radius, routes, space } from '@/constants';
 import { VisitContent } from '@/features/companion/VisitContent';
 import { longDate } from '@/features/companion/words';
+import { useCompanionLinks } from '@/features/invitations/useCompanionLinks';
+import { patientLine } from '@/features/patients/patientLine';
 import { useActor, useCan, useChart, useInstruments, useWrite } from '@/state';
 
 interface ReleaseProps {
@@ -46,6 +48,7 @@ function Release({ chart, encounter, digest }: ReleaseProps): ReactElement {
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
   const letGo = useLeaveGuard(message !== encounter.release_message);
+  const links = useCompanionLinks(patient_id).data;
   const signing = encounter.state === 'draft';
   const changed = signing && digest !== signingDigest(chart, id);
 
@@ -83,7 +86,7 @@ function Release({ chart, encounter, digest }: ReleaseProps): ReactElement {
   return (
     <Screen
       title="Release to patient"
-      subtitle={`${chart.patient.display_name} · ${chart.patient.chart_no}`}
+      subtitle={patientLine(chart.patient)}
       back={routes.encounter(patient_id, id)}
       footer={
         <>
@@ -102,6 +105,12 @@ function Release({ chart, encounter, digest }: ReleaseProps): ReactElement {
         </>
       }
     >
+      {links?.every(({ status }) => status !== 'active') && (
+        <Notice
+          icon="person-add-outline"
+          message="Nobody can open this patient’s companion yet. The visit shows there once an invitation is accepted."
+        />
+      )}
       <Field
         multiline
         label="Message to the patient (optional)"
@@ -152,5 +161,12 @@ export function ReleaseScreen(): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  preview: { padding: space.md, borderRadius: radius.sheet, borderWidth: 2, borderColor: colors.ornament },
+  // The frame lies in the screen's margin, so the preview is as wide as the patient's own view.
+  preview: {
+    marginHorizontal: -space.md - 2,
+    padding: space.md,
+    borderRadius: radius.sheet,
+    borderWidth: 2,
+    borderColor: colors.ornament,
+  },
 }));

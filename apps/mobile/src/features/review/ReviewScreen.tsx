@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState, ErrorState, Row, RowGroup, Screen, ShowMore, Skeleton, Text } from '@/components/ui';
 import { routes } from '@/constants';
+import { birthAndChart } from '@/features/patients/patientLine';
 import { Photo } from '@/features/viewer';
 import { useRoster } from '@/state';
 
@@ -37,7 +38,7 @@ export function ReviewScreen(): ReactElement {
                   icon="home-outline"
                   leading={patient.thumbnail && <Photo photo={patient.thumbnail} side={52} fit="cover" />}
                   title={patient.display_name}
-                  subtitle={`${patient.chart_no} · born ${formatDate(patient.birth_date)}`}
+                  subtitle={birthAndChart(patient)}
                   onPress={() => router.push(routes.encounter(patient.id, id))}
                 >
                   <Text variant="label" color="accent">
