@@ -2,10 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfYear } from 'date-fns/startOfYear';
-import { calendarDateOf, formatDate } from '../dates';
+import { calendarDateOf, DAY_MS, formatDate } from '../dates';
 import type { Series, SeriesValue, TrendView } from './trend';
 
-const DAY = 86_400_000;
 const TICK_WIDTH = 68;
 /** Keeps the first and last dots clear of the plot's ends. */
 const INSET = 14;
@@ -31,7 +30,7 @@ export interface ChartLayout {
 }
 
 /** Calendar dates are read as UTC, so that a clock change moves no dot. */
-const dayOf = (date: string): number => Date.parse(date) / DAY;
+const dayOf = (date: string): number => Date.parse(date) / DAY_MS;
 
 function dateTicks(first: string, last: string, room: number): { date: string; label: string }[] {
   const days = dayOf(last) - dayOf(first);

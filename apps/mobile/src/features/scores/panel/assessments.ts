@@ -1,6 +1,7 @@
 import {
   countOf,
   currentVersions,
+  densityLine,
   entrySummary,
   findVersion,
   idsInError,
@@ -84,13 +85,8 @@ export function densityLinesOf(chart: Chart, encounterId: string): DensityLine[]
       !entry.superseded &&
       chart.close_ups.find(({ id }) => id === entry.closeup_id);
     if (!closeUp || closeUp.superseded) return [];
-    const values = [
-      `${entry.hairs_per_cm2} hairs/cm²`,
-      entry.fu_per_cm2 !== null && `${entry.fu_per_cm2} FU/cm²`,
-      entry.thin_pct !== null && `${entry.thin_pct}% thin`,
-    ];
     const site = closeUp.signed_label ?? siteOf(closeUp.site_id)?.label ?? '';
-    return { entry, site, values: values.filter(Boolean).join(' · '), inError: inError.has(closeUp.id) };
+    return { entry, site, values: densityLine(entry), inError: inError.has(closeUp.id) };
   });
   return sortedBy(lines, ({ site }) => site);
 }
