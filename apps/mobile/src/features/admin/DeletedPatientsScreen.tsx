@@ -1,4 +1,4 @@
-import { formatDate, type RosterEntry } from '@dermomap/core';
+import { formatDate, unbroken, type RosterEntry } from '@dermomap/core';
 import { useMutation } from '@tanstack/react-query';
 import { addDays } from 'date-fns/addDays';
 import type { ReactElement } from 'react';
@@ -43,7 +43,7 @@ function DeletedPatient({
         <Text variant="caption">
           Deleted {formatDate(deleted_at)}
           {retentionDays
-            ? `, purged from ${formatDate(addDays(deleted_at, retentionDays).toISOString())}`
+            ? `, purged from ${unbroken(formatDate(addDays(deleted_at, retentionDays).toISOString()))}`
             : ''}
         </Text>
       )}

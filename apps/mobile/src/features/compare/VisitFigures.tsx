@@ -23,16 +23,16 @@ export function VisitFigures({ chart, visit, subjectKey, definitions }: VisitFig
   const image = imageOf(visit, subjectKey);
   const power = image && 'magnification' in image && image.magnification;
   const density = image && densityOf(chart, image.id);
-  const notes = factLine([
+  const notes = [
     visit.source === 'patient' ? 'Home photos' : visit.state === 'draft' && 'Draft',
-    power ? `${power}×` : undefined,
+    power && `${power}×`,
     density && `${density.hairs_per_cm2} hairs/cm²`,
-  ]);
+  ].filter(Boolean);
   return (
     <Stack gap={2}>
-      {notes !== '' && (
+      {notes.length > 0 && (
         <Text variant="caption" align="center" tabular>
-          {notes}
+          {notes.join(' · ')}
         </Text>
       )}
       {visit.scores.map(({ id, instrument_code, instrument_version, inputs }) => {

@@ -78,3 +78,18 @@ test('a re-encoded photo is scaled, flipped on request and keeps its capture tim
   expect(flipped).toMatchObject({ width: 32, height: 24, captured_at: original.captured_at });
   expect([await leftIsRed(await reencodePhoto(original)), await leftIsRed(flipped)]).toEqual([true, false]);
 });
+
+test("a file's own capture time is kept, also when its metadata is dropped", async () => {
+  // An Exif segment with one directory, which points to another that holds DateTimeOriginal.
+  const head = 'ffd8 ffe10048 457869660000 4d4d002a00000008';
+  const directories = '0001 8769000400000001 0000001a 00000000 0001 9003000200000014 0000002c 00000000';
+  const exif = Buffer.from((head + directories).replaceAll(' ', ''), 'hex');
+  const bytes = new Uint8Array([
+    ...exif,
+    ...Buffer.from('2019:03:14 09:30:00\0'),
+    ...halvedJpeg().subarray(2),
+  ]);
+  const captured_at = new Date(2019, 2, 14, 9, 30).toISOString();
+  expect(await preparePhoto({ name: 'old.jpg', bytes })).toMatchObject({ captured_at });
+  expect(await reencodePhoto({ name: 'old.jpg', bytes })).toMatchObject({ captured_at });
+});
