@@ -1,7 +1,6 @@
 import {
   densityOf,
   entrySummary,
-  factLine,
   findVersion,
   imageOf,
   type Chart,
