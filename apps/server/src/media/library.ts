@@ -4,7 +4,6 @@ import { LRUCache } from 'lru-cache';
 import type { BlobStore } from './blobs';
 import { budgetOf } from './budget';
 import { inspect } from './images/inspect';
-import { refuseIfTooCostly } from './images/refused';
 import { isOwnPreview, renderFull, renderSmall } from './images/render';
 
 /** Photos by media key. It checks nobody's access: whoever reads must have done that, and must audit it. */
@@ -68,7 +67,6 @@ export function photoLibrary(blobs: BlobStore): PhotoLibrary {
   return {
     async add(key, bytes) {
       const image = await inspect(bytes);
-      refuseIfTooCostly(image);
       const sizes = renderSmall(image).then(({ thumb, preview }) =>
         Promise.all([
           blobs.put(`${key}.thumb`, thumb),

@@ -4,7 +4,7 @@ import type { BlobStore } from './store';
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
-const SLICE_BYTES = 2 ** 16;
+const SLICE_BYTES = 2 ** 19;
 
 export class BlobDamaged extends Error {
   override name = 'BlobDamaged';

@@ -1,25 +1,24 @@
 import { setImmediate } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
-import { LIMITS } from '@dermomap/core';
 import type { Metadata } from 'sharp';
 import { budgetOf } from '../budget';
 
-/** For all images being decoded. With files in transit and the cache, the server then needs under 1 GB. */
+/** For all images being decoded. One that needs more runs alone. */
 const DECODING_BYTES = 512 * 2 ** 20;
 /** Threads, tables and the decoder's own code. */
 const SETUP_BYTES = 30 * 2 ** 20;
 
 export const BMP_PIXEL_BYTES = 6.5;
-/** These decoders hold, or reserve room for, several copies of the whole image. */
+/** These decoders hold several copies of the whole image. */
 const HEIC_PIXEL_BYTES = 9.8;
-const WEBP_PIXEL_BYTES = 16.5;
+const WEBP_PIXEL_BYTES = 9.5;
 /** Rows in flight, and the JPEG that is being written. */
 const WORKING_BYTES = 1.7;
 const SAMPLE_BYTES: Record<string, number> = { uchar: 1, char: 1, ushort: 2, short: 2, double: 8 };
 
 /**
- * The most memory that a pixel takes on its way to any size; `npm run bench -- memory` checks these figures. An image
+ * The most memory that a pixel takes on its way to any size; `npm run bench -- memory` measures it. An image
  * that is read row by row still counts as held whole, since it is if it must be turned, or is very wide.
  */
 export function pixelBytesOf(header: Metadata, bareInks: boolean): number {
@@ -36,9 +35,6 @@ export function pixelBytesOf(header: Metadata, bareInks: boolean): number {
   return passes + (orientation === 1 && !bareInks ? WORKING_BYTES : held);
 }
 
-export const mostMegapixels = (pixelBytes: number): number =>
-  Math.floor(Math.min(LIMITS.photoPixels, (DECODING_BYTES - SETUP_BYTES) / pixelBytes) / 1e6);
-
 const decoding = budgetOf(DECODING_BYTES);
 
 /** V8 cannot see what the decoders hold, so it would leave large dead buffers beside them for too long. */
@@ -48,18 +44,9 @@ async function collectGarbage(): Promise<void> {
   runInNewContext('gc()');
 }
 
-/** Runs two ordinary jobs at a time, which leaves threads for files, or a large one alone. A job is told its share. */
-export function whenMemoryAllows<Result>(
-  imageBytes: number,
-  job: (shareBytes: number) => Promise<Result>,
-): Promise<Result> {
-  const [needed, half] = [SETUP_BYTES + imageBytes, DECODING_BYTES / 2];
-  if (needed <= half) return decoding(half, () => job(half));
-  // A photo that was stored under a higher limit must still open.
-  const share = Math.max(needed, DECODING_BYTES);
-  return decoding(share, () =>
-    collectGarbage()
-      .then(() => job(share))
-      .finally(collectGarbage),
-  );
+/** Runs two ordinary jobs at a time, which leaves threads for files, or a large one alone. */
+export function whenMemoryAllows<Result>(imageBytes: number, job: () => Promise<Result>): Promise<Result> {
+  const half = DECODING_BYTES / 2;
+  if (SETUP_BYTES + imageBytes <= half) return decoding(half, job);
+  return decoding(DECODING_BYTES, () => collectGarbage().then(job).finally(collectGarbage));
 }

@@ -1,7 +1,5 @@
 import { LIMITS } from '@dermomap/core';
 import { HttpProblem } from '../../http/problems';
-import type { Image } from './inspect';
-import { mostMegapixels } from './memory';
 
 /** The file itself is at fault, so sending it again cannot help. The message is for the user. */
 export class ImageRefused extends HttpProblem {
@@ -27,24 +25,13 @@ export const tooManyBytes = (limit: number): ImageRefused =>
 /** The longest side that a JPEG can have, and every size is returned as one. */
 const LONGEST_SIDE = 65_500;
 
-type Size = Pick<Image, 'width' | 'height'>;
-
-const tooManyPixels = ({ width, height }: Size, limit: string) =>
-  new ImageRefused(413, 'too_many_pixels', `The image is ${width} by ${height} pixels. ${limit}`);
-
-export function refuseIfOversized(size: Size): void {
-  const { width, height } = size;
+export function refuseIfOversized({ width, height }: { width: number; height: number }): void {
   if (width * height <= LIMITS.photoPixels && Math.max(width, height) <= LONGEST_SIDE) return;
   const limit = `${LIMITS.photoPixels / 1e6} megapixels, and ${LONGEST_SIDE} pixels a side`;
-  throw tooManyPixels(size, `The most allowed is ${limit}.`);
-}
-
-export function refuseIfTooCostly(image: Image): void {
-  const most = mostMegapixels(image.pixelBytes);
-  if (image.width * image.height <= most * 1e6) return;
-  throw tooManyPixels(
-    image,
-    `The most allowed in this kind of file is ${most} megapixels. Save it smaller, or as an ordinary JPEG.`,
+  throw new ImageRefused(
+    413,
+    'too_many_pixels',
+    `The image is ${width} by ${height} pixels. The most allowed is ${limit}.`,
   );
 }
 

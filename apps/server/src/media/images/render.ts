@@ -29,8 +29,8 @@ async function fromBareInks(sharp: typeof Sharp, input: Buffer): Promise<Pipelin
 
 /** Runs a pipeline on the upright image in 8-bit sRGB. sharp writes no metadata unless told to. */
 function decoded<Result>(image: Image, finish: (pipeline: Pipeline) => Promise<Result>): Promise<Result> {
-  return whenMemoryAllows(image.width * image.height * image.pixelBytes, async (shareBytes) => {
-    const [sharp, input] = await Promise.all([loadSharp(), readableBySharp(image, shareBytes)]);
+  return whenMemoryAllows(image.width * image.height * image.pixelBytes, async () => {
+    const [sharp, input] = await Promise.all([loadSharp(), readableBySharp(image)]);
     try {
       if (image.bareInks) return await finish(await fromBareInks(sharp, input));
       return await finish(sharp(input, READING).flatten({ background: 'white' }));

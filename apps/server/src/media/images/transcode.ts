@@ -10,13 +10,9 @@ const HEADER_BYTES = 256;
  * Upright RGB, at the start of the returned memory. Each image has a worker of its own, since the HEIC
  * decoder gives back the memory that it has grown into only by ending.
  */
-async function decodeInWorker(
-  { format, bytes, width, height, profile }: Image,
-  shareBytes: number,
-): Promise<Buffer> {
+async function decodeInWorker({ format, bytes, width, height, profile }: Image): Promise<Buffer> {
   // More than any honest file of this size needs, so that one which understates its size is stopped early.
-  const ample = 2 ** 26 + 3 * bytes.length + 32 * width * height;
-  const mostHeapBytes = Math.min(ample, shareBytes - width * height * 3);
+  const mostHeapBytes = 2 ** 26 + 3 * bytes.length + 32 * width * height;
   const spareBytes = HEADER_BYTES + (profile?.length ?? 0);
   const worker = new Worker(new URL('./decode.worker.js', import.meta.url), {
     execArgv: [],
@@ -74,7 +70,7 @@ function tiffOf(pixels: Buffer, { width, height, profile }: Image): Buffer {
 }
 
 /** The image in a format that sharp reads. HEIC and BMP are decoded off the main thread. */
-export async function readableBySharp(image: Image, shareBytes: number): Promise<Buffer> {
+export async function readableBySharp(image: Image): Promise<Buffer> {
   const foreign = image.format === 'heic' || image.format === 'bmp';
-  return foreign ? tiffOf(await decodeInWorker(image, shareBytes), image) : image.bytes;
+  return foreign ? tiffOf(await decodeInWorker(image), image) : image.bytes;
 }
