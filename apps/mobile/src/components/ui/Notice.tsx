@@ -47,7 +47,11 @@ export function Notice({ tone = 'info', title, message, icon, children }: Notice
       <Stack gap={space.xs} grow={!cramped}>
         {title ? <Text variant="strong">{title}</Text> : null}
         {message ? <Text>{message}</Text> : null}
-        {children}
+        {children ? (
+          <Stack gap="sm" style={{ marginTop: space.xs }}>
+            {children}
+          </Stack>
+        ) : null}
       </Stack>
     </Stack>
   );

@@ -29,7 +29,7 @@ export function AccountCard({ standing }: { standing: string }): ReactElement {
       <Row
         icon={unsent > 0 ? 'cloud-upload-outline' : 'cloud-done-outline'}
         title="Uploads"
-        subtitle={unsent > 0 ? `${countOf(unsent, 'change')} not sent yet` : 'Everything has been sent'}
+        subtitle={unsent > 0 ? `${countOf(unsent, 'change')} not sent yet` : 'Nothing is waiting to go'}
         onPress={() => router.push(routes.sync())}
       />
     </RowGroup>
