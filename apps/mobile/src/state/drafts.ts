@@ -14,9 +14,10 @@ export interface LocalDraft<Value> {
 
 /**
  * Unfinished input, encrypted on this device for this user and workspace. It survives closing the app.
- * The value is JSON, and may hold `Uint8Array`s, such as photos not yet sent.
+ * The value is JSON, and may hold `Uint8Array`s, such as photos not yet sent. Signing out warns of a draft that
+ * has any, or is marked as `work`.
  */
-export function useLocalDraft<Value>(key: string): LocalDraft<Value> {
+export function useLocalDraft<Value>(key: string, { work = false } = {}): LocalDraft<Value> {
   const { scope, drafts } = useEngine();
   const { data, isPending } = useQuery({
     queryKey: [scope, 'draft', key],
@@ -31,9 +32,9 @@ export function useLocalDraft<Value>(key: string): LocalDraft<Value> {
       // A read still under way would bring back the older value.
       void queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
       queryClient.setQueryData(queryKey, { value });
-      return drafts.write(key, value);
+      return drafts.write(key, value, work);
     },
-    [scope, drafts, key],
+    [scope, drafts, key, work],
   );
   return { draft: data?.value, loaded: !isPending, save, clear: useCallback(() => save(), [save]) };
 }

@@ -59,8 +59,8 @@ export function useOnline(): boolean {
 }
 
 /**
- * How many changes and photos, in all of the user's workspaces, the server does not have. With `drafts`, a set of
- * photos that was begun and never sent counts too.
+ * How many changes and photos, in all of the user's workspaces, the server does not have. With `drafts`, a score
+ * or a set of photos that was begun and never saved counts too.
  */
 export function useUnsentCount({ drafts = false } = {}): number {
   const engines = useStore(device.state, (state) => state.engines);
@@ -68,7 +68,7 @@ export function useUnsentCount({ drafts = false } = {}): number {
     () => (notify: () => void) => {
       const stops = engines.flatMap((engine) => [
         engine.store.state.subscribe(notify),
-        engine.drafts.withPhotos.subscribe(notify),
+        engine.drafts.unfinished.subscribe(notify),
       ]);
       return () => stops.forEach((stop) => stop());
     },
@@ -77,7 +77,7 @@ export function useUnsentCount({ drafts = false } = {}): number {
   return useSyncExternalStore(subscribe, () =>
     engines.reduce(
       (count, engine) =>
-        count + engine.store.held.items.length + (drafts ? engine.drafts.withPhotos.getState() : 0),
+        count + engine.store.held.items.length + (drafts ? engine.drafts.unfinished.getState() : 0),
       0,
     ),
   );

@@ -25,7 +25,7 @@ export interface Notes {
 /** Each keystroke is kept on the device; a pause in typing writes the notes to the record. */
 export function useNotes({ id, notes, state }: Encounter): Notes {
   const { submit } = useWrite();
-  const { draft, save, clear } = useLocalDraft<Typed>(`notes ${id}`);
+  const { draft, save, clear } = useLocalDraft<Typed>(`notes ${id}`, { work: true });
   const [own, setOwn] = useState<Typed | null>();
   const [error, setError] = useState<string>();
   const typed = own === undefined ? draft : own;

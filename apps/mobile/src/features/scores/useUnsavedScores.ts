@@ -26,7 +26,7 @@ export function useEntryDrafts(encounterId: string): EntryDrafts {
     loaded,
     save,
     clear,
-  } = useLocalDraft<Record<string, Entry>>(`scores ${encounterId}`);
+  } = useLocalDraft<Record<string, Entry>>(`scores ${encounterId}`, { work: true });
   const toast = useToast();
   const latest = useRef(entries);
   // A layout effect, so that it runs before the effects of the forms beneath.

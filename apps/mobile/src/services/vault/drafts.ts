@@ -6,12 +6,15 @@ import type { Vault } from './vault';
 interface Stored {
   json: string;
   files: string[];
+  work?: boolean;
 }
+
+const isWork = (stored: Stored | undefined): boolean => Boolean(stored?.work || stored?.files.length);
 
 /** Unfinished input that survives closing the app. A value is JSON that may hold `Uint8Array`s. */
 export class Drafts {
-  /** How many drafts hold photos, which a sign-out would destroy. */
-  readonly withPhotos = createStore(() => 0);
+  /** How many drafts hold photos or other work, which a sign-out would destroy. */
+  readonly unfinished = createStore(() => 0);
   private readonly turn = inTurn();
   /** Bytes already on disk are not written again when the text beside them changes. */
   private readonly fileOf = new WeakMap<Uint8Array, string>();
@@ -24,7 +27,7 @@ export class Drafts {
   static async open(vault: Vault, newId: () => string): Promise<Drafts> {
     const drafts = new Drafts(vault, newId);
     const stored = await vault.entries<Stored>('');
-    drafts.withPhotos.setState(stored.filter(([, { files }]) => files.length > 0).length);
+    drafts.unfinished.setState(stored.filter(([, draft]) => isWork(draft)).length);
     return drafts;
   }
 
@@ -42,11 +45,12 @@ export class Drafts {
     });
   }
 
-  /** An undefined value removes the draft. */
-  write(key: string, value: unknown): Promise<void> {
+  /** An undefined value removes the draft. `work` tells a user's own input from something merely remembered. */
+  write(key: string, value: unknown, work = false): Promise<void> {
     return this.turn(async () => {
       const row = hashOf(key);
-      const before = (await this.vault.read<Stored>(row))?.files ?? [];
+      const old = await this.vault.read<Stored>(row);
+      const before = old?.files ?? [];
       const files = new Map<string, Uint8Array>();
       const json = JSON.stringify(value, (_, part) => {
         if (!(part instanceof Uint8Array)) return part;
@@ -57,10 +61,9 @@ export class Drafts {
         return { $file };
       });
       for (const [name, bytes] of files) if (!before.includes(name)) await this.vault.writeFile(name, bytes);
-      await this.vault.commit({
-        [row]: value === undefined ? undefined : { json, files: [...files.keys()] },
-      });
-      this.withPhotos.setState((count) => count + Math.sign(files.size) - Math.sign(before.length));
+      const stored = value === undefined ? undefined : { json, files: [...files.keys()], work };
+      await this.vault.commit({ [row]: stored });
+      this.unfinished.setState((count) => count + Number(isWork(stored)) - Number(isWork(old)));
       await this.vault.removeFiles(before.filter((name) => !files.has(name)));
     });
   }
