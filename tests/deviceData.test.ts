@@ -4,6 +4,7 @@ import { rosterOf } from '@/services/replica/view';
 import {
   deactivate,
   fullRecord,
+  ok,
   reactivate,
   revokeLinks,
   serverForFile,
@@ -264,6 +265,17 @@ describe('a companion', () => {
     expect(phone.view(patient_id).record?.receipts).toMatchObject([{ id: sent, status: 'waiting' }]);
     await phone.reconnect();
     expect((await phone.open(patient_id)).record?.receipts).toMatchObject([{ id: sent, status: 'received' }]);
+  });
+
+  test('keeps nothing of a record that it leaves, not even unsent photos, and stays in its other workspace', async () => {
+    const { phone, practice, patient, companion } = await companionOpen();
+    await practice.addMember('staff', { as: companion });
+    await phone.device.refreshAccount();
+    await phone.engine.drafts.write('set', { shots: [new Uint8Array([1, 2, 3])] });
+    ok(await companion.post(`/companion/patients/${patient.id}/leave`));
+    await phone.device.forgetCompanion(patient.id);
+    expect(userData(phone).filter((name) => name.includes(patient.id))).toEqual([]);
+    expect(phone.engine.workspace.kind).toBe('clinic');
   });
 
   test("loses a withdrawn visit's photos, and everything once its link is revoked", async () => {

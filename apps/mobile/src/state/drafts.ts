@@ -15,7 +15,7 @@ export interface LocalDraft<Value> {
 /**
  * Unfinished input, encrypted on this device for this user and workspace. It survives closing the app.
  * The value is JSON, and may hold `Uint8Array`s, such as photos not yet sent. Signing out warns of a draft that
- * has any, or is marked as `work`.
+ * holds photos, or is marked as `work`.
  */
 export function useLocalDraft<Value>(key: string, { work = false } = {}): LocalDraft<Value> {
   const { scope, drafts } = useEngine();

@@ -14,6 +14,7 @@ const actions = {
     device.startSession(session, workspaceId),
   /** Clears the device's copy, unsent work included: check `useUnsentCount` and warn first. */
   signOut: (): Promise<void> => device.signOut(),
+  forgetCompanion: (patientId: string): Promise<void> => device.forgetCompanion(patientId),
   chooseWorkspace: (id: string): Promise<void> => device.chooseWorkspace(id),
   /** Fetches the account's memberships and links again. */
   refreshAccount: (): Promise<void> => device.refreshAccount(),

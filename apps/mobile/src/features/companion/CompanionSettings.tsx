@@ -18,7 +18,7 @@ export function CompanionSettings(): ReactElement | null {
   const { record, pendingIds } = useCompanionRecord();
   const { reminders, hidePhotos } = usePreferences();
   const { download, busy } = useDownload();
-  const { refreshAccount, signOut, workspaces } = useSession();
+  const { forgetCompanion } = useSession();
   const unfinished = useUnfinishedSet().draft;
   const whose = useWhose();
   const api = useApi();
@@ -26,7 +26,8 @@ export function CompanionSettings(): ReactElement | null {
   const toast = useToast();
   if (!record) return null;
 
-  const path = `/companion/patients/${record.patient.id}`;
+  const patientId = record.patient.id;
+  const path = `/companion/patients/${patientId}`;
   const due = nextPhotosDue(record, calendarDateOf(new Date()));
   const dueWords = due ? `Next photos: ${longDate(due)}` : 'Your clinic has not set how often to send photos';
   const attempt = (work: Promise<unknown>): void =>
@@ -51,8 +52,7 @@ export function CompanionSettings(): ReactElement | null {
     if (!(await confirm({ title: 'Leave the companion?', message, confirmLabel: 'Leave', danger: true })))
       return;
     await api.post(`${path}/leave`);
-    // With nothing left to open, the server refuses the account, which would show as an error.
-    await (workspaces.length > 1 ? refreshAccount() : signOut());
+    await forgetCompanion(patientId);
     router.replace(routes.start());
     toast(whose ? `You have left the record of ${whose}` : 'You have left the companion');
   }

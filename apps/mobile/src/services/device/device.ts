@@ -146,6 +146,18 @@ export class Device {
     return this.turn(() => this.leave());
   }
 
+  /** Clears a record that the user has left, unsent work included. With nothing else to open, it signs them out. */
+  async forgetCompanion(patientId: string): Promise<void> {
+    const { account } = this.now;
+    if (!account) return;
+    const rest = {
+      ...account,
+      companions: account.companions.filter((link) => link.patient_id !== patientId),
+    };
+    await (workspacesOf(rest).length > 0 ? this.turn(() => this.update(rest)) : this.signOut());
+    await this.vaultOf(account).within(patientId).erase();
+  }
+
   /** Tries everything that is waiting: on launch, on reconnecting and on coming to the foreground. */
   async resume(): Promise<void> {
     await Promise.all(this.now.engines.map((engine) => engine.resume()));
