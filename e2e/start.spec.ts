@@ -13,7 +13,7 @@ test('a link opened while signed out reaches sign-in without the other screens',
   expect(fetched.filter((url) => SCREENS.test(url))).toEqual([]);
 });
 
-test('a link stays in the address while the screens load, and a failed load can be tried again', async ({
+test('a link stays in the address while the screens load, and opens after a failed load', async ({
   page,
   practice,
 }) => {
@@ -24,7 +24,6 @@ test('a link stays in the address while the screens load, and a failed load can 
   await expect(page).toHaveURL(/\/patients\/new$/);
 
   await route.abort();
-  await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByLabel('Chart number')).toBeVisible();
   await expect(page).toHaveURL(/\/patients\/new$/);
 });

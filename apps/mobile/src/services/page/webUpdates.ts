@@ -42,7 +42,7 @@ async function runWorker(workers: ServiceWorkerContainer): Promise<void> {
 
 /**
  * Until the worker has cached the app, the screens behind sign-in come from the server, which may be out of reach
- * or have a newer build by then. They cannot be asked for twice, so the page loads again, once for each file.
+ * or have a newer build by then. Only a new page knows the new file's name, so it loads again, once for each file.
  */
 async function recoverScript({ target }: Event): Promise<void> {
   if (!(target instanceof HTMLScriptElement) || sessionStorage.getItem(MISSED) === target.src) return;
