@@ -14,7 +14,7 @@ import {
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
-import { Stack, useTheme } from '@/components/ui';
+import { Stack, useFontScale, useTheme } from '@/components/ui';
 import { SANS } from '@/constants';
 import { ChartLegend, Markers, strokeOf } from './ChartMarks';
 
@@ -35,6 +35,8 @@ export interface TrendChartProps {
 const NO_LABELS: readonly TrendLabel[] = [];
 const MARGIN = { left: 32, right: 4, top: 24, bottom: 28 };
 const CROWDED = 30;
+/** The narrowest drawing in which the dates stay apart. */
+const LEAST_WIDTH = 170;
 
 function inWords(trend: Trend, view: TrendView): string {
   const said = ({ value, date }: SeriesValue): string => `${formatValue(view, value)} on ${formatDate(date)}`;
@@ -55,7 +57,10 @@ export function TrendChart({
   height = 190,
 }: TrendChartProps): ReactElement | null {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [frameWidth, setFrameWidth] = useState(0);
+  // Text in a drawing ignores the text size setting, so the whole drawing is magnified.
+  const zoom = Math.max(1, Math.min(useFontScale(), frameWidth / LEAST_WIDTH));
+  const width = frameWidth / zoom;
   const view = useMemo(() => chosen ?? viewsOf(trend)[0], [chosen, trend]);
   const { baseline } = trend;
   const { left, top } = MARGIN;
@@ -75,18 +80,18 @@ export function TrendChart({
         accessible
         role="img"
         aria-label={inWords(trend, view)}
-        style={[{ height }, onSelect && styles.tappable]}
+        style={[{ height: height * zoom }, onSelect && styles.tappable]}
         // A browser measures a screen beneath the top one as empty.
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width || frameWidth)}
         onStartShouldSetResponder={() => onSelect !== undefined}
         onResponderRelease={({ nativeEvent }) => {
-          const scoreId = nearestScoreId(layout, nativeEvent.locationX, nativeEvent.locationY);
+          const scoreId = nearestScoreId(layout, nativeEvent.locationX / zoom, nativeEvent.locationY / zoom);
           if (scoreId) onSelect?.(scoreId);
         }}
       >
         {width > 0 && (
           <View style={styles.drawing}>
-            <Svg width={width} height={height}>
+            <Svg width={frameWidth} height={height * zoom} viewBox={`0 0 ${width} ${height}`}>
               {layout.valueTicks.map(({ y, label }) => (
                 <Fragment key={label}>
                   <Line x1={left} x2={right} y1={y} y2={y} stroke={colors.hairline} />
