@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { unzipSync } from 'fflate';
 import { ok, type Client } from '../apps/server/src/testing/client';
 import { expect, expectAccessible, signIn, test } from './testing';
 
@@ -125,6 +127,18 @@ test('leaving the only record signs out with no error', async ({ page }) => {
   await expect(page.getByText('You have left the companion')).toBeVisible();
   await expect(page.getByLabel('Password', { exact: true })).toBeVisible();
   await expect(page.getByText('Your access has ended')).toHaveCount(0);
+});
+
+test('the downloaded record holds a PDF and the released photos only', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  const saving = page.waitForEvent('download');
+  await page.getByRole('button', { name: /Download my record/ }).click();
+  const saved = await saving;
+  expect(saved.suggestedFilename()).toBe('dermomap-record.zip');
+  expect(Object.keys(unzipSync(await readFile(await saved.path())))).toEqual([
+    'Your record.pdf',
+    expect.stringMatching(/^2026-01-06 .*\.jpg$/),
+  ]);
 });
 
 test('hidden photos show once tapped', async ({ page }) => {

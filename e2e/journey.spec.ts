@@ -75,6 +75,13 @@ test('from an invitation by mail to home photos, a retake and the end of access'
     await press(clinic, 'Send invitation', 'Done');
   });
 
+  await test.step('a resent invitation replaces the first', async () => {
+    const first = await inbox.next(EMAIL);
+    await press(clinic, new RegExp(EMAIL), 'Resend by e-mail', 'Done');
+    await page.goto(first.link);
+    await expect(page.getByText(/no longer works|expired/)).toBeVisible();
+  });
+
   await test.step('the patient accepts from the mail', async () => {
     await page.goto((await inbox.next(EMAIL)).link);
     await field(page, 'Date of birth').fill(patient.birth_date);

@@ -13,7 +13,7 @@ import { newStorage } from '../../apps/server/src/testing/storage';
 export { expect };
 export { drag, longPress, pinch } from './gestures';
 
-const PASSWORD = 'test-password-1';
+export const PASSWORD = 'test-password-1';
 
 /** This worker's server. */
 let running: TestServer;
