@@ -34,3 +34,20 @@ test('check 12: after a photo is viewed, the audit log shows the actor, view_ima
   await expectAccessible(office);
   await office.context().close();
 });
+
+test("a patient's name leads to who viewed their photos", async ({ page, practice, open }) => {
+  for (const [display_name, name] of [
+    ['García, Test', 'First Viewer'],
+    ['Other, Test', 'Second Viewer'],
+  ]) {
+    const viewer = await practice.addMember('staff', { name });
+    const patient = await practice.clinician.addPatient({ display_name });
+    const photo = await practice.clinician.addPhoto(await practice.clinician.addEncounter(patient));
+    await viewer.get(`/media/${photo.media_key}`);
+  }
+  await open('/admin/audit', practice.admin);
+  await page.getByLabel('Search the audit log').fill('garcia');
+  await button(page, /Audit log of García/).click();
+  await expect(button(page, /First Viewer/)).toContainText(/view_image.*García/);
+  await expect(button(page, /Second Viewer|Other, Test/)).toHaveCount(0);
+});

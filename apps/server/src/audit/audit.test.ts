@@ -128,6 +128,37 @@ describe('the log', async () => {
     expect((await search(query)).map((event) => event.action)).toEqual(actions);
   });
 
+  test("of one patient has the views of their photos, and nothing of another's", async () => {
+    const other = await staff.addPatient();
+    const photo = await staff.addPhoto(await staff.addEncounter(other));
+    await practice.clinician.get(`/media/${photo.media_key}`);
+
+    const events = await search(`patient_id=${other.id}`);
+    expect(events.map(({ action, entity }) => `${action} ${entity}`)).toEqual([
+      'view_image global_photo',
+      'upload global_photo',
+      'create global_photo',
+      'create encounter',
+      'create patient',
+    ]);
+    expect(await search(`q=${other.id}`)).toEqual(events);
+    expect(await search(`patient_id=${other.id}&q=view_image`)).toEqual([events[0]]);
+    expect(await search(`patient_id=${patient.id}&entity_id=${photo.id}`)).toEqual([]);
+    expect(await search(`patient_id=${other.id}`, (await server.newPractice()).admin)).toEqual([]);
+  });
+
+  test('of both patients shows a photo that is refiled from one to the other', async () => {
+    const [wrong, right] = [await staff.addPatient(), await staff.addPatient()];
+    const photo = await staff.addPhoto(await staff.addEncounter(wrong));
+    const encounter_id = (await staff.addEncounter(right)).id;
+    ok(await staff.patch(`/global-photos/${photo.id}`, { encounter_id }));
+    for (const { id } of [wrong, right]) {
+      expect(await search(`patient_id=${id}&action=update`)).toMatchObject([
+        { entity_id: photo.id, detail: { fields: expect.arrayContaining(['patient_id']) } },
+      ]);
+    }
+  });
+
   test("an action's whole name finds that action only, whatever the actor is called", async () => {
     const named = await practice.addMember('staff', { name: 'Test Signal' });
     await named.addPatient();

@@ -18,6 +18,7 @@ export const auditRoutes: Routes = (app) => {
         summary: 'The audit log, newest first',
         querystring: pageQuery({ usual: 50, most: 1000 }).extend({
           entity_id: freeText('entity_id', LIMITS.shortText).trim().optional(),
+          patient_id: idSchema.optional(),
           action: freeText('Action', LIMITS.shortText).trim().optional(),
           q: freeText('Search', LIMITS.shortText).optional(),
         }),

@@ -1,16 +1,20 @@
 import { foldText, idSchema, searchTerms, type AuditEvent, type Page } from '@dermomap/core';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db, Tables } from '../db/schema';
+import { AUDITED_PATIENT } from '../db/tables/ledgers';
 import { beyond, pageOf } from '../http/paging';
 import type { Store } from '../store/store';
 
 type Event = Tables['audit_events'];
 
 /** Equalities that an index answers in time order, so that a page costs the same however long the log is. */
-type Lookup = Partial<Pick<Event, 'id' | 'actor_id' | 'action' | 'entity' | 'entity_id'>>;
+type Lookup = Partial<
+  Pick<Event, 'id' | 'actor_id' | 'action' | 'entity' | 'entity_id'> & { patient_id: string }
+>;
 
 export interface AuditSearch {
   entity_id?: string;
+  patient_id?: string;
   action?: string;
   q?: string;
   cursor?: string;
@@ -43,7 +47,7 @@ async function readQuery(store: Store, db: Db, q: string): Promise<Lookup[][]> {
   const terms: string[] = [];
   for (const word of q.toLowerCase().split(/\s+/)) {
     const id = idSchema.safeParse(word).data;
-    if (id) exact.push([{ entity_id: id }, { actor_id: id }, { id }]);
+    if (id) exact.push([{ entity_id: id }, { patient_id: id }, { actor_id: id }, { id }]);
     // An action's whole name means that action, and not its parts: `view_image` is no `cache_image` by a Mr Viewer.
     else if (actions.includes(word)) exact.push([{ action: word }]);
     else terms.push(...searchTerms(word));
@@ -78,29 +82,34 @@ async function idsStartingWith(store: Store, term: string): Promise<Lookup[]> {
 }
 
 /** The fewest events share an id, and the most share an entity. */
-const BREADTH: (keyof Lookup)[] = ['id', 'entity_id', 'action', 'actor_id', 'entity'];
+const BREADTH: (keyof Lookup)[] = ['id', 'entity_id', 'patient_id', 'action', 'actor_id', 'entity'];
 
 function breadthOf(ways: Lookup[]): number {
   return Math.max(-1, ...ways.map((way) => BREADTH.findIndex((column) => column in way)));
 }
 
+/** Appending nothing hides a column from the planner, which might otherwise choose its wider index. */
+function testsOf(way: Lookup, { indexed }: { indexed: boolean }): Expression<SqlBool>[] {
+  return Object.entries(way).map(([name, value]) => {
+    const column = name === 'patient_id' ? AUDITED_PATIENT : sql.ref(name);
+    return indexed ? sql`${column} = ${value}` : sql`${column} || '' = ${value}`;
+  });
+}
+
 /** Newest first. Each word of `q` must match the actor's name, the action, the entity or an id. */
 export function searchAudit(outer: Store, search: AuditSearch): Promise<Page<AuditEvent>> {
-  const { entity_id, action, q = '', cursor, limit } = search;
+  const { entity_id, patient_id, action, q = '', cursor, limit } = search;
   return outer.transaction(async (store, db) => {
     const [narrowest = [{}], ...others] = [
       ...(entity_id ? [[{ entity_id }]] : []),
+      ...(patient_id ? [[{ patient_id }]] : []),
       ...(action ? [[{ action }]] : []),
       ...(await readQuery(store, db, q)),
     ].sort((a, b) => breadthOf(a) - breadthOf(b));
 
     let events = store.select('audit_events').selectAll();
     for (const ways of others) {
-      // Appending nothing hides the column from the planner, which might otherwise choose its wider index.
-      const tests = ways.flatMap((way) => Object.entries(way));
-      events = events.where((row) =>
-        row.or(tests.map(([name, value]) => row(sql`${sql.ref(name)} || ''`, '=', value))),
-      );
+      events = events.where((row) => row.or(ways.flatMap((way) => testsOf(way, { indexed: false }))));
     }
     if (cursor) {
       const last = store.select('audit_events').select(['at', 'id']).where('id', '=', cursor);
@@ -113,8 +122,8 @@ export function searchAudit(outer: Store, search: AuditSearch): Promise<Page<Aud
 
     const found = new Map<string, Event>();
     for (const way of narrowest) {
-      for (const event of await events.where((row) => row.and(way)).execute())
-        found.set(event.at + event.id, event);
+      const matching = events.where((row) => row.and(testsOf(way, { indexed: true })));
+      for (const event of await matching.execute()) found.set(event.at + event.id, event);
     }
     const newestFirst = [...found].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, event]) => event);
     const { items, next } = pageOf(newestFirst, limit);

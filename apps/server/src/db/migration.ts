@@ -1,6 +1,7 @@
 import { Migrator, sql, type CreateTableBuilder, type Expression } from 'kysely';
 import { foreignKeysOf, SCHEMA, TABLE_NAMES, type Db, type TableName } from './schema';
 import type { ColumnKind } from './table';
+import { AUDITED_PATIENT } from './tables/ledgers';
 
 export type Dialect = 'sqlite' | 'postgres';
 
@@ -64,6 +65,15 @@ async function createTable(db: Db, name: TableName, dialect: Dialect): Promise<v
   }
 }
 
+function indexAuditByPatient(db: Db): Promise<void> {
+  return db.schema
+    .createIndex('audit_events_by_patient')
+    .ifNotExists()
+    .on('audit_events')
+    .expression(sql`practice_id, ${AUDITED_PATIENT}, at, id`)
+    .execute();
+}
+
 /** Brings the database up to date. On PostgreSQL a lock lets several servers start at once. */
 export async function migrate(db: Db, dialect: Dialect): Promise<void> {
   async function createAll(on: Db): Promise<void> {
@@ -72,7 +82,8 @@ export async function migrate(db: Db, dialect: Dialect): Promise<void> {
   }
   // Kysely wraps a migration in a transaction on PostgreSQL only.
   const up = (on: Db) => (on.isTransaction ? createAll(on) : on.transaction().execute(createAll));
-  const provider = { getMigrations: async () => ({ '001-initial': { up } }) };
+  const migrations = { '001-initial': { up }, '002-audit-by-patient': { up: indexAuditByPatient } };
+  const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error;
 }

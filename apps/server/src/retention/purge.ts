@@ -50,7 +50,7 @@ function purgePatient(outer: Store, id: string): Promise<void> {
     // No row is left to tell a device that missed the deletion, so each fetches its list afresh.
     await store.update('rosters').set({ epoch: randomUUID() }).execute();
     for (const { user_id } of links) if (user_id) await removeIfUnused(db, user_id);
-    await store.audit({ action: 'purge', entity: 'patient', entity_id: id });
+    await store.audit({ action: 'purge', entity: 'patient', entity_id: id, detail: { patient_id: id } });
   });
 }
 

@@ -77,7 +77,7 @@ export interface AuditEntry {
 /** An audit entry for each changed row. The row that the write names gets the write's own action. */
 export function auditEntriesFor(write: Write, changes: readonly Change[]): AuditEntry[] {
   const { table, action } = ruleOf(write.kind);
-  return changes.map((change) => {
+  return changes.flatMap((change) => {
     const before: Record<string, unknown> | undefined = change.before;
     const after: Record<string, unknown> | undefined = change.after;
     const fields =
@@ -85,11 +85,15 @@ export function auditEntriesFor(write: Write, changes: readonly Change[]): Audit
       after &&
       Object.keys(after).filter((key) => JSON.stringify(after[key]) !== JSON.stringify(before[key]));
     const plainAction = !before ? 'create' : !after ? 'delete' : 'update';
-    return {
+    // A row that moves to another patient shows in the log of both.
+    const patientIds = new Set(
+      [before, after].flatMap((row) => (row ? String(row.patient_id ?? change.id) : [])),
+    );
+    return [...patientIds].map((patient_id) => ({
       action: change.table === table && change.id === write.id ? action : plainAction,
       entity: ENTITY_NAMES[change.table],
       entity_id: change.id,
-      detail: { patient_id: String((after ?? before)?.patient_id ?? change.id), ...(fields && { fields }) },
-    };
+      detail: { patient_id, ...(fields && { fields }) },
+    }));
   });
 }

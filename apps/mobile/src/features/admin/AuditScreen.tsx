@@ -1,8 +1,12 @@
 import { formatDate, type AuditEvent } from '@dermomap/core';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Badge, Dialog, Inline, Row, Screen, Stack, Text } from '@/components/ui';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Badge, Button, Dialog, Inline, Row, Screen, Stack, Text } from '@/components/ui';
 import { routes, space } from '@/constants';
+import { patientLine } from '@/features/patients';
+import { withQuery } from '@/services/api';
 import { useRoster } from '@/state';
+import { PatientLogs } from './PatientLogs';
 import { useMembers } from './queries';
 import { SearchedList } from './SearchedList';
 import { memberName } from './wording';
@@ -29,10 +33,11 @@ function useSubjectOf(): (event: AuditEvent) => string | undefined {
 interface EventDialogProps {
   event: AuditEvent;
   subject: string | undefined;
+  actions: ReactNode;
   onClose: () => void;
 }
 
-function EventDialog({ event, subject, onClose }: EventDialogProps): ReactElement {
+function EventDialog({ event, subject, ...dialog }: EventDialogProps): ReactElement {
   const { viewed_at, ...detail } = event.detail;
   const facts = Object.entries({
     actor: actorOf(event),
@@ -43,7 +48,7 @@ function EventDialog({ event, subject, onClose }: EventDialogProps): ReactElemen
     ...detail,
   }).filter(([, value]) => value !== undefined);
   return (
-    <Dialog title={event.action} onClose={onClose}>
+    <Dialog title={event.action} {...dialog}>
       {facts.map(([name, value]) => (
         <Stack key={name} gap={2}>
           <Text variant="overline">{inWords(name)}</Text>
@@ -57,12 +62,21 @@ function EventDialog({ event, subject, onClose }: EventDialogProps): ReactElemen
 export function AuditScreen(): ReactElement {
   const [opened, setOpened] = useState<AuditEvent>();
   const subjectOf = useSubjectOf();
+  const { patient: only } = useLocalSearchParams<{ patient?: string }>();
+  const patient = useRoster().patients.find(({ id }) => id === only);
+  const scope = patient ? patientLine(patient) : only && `Patient ${only.slice(0, 8)}`;
+  const concerned = !only && opened?.detail.patient_id;
   return (
-    <Screen title="Audit log" subtitle="Newest first. Entries cannot be changed." back={routes.admin()}>
+    <Screen
+      title="Audit log"
+      subtitle={scope || 'Newest first. Entries cannot be changed.'}
+      back={routes.admin()}
+    >
       <SearchedList<AuditEvent>
-        path="/audit-events"
+        path={withQuery('/audit-events', 'patient_id', only)}
         label="Search the audit log"
-        placeholder="Member, action or record id"
+        placeholder={only ? 'Member, action or id' : 'Patient, member, action or id'}
+        renderSuggestions={(q) => !only && <PatientLogs query={q} />}
         empty={{
           icon: 'reader-outline',
           title: 'Nothing logged yet',
@@ -85,7 +99,23 @@ export function AuditScreen(): ReactElement {
         )}
       />
       {opened && (
-        <EventDialog event={opened} subject={subjectOf(opened)} onClose={() => setOpened(undefined)} />
+        <EventDialog
+          event={opened}
+          subject={subjectOf(opened)}
+          actions={
+            typeof concerned === 'string' && (
+              <Button
+                variant="secondary"
+                label="Audit log of this patient"
+                onPress={() => {
+                  setOpened(undefined);
+                  router.push(routes.audit({ patient: concerned }));
+                }}
+              />
+            )
+          }
+          onClose={() => setOpened(undefined)}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { LIMITS } from '@dermomap/core';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   Button,
   EmptyState,
@@ -22,6 +22,8 @@ interface SearchedListProps<Item> {
   placeholder: string;
   empty: EmptyStateProps;
   renderRow: (item: Item) => ReactElement;
+  /** Shown between the field and the results while something is typed. */
+  renderSuggestions?: (q: string) => ReactNode;
 }
 
 /** A search field over a list that the server searches and pages. */
@@ -31,6 +33,7 @@ export function SearchedList<Item>({
   placeholder,
   empty,
   renderRow,
+  renderSuggestions,
 }: SearchedListProps<Item>): ReactElement {
   const [typed, setTyped] = useState('');
   const q = useAfterPause(typed.trim());
@@ -65,6 +68,7 @@ export function SearchedList<Item>({
         value={typed}
         onChangeText={setTyped}
       />
+      {q !== '' && renderSuggestions?.(q)}
       {results()}
       {items && pages.error && <Notice tone="error" message={messageOf(pages.error)} />}
       {pages.hasNextPage && (

@@ -93,7 +93,17 @@ export function PatientScreen(): ReactElement {
           ) : (
             <Notice message="Photos, scores and notes are shown to clinicians and clinical staff only." />
           )}
-          {admin && <DeleteButton patient={chart.patient} />}
+          {admin && (
+            <>
+              <Button
+                variant="secondary"
+                icon="reader-outline"
+                label="Audit log of this patient"
+                onPress={() => router.push(routes.audit({ patient: patientId }))}
+              />
+              <DeleteButton patient={chart.patient} />
+            </>
+          )}
         </Screen>
       )}
     </ChartGate>

@@ -1,5 +1,9 @@
 import type { Table } from '@dermomap/core';
+import { sql } from 'kysely';
 import { boolean, integer, json, nullable, table, text } from '../table';
+
+/** The patient whom an audit event concerns. It is indexed as written here, which both dialects accept. */
+export const AUDITED_PATIENT = sql<string>`(json(detail) ->> 'patient_id')`;
 
 /** What the server keeps about the records, beside the records themselves. */
 export const ledgerTables = {

@@ -2,6 +2,7 @@ CREATE TABLE "addenda" ("id" text not null, "practice_id" text not null, "create
 CREATE INDEX "addenda_index_0" on "addenda" ("patient_id", "practice_id");
 CREATE INDEX "addenda_index_1" on "addenda" ("encounter_id", "practice_id");
 CREATE TABLE "audit_events" ("id" text not null, "practice_id" text not null, "actor_id" text, "action" text not null, "entity" text not null, "entity_id" text not null, "at" text not null, "detail" text not null, constraint "audit_events_pkey" primary key ("id"), constraint "audit_events_practice_id_fkey" foreign key ("practice_id") references "practices" ("id") on delete no action deferrable initially deferred);
+CREATE INDEX "audit_events_by_patient" on "audit_events" (practice_id, (json(detail) ->> 'patient_id'), at, id);
 CREATE INDEX "audit_events_index_0" on "audit_events" ("practice_id", "at", "id");
 CREATE INDEX "audit_events_index_1" on "audit_events" ("practice_id", "entity_id", "at", "id");
 CREATE INDEX "audit_events_index_2" on "audit_events" ("practice_id", "actor_id", "at", "id");
