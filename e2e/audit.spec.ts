@@ -35,7 +35,11 @@ test('check 12: after a photo is viewed, the audit log shows the actor, view_ima
   await office.context().close();
 });
 
-test("a patient's name leads to who viewed their photos", async ({ page, practice, open }) => {
+test("a patient's name, or one of their entries, leads to who viewed their photos", async ({
+  page,
+  practice,
+  open,
+}) => {
   for (const [display_name, name] of [
     ['García, Test', 'First Viewer'],
     ['Other, Test', 'Second Viewer'],
@@ -50,4 +54,9 @@ test("a patient's name leads to who viewed their photos", async ({ page, practic
   await button(page, /Audit log of García/).click();
   await expect(button(page, /First Viewer/)).toContainText(/view_image.*García/);
   await expect(button(page, /Second Viewer|Other, Test/)).toHaveCount(0);
+
+  await page.goto('/app/admin/audit');
+  for (const name of [/Second Viewer/, 'Audit log of this patient']) await button(page, name).click();
+  await expect(button(page, /First Viewer/)).toHaveCount(0);
+  await expect(button(page, /Second Viewer/)).toBeVisible();
 });

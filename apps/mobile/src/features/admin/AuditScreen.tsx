@@ -1,6 +1,6 @@
 import { formatDate, type AuditEvent } from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Badge, Button, Dialog, Inline, Row, Screen, Stack, Text } from '@/components/ui';
 import { routes, space } from '@/constants';
 import { patientLine } from '@/features/patients';
@@ -33,11 +33,11 @@ function useSubjectOf(): (event: AuditEvent) => string | undefined {
 interface EventDialogProps {
   event: AuditEvent;
   subject: string | undefined;
-  actions: ReactNode;
+  linksToPatient: boolean;
   onClose: () => void;
 }
 
-function EventDialog({ event, subject, ...dialog }: EventDialogProps): ReactElement {
+function EventDialog({ event, subject, linksToPatient, onClose }: EventDialogProps): ReactElement {
   const { viewed_at, ...detail } = event.detail;
   const facts = Object.entries({
     actor: actorOf(event),
@@ -47,14 +47,21 @@ function EventDialog({ event, subject, ...dialog }: EventDialogProps): ReactElem
     [`${event.entity}_id`]: event.entity_id,
     ...detail,
   }).filter(([, value]) => value !== undefined);
+  function openPatientLog(): void {
+    onClose();
+    router.push(routes.audit({ patient: String(detail.patient_id) }));
+  }
   return (
-    <Dialog title={event.action} {...dialog}>
+    <Dialog title={event.action} onClose={onClose}>
       {facts.map(([name, value]) => (
         <Stack key={name} gap={2}>
           <Text variant="overline">{inWords(name)}</Text>
           <Text selectable>{Array.isArray(value) ? value.join(', ') : String(value)}</Text>
         </Stack>
       ))}
+      {linksToPatient && 'patient_id' in detail && (
+        <Button variant="secondary" label="Audit log of this patient" onPress={openPatientLog} />
+      )}
     </Dialog>
   );
 }
@@ -65,7 +72,6 @@ export function AuditScreen(): ReactElement {
   const { patient: only } = useLocalSearchParams<{ patient?: string }>();
   const patient = useRoster().patients.find(({ id }) => id === only);
   const scope = patient ? patientLine(patient) : only && `Patient ${only.slice(0, 8)}`;
-  const concerned = !only && opened?.detail.patient_id;
   return (
     <Screen
       title="Audit log"
@@ -77,6 +83,7 @@ export function AuditScreen(): ReactElement {
         label="Search the audit log"
         placeholder={only ? 'Member, action or id' : 'Patient, member, action or id'}
         renderSuggestions={(q) => !only && <PatientLogs query={q} />}
+        unmatched="No member, action or id matches"
         empty={{
           icon: 'reader-outline',
           title: 'Nothing logged yet',
@@ -102,18 +109,7 @@ export function AuditScreen(): ReactElement {
         <EventDialog
           event={opened}
           subject={subjectOf(opened)}
-          actions={
-            typeof concerned === 'string' && (
-              <Button
-                variant="secondary"
-                label="Audit log of this patient"
-                onPress={() => {
-                  setOpened(undefined);
-                  router.push(routes.audit({ patient: concerned }));
-                }}
-              />
-            )
-          }
+          linksToPatient={!only}
           onClose={() => setOpened(undefined)}
         />
       )}

@@ -65,6 +65,7 @@ export function DeletedPatientsScreen(): ReactElement {
         path="/patients?deleted=true"
         label="Search deleted patients"
         placeholder="Name or chart number"
+        unmatched="No deleted patient matches"
         empty={{
           icon: 'trash-outline',
           title: 'No deleted patients',

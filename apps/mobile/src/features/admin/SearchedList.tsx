@@ -21,6 +21,8 @@ interface SearchedListProps<Item> {
   label: string;
   placeholder: string;
   empty: EmptyStateProps;
+  /** Said when a search finds nothing. */
+  unmatched: string;
   renderRow: (item: Item) => ReactElement;
   /** Shown between the field and the results while something is typed. */
   renderSuggestions?: (q: string) => ReactNode;
@@ -32,6 +34,7 @@ export function SearchedList<Item>({
   label,
   placeholder,
   empty,
+  unmatched,
   renderRow,
   renderSuggestions,
 }: SearchedListProps<Item>): ReactElement {
@@ -48,7 +51,7 @@ export function SearchedList<Item>({
     return (
       <EmptyState
         icon="search-outline"
-        title="Nothing matches"
+        title={unmatched}
         action={{ label: 'Clear the search', onPress: () => setTyped('') }}
       />
     );
