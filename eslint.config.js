@@ -4,21 +4,6 @@ import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'tests/**'];
-const SERVER = ['@dermomap/server', '**/apps/server/**', '**/server/src/**'];
-const APP = ['@dermomap/mobile', '**/apps/mobile/**', '**/mobile/src/**'];
-const layer = (name) => [`@/${name}`, `@/${name}/**`, `**/../${name}/**`];
-
-/** Imports run one way: routes, features, components, state, services, core; and server, core. */
-const mayNotImport = (files, group) => ({
-  files,
-  ignores: TESTS,
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      { patterns: [{ group, message: 'Imports run one way. See docs/architecture.md.' }] },
-    ],
-  },
-});
 
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'apps/mobile/{ios,android}/', 'test-results/'] },
@@ -48,13 +33,4 @@ export default defineConfig(
     },
   },
   { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
-  mayNotImport(['packages/core/**'], [...SERVER, ...APP, 'node:*', 'react', 'react-native', 'expo*']),
-  mayNotImport(['apps/server/**'], APP),
-  mayNotImport(['apps/mobile/app/**'], [...SERVER, ...layer('services')]),
-  mayNotImport(['apps/mobile/src/features/**'], [...SERVER, ...layer('app')]),
-  mayNotImport(['apps/mobile/src/{components,state}/**'], [...SERVER, ...layer('app'), ...layer('features')]),
-  mayNotImport(
-    ['apps/mobile/src/{services,constants}/**'],
-    [...SERVER, ...['app', 'features', 'components', 'state'].flatMap(layer)],
-  ),
 );

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { expect, test, type Page } from '@playwright/test';
-import { startInbox } from '../apps/server/src/mail/testing/inbox';
+import { startInbox } from '../apps/server/src/platform/mail/testing/inbox';
 import { Client, ok, overHttp } from '../apps/server/src/testing/client';
 import { newStorage } from '../apps/server/src/testing/storage';
 import { expectAccessible } from './testing';

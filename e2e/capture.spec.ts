@@ -9,7 +9,7 @@ import {
   pngClaiming,
   PUBLIC_IMAGES,
   publicImage,
-} from '../apps/server/src/media/testing/images';
+} from '../apps/server/src/platform/images/testing/images';
 import { sha256Of } from '../apps/server/src/testing/client';
 import { expect, expectAccessible, longPress, signIn, test } from './testing';
 import {

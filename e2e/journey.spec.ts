@@ -1,7 +1,7 @@
 import { test, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { sendQueuedMail } from '../apps/server/src/mail/news';
-import { startInbox } from '../apps/server/src/mail/testing/inbox';
+import { sendQueuedMail } from '../apps/server/src/resources/notifications/news';
+import { startInbox } from '../apps/server/src/platform/mail/testing/inbox';
 import { startTestServer } from '../apps/server/src/testing/server';
 import { expect, expectAccessible } from './testing';
 import { addVisit, button, drawings, importFile, storedRows } from './testing/photos';

@@ -3,7 +3,7 @@ import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { buildApp } from '../apps/server/src/app';
-import { hashPassword } from '../apps/server/src/auth/passwords';
+import { hashPassword } from '../apps/server/src/resources/accounts/passwords';
 import { startTestServer } from '../apps/server/src/testing/server';
 import { expect, test as base } from './testing';
 import { button } from './testing/photos';

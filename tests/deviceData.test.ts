@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { rosterOf } from '@/services/replica/view';
+import { rosterOf } from '@/services/sync/replica/view';
 import {
   deactivate,
   fullRecord,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { fileIntoNewDraft } from '@/services/outbox/filing';
-import { addendumOf, photoWorkIn, withChartNumber } from '@/services/outbox/notices';
+import { fileIntoNewDraft } from '@/services/sync/filing';
+import { addendumOf, photoWorkIn, withChartNumber } from '@/services/sync/outbox/notices';
 import { serverForFile } from '../apps/server/src/testing';
 import { clinicWithDraft, offline } from './testing/device';
 

@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { backUp } from '../apps/server/src/backup/backup';
+import { backUp } from '../apps/server/src/jobs/backup/backup';
 import { drawScalp } from '../apps/server/src/demo/drawing';
 import { fullRecord, ok, serverForFile } from '../apps/server/src/testing';
 import { offline, TestDevice } from './testing/device';

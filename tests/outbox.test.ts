@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { rosterOf } from '@/services/replica/view';
+import { rosterOf } from '@/services/sync/replica/view';
 import { serverForFile } from '../apps/server/src/testing';
 import { clinicWithDraft, delayed, offline, online, problem, type Network } from './testing/device';
 

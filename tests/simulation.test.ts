@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { memoryStore } from '../apps/server/src/media/blobs';
+import { memoryStore } from '../apps/server/src/platform/blobs';
 import { serverForFile } from '../apps/server/src/testing';
 import { runSchedule } from './testing/schedule';
 

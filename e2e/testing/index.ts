@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test as base, type Page } from '@playwright/test';
-import { hashPassword } from '../../apps/server/src/auth/passwords';
+import { hashPassword } from '../../apps/server/src/resources/accounts/passwords';
 import { overHttp, type Client } from '../../apps/server/src/testing/client';
 import {
   newPractice,

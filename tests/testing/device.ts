@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { signingDigest, type AngleCode, type Write, type WriteBody, type WriteKind } from '@dermomap/core';
 import { Device, type Platform } from '@/services/device/device';
-import type { LocalPhoto } from '@/services/media/photoStore';
-import { noticesOf } from '@/services/outbox/notices';
-import { viewOf } from '@/services/replica/view';
+import type { LocalPhoto } from '@/services/sync/photos/photoStore';
+import { noticesOf } from '@/services/sync/outbox/notices';
+import { viewOf } from '@/services/sync/replica/view';
 import type { Cipher, Disk, Keychain } from '@/services/vault/ports';
 import { generateWebKey, webCipher } from '@/services/vault/webCipher';
-import { startSession } from '../../apps/server/src/auth/sessions';
+import { startSession } from '../../apps/server/src/resources/accounts/sessions';
 import { sha256Of, tinyJpeg, type Client } from '../../apps/server/src/testing/client';
 import type { TestServer } from '../../apps/server/src/testing/server';
 

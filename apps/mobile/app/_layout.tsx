@@ -1,2 +1,2 @@
-export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
-export { RootLayout as default } from '@/features/shell/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/navigation/CrashScreen';
+export { RootLayout as default } from '@/navigation/RootLayout';

@@ -1,1 +1,1 @@
-export { StartScreen as default } from '@/features/shell/StartScreen';
+export { StartScreen as default } from '@/navigation/StartScreen';

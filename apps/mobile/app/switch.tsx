@@ -1,1 +1,1 @@
-export { SwitchScreen as default } from '@/features/auth/SwitchScreen';
+export { SwitchScreen as default } from '@/features/account/settings/SwitchScreen';

@@ -1,1 +1,1 @@
-export { SyncScreen as default } from '@/features/sync/SyncScreen';
+export { SyncScreen as default } from '@/features/account/uploads/SyncScreen';

@@ -1,48 +1,41 @@
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { auditRoutes } from './audit/routes';
-import { accountRoutes } from './auth/accountRoutes';
-import { signInRoutes } from './auth/signInRoutes';
-import { accountUpkeep } from './auth/upkeep';
-import { readRoutes } from './charts/readRoutes';
-import { writeRoutes } from './charts/writeRoutes';
-import { companionRoutes } from './companion/routes';
-import { guardRoutes } from './http/access';
-import { healthRoutes } from './http/health';
-import { loggerFor, type LogStream } from './http/logging';
-import { describeApi } from './http/openapi';
-import { handleError, plainProblem, sendProblem } from './http/problems';
-import { secureHeaders } from './http/security';
-import type { App, Routes } from './http/types';
-import { webAppRoutes } from './http/webApp';
-import { instrumentRoutes } from './instruments/routes';
-import { acceptanceRoutes } from './invitations/acceptanceRoutes';
-import { companionLinkRoutes } from './invitations/companionLinkRoutes';
-import { mediaRoutes } from './media/routes';
-import { membershipRoutes } from './memberships/routes';
-import { practiceRoutes } from './practices/routes';
-import { reportRoutes } from './reports/routes';
-import { patientRoutes } from './patients/routes';
-import type { Services } from './services';
+import { accountUpkeep } from './jobs/upkeep';
+import { guardRoutes } from './resources/accounts/access';
+import { healthRoutes } from './platform/http/health';
+import { loggerFor, type LogStream } from './platform/http/logging';
+import { describeApi } from './platform/http/openapi';
+import { handleError, plainProblem, sendProblem } from './platform/problems/problems';
+import { secureHeaders } from './platform/http/security';
+import type { App, Routes } from './platform/http/types';
+import { webAppRoutes } from './platform/http/webApp';
+import type { Services } from './platform/store/services';
+import { ACCOUNTS } from './resources/accounts';
+import { AUDIT } from './resources/audit';
+import { CHARTS } from './resources/charts';
+import { COMPANION } from './resources/companion';
+import { EXPORTS } from './resources/exports';
+import { INSTRUMENTS } from './resources/instruments';
+import { INVITATIONS } from './resources/invitations';
+import { JOINING } from './resources/joining';
+import { MEDIA } from './resources/media';
+import { PATIENTS } from './resources/patients';
+import { PRACTICES } from './resources/practices';
 
 const ROUTES: Routes[] = [
-  // One line for each area.
-  accountRoutes,
-  signInRoutes,
-  practiceRoutes,
-  membershipRoutes,
-  companionLinkRoutes,
-  acceptanceRoutes,
+  ...ACCOUNTS,
+  ...AUDIT,
+  ...CHARTS,
+  ...COMPANION,
+  ...EXPORTS,
+  ...INSTRUMENTS,
+  ...INVITATIONS,
+  ...JOINING,
+  ...MEDIA,
+  ...PATIENTS,
+  ...PRACTICES,
   accountUpkeep,
-  auditRoutes,
-  companionRoutes,
-  patientRoutes,
-  readRoutes,
-  writeRoutes,
   healthRoutes,
-  instrumentRoutes,
-  mediaRoutes,
-  reportRoutes,
   webAppRoutes,
 ];
 

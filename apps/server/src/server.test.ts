@@ -7,7 +7,7 @@ import { signingDigest } from '@dermomap/core';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from './server';
-import { openServices } from './services';
+import { openServices } from './platform/store/services';
 import { Client, newStorage, ok, onPostgres, sha256Of, startTestServer, type Storage } from './testing';
 import { spawnServer } from './testing/process';
 

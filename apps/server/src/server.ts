@@ -1,10 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import { buildApp } from './app';
-import { SetupError } from './config';
-import { codeOf } from './db/errors';
-import type { App } from './http/types';
-import { scheduleHousekeeping } from './retention/housekeeping';
-import type { Services } from './services';
+import { SetupError } from './platform/settings/config';
+import { codeOf } from './platform/db/errors';
+import type { App } from './platform/http/types';
+import { scheduleHousekeeping } from './jobs/housekeeping';
+import type { Services } from './platform/store/services';
 
 const GRACE_MS = 20_000;
 

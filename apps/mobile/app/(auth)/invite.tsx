@@ -1,1 +1,1 @@
-export { InvitationScreen as default } from '@/features/invitations/InvitationScreen';
+export { InvitationScreen as default } from '@/features/account/sign-in/InvitationScreen';

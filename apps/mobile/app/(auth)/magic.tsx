@@ -1,1 +1,1 @@
-export { MagicLinkScreen as default } from '@/features/auth/MagicLinkScreen';
+export { MagicLinkScreen as default } from '@/features/account/sign-in/MagicLinkScreen';

@@ -1,1 +1,1 @@
-export { SetupScreen as default } from '@/features/auth/SetupScreen';
+export { SetupScreen as default } from '@/features/account/sign-in/SetupScreen';

@@ -1,4 +1,4 @@
-import { onlyIn } from '@/features/shell/WorkspaceGate';
-import { signedIn } from '@/features/signed-in';
+import { onlyIn } from '@/navigation/WorkspaceGate';
+import { signedIn } from '@/navigation/signedIn';
 
 export default onlyIn('clinic', signedIn('ClinicLayout'));

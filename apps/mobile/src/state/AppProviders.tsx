@@ -5,7 +5,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { device } from '@/services/device';
-import type { Engine } from '@/services/device/engine';
+import type { Engine } from '@/services/sync/engine';
 import { sweepPlainFiles } from '@/services/files';
 import { watchSystem } from '@/services/network/watch';
 import { claimPage, keepStorage } from '@/services/page';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { device } from '@/services/device';
-import type { Engine } from '@/services/device/engine';
-import type { Held } from '@/services/replica/copies';
+import type { Engine } from '@/services/sync/engine';
+import type { Held } from '@/services/sync/replica/copies';
 
 /** The open workspace's data. A screen that is closing after a sign-out keeps the one it had, now closed. */
 export function useEngine(): Engine {

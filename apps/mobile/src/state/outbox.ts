@@ -3,17 +3,17 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createStore } from 'zustand/vanilla';
 import { device, newId } from '@/services/device';
-import { fileIntoNewDraft } from '@/services/outbox/filing';
-import type { Item } from '@/services/outbox/items';
-import type { Setback } from '@/services/outbox/lane';
+import { fileIntoNewDraft } from '@/services/sync/filing';
+import type { Item } from '@/services/sync/queue/items';
+import type { Setback } from '@/services/sync/outbox/lane';
 import {
   noticesOf,
   photoWorkIn,
   withChartNumber,
   withoutEarlierNotes,
   type HeldNotice,
-} from '@/services/outbox/notices';
-import type { Held } from '@/services/replica/copies';
+} from '@/services/sync/outbox/notices';
+import type { Held } from '@/services/sync/replica/copies';
 import { useEngine, useHeld } from './engine';
 
 const NO_WORKSPACE = createStore<Pick<Held, 'items'>>(() => ({ items: [] }));

@@ -2,8 +2,8 @@ import type { MediaSize, Photo } from '@dermomap/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isRefused, isUnanswered } from '@/services/api';
-import type { PhotoStore } from '@/services/media/photoStore';
-import { releaseUri, uriOf } from '@/services/media/uri';
+import type { PhotoStore } from '@/services/sync/photos/photoStore';
+import { releaseUri, uriOf } from '@/services/sync/photos/uri';
 import { useEngine } from './engine';
 import { queryClient } from './queryClient';
 

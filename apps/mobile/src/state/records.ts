@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isRefused } from '@/services/api';
-import { rosterOf, viewOf, type View } from '@/services/replica/view';
+import { rosterOf, viewOf, type View } from '@/services/sync/replica/view';
 import { useEngine, useHeld } from './engine';
 import { useCan } from './session';
 

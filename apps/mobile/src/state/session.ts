@@ -3,7 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { device } from '@/services/device';
 import type { DeviceState } from '@/services/device/device';
-import type { Workspace } from '@/services/device/workspaces';
+import type { Workspace } from '@/services/sync/workspaces';
 import { useHeld } from './engine';
 
 export type { Workspace };

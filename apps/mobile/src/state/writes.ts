@@ -1,6 +1,6 @@
 import type { Write } from '@dermomap/core';
 import { useMemo } from 'react';
-import type { LocalPhoto } from '@/services/media/photoStore';
+import type { LocalPhoto } from '@/services/sync/photos/photoStore';
 import { useEngine } from './engine';
 
 export { newId } from '@/services/device';

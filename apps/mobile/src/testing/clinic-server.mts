@@ -1,6 +1,6 @@
 // The real server with one practice, in its own process, for tests that drive whole screens.
 // It sends its parent a description of what it holds, and ends when the parent lets go.
-import { hashPassword } from '../../../server/src/auth/passwords';
+import { hashPassword } from '../../../server/src/resources/accounts/passwords';
 import { startTestServer } from '../../../server/src/testing/server';
 
 const password = 'test-password-1';

@@ -5,11 +5,11 @@ import {
   parseOrRefuse,
   personNameSchema,
 } from '@dermomap/core';
-import { draftUser, setPassword, userByEmail } from '../auth/accounts';
-import { hashPassword } from '../auth/passwords';
-import { SetupError, type Config } from '../config';
-import { foundPractice } from '../practices/create';
-import { openServices, type Services } from '../services';
+import { draftUser, setPassword, userByEmail } from '../resources/accounts/accounts';
+import { hashPassword } from '../resources/accounts/passwords';
+import { SetupError, type Config } from '../platform/settings/config';
+import { foundPractice } from '../resources/practices/create';
+import { openServices, type Services } from '../platform/store/services';
 import { ask, askSecret } from './prompts';
 
 type PracticeOptions = Partial<

@@ -2,8 +2,8 @@
 import { Refusal } from '@dermomap/core';
 import { Command } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
-import { addBackupCommands } from '../backup/commands';
-import { readConfig, SetupError } from '../config';
+import { addBackupCommands } from './backup';
+import { readConfig, SetupError } from '../platform/settings/config';
 import { addDemoCommand } from '../demo/commands';
 
 const SETTINGS = `

@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
-import { SetupError } from '../config';
+import { SetupError } from '../platform/settings/config';
 
 async function question(label: string, hidden: boolean): Promise<string> {
   // With no output, the terminal is in raw mode and nothing echoes what is typed.

@@ -1,7 +1,8 @@
-import type { Config } from '../config';
-import { issueSetupLink, needsSetup } from '../practices/setup';
+import type { Config } from '../platform/settings/config';
+import { issueSetupLink } from '../resources/practices/setup';
+import { needsSetup } from '../resources/accounts/firstStart';
 import { startServer } from '../server';
-import { openServices } from '../services';
+import { openServices } from '../platform/store/services';
 
 export async function serve(config: Config): Promise<void> {
   const services = await openServices(config);

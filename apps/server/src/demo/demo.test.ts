@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-import { databaseFile } from '../db/open';
-import { openServices } from '../services';
+import { databaseFile } from '../platform/db/open';
+import { openServices } from '../platform/store/services';
 import { Client, newStorage, ok, startTestServer } from '../testing';
 import { DEMO_PASSWORD } from './accounts';
 import { demoConfig, openDemo } from './run';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@dermomap/core';
-import { startSession } from '../auth/sessions';
-import type { Services } from '../services';
+import { startSession } from '../resources/accounts/sessions';
+import type { Services } from '../platform/store/services';
 
 // Practices and accounts are put straight into the database, which spares each test the cost of hashing passwords.
 

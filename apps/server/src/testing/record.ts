@@ -1,5 +1,5 @@
-import { TABLE_NAMES } from '../db/schema';
-import type { Services } from '../services';
+import { TABLE_NAMES } from '../platform/db/schema';
+import type { Services } from '../platform/store/services';
 import type { TestPractice } from './server';
 
 /**

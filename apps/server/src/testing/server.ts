@@ -1,7 +1,7 @@
 import type { Role } from '@dermomap/core';
 import { buildApp } from '../app';
-import { readConfig } from '../config';
-import { openServices, type Replacements, type Services } from '../services';
+import { readConfig } from '../platform/settings/config';
+import { openServices, type Replacements, type Services } from '../platform/store/services';
 import { insertLink, insertMembership, insertPractice, insertUser } from './accounts';
 import { Client, type Transport } from './client';
 import { newStorage, type Storage } from './storage';

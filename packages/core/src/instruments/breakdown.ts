@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import type { Definition, Item } from './definition';
+import type { Definition, Item } from './definitions/schema';
 import { bandOf, exact, formatResult, pointsFor, resultOf, sumOfPoints, type Inputs } from './engine';
 
 export const NOT_ANSWERED = 'Not answered';

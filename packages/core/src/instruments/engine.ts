@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
-import { invalid, type FieldError } from '../refusal';
-import { readNumber, type TypedNumber } from '../typedNumber';
-import type { Definition, Item } from './definition';
+import { invalid, type FieldError } from '../values/refusal';
+import { readNumber, type TypedNumber } from '../values/typedNumber';
+import type { Definition, Item } from './definitions/schema';
 
 export type Inputs = Record<string, number>;
 

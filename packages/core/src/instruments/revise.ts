@@ -1,11 +1,11 @@
 import Fraction from 'fraction.js';
 import { z } from 'zod';
-import { line } from '../fields';
-import { hashOf } from '../hash';
-import { invalid, type FieldError } from '../refusal';
-import { readNumber } from '../typedNumber';
+import { line } from '../values/fields';
+import { hashOf } from '../values/hash';
+import { invalid, type FieldError } from '../values/refusal';
+import { readNumber } from '../values/typedNumber';
 import { rangeOf } from './breakdown';
-import { exactSchema, type Definition, type Item, type MeasurementItem } from './definition';
+import { exactSchema, type Definition, type Item, type MeasurementItem } from './definitions/schema';
 
 const typed = z.union([z.number(), z.string().max(40)]);
 const itemId = z.string().max(60);

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { applyWrite, BUILT_IN_DEFINITIONS, derivedId, Ledger, Refusal, ruleOf } from '..';
+import { applyWrite, BUILT_IN_DEFINITIONS, derivedId, ledgerOf, Refusal, ruleOf } from '..';
 
 export const CLINICIAN = {
   user_id: 'clinician',
@@ -18,7 +18,7 @@ export const SALT_INPUTS = { vertex: 50, right: 20, left: 20, posterior: 10 };
 
 /** A practice held in memory, with one patient, written to through the real rules. */
 export function clinic() {
-  const ledger = new Ledger([]);
+  const ledger = ledgerOf([]);
   let count = 0;
   const newId = () => derivedId(String(++count));
 

@@ -1,3 +1,3 @@
-import { signedIn } from '@/features/signed-in';
+import { signedIn } from '@/navigation/signedIn';
 
 export default signedIn('ClinicTabs');

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Badge, Button, Dialog, Inline, Row, Screen, Stack, Text } from '@/components/ui';
 import { routes, space } from '@/constants';
-import { patientLine } from '@/features/patients';
+import { patientLine } from '@/components/patient/patientLine';
 import { withQuery } from '@/services/api';
 import { useRoster } from '@/state';
 import { PatientLogs } from './PatientLogs';

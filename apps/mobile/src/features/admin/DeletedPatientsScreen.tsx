@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import type { ReactElement } from 'react';
 import { Button, messageOf, Row, Screen, Text, useToast } from '@/components/ui';
 import { routes } from '@/constants';
-import { birthAndChart } from '@/features/patients';
+import { birthAndChart } from '@/components/patient/patientLine';
 import { ApiError, useApi } from '@/state';
 import { usePractice } from './queries';
 import { SearchedList } from './SearchedList';

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button, Dialog, FormField, messageOf, Notice, SelectField } from '@/components/ui';
-import { useCloseGuard } from '@/features/writing/useCloseGuard';
+import { useCloseGuard } from '@/components/forms/useCloseGuard';
 import { useAdminChange } from './queries';
 import { ROLE_OPTIONS } from './wording';
 

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Button, Dialog, messageOf, Notice, SelectField, Text, Toggle } from '@/components/ui';
 import type { InvitingProps } from './InviteDialog';
 import { useAdminChange } from './queries';
-import { memberName, ROLE_NAMES, ROLE_OPTIONS } from './wording';
+import { memberName, ROLE_OPTIONS } from './wording';
+import { ROLE_NAMES } from '@/components/invitations/roleNames';
 
 interface MemberDialogProps extends InvitingProps {
   member: Membership;

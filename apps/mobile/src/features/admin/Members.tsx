@@ -1,10 +1,11 @@
 import { sortedBy, type MemberInvitation, type Membership, type PracticeSummary } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { Badge, Button, Inline, Row, RowGroup, Section } from '@/components/ui';
-import { HandOver } from '@/features/invitations';
+import { HandOver } from '@/components/invitations/HandOver';
 import { InviteDialog } from './InviteDialog';
 import { MemberDialog } from './MemberDialog';
-import { memberName, ROLE_NAMES, statusOf } from './wording';
+import { memberName, statusOf } from './wording';
+import { ROLE_NAMES } from '@/components/invitations/roleNames';
 
 const STATUS_ORDER = ['active', 'invited', 'deactivated'];
 

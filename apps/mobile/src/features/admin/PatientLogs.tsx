@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Row, RowGroup, Text } from '@/components/ui';
 import { routes } from '@/constants';
-import { birthAndChart, usePatientSearch } from '@/features/patients';
+import { birthAndChart } from '@/components/patient/patientLine';
+import { usePatientSearch } from '@/components/patient/usePatientSearch';
 import { useRoster } from '@/state';
 
 const MOST = 3;

@@ -11,7 +11,7 @@ import {
   Skeleton,
   type EmptyStateProps,
 } from '@/components/ui';
-import { useAfterPause } from '@/features/patients';
+import { useAfterPause } from '@/components/patient/useAfterPause';
 import { withQuery } from '@/services/api';
 import { useServerPages } from '@/state';
 

@@ -10,7 +10,7 @@ import {
   type FieldProps,
   type IconName,
 } from '@/components/ui';
-import { useCloseGuard } from '@/features/writing/useCloseGuard';
+import { useCloseGuard } from '@/components/forms/useCloseGuard';
 import { useAdminChange } from './queries';
 
 export type SettingName = keyof typeof practiceInput.shape;

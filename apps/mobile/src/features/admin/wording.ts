@@ -1,6 +1,5 @@
 import type { Membership, Role } from '@dermomap/core';
-
-export const ROLE_NAMES: Record<Role, string> = { clinician: 'Clinician', staff: 'Staff', admin: 'Admin' };
+import { ROLE_NAMES } from '@/components/invitations/roleNames';
 
 const ROLE_DETAILS: Record<Role, string> = {
   clinician: 'Photographs, scores, signs and releases. Takes a seat.',

@@ -8,8 +8,8 @@ import { Connection, type ConnectionPorts } from '../network/connection';
 import type { Disk, Keychain } from '../vault/ports';
 import { eraseDisk, KeyMissing, notSaved, Vault } from '../vault/vault';
 import { keepWorkspaces } from './clearing';
-import { openEngine, type Engine } from './engine';
-import { workspacesOf } from './workspaces';
+import { openEngine, type Engine } from '../sync/engine';
+import { workspacesOf } from '../sync/workspaces';
 
 /** All that differs between a phone, a browser and a test. */
 export interface Platform extends ConnectionPorts {

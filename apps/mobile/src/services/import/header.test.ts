@@ -7,7 +7,7 @@ import {
   pngClaiming,
   PUBLIC_IMAGES,
   publicImage,
-} from '../../../../server/src/media/testing/images';
+} from '../../../../server/src/platform/images/testing/images';
 import { checkFile } from './header';
 
 const DRAWN = [

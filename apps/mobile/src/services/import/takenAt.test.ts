@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { bmpOf, hasPublicImages, marked, publicImage } from '../../../../server/src/media/testing/images';
+import {
+  bmpOf,
+  hasPublicImages,
+  marked,
+  publicImage,
+} from '../../../../server/src/platform/images/testing/images';
 import { takenAt } from './takenAt';
 
 const stamped = (IFD2, format = 'jpeg') => marked().withExif({ IFD2 }).toFormat(format).toBuffer();

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { unreachable } from '../api/errors';
 import { Transport, type Call, type TransportPorts } from '../api/transport';
-import type { Schedule } from '../outbox/lane';
+import type { Schedule } from '../schedule';
 
 export interface ConnectionPorts extends Pick<TransportPorts, 'fetch'> {
   /** The device's clock, in milliseconds. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { colourAt } from '../../media/testing/images';
+import { colourAt } from '../../platform/images/testing/images';
 import { drawCloseUp, drawScalp, percentBare, pinOn } from '.';
 
 const LEFT_PATCH = { around: 95, up: 25, radiusCm: 2.5 };

@@ -1,5 +1,5 @@
-import type { AngleCode } from '../../angles';
-import type { Definition, Item } from '../definition';
+import type { AngleCode } from '../../values/angles';
+import type { Definition, Item } from './schema';
 
 function distance(id: string, label: string, angle: AngleCode): Item {
   return {

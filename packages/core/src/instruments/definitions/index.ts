@@ -1,4 +1,4 @@
-import type { Definition } from '../definition';
+import type { Definition } from './schema';
 import { FFASS } from './ffass';
 import { HAIRLINE } from './hairline';
 import { LPPAI } from './lppai';

@@ -1,4 +1,4 @@
-import type { Item } from '../definition';
+import type { Item } from './schema';
 
 /** A choice whose answers are worth the given points and are stored as 0, 1, 2 and so on. */
 export function choice(group: string, id: string, label: string, points: Record<string, string>): Item {

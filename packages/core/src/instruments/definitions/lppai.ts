@@ -1,4 +1,4 @@
-import type { Definition } from '../definition';
+import type { Definition } from './schema';
 import { choice } from './items';
 
 const THIRDS = { Absent: '0', Mild: '1/3', Moderate: '2/3', Severe: '1' };

@@ -1,5 +1,5 @@
-import type { AngleCode } from '../../angles';
-import type { Definition, Item } from '../definition';
+import type { AngleCode } from '../../values/angles';
+import type { Definition, Item } from './schema';
 
 const PRESETS = [0, 5, 10, 20, 30, 40, 50, 60, 70, 80, 90, 95, 100];
 const SIDE = { 'Upper front': 5, 'Upper rear': 4, 'Lower front': 4, 'Lower rear': 5 };

@@ -1,0 +1,47 @@
+import type { Chart, Encounter } from '@dermomap/core';
+import { useLocalSearchParams } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { routes } from '@/constants';
+import { ChartGate } from './ChartGate';
+import { DeadEnd } from './DeadEnd';
+
+export interface OpenEncounter {
+  chart: Chart;
+  encounter: Encounter;
+  /** False once it is signed. */
+  editable: boolean;
+  pendingIds: ReadonlySet<string>;
+  partial: boolean;
+}
+
+/** Shows a screen of the encounter that the route names. */
+export function EncounterGate({
+  children,
+}: {
+  children: (open: OpenEncounter) => ReactElement;
+}): ReactElement {
+  const { patientId, encounterId } = useLocalSearchParams<{ patientId: string; encounterId: string }>();
+  return (
+    <ChartGate patientId={patientId}>
+      {(chart, { pendingIds, partial }) => {
+        const encounter = chart.encounters.find(({ id }) => id === encounterId);
+        if (!encounter) {
+          return (
+            <DeadEnd
+              icon="calendar-outline"
+              title="Encounter not found"
+              message="It may have been discarded."
+              back={routes.patient(patientId)}
+            />
+          );
+        }
+        const editable = encounter.state === 'draft';
+        return (
+          <Fragment key={encounterId}>
+            {children({ chart, encounter, editable, pendingIds, partial })}
+          </Fragment>
+        );
+      }}
+    </ChartGate>
+  );
+}

@@ -1,0 +1,48 @@
+import { formatDate, formatInstant, labelOf, type Chart, type CloseUp, type Pin } from '@dermomap/core';
+import type { ReactElement } from 'react';
+import { Badge, Row, RowGroup } from '@/components/ui';
+import { Photo } from '@/components/photo';
+
+interface PinListProps {
+  chart: Chart;
+  pins: readonly (Pin & { mark: string })[];
+  setAside: readonly CloseUp[];
+  onPin: (pin: Pin) => void;
+  onCloseUp: (id: string) => void;
+}
+
+const THUMB = 48;
+
+/** The pins as rows, which also reach the close-ups that have no place on the photo. */
+export function PinList({ chart, pins, setAside, onPin, onCloseUp }: PinListProps): ReactElement | null {
+  if (pins.length + setAside.length === 0) return null;
+  return (
+    <RowGroup>
+      {pins.map((pin) => (
+        <Row
+          key={pin.id}
+          title={`${pin.mark} · ${pin.label}`}
+          subtitle={
+            pin.state === 'hollow' ? `Last ${formatDate(pin.date)}` : formatInstant(pin.close_up.captured_at)
+          }
+          leading={<Photo photo={pin.close_up} side={THUMB} fit="cover" />}
+          trailing={
+            pin.state !== 'filled' && (
+              <Badge tone="waiting" label={pin.state === 'hollow' ? 'Due' : 'Not placed'} />
+            )
+          }
+          onPress={() => onPin(pin)}
+        />
+      ))}
+      {setAside.map((closeUp) => (
+        <Row
+          key={closeUp.id}
+          title={labelOf(chart, closeUp)}
+          subtitle={closeUp.upload_state === 'failed' ? 'The server refused its file' : 'Entered in error'}
+          leading={<Photo photo={closeUp} side={THUMB} fit="cover" />}
+          onPress={() => onCloseUp(closeUp.id)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

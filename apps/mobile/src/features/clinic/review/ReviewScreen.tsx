@@ -1,0 +1,55 @@
+import { countOf, formatDate, sortedBy } from '@dermomap/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmptyState, ErrorState, Row, RowGroup, Screen, ShowMore, Skeleton, Text } from '@/components/ui';
+import { routes } from '@/constants';
+import { birthAndChart } from '@/components/patient/patientLine';
+import { Photo } from '@/components/photo';
+import { useRoster } from '@/state';
+
+export function ReviewScreen(): ReactElement {
+  const { patients, loading, error, refetch } = useRoster();
+  const sets = sortedBy(
+    patients.flatMap((patient) => patient.to_review.map((set) => ({ ...set, patient }))),
+    (set) => set.date,
+  );
+  return (
+    <Screen
+      title="Review"
+      subtitle={sets.length > 0 ? `${countOf(sets.length, 'home set')} waiting, oldest first` : undefined}
+    >
+      {loading && <Skeleton rows={3} />}
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {!loading && !error && sets.length === 0 && (
+        <EmptyState
+          icon="file-tray-outline"
+          title="Nothing to review"
+          message="Photos that patients send from home wait here. Invite a patient to the companion from their page."
+          action={{ label: 'Go to patients', onPress: () => router.navigate(routes.patients()) }}
+        />
+      )}
+      {sets.length > 0 && (
+        <ShowMore items={sets} first={30}>
+          {(shown) => (
+            <RowGroup>
+              {shown.map(({ id, date, photo_count, patient }) => (
+                <Row
+                  key={id}
+                  icon="home-outline"
+                  leading={patient.thumbnail && <Photo photo={patient.thumbnail} side={52} fit="cover" />}
+                  title={patient.display_name}
+                  subtitle={birthAndChart(patient)}
+                  onPress={() => router.push(routes.encounter(patient.id, id))}
+                >
+                  <Text variant="label" color="accent">
+                    {countOf(photo_count, 'photo')} · {formatDate(date)}
+                  </Text>
+                </Row>
+              ))}
+            </RowGroup>
+          )}
+        </ShowMore>
+      )}
+    </Screen>
+  );
+}

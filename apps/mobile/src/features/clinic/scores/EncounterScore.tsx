@@ -1,0 +1,122 @@
+import { chartTrends, currentVersion, isUsable } from '@dermomap/core';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import {
+  Button,
+  DocumentationNote,
+  EmptyState,
+  goBack,
+  IconButton,
+  Notice,
+  Screen,
+  Skeleton,
+  Text,
+} from '@/components/ui';
+import { routes } from '@/constants';
+import { ApprovalNeeded } from '@/features/clinic/gates/ApprovalNeeded';
+import { useCan } from '@/state';
+import { ScoreForm } from '@/features/clinic/score-form/ScoreForm';
+import { ScoreDetail } from './ScoreDetail';
+import type { ChartWithInstruments } from '@/features/clinic/gates/loaded';
+import { answersInWords, useEntryDrafts } from '@/features/clinic/score-form/useUnsavedScores';
+
+export type ScoreParams = { patientId: string; encounterId: string; code: string; correct?: string };
+
+/** A score's form while its encounter is a draft, or its detail once signed. `?correct=` asks for a correction. */
+export function EncounterScore({
+  chart,
+  instruments,
+  subtitle,
+  encounterId,
+  code,
+  correct,
+}: ScoreParams & ChartWithInstruments): ReactElement {
+  const drafts = useEntryDrafts(encounterId);
+  const mayAssess = useCan('assess');
+  const trend = useMemo(
+    () => chartTrends(chart, instruments).find(({ definition }) => definition.code === code),
+    [chart, instruments, code],
+  );
+  const encounter = chart.encounters.find(({ id }) => id === encounterId);
+  const instrument = currentVersion(instruments, code);
+  const entries = chart.score_entries.filter(
+    (entry) => entry.encounter_id === encounterId && entry.instrument_code === code,
+  );
+  const back = routes.encounter(chart.patient.id, encounterId);
+  const frame = { title: instrument?.name ?? 'Score', subtitle, back };
+  const leave = { label: 'Back to the encounter', onPress: () => goBack(back) };
+
+  if (!drafts.loaded) {
+    return (
+      <Screen {...frame}>
+        <Skeleton rows={3} height={140} />
+      </Screen>
+    );
+  }
+  if (!encounter || !instrument) {
+    const action = {
+      label: 'Open the patient',
+      onPress: () => router.replace(routes.patient(chart.patient.id)),
+    };
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="search-outline"
+          title={encounter ? 'No such instrument' : 'Encounter not found'}
+          action={action}
+        />
+      </Screen>
+    );
+  }
+
+  const open = encounter.state === 'draft';
+  const saved = entries.find((entry) => (open ? !entry.superseded : entry.id === correct));
+  if (mayAssess && isUsable(instrument) && (open || saved)) {
+    return (
+      <ScoreForm
+        key={`${encounterId} ${code} ${open}`}
+        {...{ chart, encounterId, instruments, instrument, saved, drafts, trend, subtitle }}
+        correcting={!open}
+      />
+    );
+  }
+
+  const leftOver = drafts.entries[code];
+  const openTrend = (): void => router.push(routes.trend(chart.patient.id, code, { visit: encounterId }));
+  return (
+    <Screen
+      {...frame}
+      action={
+        trend && (
+          <IconButton icon="analytics-outline" label={`${instrument.name} over time`} onPress={openTrend} />
+        )
+      }
+    >
+      {leftOver && !open && (
+        <Notice
+          tone="waiting"
+          title="Not saved before signing"
+          message="These answers are on this device only. Put them in an addendum if they belong in the record."
+        >
+          <Text variant="caption" selectable>
+            {answersInWords(instrument, leftOver)}
+          </Text>
+          <Button compact variant="quiet" label="Discard them" onPress={() => drafts.keep(code, undefined)} />
+        </Notice>
+      )}
+      {entries.length > 0 ? (
+        <ScoreDetail {...{ chart, encounter, trend, entries }} definitions={instruments} />
+      ) : open && !isUsable(instrument) ? (
+        <ApprovalNeeded instrument={instrument} />
+      ) : (
+        <EmptyState
+          icon="calculator-outline"
+          title={`No ${instrument.name} in this encounter`}
+          message={open ? 'A clinician can add it.' : 'It was signed without one.'}
+          action={leave}
+        />
+      )}
+      <DocumentationNote />
+    </Screen>
+  );
+}

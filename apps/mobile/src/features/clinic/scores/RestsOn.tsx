@@ -1,0 +1,171 @@
+import {
+  breakdownOf,
+  EVIDENCE_IN_ERROR,
+  evidenceName,
+  itemLineOf,
+  measuredChange,
+  pairedEvidence,
+  workingOf,
+  type Evidence,
+  type Item,
+  type ItemLine,
+  type TrendPoint,
+} from '@dermomap/core';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Card,
+  Divider,
+  Icon,
+  Inline,
+  Notice,
+  Stack,
+  Text,
+  themedStyles,
+  Touchable,
+  useFontScale,
+} from '@/components/ui';
+import { radius, space } from '@/constants';
+import { Photo } from '@/components/photo';
+import { Bar } from '@/components/score/Bar';
+import { GroupHeading } from '@/components/score/GroupHeading';
+import { PairDialog, type ShownPair } from './PairDialog';
+
+const SIDE = 76;
+
+interface RestsOnProps {
+  point: TrendPoint;
+  /** Left out when there is no other score to set beside it. */
+  baselinePoint?: TrendPoint;
+  struck?: boolean;
+}
+
+function Thumbnail({ photo }: { photo: Evidence | undefined }): ReactElement {
+  const styles = useStyles();
+  if (photo) return <Photo photo={photo} side={SIDE} />;
+  return (
+    <View style={styles.missing}>
+      <Icon name="image-outline" color="outline" />
+    </View>
+  );
+}
+
+function Answer({ line, point, baselinePoint, struck }: RestsOnProps & { line: ItemLine }): ReactElement {
+  const { item, value, answer, fill } = line;
+  const from =
+    baselinePoint &&
+    itemLineOf(
+      baselinePoint.definition,
+      baselinePoint.definition.items.find(({ id }) => id === item.id) ?? item,
+      baselinePoint.score.inputs[item.id],
+    );
+  const measured = measuredChange(item, value, from?.value);
+  const words = (from ? `${from.answer} → ${answer}` : answer) + (measured ? ` (${measured})` : '');
+  return (
+    <Stack gap={6}>
+      <View>
+        <Text variant="strong">{item.label}</Text>
+        <Text variant="caption" tabular struck={struck}>
+          {words}
+        </Text>
+      </View>
+      {point.definition.has_total && (
+        <Bar fill={fill} from={from?.value === undefined ? undefined : from.fill} />
+      )}
+    </Stack>
+  );
+}
+
+/** A score's inputs and photos beside the baseline's, item by item. A pair opens with shared zoom. */
+export function RestsOn(props: RestsOnProps): ReactElement {
+  const { point, baselinePoint, struck } = props;
+  const { definition, score } = point;
+  const styles = useStyles();
+  const fontScale = useFontScale();
+  const [shown, setShown] = useState<number>();
+  const groups = breakdownOf(definition, score.inputs);
+  const working = workingOf(definition, score.inputs);
+  const pairs = [...definition.items, undefined].flatMap((item) =>
+    pairedEvidence(baselinePoint?.score, score, item?.id ?? null).flatMap((pair): ShownPair[] => {
+      const photo = pair.later ?? pair.earlier;
+      return photo ? [{ ...pair, item, name: evidenceName(photo) }] : [];
+    }),
+  );
+  const pairsFor = (item: Item | undefined): ShownPair[] => pairs.filter((pair) => pair.item === item);
+
+  const row = (key: string, words: ReactNode, shownPairs: ShownPair[]): ReactElement => (
+    <Inline key={key} wrap>
+      <View style={{ flex: 1, minWidth: 72 * fontScale }}>{words}</View>
+      {shownPairs.length > 0 && (
+        <Stack gap="sm">
+          {shownPairs.map((pair) => (
+            <Touchable
+              key={(pair.later ?? pair.earlier)?.id}
+              aria-label={`${baselinePoint ? 'Compare with baseline' : 'Open photo'}: ${pair.name}`}
+              onPress={() => setShown(pairs.indexOf(pair))}
+              style={styles.pair}
+            >
+              {baselinePoint && <Thumbnail photo={pair.earlier} />}
+              <Thumbnail photo={pair.later} />
+            </Touchable>
+          ))}
+        </Stack>
+      )}
+    </Inline>
+  );
+
+  return (
+    <Card overline="What it rests on" aside={baselinePoint && 'Baseline · This visit'}>
+      {score.evidence_in_error && <Notice tone="waiting" message={EVIDENCE_IN_ERROR} />}
+      {score.evidence.length === 0 && <Text variant="caption">No photo supports this score.</Text>}
+      {pairsFor(undefined).map((pair, index) =>
+        row(
+          `${index}`,
+          <>
+            <Text variant="strong">{pair.name}</Text>
+            <Text variant="caption">Supports the whole score</Text>
+          </>,
+          [pair],
+        ),
+      )}
+      {groups.map((group) => (
+        <Fragment key={group.id}>
+          {groups.length > 1 && (
+            <>
+              <Divider />
+              <GroupHeading definition={definition} group={group} />
+            </>
+          )}
+          {group.lines.map((line) =>
+            row(line.item.id, <Answer {...props} line={line} />, pairsFor(line.item)),
+          )}
+        </Fragment>
+      ))}
+      {working && (
+        <>
+          <Divider />
+          <Text variant="caption" tabular struck={struck}>
+            {working}
+          </Text>
+        </>
+      )}
+      {shown !== undefined && (
+        <PairDialog {...{ pairs, point, baselinePoint }} index={shown} onShow={setShown} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pair: { flexDirection: 'row', gap: space.sm, borderRadius: radius.photo },
+  missing: {
+    width: SIDE,
+    height: SIDE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.photo,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+}));

@@ -1,0 +1,102 @@
+import {
+  counterpartOf,
+  formatInstant,
+  idsInError,
+  pointOfEntry,
+  sortedBy,
+  type Chart,
+  type Definition,
+  type Encounter,
+  type ScoreEntry,
+  type Trend,
+} from '@dermomap/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button, Card, Inline, Notice, Section } from '@/components/ui';
+import { routes } from '@/constants';
+import { useCan } from '@/state';
+import { CopyButton } from '@/components/forms/CopyButton';
+import { Provenance } from './Provenance';
+import { RestsOn } from './RestsOn';
+import { ScoreHeadline } from './ScoreHeadline';
+
+interface ScoreDetailProps {
+  chart: Chart;
+  encounter: Encounter;
+  definitions: readonly Definition[];
+  trend: Trend | undefined;
+  /** All of one instrument's entries in the encounter. */
+  entries: readonly ScoreEntry[];
+}
+
+function EntryDetail({
+  chart,
+  encounter,
+  definitions,
+  trend,
+  entry,
+}: ScoreDetailProps & { entry: ScoreEntry }): ReactElement | null {
+  const mayAssess = useCan('assess');
+  const point = pointOfEntry(chart, entry, definitions);
+  if (!point) return null;
+  const marks = chart.addenda.filter(({ in_error_id: id }) => id === entry.id || id === encounter.id);
+  const withdrawn =
+    marks.length > 0 ? 'Entered in error' : entry.superseded ? 'Replaced by a later entry' : undefined;
+  const replaced = chart.score_entries.some((other) => marks.some(({ id }) => id === other.addendum_id));
+  const correctable =
+    mayAssess &&
+    encounter.state === 'signed' &&
+    !entry.superseded &&
+    !replaced &&
+    !idsInError(chart).has(encounter.id);
+  const counted = withdrawn ? undefined : trend;
+  const code = entry.instrument_code;
+  return (
+    <>
+      <Card>
+        <ScoreHeadline point={point} baseline={trend?.baseline} withdrawn={withdrawn} size={92} />
+        <Provenance point={point} />
+        {marks.map(({ id, author_name, created_at, text }) => (
+          <Notice key={id} title={`${author_name}, ${formatInstant(created_at)}`} message={text} />
+        ))}
+        {(counted || correctable) && (
+          <Inline wrap gap="sm">
+            {counted && <CopyButton point={point} trend={counted} />}
+            {correctable && (
+              <Button
+                compact
+                variant="secondary"
+                icon="create-outline"
+                label="Correct"
+                onPress={() =>
+                  router.push(routes.score(chart.patient.id, encounter.id, code, { correct: entry.id }))
+                }
+              />
+            )}
+          </Inline>
+        )}
+      </Card>
+      <RestsOn point={point} baselinePoint={counted && counterpartOf(point, counted)} struck={!!withdrawn} />
+    </>
+  );
+}
+
+/** An instrument's entries in one encounter, read-only: the latest, then those that it replaced. */
+export function ScoreDetail(props: ScoreDetailProps): ReactElement {
+  const [latest, ...earlier] = sortedBy(props.entries, ({ seq }) => -seq);
+  return (
+    <>
+      {latest && <EntryDetail {...props} entry={latest} />}
+      {earlier.length > 0 && (
+        <Section
+          title="Earlier entries"
+          description="Kept in the record, but left out of trends and reports."
+        >
+          {earlier.map((entry) => (
+            <EntryDetail key={entry.id} {...props} entry={entry} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { chartTrends, counterpartOf, currentVersion, latestPoint, sortedBy } from '@dermomap/core';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import {
+  Button,
+  Card,
+  DocumentationNote,
+  EmptyState,
+  goBack,
+  IconButton,
+  Inline,
+  Screen,
+  Stack,
+  useWide,
+} from '@/components/ui';
+import { routes } from '@/constants';
+import type { ChartWithInstruments } from '@/features/clinic/gates/loaded';
+import { CopyButton } from '@/components/forms/CopyButton';
+import { Provenance } from '@/features/clinic/scores/Provenance';
+import { RestsOn } from '@/features/clinic/scores/RestsOn';
+import { useCan } from '@/state';
+import { BaselineCard } from './BaselineCard';
+import { LabelsCard } from './LabelsCard';
+import { TrendPlot } from './TrendPlot';
+
+export type TrendParams = { patientId: string; code: string; visit?: string };
+
+export function PatientTrend({
+  chart,
+  instruments,
+  subtitle,
+  patientId,
+  code,
+  visit,
+}: TrendParams & ChartWithInstruments): ReactElement {
+  const wide = useWide();
+  const mayExport = useCan('export');
+  const [selectedId, setSelectedId] = useState<string>();
+  const trend = useMemo(
+    () => chartTrends(chart, instruments).find(({ definition }) => definition.code === code),
+    [chart, instruments, code],
+  );
+  const labels = useMemo(() => sortedBy(chart.trend_labels, ({ date }) => date), [chart.trend_labels]);
+  const definition = currentVersion(instruments, code);
+  const back = routes.patient(patientId);
+  const frame = { title: `${definition?.name ?? 'Scores'} over time`, subtitle, back };
+
+  if (!trend || !definition) {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          icon="analytics-outline"
+          title="No scores yet"
+          message="Scores are added from an encounter's assessments panel."
+          action={{ label: 'Back to the patient', onPress: () => goBack(back) }}
+        />
+      </Screen>
+    );
+  }
+
+  const selected =
+    trend.points.find((point) => (selectedId ? point.score.id === selectedId : point.visit.id === visit)) ??
+    latestPoint(trend);
+  const plot = <TrendPlot {...{ trend, labels, selected }} onSelect={setSelectedId} />;
+  const detail = selected && (
+    <>
+      <RestsOn point={selected} baselinePoint={counterpartOf(selected, trend)} />
+      <Card>
+        <Provenance point={selected} />
+        <Inline wrap gap="sm">
+          <CopyButton point={selected} trend={trend} />
+          <Button
+            compact
+            variant="secondary"
+            label="Open encounter"
+            onPress={() => router.push(routes.encounter(patientId, selected.visit.id))}
+          />
+        </Inline>
+      </Card>
+    </>
+  );
+  const context = (
+    <>
+      <BaselineCard {...{ chart, definition, trend, selected }} />
+      <LabelsCard {...{ patientId, labels }} />
+    </>
+  );
+  const report = (
+    <IconButton
+      icon="document-text-outline"
+      label="Report"
+      onPress={() => router.push(routes.report(patientId, { code }))}
+    />
+  );
+
+  return (
+    <Screen {...frame} width={wide ? 'full' : 'reading'} action={mayExport && report}>
+      {wide ? (
+        <Inline align="flex-start" gap="xl">
+          <Stack grow>
+            {plot}
+            {context}
+          </Stack>
+          {detail && <Stack style={{ width: 440 }}>{detail}</Stack>}
+        </Inline>
+      ) : (
+        <>
+          {plot}
+          {detail}
+          {context}
+        </>
+      )}
+      <DocumentationNote />
+    </Screen>
+  );
+}

@@ -1,2 +1,0 @@
-export { CloseUpScreen } from './CloseUpScreen';
-export { NewCloseUpScreen } from './NewCloseUpScreen';

@@ -1,3 +1,0 @@
-export { HomePlanCard } from './HomePlanCard';
-export { HomeSetCard } from './HomeSetCard';
-export { useReviewCount } from './useReviewCount';

@@ -1,3 +1,0 @@
-export * from './AssessmentsPanel';
-export * from './ResultRing';
-export { useUnsavedScores } from './useUnsavedScores';

@@ -1,3 +1,0 @@
-export * from './OfflineBanner';
-export * from './PendingIcon';
-export * from './StorageScreen';

@@ -1,0 +1,18 @@
+import { can, type Permission } from '@dermomap/core';
+import type { ReactElement } from 'react';
+import type { TabItem } from '@/components/ui';
+import { useReviewCount } from '@/features/clinic/review/useReviewCount';
+import { useActor } from '@/state';
+import { TabsLayout } from './TabsLayout';
+
+export function ClinicTabs(): ReactElement {
+  const actor = useActor();
+  const count = useReviewCount();
+  const tabs: (TabItem & { needs?: Permission })[] = [
+    { name: 'patients', label: 'Patients', icon: 'people' },
+    { name: 'review', label: 'Review', icon: 'file-tray', needs: 'assess', count },
+    { name: 'admin', label: 'Admin', icon: 'business', needs: 'administer' },
+    { name: 'settings', label: 'Settings', icon: 'settings' },
+  ];
+  return <TabsLayout tabs={tabs.filter(({ needs }) => !needs || can(actor, needs))} />;
+}

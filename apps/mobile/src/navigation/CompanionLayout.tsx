@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { PhotoVeil } from '@/components/photo/veil';
+import { usePreferences } from '@/state/preferences';
+import { WorkspaceStack } from './WorkspaceStack';
+
+export function CompanionLayout(): ReactElement {
+  const hidden = usePreferences((preferences) => preferences.hidePhotos);
+  return (
+    <PhotoVeil on={hidden}>
+      <WorkspaceStack />
+    </PhotoVeil>
+  );
+}

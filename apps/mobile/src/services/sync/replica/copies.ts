@@ -1,0 +1,90 @@
+import {
+  can,
+  emptyChart,
+  EMPTY_SUMMARY,
+  patientSchema,
+  summaryOf,
+  type Actor,
+  type Chart,
+  type CompanionRecord,
+  type Instrument,
+  type RosterEntry,
+} from '@dermomap/core';
+import type { Item } from '../queue/items';
+
+/** What the device last had from the server for one patient, with the writes acknowledged since. */
+export interface Copy {
+  chart: Chart;
+  /** Holds acknowledged writes as the device worked them out, so its revision no longer names its content. */
+  amended?: boolean;
+  /** Begun from the patient's list entry while offline. Their earlier encounters are missing. */
+  partial?: boolean;
+  /** In a companion: the record as fetched. `chart` then holds the home sets only. */
+  record?: CompanionRecord;
+}
+
+/** All that a workspace holds in memory. Each change makes a new object, and new maps where they differ. */
+export interface Held {
+  actor: Actor;
+  items: readonly Item[];
+  /** The copies read so far. Those that an item touches are always among them. */
+  copies: ReadonlyMap<string, Copy>;
+  roster: ReadonlyMap<string, RosterEntry>;
+  /** Undefined until the list has been fetched once. */
+  rosterToken: string | undefined;
+  instruments: Instrument[] | undefined;
+}
+
+export function copyOf(
+  { copies, roster }: Pick<Held, 'copies' | 'roster'>,
+  patientId: string,
+): Copy | undefined {
+  const entry = roster.get(patientId);
+  return copies.get(patientId) ?? (entry && { chart: emptyChart(patientSchema.parse(entry)), partial: true });
+}
+
+/** A partial chart cannot say how the visits stand, so the server's summary is kept. */
+export function rosterEntryOf({ chart, partial }: Copy, { actor, roster }: Held): RosterEntry {
+  const summary = can(actor, 'view_record') ? summaryOf(chart) : EMPTY_SUMMARY;
+  return { ...summary, ...(partial && roster.get(chart.patient.id)), ...chart.patient };
+}
+
+/** A companion's receipts as a chart, so that its writes are checked and replayed like any other. */
+export function chartOfReceipts({ patient, practice, receipts }: CompanionRecord): Chart {
+  const inChart = { practice_id: practice.id, patient_id: patient.id };
+  const unknown = { chart_no: '', birth_date: '', sex: 'unknown', created_at: '' } as const;
+  return {
+    ...emptyChart({
+      ...patient,
+      ...unknown,
+      practice_id: practice.id,
+      companion_user_id: null,
+      deleted_at: null,
+    }),
+    encounters: receipts.map(({ photos, status, ...set }) => ({
+      ...set,
+      ...inChart,
+      source: 'patient',
+      state: 'draft',
+      released: false,
+      clinician_id: null,
+      signed_at: null,
+      signed_by_name: null,
+      release_message: '',
+      notes: '',
+      overwritten_notes: [],
+    })),
+    global_photos: receipts.flatMap(({ id, created_at, photos }) =>
+      photos.map((photo, seq) => ({
+        ...photo,
+        ...inChart,
+        encounter_id: id,
+        created_at,
+        seq,
+        superseded: false,
+        sha256: '',
+        origin: 'patient' as const,
+      })),
+    ),
+  };
+}

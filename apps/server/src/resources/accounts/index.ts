@@ -1,0 +1,4 @@
+import { accountRoutes } from './accountRoutes';
+import { signInRoutes } from './signInRoutes';
+
+export const ACCOUNTS = [accountRoutes, signInRoutes];

@@ -1,0 +1,3 @@
+import { auditRoutes } from './routes';
+
+export const AUDIT = [auditRoutes];

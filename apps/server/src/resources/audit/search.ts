@@ -1,0 +1,139 @@
+import { foldText, idSchema, searchTerms, type AuditEvent, type Page } from '@dermomap/core';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Db, Tables } from '../../platform/db/schema';
+import { AUDITED_PATIENT } from '../../platform/db/tables/ledgers';
+import { beyond, pageOf } from '../../platform/http/paging';
+import type { Store } from '../../platform/store/store';
+
+type Event = Tables['audit_events'];
+
+/** Equalities that an index answers in time order, so that a page costs the same however long the log is. */
+type Lookup = Partial<
+  Pick<Event, 'id' | 'actor_id' | 'action' | 'entity' | 'entity_id'> & { patient_id: string }
+>;
+
+export interface AuditSearch {
+  entity_id?: string;
+  patient_id?: string;
+  action?: string;
+  q?: string;
+  cursor?: string;
+  limit: number;
+}
+
+/** The distinct values of a column, found by hopping through its index rather than by reading the log. */
+async function valuesOf(store: Store, db: Db, column: 'action' | 'entity' | 'actor_id'): Promise<string[]> {
+  const least = store.select('audit_events').select(({ fn }) => fn.min(column).as('least'));
+  const after = (value: unknown) => least.where(column, '>', value as string);
+  const { rows } = await sql<{ found: string }>`
+    with recursive hops(found) as (
+      select ${after('')} union all select ${after(sql.ref('found'))} from hops where found is not null
+    ) select found from hops where found is not null`.execute(db);
+  return rows.map((row) => row.found);
+}
+
+async function namesOf(db: Db, userIds: (string | null)[]): Promise<Map<string | null, string>> {
+  const ids = [...new Set(userIds.flatMap((id) => id ?? []))];
+  if (ids.length === 0) return new Map();
+  const users = await db.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute();
+  return new Map(users.map(({ id, name }) => [id, name]));
+}
+
+/** For each word of the query, the ways in which an event can match it. */
+async function readQuery(store: Store, db: Db, q: string): Promise<Lookup[][]> {
+  if (q.trim() === '') return [];
+  const actions = await valuesOf(store, db, 'action');
+  const exact: Lookup[][] = [];
+  const terms: string[] = [];
+  for (const word of q.toLowerCase().split(/\s+/)) {
+    const id = idSchema.safeParse(word).data;
+    if (id) exact.push([{ entity_id: id }, { patient_id: id }, { actor_id: id }, { id }]);
+    // An action's whole name means that action, and not its parts: `view_image` is no `cache_image` by a Mr Viewer.
+    else if (actions.includes(word)) exact.push([{ action: word }]);
+    else terms.push(...searchTerms(word));
+  }
+  if (terms.length === 0) return exact;
+
+  const actors = await namesOf(db, await valuesOf(store, db, 'actor_id'));
+  const known: [string, Lookup][] = [
+    ...[...actors].map(([actor_id, name]): [string, Lookup] => [name, { actor_id }]),
+    ...actions.map((action): [string, Lookup] => [action, { action }]),
+    ...(await valuesOf(store, db, 'entity')).map((entity): [string, Lookup] => [entity, { entity }]),
+  ];
+  const byTerm: Lookup[][] = [];
+  for (const term of terms) {
+    const named = known.filter(([label]) => foldText(label).includes(term)).map(([, lookup]) => lookup);
+    byTerm.push([...named, ...(await idsStartingWith(store, term))]);
+  }
+  return [...exact, ...byTerm];
+}
+
+/** Screens show an id by its first digits. */
+async function idsStartingWith(store: Store, term: string): Promise<Lookup[]> {
+  if (!/^[0-9a-f]{6,8}$/.test(term)) return [];
+  return store
+    .select('audit_events')
+    .select('entity_id')
+    .distinct()
+    .where('entity_id', '>=', term)
+    .where('entity_id', '<', `${term}~`)
+    .limit(20)
+    .execute();
+}
+
+/** The fewest events share an id, and the most share an entity. */
+const BREADTH: (keyof Lookup)[] = ['id', 'entity_id', 'patient_id', 'action', 'actor_id', 'entity'];
+
+function breadthOf(ways: Lookup[]): number {
+  return Math.max(-1, ...ways.map((way) => BREADTH.findIndex((column) => column in way)));
+}
+
+/** Appending nothing hides a column from the planner, which might otherwise choose its wider index. */
+function testsOf(way: Lookup, { indexed }: { indexed: boolean }): Expression<SqlBool>[] {
+  return Object.entries(way).map(([name, value]) => {
+    const column = name === 'patient_id' ? AUDITED_PATIENT : sql.ref(name);
+    return indexed ? sql`${column} = ${value}` : sql`${column} || '' = ${value}`;
+  });
+}
+
+/** Newest first. Each word of `q` must match the actor's name, the action, the entity or an id. */
+export function searchAudit(outer: Store, search: AuditSearch): Promise<Page<AuditEvent>> {
+  const { entity_id, patient_id, action, q = '', cursor, limit } = search;
+  return outer.transaction(async (store, db) => {
+    const [narrowest = [{}], ...others] = [
+      ...(entity_id ? [[{ entity_id }]] : []),
+      ...(patient_id ? [[{ patient_id }]] : []),
+      ...(action ? [[{ action }]] : []),
+      ...(await readQuery(store, db, q)),
+    ].sort((a, b) => breadthOf(a) - breadthOf(b));
+
+    let events = store.select('audit_events').selectAll();
+    for (const ways of others) {
+      events = events.where((row) => row.or(ways.flatMap((way) => testsOf(way, { indexed: false }))));
+    }
+    if (cursor) {
+      const last = store.select('audit_events').select(['at', 'id']).where('id', '=', cursor);
+      events = events.where(beyond('<', await last.executeTakeFirst()));
+    }
+    events = events
+      .orderBy('at', 'desc')
+      .orderBy('id', 'desc')
+      .limit(limit + 1);
+
+    const found = new Map<string, Event>();
+    for (const way of narrowest) {
+      const matching = events.where((row) => row.and(testsOf(way, { indexed: true })));
+      for (const event of await matching.execute()) found.set(event.at + event.id, event);
+    }
+    const newestFirst = [...found].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, event]) => event);
+    const { items, next } = pageOf(newestFirst, limit);
+    const names = await namesOf(
+      db,
+      items.map((event) => event.actor_id),
+    );
+    return {
+      items: items.map((event) => ({ ...event, actor_name: names.get(event.actor_id) ?? null })),
+      next,
+    };
+  });
+}

@@ -1,0 +1,98 @@
+import { unzipSync } from 'fflate';
+import { extractText } from 'unpdf';
+import { expect, test } from 'vitest';
+import { ROUTE_TABLE } from '../../testing/routes/table';
+import { describedRoutes, newScene } from '../../testing/routes/scene';
+import { fullRecord, ok, revokeLinks, serverForFile, type Answer, type FullRecord } from '../../testing';
+
+const server = await serverForFile();
+const SIZES = ['thumb', 'preview', 'full'];
+
+/** Every file that an answer holds, and the text of each PDF. */
+async function contentsOf({ headers, bytes }: Answer) {
+  const zipped = headers['content-type'] === 'application/zip';
+  const files = zipped ? Object.values(unzipSync(bytes)).map((file) => Buffer.from(file)) : [];
+  for (const file of [bytes, ...files]) {
+    if (file.subarray(0, 4).toString() !== '%PDF') continue;
+    files.push(Buffer.from((await extractText(new Uint8Array(file))).text.join()));
+  }
+  return Buffer.concat([Buffer.from(JSON.stringify(headers)), bytes, ...files]);
+}
+
+const rowsOf = (...visits: FullRecord['draft'][]) => visits.flatMap((visit) => Object.values(visit));
+
+test('no route gives a patient a note, an unreleased visit or anything of another patient', async () => {
+  const scene = await newScene(server);
+  const { lead, companion, patient, homeSet, released } = scene;
+  const other = await fullRecord(scene.practice, 'MARKER', 'MARKER Other');
+  // What the clinic adds to a home set stays hidden too.
+  const addedToSet = [await lead.addPhoto(homeSet, { angle: 'left' }), await lead.addScore(homeSet)];
+  ok(await lead.patch(`/encounters/${homeSet.id}`, { notes: 'MARKER on the home set' }));
+
+  const hidden = [
+    ...rowsOf(scene.unreleased, scene.draft, other.released, other.draft),
+    ...[...addedToSet, scene.addendum, scene.label, scene.baseline, released.density],
+    ...[other.patient, other.homeSet, other.homeSet.photo],
+  ];
+  const everyRow = [...hidden, patient, homeSet, ...rowsOf(released)];
+  const secrets: (string | Buffer)[] = ['MARKER', ...hidden.map(({ id }) => id)];
+  for (const { media_key } of hidden.filter((row) => row.media_key)) {
+    for (const size of SIZES) secrets.push((await lead.get(`/media/${media_key}?size=${size}`)).bytes);
+  }
+
+  const answered = new Set<string>();
+  for (const { name, method, path, queryNames } of await describedRoutes(server)) {
+    const sample = await ROUTE_TABLE[name]![1](scene, 'patient');
+    // The sample, and then the route with each known record in its path.
+    const urls = [sample.url];
+    const lastParameter = /{\w+}(?!.*{)/;
+    const refused = (await companion.send(method, sample.url, sample.body)).status === 403;
+    for (const row of lastParameter.test(path) ? everyRow.slice(refused ? -3 : 0) : []) {
+      const filled = path.replace(lastParameter, path.includes('{key}') ? (row.media_key ?? row.id) : row.id);
+      urls.push(...[patient, other.patient].map(({ id }) => filled.replace(/{\w+}/g, id)));
+    }
+    const queries = queryNames.includes('size') ? SIZES.map((size) => `?size=${size}`) : [''];
+    for (const url of new Set(urls.flatMap((it) => queries.map((query) => it + query)))) {
+      // These two would leave the rest of the walk with nothing to find.
+      if (url.endsWith(`${patient.id}/leave`)) continue;
+      if (method === 'DELETE' && url.endsWith(`${patient.id}/submissions/${homeSet.id}`)) continue;
+      const answer = await companion.send(method, url, sample.body);
+      const contents = await contentsOf(answer);
+      expect(
+        secrets.filter((secret) => contents.includes(secret)),
+        `${method} ${url}`,
+      ).toEqual([]);
+      if (answer.status === 200) answered.add(name);
+    }
+  }
+  expect(ok(await companion.get(`/companion/patients/${patient.id}`)).visits).toHaveLength(1);
+  expect([...answered]).toEqual(
+    expect.arrayContaining([
+      'GET /media/{key}',
+      'GET /companion/patients/{id}',
+      'GET /companion/patients/{id}/download',
+    ]),
+  );
+});
+
+test('a patient sees released visits and their own receipts, until withdrawal or revocation', async () => {
+  const practice = await server.newPractice();
+  const { patient, released, homeSet, companion } = await fullRecord(practice);
+  const record = () => companion.get(`/companion/patients/${patient.id}`);
+  const image = () => companion.get(`/media/${released.closeUp.media_key}`);
+  expect(ok(await record())).toMatchObject({
+    visits: [
+      { id: released.encounter.id, release_message: 'See you in the spring.', scores: [{ result: 20 }] },
+    ],
+    receipts: [{ id: homeSet.id, status: 'received' }],
+    baselines: [{ kind: 'first_shared', score_id: released.score.id }],
+  });
+  expect((await image()).status).toBe(200);
+
+  ok(await practice.clinician.write('encounter.withdraw', released.encounter.id));
+  expect(ok(await record()).visits).toEqual([]);
+  expect((await image()).status).toBe(404);
+
+  await revokeLinks(server.services, companion.user.id);
+  expect((await record()).body).toMatchObject({ status: 401, code: 'deactivated' });
+});

@@ -1,0 +1,3 @@
+import { companionRoutes } from './routes';
+
+export const COMPANION = [companionRoutes];

@@ -1,0 +1,3 @@
+import { instrumentRoutes } from './routes';
+
+export const INSTRUMENTS = [instrumentRoutes];

@@ -1,0 +1,3 @@
+import { companionLinkRoutes } from './companionLinkRoutes';
+
+export const INVITATIONS = [companionLinkRoutes];

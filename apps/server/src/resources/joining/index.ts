@@ -1,0 +1,3 @@
+import { acceptanceRoutes } from './acceptanceRoutes';
+
+export const JOINING = [acceptanceRoutes];

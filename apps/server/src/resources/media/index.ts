@@ -1,0 +1,3 @@
+import { mediaRoutes } from './routes';
+
+export const MEDIA = [mediaRoutes];

@@ -1,0 +1,3 @@
+import { patientRoutes } from './routes';
+
+export const PATIENTS = [patientRoutes];

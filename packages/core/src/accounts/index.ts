@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './invitations';
+export * from './permissions';
+export * from './practice';

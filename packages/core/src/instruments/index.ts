@@ -1,0 +1,5 @@
+export * from './breakdown';
+export * from './definitions';
+export * from './definitions/schema';
+export * from './engine';
+export * from './revise';

@@ -1,0 +1,4 @@
+export * from './kind';
+export type { Change, Ledger } from './ledger';
+export * from './rows';
+export type { Ref, WriteContext, WriteRule } from './rule';

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { angleCodeSchema } from '../../values/angles';
+import { calendarDate, line } from '../../values/fields';
+import { LIMITS } from '../../values/limits';
+import { sexSchema } from './schema';
+import { chartNumberKey } from '../../values/search';
+import { noBody, refuseFuture, routesOf, rule } from '../ledger/rule';
+
+const routes = routesOf('patients');
+
+export const patientInput = z.object({
+  display_name: line('Name', LIMITS.shortText),
+  chart_no: line('Chart number', 40).refine(
+    (chartNo) => chartNo === '' || chartNumberKey(chartNo) !== '',
+    'Chart number needs a letter or a digit.',
+  ),
+  birth_date: calendarDate('Date of birth'),
+  sex: sexSchema,
+});
+
+function nameAndNumber({ display_name, chart_no }: Partial<z.output<typeof patientInput>>): string {
+  return [display_name, chart_no].filter(Boolean).join(', ');
+}
+
+export const patientWrites = {
+  'patient.create': rule({
+    ...routes.create,
+    permission: 'demographics',
+    body: patientInput,
+    describe: (body) => ({ title: 'New patient', content: nameAndNumber(body) }),
+    apply({ ledger, id, body, actor, now }) {
+      refuseFuture('birth_date', 'Date of birth', body.birth_date, now);
+      ledger.insert('patients', {
+        ...body,
+        id,
+        practice_id: actor.practice_id,
+        created_at: now,
+        companion_user_id: null,
+        home_interval_days: null,
+        home_angles: [],
+        deleted_at: null,
+      });
+    },
+  }),
+
+  'patient.update': rule({
+    ...routes.update,
+    permission: 'demographics',
+    body: patientInput.partial(),
+    describe: (body) => ({ title: 'Patient details', content: nameAndNumber(body) }),
+    apply({ ledger, id, body, now }) {
+      refuseFuture('birth_date', 'Date of birth', body.birth_date, now);
+      ledger.update('patients', ledger.get('patients', id), body);
+    },
+  }),
+
+  'patient.plan_home_photos': rule({
+    ...routes.act('home-plan'),
+    permission: 'assess',
+    body: z.object({
+      home_interval_days: z
+        .int('Interval must be a whole number of days from 7 to 730.')
+        .min(7)
+        .max(730)
+        .nullable(),
+      home_angles: z.array(angleCodeSchema).max(6).optional(),
+    }),
+    describe: () => ({ title: 'Home photo plan' }),
+    apply: ({ ledger, id, body }) => ledger.update('patients', ledger.get('patients', id), body),
+  }),
+
+  'patient.delete': rule({
+    ...routes.remove,
+    permission: 'administer',
+    body: noBody,
+    apply: ({ ledger, id, now }) =>
+      ledger.update('patients', ledger.get('patients', id), { deleted_at: now }),
+  }),
+
+  'patient.restore': rule({
+    ...routes.act('restore'),
+    permission: 'administer',
+    body: noBody,
+    apply({ ledger, id }) {
+      const patient = ledger.find('patients', id);
+      if (!patient) throw ledger.notFound('patients');
+      ledger.update('patients', patient, { deleted_at: null });
+    },
+  }),
+};

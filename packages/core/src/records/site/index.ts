@@ -1,0 +1,4 @@
+export * from './kind';
+export * from './schema';
+export * from './sites';
+export { siteLabelInput } from './writes';

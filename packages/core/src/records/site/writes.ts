@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { angleCodeSchema, type AngleCode } from '../../values/angles';
+import { idSchema, line } from '../../values/fields';
+import { invalid, Refusal } from '../../values/refusal';
+import { whyAngleIsFull } from './sites';
+import type { Ledger } from '../ledger/ledger';
+import { demand } from '../../accounts/permissions';
+import { newInChart, routesOf, rule } from '../ledger/rule';
+
+const routes = routesOf('sites');
+export const siteLabelInput = line('Site label', 60);
+
+export function refuseIfAngleFull(ledger: Ledger, patientId: string, angle: AngleCode): void {
+  const sites = ledger.where('sites', (site) => site.patient_id === patientId);
+  const full = whyAngleIsFull(sites, angle);
+  if (full) throw new Refusal('site_limit', full);
+}
+
+/** A site with no close-up has no place on the scalp, so it goes with its last one. */
+export function removeSiteIfUnused(ledger: Ledger, siteId: string): void {
+  const used =
+    ledger.where('close_ups', (closeUp) => closeUp.site_id === siteId).length > 0 ||
+    ledger.where('sites', (site) => site.merged_into === siteId).length > 0;
+  const site = ledger.find('sites', siteId);
+  if (used || !site) return;
+  ledger.remove('sites', siteId);
+  if (site.merged_into) removeSiteIfUnused(ledger, site.merged_into);
+}
+
+export const siteWrites = {
+  'site.create': rule({
+    ...routes.create,
+    permission: 'document',
+    body: z.object({ patient_id: idSchema, label: siteLabelInput, angle_code: angleCodeSchema }),
+    refs: (body) => [{ table: 'patients', id: body.patient_id }],
+    apply(step) {
+      const { ledger, body } = step;
+      const site = { ...body, ...newInChart(step, body.patient_id), archived: false, merged_into: null };
+      refuseIfAngleFull(ledger, body.patient_id, body.angle_code);
+      ledger.insert('sites', site);
+    },
+  }),
+
+  'site.update': rule({
+    ...routes.update,
+    permission: 'document',
+    body: z
+      .object({ label: siteLabelInput, archived: z.boolean('Archived must be true or false.') })
+      .partial(),
+    apply({ ledger, id, body, actor }) {
+      const site = ledger.get('sites', id);
+      if (body.archived !== undefined) demand(actor, 'curate');
+      if (site.archived && body.archived === false)
+        refuseIfAngleFull(ledger, site.patient_id, site.angle_code);
+      ledger.update('sites', site, body);
+    },
+  }),
+
+  /** Joins two sites' histories. No pin moves and no close-up changes. */
+  'site.merge': rule({
+    ...routes.act('merge'),
+    permission: 'curate',
+    body: z.object({ into_id: idSchema }),
+    refs: (body) => [{ table: 'sites', id: body.into_id }],
+    describe: () => ({ title: 'Merged sites' }),
+    apply({ ledger, id, body }) {
+      const named = [ledger.get('sites', id), ledger.get('sites', body.into_id)] as const;
+      const from = ledger.get('sites', named[0].merged_into ?? id);
+      const into = ledger.get('sites', named[1].merged_into ?? body.into_id);
+      if (id === body.into_id || from.patient_id !== into.patient_id || from.angle_code !== into.angle_code) {
+        throw invalid({
+          field: 'into_id',
+          message: 'A site merges only with another of the same patient and angle.',
+        });
+      }
+      if (from.id === into.id) return;
+      for (const site of ledger.where('sites', (row) => row.id === from.id || row.merged_into === from.id)) {
+        ledger.update('sites', site, { merged_into: into.id });
+      }
+    },
+  }),
+};

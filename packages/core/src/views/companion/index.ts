@@ -1,0 +1,4 @@
+export * from './companion';
+export * from './homePhotos';
+export * from './progress';
+export * from './receipts';

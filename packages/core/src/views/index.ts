@@ -1,0 +1,6 @@
+export * from './companion';
+export * from './compare';
+export * from './map';
+export * from './roster';
+export * from './scores';
+export * from './visits';

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { patientSchema } from '../../records/patient/schema';
+import { photoSchema } from '../../records/photo/schema';
+import type { Chart } from '../../records/ledger/rows';
+import { homeSetStatus } from '../companion/receipts';
+import { idsInError, inDateOrder, photoOf, visitsOf } from '../visits/visits';
+
+/** What lists show of a chart. The server stores it with each change, so that a list reads no charts. */
+export const chartSummarySchema = z.object({
+  last_encounter_date: z.string().nullable(),
+  thumbnail: photoSchema.nullable(),
+  unsigned_count: z.int(),
+  /** Home sets that have fully arrived and are not yet reviewed, oldest first. */
+  to_review: z.array(z.object({ id: z.string(), date: z.string(), photo_count: z.int() })),
+});
+export type ChartSummary = z.infer<typeof chartSummarySchema>;
+
+export const rosterEntrySchema = patientSchema.extend(chartSummarySchema.shape);
+export type RosterEntry = z.infer<typeof rosterEntrySchema>;
+
+/** What an admin gets, who sees demographics only. */
+export const EMPTY_SUMMARY: ChartSummary = {
+  last_encounter_date: null,
+  thumbnail: null,
+  unsigned_count: 0,
+  to_review: [],
+};
+
+export function summaryOf(chart: Chart): ChartSummary {
+  const inError = idsInError(chart);
+  const clinic = visitsOf(chart).filter((visit) => visit.source === 'clinic');
+  const photos = clinic.filter((visit) => visit.photos.length > 0).at(-1)?.photos ?? [];
+  const thumbnail = photos.find((photo) => photo.angle_code === 'vertex') ?? photos[0];
+  const homeSets = inDateOrder(
+    chart.encounters.filter(({ id, source }) => source === 'patient' && !inError.has(id)),
+  );
+  return {
+    last_encounter_date: clinic.at(-1)?.date ?? null,
+    thumbnail: thumbnail ? photoOf(thumbnail) : null,
+    unsigned_count: clinic.filter((visit) => visit.state === 'draft').length,
+    to_review: homeSets.flatMap((set) => {
+      const sent = chart.global_photos.filter(
+        (photo) => photo.encounter_id === set.id && photo.origin === 'patient',
+      );
+      return homeSetStatus(set, sent) === 'received'
+        ? [{ id: set.id, date: set.date, photo_count: sent.length }]
+        : [];
+    }),
+  };
+}
+
+/**
+ * One page of `GET /roster?since=`. Pass `sync_token` as the next `since`: at once while `next` is set, and later to
+ * get what has changed.
+ */
+export const rosterDeltaSchema = z.object({
+  /** This page starts the whole list afresh, so whatever is held from before must go. */
+  reset: z.boolean(),
+  items: z.array(rosterEntrySchema),
+  /** The ids of patients deleted since. */
+  removed: z.array(z.string()),
+  next: z.string().nullable(),
+  sync_token: z.string(),
+});
+export type RosterDelta = z.infer<typeof rosterDeltaSchema>;

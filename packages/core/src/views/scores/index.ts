@@ -1,0 +1,5 @@
+export * from './baseline';
+export * from './change';
+export * from './chartLayout';
+export * from './describe';
+export * from './trend';
