@@ -19,6 +19,8 @@ export const routes = {
   setup: (query?: Query): string => link('/setup', query),
   invite: (query?: Query): string => link('/invite', query),
   magic: (query?: Query): string => link('/magic', query),
+  confirmEmail: (): string => '/confirm-email',
+  stopReminders: (): string => '/stop-reminders',
   switchWorkspace: (): string => '/switch',
   sync: (): string => '/sync',
 
@@ -32,7 +34,9 @@ export const routes = {
   instrument: (code: string): string => `/instruments/${code}`,
 
   newPatient: (): string => '/patients/new',
+  importPatients: (): string => '/patients/import',
   patient,
+  importPhotos: (patientId: string): string => `${patient(patientId)}/old-photos`,
   editPatient: (patientId: string): string => `${patient(patientId)}/edit`,
   site: (patientId: string, siteId: string): string => `${patient(patientId)}/sites/${siteId}`,
   compare: (patientId: string, query?: Query): string => link(`${patient(patientId)}/compare`, query),
@@ -55,7 +59,9 @@ export const routes = {
   score: (patientId: string, encounterId: string, code: string, query?: Query): string =>
     link(`${encounter(patientId, encounterId)}/score/${code}`, query),
   release: (patientId: string, encounterId: string): string => `${encounter(patientId, encounterId)}/release`,
+  reviewSet: (patientId: string, setId: string): string => `${encounter(patientId, setId)}/review`,
 
+  checkIn: (): string => '/check-in',
   home: (): string => '/home',
   progress: (query?: Query): string => link('/progress', query),
   photos: (): string => '/photos',

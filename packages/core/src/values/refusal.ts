@@ -18,6 +18,7 @@ const STATUS_BY_CODE = {
   link_invalid: 422,
   last_admin: 409,
   role_held: 409,
+  second_factor_required: 409,
   not_invited: 409,
 } as const;
 
