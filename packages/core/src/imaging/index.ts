@@ -1,1 +1,6 @@
+export * from './alignment';
+export type { GreyImage } from './edges';
+export * from './findAlignment';
+export { SPAN, toCorner, toPoint, type Corner } from './geometry';
 export * from './photoCheck';
+export * from './tracing';
