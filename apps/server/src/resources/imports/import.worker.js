@@ -1,0 +1,1 @@
+export { previewAsJson } from './preview';

@@ -1,0 +1,3 @@
+import { importRoutes } from './routes';
+
+export const IMPORTS = [importRoutes];
