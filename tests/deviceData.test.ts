@@ -223,20 +223,21 @@ describe('copies and photos', () => {
     await phone.engine.drafts.write('set', draft);
     await phone.launch();
     expect(await phone.engine.drafts.read('set')).toEqual(draft);
-    expect(phone.engine.drafts.unfinished.getState()).toBe(1);
+    expect(phone.engine.drafts.unsaved.getState().length).toBe(1);
     await phone.engine.drafts.write('set', undefined);
-    expect([phone.files.size, phone.engine.drafts.unfinished.getState()]).toEqual([0, 0]);
+    expect([phone.files.size, phone.engine.drafts.unsaved.getState().length]).toEqual([0, 0]);
   });
 
   test('unfinished answers count as work that signing out would delete, and a remembered choice does not', async () => {
     const { phone } = await clinicWithDraft(server);
     await phone.engine.drafts.write('device', { magnification: 20 });
-    for (const vertex of ['5', '50']) await phone.engine.drafts.write('scores', { vertex }, true);
-    expect(phone.engine.drafts.unfinished.getState()).toBe(1);
+    for (const vertex of ['5', '50'])
+      await phone.engine.drafts.write('scores', { vertex }, { title: 'SALT' });
+    expect(phone.engine.drafts.unsaved.getState().length).toBe(1);
     await phone.launch();
-    expect(phone.engine.drafts.unfinished.getState()).toBe(1);
-    await phone.engine.drafts.write('scores', undefined, true);
-    expect(phone.engine.drafts.unfinished.getState()).toBe(0);
+    expect(phone.engine.drafts.unsaved.getState().length).toBe(1);
+    await phone.engine.drafts.write('scores', undefined);
+    expect(phone.engine.drafts.unsaved.getState().length).toBe(0);
   });
 });
 

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import type { DraftLabel } from '@/services/vault/drafts';
 import { useEngine } from './engine';
 import { queryClient } from './queryClient';
 
@@ -14,10 +15,15 @@ export interface LocalDraft<Value> {
 
 /**
  * Unfinished input, encrypted on this device for this user and workspace. It survives closing the app.
- * The value is JSON, and may hold `Uint8Array`s, such as photos not yet sent. Signing out warns of a draft that
- * holds photos, or is marked as `work`.
+ * The value is JSON, and may hold `Uint8Array`s, such as photos not yet sent. `work` names the user's own input,
+ * which Uploads lists and signing out warns of.
  */
-export function useLocalDraft<Value>(key: string, { work = false } = {}): LocalDraft<Value> {
+export function useLocalDraft<Value>(
+  key: string,
+  { work }: { work?: DraftLabel | true } = {},
+): LocalDraft<Value> {
+  const { title, patient_id, route }: Partial<DraftLabel> =
+    work === true ? { title: 'Unsaved input' } : (work ?? {});
   const { scope, drafts } = useEngine();
   const { data, isPending } = useQuery({
     queryKey: [scope, 'draft', key],
@@ -32,9 +38,9 @@ export function useLocalDraft<Value>(key: string, { work = false } = {}): LocalD
       // A read still under way would bring back the older value.
       void queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
       queryClient.setQueryData(queryKey, { value });
-      return drafts.write(key, value, work);
+      return drafts.write(key, value, title === undefined ? undefined : { title, patient_id, route });
     },
-    [scope, drafts, key, work],
+    [scope, drafts, key, title, patient_id, route],
   );
   return { draft: data?.value, loaded: !isPending, save, clear: useCallback(() => save(), [save]) };
 }

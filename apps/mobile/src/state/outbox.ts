@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { device, newId } from '@/services/device';
 import { fileIntoNewDraft } from '@/services/sync/filing';
 import type { Item } from '@/services/sync/queue/items';
-import type { Setback } from '@/services/sync/outbox/lane';
+import type { FailedTry } from '@/services/sync/outbox/lane';
 import {
   noticesOf,
   photoWorkIn,
@@ -33,7 +33,7 @@ export function useOutboxCounts(): { waiting: number; held: number } {
 export interface OutboxState {
   waiting: Item[];
   notices: HeldNotice[];
-  setbacks: Record<string, Setback | undefined>;
+  failedTries: Record<string, FailedTry | undefined>;
   sendNow(): Promise<void>;
   setAside(item: Item): Promise<void>;
   retry(notice: HeldNotice): Promise<void>;
@@ -52,7 +52,7 @@ export function useOutbox(): OutboxState {
   const all = useHeld((held) => held.items);
   return {
     ...useMemo(() => ({ waiting: all.filter((item) => !item.hold), notices: noticesOf(all) }), [all]),
-    setbacks: useStore(outbox.setbacks),
+    failedTries: useStore(outbox.failedTries),
     sendNow: () => outbox.restart(),
     setAside: (item) => outbox.setAside(item),
     retry: ({ items }) => outbox.retry(items),

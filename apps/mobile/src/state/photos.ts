@@ -2,7 +2,7 @@ import type { MediaSize, Photo } from '@dermomap/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isRefused, isUnanswered } from '@/services/api';
-import type { PhotoStore } from '@/services/sync/photos/photoStore';
+import type { PhotoStore, Purpose } from '@/services/sync/photos/photoStore';
 import { releaseUri, uriOf } from '@/services/sync/photos/uri';
 import { useEngine } from './engine';
 import { queryClient } from './queryClient';
@@ -35,28 +35,39 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (type === 'removed' && uri) releaseUri(uri);
 });
 
-async function show(photos: PhotoStore, photo: Photo, size: MediaSize, before?: Shown): Promise<Shown> {
+async function show(
+  photos: PhotoStore,
+  photo: Photo,
+  size: MediaSize,
+  purpose: Purpose,
+  before?: Shown,
+): Promise<Shown> {
   try {
-    const opened = await photos.open(photo, size);
+    const opened = await photos.open(photo, size, purpose);
     if (typeof opened === 'string') return { status: opened };
     if (before?.uri) releaseUri(before.uri);
     return { uri: uriOf(opened), status: 'ready', final: true };
   } catch (error) {
     if (before?.uri) return before;
-    const other = isRefused(error) ? undefined : await photos.standIn(photo.id, size);
+    const other = isRefused(error) ? undefined : await photos.standIn(photo.id, size, purpose);
     return other
       ? { uri: uriOf(other), status: 'ready' }
       : { status: isUnanswered(error) ? 'offline' : 'error' };
   }
 }
 
-/** A photo to show: from memory, the device or the server. Offline, another size may stand in. */
-export function usePhotoUri(photo: Photo | null | undefined, size: MediaSize): PhotoUri {
+/** A photo to show: from memory, the device or the server. Offline, another size may stand in. A `listed` thumbnail is not logged as a view. */
+export function usePhotoUri(
+  photo: Photo | null | undefined,
+  size: MediaSize,
+  { listed = false } = {},
+): PhotoUri {
+  const purpose = listed ? 'list' : 'view';
   const { scope, photos, views } = useEngine();
-  const queryKey = [scope, 'photo', photo?.id, size];
+  const queryKey = [scope, 'photo', photo?.id, size, purpose];
   const { data, refetch } = useQuery({
     queryKey,
-    queryFn: photo ? () => show(photos, photo, size, queryClient.getQueryData(queryKey)) : skipToken,
+    queryFn: photo ? () => show(photos, photo, size, purpose, queryClient.getQueryData(queryKey)) : skipToken,
     staleTime: ({ state }) => (state.data?.final ? 'static' : 0),
     gcTime: IN_MEMORY_MS[size],
   });
@@ -69,10 +80,10 @@ export function usePhotoUri(photo: Photo | null | undefined, size: MediaSize): P
 
   // Showing it from memory is a view too.
   useEffect(() => {
-    const shown = queryClient.getQueryData<Shown>([scope, 'photo', id, size]);
-    if (id && stored && shown?.uri) views.add(id);
+    const shown = queryClient.getQueryData<Shown>([scope, 'photo', id, size, 'view']);
+    if (id && stored && !listed && shown?.uri) views.add(id);
     // eslint-disable-next-line react-hooks/exhaustive-deps -- finishing an upload is not a view
-  }, [scope, id, size, views]);
+  }, [scope, id, size, listed, views]);
 
   return { uri: data?.uri, status: data?.status ?? 'loading', retry: () => void refetch() };
 }

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { isRefused } from '@/services/api';
 import { rosterOf, viewOf, type View } from '@/services/sync/replica/view';
 import { useEngine, useHeld } from './engine';
+import { useLasting } from './lasting';
 import { useCan } from './session';
 
 /** How a read stands. With data on the device, it shows at once and a failed refresh is no error. */
@@ -19,6 +20,8 @@ export interface Loaded {
 
 const LIVE_MS = 3_000;
 const BACKGROUND_MS = 30_000;
+/** How long a chart that is not on the device is waited for, before work goes on without its earlier visits. */
+const PATIENCE_MS = 1_500;
 const NONE: ReadonlySet<string> = new Set();
 const NO_INSTRUMENTS: Instrument[] = [];
 
@@ -102,7 +105,8 @@ export function useChart(patientId: string, { live = false } = {}): ChartState {
   const { settled, error, refetch } = clinical ? own : list;
 
   const partial = clinical && view?.partial === true;
-  const chart = partial && !error ? undefined : view?.chart;
+  const slow = useLasting(partial, PATIENCE_MS);
+  const chart = partial && !error && !slow ? undefined : view?.chart;
   const refused = isRefused(error) && [400, 404, 422].includes(error.status);
   const notFound = !view && (refused || (settled && !error));
   return {

@@ -14,6 +14,10 @@ export interface Api {
   send<Reply = unknown>(write: Write, idempotencyKey?: string): Promise<Reply>;
   /** Fetches a file: by GET, or by POST when there is a body. */
   download(path: string, body?: object): Promise<Download>;
+  /** As `download`, for a file that may not fit in memory. */
+  stream(path: string, body?: object): Promise<Response>;
+  /** A POST that changes nothing and may take long. Bytes need their content type. */
+  ask<Reply>(path: string, body: object | Uint8Array, type?: string): Promise<Reply>;
   upload(path: string, photoId: string, bytes: Uint8Array): Promise<{ media_key: string }>;
 }
 
@@ -64,7 +68,17 @@ export function createApi(exchange: (call: Call) => Promise<unknown>): Api {
     delete: (path) => call({ method: 'DELETE', path }),
     send: (write, key) => call({ ...requestFor(write), headers: keyed(key) }),
     download: (path, body) =>
-      call({ method: body ? 'POST' : 'GET', path, body, binary: true, timeoutMs: FILE_TIMEOUT_MS }),
+      call({ method: body ? 'POST' : 'GET', path, body, gives: 'bytes', timeoutMs: FILE_TIMEOUT_MS }),
+    stream: (path, body) =>
+      call({ method: body ? 'POST' : 'GET', path, body, gives: 'response', timeoutMs: FILE_TIMEOUT_MS }),
+    ask: (path, body, type) =>
+      call({
+        method: 'POST',
+        path,
+        body,
+        headers: type ? { 'content-type': type } : {},
+        timeoutMs: FILE_TIMEOUT_MS,
+      }),
     upload: (path, photoId, bytes) =>
       call({
         method: 'POST',

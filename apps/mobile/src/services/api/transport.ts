@@ -7,8 +7,8 @@ export interface Call {
   /** Sent as JSON, unless it is bytes. */
   body?: unknown;
   headers?: Record<string, string>;
-  /** Resolves with a `Download` in place of parsed JSON. */
-  binary?: boolean;
+  /** In place of parsed JSON: a `Download`, or the `Response` with its body unread and no further time limit. */
+  gives?: 'bytes' | 'response';
   timeoutMs?: number;
 }
 
@@ -41,11 +41,20 @@ function errorOf(status: number, text: string): ApiError {
   return new ApiError(status, 'bad_answer', `The server gave an unexpected answer (${status}). Try again.`);
 }
 
-async function contentOf(response: Response, binary = false): Promise<unknown> {
+/** Expo's `fetch` on Android gives a body that was cut off as if it were whole. */
+async function wholeBody(response: Response): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const { headers } = response;
+  if (!headers.has('content-encoding') && bytes.length < Number(headers.get('content-length')))
+    throw unreachable();
+  return bytes;
+}
+
+async function contentOf(response: Response, gives: Call['gives']): Promise<unknown> {
   const type = response.headers.get('content-type') ?? '';
   if (response.status === 204) return undefined;
-  if (response.ok && binary && !type.startsWith('text/html'))
-    return { bytes: new Uint8Array(await response.arrayBuffer()), type } satisfies Download;
+  if (response.ok && gives && !type.startsWith('text/html'))
+    return gives === 'response' ? response : ({ bytes: await wholeBody(response), type } satisfies Download);
   const text = await response.text();
   if (response.ok && text === '' && !type) return undefined;
   const content = response.ok ? parsed(text) : undefined;
@@ -59,7 +68,7 @@ export class Transport {
 
   constructor(private readonly ports: TransportPorts) {}
 
-  async call(server: string, { method, path, body, headers, binary, timeoutMs }: Call): Promise<unknown> {
+  async call(server: string, { method, path, body, headers, gives, timeoutMs }: Call): Promise<unknown> {
     const json = body !== undefined && !(body instanceof Uint8Array);
     const controller = new AbortController();
     let late = false;
@@ -75,11 +84,11 @@ export class Transport {
         body: json ? JSON.stringify(body) : (body as BodyInit | undefined),
         signal: controller.signal,
       });
-      const content = await contentOf(response, binary);
+      const content = await contentOf(response, gives);
       this.ports.onAnswer(true, Date.parse(response.headers.get('date') ?? '') || undefined);
       return content;
     } catch (error) {
-      this.ports.onAnswer(error instanceof ApiError && error.code !== 'bad_answer');
+      this.ports.onAnswer(error instanceof ApiError && error.status > 0 && error.code !== 'bad_answer');
       if (error instanceof ApiError) throw error;
       throw late
         ? new ApiError(0, 'timeout', 'The server took too long to answer. Try again.')

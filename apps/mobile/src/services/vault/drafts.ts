@@ -3,17 +3,31 @@ import { createStore } from 'zustand/vanilla';
 import { inTurn } from '../inTurn';
 import type { Vault } from './vault';
 
+/** How Uploads names unsaved input, and leads back to it. */
+export interface DraftLabel {
+  title: string;
+  patient_id?: string;
+  /** The address of the screen that shows it. */
+  route?: string;
+}
+
+/** Input that exists nowhere else, and that a sign-out would destroy. */
+export interface Unsaved extends DraftLabel {
+  row: string;
+}
+
 interface Stored {
   json: string;
   files: string[];
-  work?: boolean;
+  work?: DraftLabel;
 }
 
-const isWork = (stored: Stored | undefined): boolean => Boolean(stored?.work || stored?.files.length);
+const unsavedOf = (row: string, stored: Stored | undefined): Unsaved[] =>
+  stored?.work ? [{ ...stored.work, row }] : [];
 
 /** Unfinished input that survives closing the app. A value is JSON that may hold `Uint8Array`s. */
 export class Drafts {
-  /** How many drafts hold photos or other work, which a sign-out would destroy. */
+  readonly unsaved = createStore<readonly Unsaved[]>(() => []);
   readonly unfinished = createStore(() => 0);
   private readonly turn = inTurn();
   /** Bytes already on disk are not written again when the text beside them changes. */
@@ -26,8 +40,12 @@ export class Drafts {
 
   static async open(vault: Vault, newId: () => string): Promise<Drafts> {
     const drafts = new Drafts(vault, newId);
+    drafts.unsaved.subscribe(({ length }) => drafts.unfinished.setState(length));
     const stored = await vault.entries<Stored>('');
-    drafts.unfinished.setState(stored.filter(([, draft]) => isWork(draft)).length);
+    drafts.unsaved.setState(
+      stored.flatMap(([row, draft]) => unsavedOf(row, draft)),
+      true,
+    );
     return drafts;
   }
 
@@ -46,9 +64,16 @@ export class Drafts {
   }
 
   /** An undefined value removes the draft. `work` tells a user's own input from something merely remembered. */
-  write(key: string, value: unknown, work = false): Promise<void> {
+  write(key: string, value: unknown, work?: DraftLabel): Promise<void> {
+    return this.store(hashOf(key), value, work);
+  }
+
+  discard({ row }: Unsaved): Promise<void> {
+    return this.store(row, undefined);
+  }
+
+  private store(row: string, value: unknown, label?: DraftLabel): Promise<void> {
     return this.turn(async () => {
-      const row = hashOf(key);
       const old = await this.vault.read<Stored>(row);
       const before = old?.files ?? [];
       const files = new Map<string, Uint8Array>();
@@ -61,9 +86,14 @@ export class Drafts {
         return { $file };
       });
       for (const [name, bytes] of files) if (!before.includes(name)) await this.vault.writeFile(name, bytes);
+      const work = label ?? (files.size > 0 ? { title: 'Photos' } : undefined);
       const stored = value === undefined ? undefined : { json, files: [...files.keys()], work };
       await this.vault.commit({ [row]: stored });
-      this.unfinished.setState((count) => count + Number(isWork(stored)) - Number(isWork(old)));
+      if (JSON.stringify(stored?.work) !== JSON.stringify(old?.work))
+        this.unsaved.setState(
+          (all) => [...all.filter((one) => one.row !== row), ...unsavedOf(row, stored)],
+          true,
+        );
       await this.vault.removeFiles(before.filter((name) => !files.has(name)));
     });
   }

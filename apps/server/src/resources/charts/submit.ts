@@ -85,7 +85,8 @@ async function decide(store: Store, db: Db, write: Write): Promise<Outcome<Write
   );
   if (method === 'PUT') await refuseUsedId(store, db, ledger, named);
   const before = method === 'DELETE' ? replyIn(ledger, write) : undefined;
-  const instruments = can(store.actor, 'assess') ? await practiceInstruments(store) : [];
+  const instruments =
+    can(store.actor, 'document') || permission === 'companion' ? await practiceInstruments(store) : [];
 
   let changes;
   try {

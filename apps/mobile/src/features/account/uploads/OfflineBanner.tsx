@@ -1,6 +1,6 @@
 import { countOf } from '@dermomap/core';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,6 +9,7 @@ import { size, space, type ColorName } from '@/constants';
 import { routes } from '@/constants/routes';
 import { newVersion } from '@/services/page/shared';
 import { useOnline, useSession } from '@/state';
+import { useLasting } from '@/state/lasting';
 import { useOutboxCounts } from '@/state/outbox';
 
 interface Message {
@@ -22,24 +23,11 @@ interface Message {
 /** Sending that ends sooner than this is not worth moving the screen for. */
 const SLOW_MS = 8_000;
 
-function useLasting(condition: boolean): boolean {
-  const [lasted, setLasted] = useState(false);
-  useEffect(() => {
-    if (!condition) return;
-    const timer = setTimeout(() => setLasted(true), SLOW_MS);
-    return () => {
-      clearTimeout(timer);
-      setLasted(false);
-    };
-  }, [condition]);
-  return condition && lasted;
-}
-
 function useMessage(): Message | undefined {
   const online = useOnline();
   const { status } = useSession();
   const { waiting, held } = useOutboxCounts();
-  const slow = useLasting(waiting > 0);
+  const slow = useLasting(waiting > 0, SLOW_MS);
   const { open } = useStore(newVersion);
   if (held > 0) {
     const text = `${online ? '' : 'Offline. '}${countOf(held, 'change')} could not be saved`;

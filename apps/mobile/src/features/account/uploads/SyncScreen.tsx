@@ -14,7 +14,7 @@ const SHOWN = 50;
 function Uploads(): ReactElement {
   const outbox = useOutbox();
   const online = useOnline();
-  const { waiting, notices, setbacks } = outbox;
+  const { waiting, notices, failedTries } = outbox;
   if (waiting.length + notices.length === 0) {
     const message = 'Work that you do offline waits here until the server has it.';
     return <EmptyState icon="cloud-done-outline" title="Everything is uploaded" message={message} />;
@@ -47,10 +47,10 @@ function Uploads(): ReactElement {
             <Stack gap="lg">
               {waiting.slice(0, SHOWN).map((item) => (
                 <ItemRow key={item.key} item={item} inList>
-                  {setbacks[item.key] && (
+                  {failedTries[item.key] && (
                     <>
                       <Text variant="caption" color="waiting">
-                        {setbacks[item.key]?.message} It will be tried again.
+                        {failedTries[item.key]?.message} It will be tried again.
                       </Text>
                       <Inline>
                         <Button

@@ -2,14 +2,17 @@ import {
   applyWrite,
   dependsOn,
   rowsNeededBy,
+  Refusal,
   ruleOf,
+  type Change,
+  type WriteContext,
   type Ledger,
   type Ref,
   type Write,
 } from '@dermomap/core';
 import type { Held } from '../replica/copies';
 import { replayFor } from '../replica/view';
-import { blockedBy, photoIdsOf, type Item } from '../queue/items';
+import { blockedBy, photoIdsOf, type Hold, type Item } from '../queue/items';
 
 function refsOf({ kind, id, body }: Write): Ref[] {
   return [{ table: ruleOf(kind).table, id }, ...rowsNeededBy({ kind, id, body } as Write)];
@@ -54,32 +57,82 @@ function subjectOf(ledger: Ledger, write: Write): Item['subject'] | undefined {
   };
 }
 
+function itemOf(ledger: Ledger, write: Write, apply: () => void): Omit<Item, 'key' | 'seq' | 'queued_at'> {
+  const before = { owners: ownersOf(ledger, write), subject: subjectOf(ledger, write) };
+  apply();
+  return {
+    lane: 'record',
+    write,
+    patient_ids: [...new Set([...ownersOf(ledger, write), ...before.owners])],
+    photo_ids: photoIdsOf(write),
+    subject: subjectOf(ledger, write) ?? before.subject ?? { patient_name: '' },
+  };
+}
+
+const contextOf = ({ actor, instruments = [] }: Held, now: string): WriteContext => ({
+  actor,
+  instruments,
+  now,
+  side: 'device',
+});
+const lastSeq = ({ items }: Held): number => Math.floor(items.at(-1)?.seq ?? 0);
+
+/** Whether the record has changed under the user's input, which no correction of a form would mend. */
+export function isOvertaken(error: unknown): error is Refusal {
+  if (!(error instanceof Refusal)) return false;
+  if (error.code !== 'invalid') return error.code === 'encounter_signed' || error.code === 'not_found';
+  return error.errors.every(({ field }) => /^date$|_ids?$/.test(field));
+}
+
+/** Held items for writes that the charts no longer take. Each is worked out as if its encounter were still open. */
+export function heldItemsFor(
+  held: Held,
+  writes: readonly Write[],
+  { now, newId, hold, patientId }: { now: string; newId(): string; hold: Hold; patientId?: string },
+): Item[] {
+  const { ledger } = replayFor(held, [...patientsBehind(held, writes), ...(patientId ? [patientId] : [])]);
+  for (const encounter of ledger.where('encounters', () => true))
+    if (hold.code === 'encounter_signed') ledger.update('encounters', encounter, { state: 'draft' });
+  return writes.map((write, index) => {
+    const item = itemOf(ledger, write, () => {
+      try {
+        applyWrite(ledger, write, contextOf(held, now));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+      }
+    });
+    const encounter_id = refsOf(write).find(({ table }) => table === 'encounters')?.id;
+    const encounter = ledger.find('encounters', encounter_id ?? '');
+    // A photo that the write names may have moved to another patient. The work is still this one's.
+    const [owner] = [patientId ?? encounter?.patient_id ?? [], item.patient_ids].flat();
+    const site = refsOf(write).find(({ table }) => table === 'sites');
+    const subject = {
+      encounter_id,
+      date: encounter?.date,
+      site: site && ledger.find('sites', site.id),
+      ...item.subject,
+      patient_name: ledger.find('patients', owner ?? '')?.display_name ?? '',
+    };
+    const place = { key: newId(), seq: lastSeq(held) + 1 + index, queued_at: now };
+    return { ...item, ...place, patient_ids: owner ? [owner] : [], subject, hold };
+  });
+}
+
 /** Checks writes against the charts as shown, and makes their items. Throws the first `Refusal`. */
 export function itemsFor(held: Held, writes: readonly Write[], now: string, newId: () => string): Item[] {
   const { ledger } = replayFor(held, patientsBehind(held, writes));
-  const context = { actor: held.actor, instruments: held.instruments ?? [], now, side: 'device' } as const;
   const neverMade = held.items.filter(
     ({ hold, lane, write }) => hold && lane === 'record' && ruleOf(write.kind).method === 'PUT',
   );
-  let seq = Math.floor(held.items.at(-1)?.seq ?? 0);
+  let seq = lastSeq(held);
 
   return writes.flatMap((write) => {
-    const before = { owners: ownersOf(ledger, write), subject: subjectOf(ledger, write) };
-    const changes = applyWrite(ledger, write, context);
+    let changes: Change[] = [];
+    const made = itemOf(ledger, write, () => (changes = applyWrite(ledger, write, contextOf(held, now))));
     // A second press of the same button.
     if (changes.length === 0 && ruleOf(write.kind).method === 'PUT') return [];
     const blocker = neverMade.find((refused) => dependsOn(write, refused.write));
-    const item: Item = {
-      key: newId(),
-      seq: ++seq,
-      lane: 'record',
-      write,
-      queued_at: now,
-      patient_ids: [...new Set([...ownersOf(ledger, write), ...before.owners])],
-      photo_ids: photoIdsOf(write),
-      subject: subjectOf(ledger, write) ?? before.subject ?? { patient_name: '' },
-      hold: blocker && blockedBy(blocker),
-    };
+    const item = { ...made, key: newId(), seq: ++seq, queued_at: now, hold: blocker && blockedBy(blocker) };
     if (blocker && ruleOf(write.kind).method === 'PUT') neverMade.push(item);
     return item;
   });

@@ -3,7 +3,7 @@ import { ApiError } from '../../api/errors';
 import type { Schedule } from '../../schedule';
 import type { Item } from '../queue/items';
 
-export interface Setback {
+export interface FailedTry {
   failures: number;
   message: string;
 }
@@ -12,7 +12,7 @@ export interface LanePorts {
   next(resting: (item: Item) => boolean): Item | undefined;
   /** Resolves once the item is settled, as stored or as refused. Rejects when it is to be tried again. */
   deliver(item: Item): Promise<void>;
-  onSetback(item: Item, setback: Setback | undefined): void;
+  onTried(item: Item, failed: FailedTry | undefined): void;
   schedule: Schedule;
 }
 
@@ -64,13 +64,13 @@ export class Lane {
       await this.ports.deliver(item);
       this.failures.delete(EVERYTHING);
       this.failures.delete(item.key);
-      this.ports.onSetback(item, undefined);
+      this.ports.onTried(item, undefined);
     } catch (error) {
       // A reconnection during the try has already asked for another.
       if (this.stopped || restarts !== this.restarts) return;
       const outOfReach = error instanceof ApiError && error.code === 'unreachable';
       const failures = this.rest(outOfReach ? EVERYTHING : item.key);
-      if (!outOfReach) this.ports.onSetback(item, { failures, message: (error as Error).message });
+      if (!outOfReach) this.ports.onTried(item, { failures, message: (error as Error).message });
     }
   }
 

@@ -6,9 +6,9 @@ import type { LocalPhoto, PhotoStore } from '../photos/photoStore';
 import type { Held } from '../replica/copies';
 import type { HeldStore, Update } from '../replica/store';
 import { NotSaved } from '../../vault/vault';
-import { itemsFor, patientsNamedBy } from './enqueue';
-import { holdWithDependants, nextToSend, uploadPathOf, type Hold, type Item } from '../queue/items';
-import { Lane, type Setback } from './lane';
+import { heldItemsFor, isOvertaken, itemsFor, patientsNamedBy } from './enqueue';
+import { holdOf, holdWithDependants, nextToSend, uploadPathOf, type Hold, type Item } from '../queue/items';
+import { Lane, type FailedTry } from './lane';
 import type { Schedule } from '../../schedule';
 import { fileStored, writeStored } from './settle';
 
@@ -29,7 +29,7 @@ const FILE_LOST = 'The photo is no longer on this device, so it cannot be upload
 /** The one way that a chart is changed: stored on the device first, then sent, records ahead of files. */
 export class Outbox {
   /** Why an item's last try failed, by its key. */
-  readonly setbacks = createStore<Record<string, Setback | undefined>>(() => ({}));
+  readonly failedTries = createStore<Record<string, FailedTry | undefined>>(() => ({}));
   private readonly lanes: Lane[];
 
   constructor(
@@ -42,8 +42,8 @@ export class Outbox {
           next: (resting) => nextToSend(store.held.items, lane, resting),
           deliver: (item) => this.deliver(item),
           schedule: ports.schedule,
-          onSetback: ({ key }, setback) => {
-            if (setback ?? this.setbacks.getState()[key]) this.setbacks.setState({ [key]: setback });
+          onTried: ({ key }, failed) => {
+            if (failed ?? this.failedTries.getState()[key]) this.failedTries.setState({ [key]: failed });
           },
         }),
     );
@@ -53,10 +53,38 @@ export class Outbox {
    * Checks the writes and stores them with their photos, all or none. It does not wait for the network.
    * `replacing` names held items that these writes take the place of.
    */
-  async submit(
+  submit(
     writes: readonly Write[],
     photos: readonly LocalPhoto[] = [],
     replacing: readonly Item[] = [],
+  ): Promise<void> {
+    return this.enqueue(writes, photos, replacing, (held) =>
+      itemsFor(held, writes, this.ports.now(), this.ports.newId),
+    );
+  }
+
+  /** As `submit`, but input that the record has moved on from goes to held work. */
+  async submitOrHold(
+    writes: readonly Write[],
+    photos: readonly LocalPhoto[] = [],
+    patientId?: string,
+  ): Promise<'saved' | 'held'> {
+    try {
+      await this.submit(writes, photos);
+      return 'saved';
+    } catch (error) {
+      if (!isOvertaken(error)) throw error;
+      const how = { now: this.ports.now(), newId: this.ports.newId, hold: holdOf(error), patientId };
+      await this.enqueue(writes, photos, [], (held) => heldItemsFor(held, writes, how));
+      return 'held';
+    }
+  }
+
+  private async enqueue(
+    writes: readonly Write[],
+    photos: readonly LocalPhoto[],
+    replacing: readonly Item[],
+    itemsIn: (held: Held) => Item[],
   ): Promise<void> {
     await this.store.load(patientsNamedBy(writes));
     await this.change(async (held) => {
@@ -64,7 +92,7 @@ export class Outbox {
       const kept = held.items.filter(({ key }) => !dropped.some((item) => item.key === key));
       if (replacing.some(({ key }) => !held.items.some((item) => item.key === key)))
         throw new Error('That work has already been filed.');
-      const put = itemsFor({ ...held, items: kept }, writes, this.ports.now(), this.ports.newId);
+      const put = itemsIn({ ...held, items: kept });
       const files = put
         .flatMap((item) => item.photo_ids)
         .map((id) => photos.find((photo) => photo.id === id));
@@ -160,7 +188,7 @@ export class Outbox {
     } catch (error) {
       // A release also waits for the files that another device has yet to send.
       if (!isRefused(error) || error.code === 'uploads_pending') throw error;
-      await this.hold(item.key, { code: error.code, message: error.message });
+      await this.hold(item.key, holdOf(error));
     }
     const busy = this.store.held.items.filter(({ lane, hold }) => lane === item.lane && !hold);
     const quiet = (id: string): boolean =>

@@ -25,6 +25,9 @@ export interface PhotoStorePorts {
 /** `after_upload`: this device has a file that it cannot decode. `not_uploaded`: another device has the file. */
 export type Opened = Uint8Array | 'after_upload' | 'not_uploaded';
 
+/** What the audit log says of a fetch: seen, shown as a list's thumbnail, or fetched ahead. */
+export type Purpose = 'view' | 'list' | 'cache';
+
 const SIZES = ['thumb', 'preview', 'full'] as const;
 const STAND_INS: Record<MediaSize, MediaSize[]> = {
   thumb: ['preview', 'full'],
@@ -98,18 +101,22 @@ export class PhotoStore {
     return oldest.length > 0;
   }
 
-  /** The photo at a size: from the device if it is there, or else from the server. */
-  async open(photo: Pick<Photo, 'id' | 'media_key'>, size: MediaSize): Promise<Opened> {
+  /** The photo at a size: from the device if it is there, or else from the server. In a list, it is not a view. */
+  async open(
+    photo: Pick<Photo, 'id' | 'media_key'>,
+    size: MediaSize,
+    purpose: Purpose = 'view',
+  ): Promise<Opened> {
     const { id, media_key } = photo;
-    const kept = await this.fromCache(id, [size]);
+    const kept = await this.fromCache(id, [size], purpose);
     if (kept) return kept;
-    if (media_key) return this.download(id, media_key, size, 'view');
+    if (media_key) return this.download(id, media_key, size, purpose);
 
     const preview = await this.vault.readFile(unsent(id, 'preview'));
     if (!preview) {
       const original = await this.original(id);
       if (original) return isJpeg(original) ? original : 'after_upload';
-      return (await this.standIn(id, size)) ?? 'not_uploaded';
+      return (await this.standIn(id, size, purpose)) ?? 'not_uploaded';
     }
     return (size !== 'preview' && (await this.vault.readFile(unsent(id, size)))) || preview;
   }
@@ -120,8 +127,8 @@ export class PhotoStore {
   }
 
   /** Another size from the cache, to show while the one wanted cannot be fetched. */
-  standIn(id: string, size: MediaSize): Promise<Uint8Array | undefined> {
-    return this.fromCache(id, STAND_INS[size]);
+  standIn(id: string, size: MediaSize, purpose: Purpose): Promise<Uint8Array | undefined> {
+    return this.fromCache(id, STAND_INS[size], purpose);
   }
 
   /** Fetches what is not yet cached. It gives up quietly once the server is out of reach. */
@@ -139,22 +146,21 @@ export class PhotoStore {
     await this.evict(names.filter((name) => this.index.has(name)));
   }
 
-  /** The server audits it as `view_image` or `cache_image`, by its purpose. */
   private async download(
     id: string,
     mediaKey: string,
     size: MediaSize,
-    purpose: 'view' | 'cache',
+    purpose: Purpose,
   ): Promise<Uint8Array> {
     const { bytes } = await this.ports.api.download(`/media/${mediaKey}?size=${size}&purpose=${purpose}`);
     void this.cache(cached(id, size), bytes);
     return bytes;
   }
 
-  private async fromCache(id: string, sizes: MediaSize[]): Promise<Uint8Array | undefined> {
+  private async fromCache(id: string, sizes: MediaSize[], purpose: Purpose): Promise<Uint8Array | undefined> {
     const name = sizes.map((size) => cached(id, size)).find((candidate) => this.touch(candidate));
     const bytes = name === undefined ? undefined : await this.vault.readFile(name);
-    if (bytes) this.ports.onViewed(id);
+    if (bytes && purpose === 'view') this.ports.onViewed(id);
     return bytes;
   }
 

@@ -1,9 +1,11 @@
-import { dependsOn, type Rows, type Site, type Table, type Write } from '@dermomap/core';
+import { dependsOn, type FieldError, type Rows, type Site, type Table, type Write } from '@dermomap/core';
 
 export interface Hold {
   /** The server's code; `blocked` behind another refusal; or `set_aside` by the user. */
   code: string;
   message: string;
+  /** The fields of the write that were at fault. */
+  fields?: string[];
   /** The key of the refused item that a blocked one waits for. */
   behind?: string;
 }
@@ -25,6 +27,18 @@ export interface Item {
   subject: { patient_name: string; encounter_id?: string; date?: string; row?: Rows[Table]; site?: Site };
   /** Set once it is refused. It is then kept, unsent, until the user decides. */
   hold?: Hold;
+}
+
+export function holdOf({
+  code,
+  message,
+  errors,
+}: {
+  code: string;
+  message: string;
+  errors: FieldError[];
+}): Hold {
+  return { code, message, fields: errors.map(({ field }) => field) };
 }
 
 export function photoIdsOf(write: Write): string[] {
