@@ -3,13 +3,16 @@ import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/p
 import { dirname, join } from 'node:path';
 import type { BlobStore } from './store';
 
-const UNFINISHED = '.unfinished';
+export const UNFINISHED = '.unfinished';
+
+export async function syncFile(path: string, flags = 'r+'): Promise<void> {
+  const handle = await open(path, flags);
+  await handle.sync().finally(() => handle.close());
+}
 
 export async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder for syncing; NTFS journals the rename itself.
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
+  if (process.platform !== 'win32') await syncFile(path, 'r');
 }
 
 function nullIfMissing(error: NodeJS.ErrnoException): null {

@@ -4,6 +4,7 @@ import { accountTables } from './tables/accounts';
 import { chartTables } from './tables/charts';
 import { instrumentTables } from './tables/instruments';
 import { ledgerTables } from './tables/ledgers';
+import { upkeepTables } from './tables/upkeep';
 
 /** Each area declares its tables in a file of its own, and lists it here. */
 const definitions = {
@@ -11,6 +12,7 @@ const definitions = {
   ...chartTables,
   ...instrumentTables,
   ...ledgerTables,
+  ...upkeepTables,
 };
 
 export type TableName = keyof typeof definitions;

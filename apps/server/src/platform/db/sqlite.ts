@@ -1,3 +1,4 @@
+import { chmodSync, existsSync } from 'node:fs';
 import Database from 'better-sqlite3-multiple-ciphers';
 import { Kysely, SqliteDialect, type QueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -7,6 +8,8 @@ import type { Db } from './schema';
 const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
+  // On macOS a plain sync leaves the data in the drive's cache. Other systems ignore this.
+  'fullfsync = ON',
   'foreign_keys = ON',
   // Temporary files would not be encrypted.
   'temp_store = MEMORY',
@@ -27,6 +30,8 @@ class Dialect extends SqliteDialect {
 export function openSqlite(file: string, key: Buffer): Db {
   const sqlite = new Database(file);
   try {
+    // Before the first read, since the log and its index take the file's mode when they are made.
+    for (const path of [file, `${file}-wal`, `${file}-shm`].filter(existsSync)) chmodSync(path, 0o600);
     sqlite.pragma(`key = 'raw:${key.toString('hex')}'`);
     for (const pragma of PRAGMAS) sqlite.pragma(pragma);
   } catch (error) {

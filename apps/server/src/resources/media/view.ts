@@ -10,9 +10,11 @@ import { explainStorageFailure } from './storage';
 export const viewSchema = z.object({
   size: mediaSizeSchema.default('full'),
   purpose: z
-    .enum(['view', 'cache'])
+    .enum(['view', 'cache', 'list'])
     .default('view')
-    .describe('`cache` for a copy fetched ahead, which nobody has seen yet.'),
+    .describe(
+      '`cache` for a copy fetched ahead, which nobody has seen yet; `list` for a thumbnail beside a name.',
+    ),
 });
 
 async function maySee(store: Store, { row }: PhotoRecord): Promise<boolean> {
@@ -34,7 +36,8 @@ export async function viewPhoto(
 
   const image = await store.services.photos.read(key, size).catch(explainStorageFailure);
   const detail = { patient_id: photo.row.patient_id, size };
-  const action = purpose === 'cache' ? 'cache_image' : 'view_image';
+  const listed = purpose === 'list' && size === 'thumb';
+  const action = purpose === 'cache' ? 'cache_image' : listed ? 'list_image' : 'view_image';
   await store.audit({ action, entity: KINDS[photo.table].entity, entity_id: id, detail });
   return image;
 }

@@ -65,5 +65,5 @@ export const ledgerTables = {
   /** Files whose records are gone. Noted in the same commit, so that a crash cannot leave one behind. */
   discarded_media: table({ practice_id: text(), media_key: text() }, { primaryKey: ['media_key'] }),
 
-  server_facts: table({ id: text<'key_check'>(), fact: text() }),
+  server_facts: table({ id: text<'key_check' | 'version' | 'clock'>(), fact: text() }),
 };

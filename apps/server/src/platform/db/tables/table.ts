@@ -1,4 +1,4 @@
-// How a table is declared. The migration, Kysely's types, decoding and backups are all worked out from this.
+// How a table is declared. Kysely's types, decoding and backups follow from this, and a test holds the migrations to it.
 
 /** Times are ISO text and JSON is text too, so that both dialects hold the same. */
 export type ColumnKind = 'text' | 'integer' | 'real' | 'boolean' | 'json';

@@ -1,0 +1,10 @@
+import * as initial from './001-initial';
+import * as auditByPatient from './002-audit-by-patient';
+import * as upkeep from './003-upkeep';
+
+/** In the order that they run. A released one never changes. */
+export const MIGRATIONS = {
+  '001-initial': initial,
+  '002-audit-by-patient': auditByPatient,
+  '003-upkeep': upkeep,
+};
