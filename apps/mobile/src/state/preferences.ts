@@ -14,6 +14,10 @@ export interface Preferences {
   lockMinutes: number;
   reminders: boolean;
   hidePhotos: boolean;
+  /** Of the spoken steps for home photos. */
+  pace: 'slow' | 'steady' | 'quick';
+  /** Null follows the device. */
+  language: string | null;
 }
 
 const DEFAULTS: Preferences = {
@@ -22,6 +26,8 @@ const DEFAULTS: Preferences = {
   lockMinutes: 5,
   reminders: false,
   hidePhotos: false,
+  pace: 'steady',
+  language: null,
 };
 
 export const usePreferences = create<Preferences>()(

@@ -3,6 +3,7 @@ export * from './dates';
 export * from './fields';
 export * from './hash';
 export * from './http';
+export * from './language';
 export * from './limits';
 export * from './lists';
 export * from './refusal';
