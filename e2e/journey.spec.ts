@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { sendQueuedMail } from '../apps/server/src/resources/notifications/news';
 import { startInbox } from '../apps/server/src/platform/mail/testing/inbox';
 import { startTestServer } from '../apps/server/src/testing/server';
-import { expect, expectAccessible } from './testing';
-import { addVisit, button, drawings, importFile, storedRows } from './testing/photos';
+import { button, expect, expectAccessible, press } from './testing';
+import { addVisit, drawings, importFile, storedRows } from './testing/photos';
 
 const EMAIL = 'patient@test.example';
 const PLACE = 'TEST-HOME-LOCATION';
@@ -28,10 +28,6 @@ test.afterAll(async () => {
 });
 
 const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
-
-async function press(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await button(page, name).click();
-}
 
 /** The mail that a release or a retake request brings. The server's timer is run by hand. */
 async function news() {

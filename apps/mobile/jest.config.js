@@ -8,6 +8,7 @@ const ES_MODULES = [
   '@shopify',
   '@gorhom',
   '@noble',
+  'its-fine',
 ];
 
 function project(platform) {

@@ -93,3 +93,10 @@ export async function expectAccessible(page: Page) {
     )
     .toEqual([]);
 }
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+/** Presses these buttons, one after another. */
+export async function press(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await button(page, name).click();
+}

@@ -31,7 +31,9 @@ export const size = {
   formWidth: 460,
   columnsWidth: 1040,
   /** From this window width a screen has room for two columns. */
-  wideFrom: 900,
+  wideFrom: 1000,
+  /** The sidebar beside a working screen, where it shows icons with small labels. */
+  rail: 84,
   /** Under this window width, divided by the font scale, a line holds only a few words. */
   crampedBelow: 270,
 } as const;

@@ -67,5 +67,6 @@ export const routes = {
   photos: (): string => '/photos',
   profile: (): string => '/profile',
   visit: (visitId: string): string => `/visits/${visitId}`,
+  homeSet: (setId: string): string => `/sets/${setId}`,
   homePhotos: (query?: Query): string => link('/home-photos', query),
 };

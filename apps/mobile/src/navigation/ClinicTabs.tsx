@@ -5,7 +5,7 @@ import { useReviewCount } from '@/features/clinic/review/useReviewCount';
 import { useActor } from '@/state';
 import { TabsLayout } from './TabsLayout';
 
-export function ClinicTabs(): ReactElement {
+export function useClinicTabs(): TabItem[] {
   const actor = useActor();
   const count = useReviewCount();
   const tabs: (TabItem & { needs?: Permission })[] = [
@@ -14,5 +14,9 @@ export function ClinicTabs(): ReactElement {
     { name: 'admin', label: 'Admin', icon: 'business', needs: 'administer' },
     { name: 'settings', label: 'Settings', icon: 'settings' },
   ];
-  return <TabsLayout tabs={tabs.filter(({ needs }) => !needs || can(actor, needs))} />;
+  return tabs.filter(({ needs }) => !needs || can(actor, needs));
+}
+
+export function ClinicTabs(): ReactElement {
+  return <TabsLayout tabs={useClinicTabs()} />;
 }

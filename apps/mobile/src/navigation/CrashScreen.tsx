@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorState, SchemeScope, Screen } from '@/components/ui';
@@ -11,8 +12,10 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
     <SchemeScope value={usePreferredScheme()}>
       <Screen centred>
         <ErrorState
-          title="Something went wrong"
-          message="What you saved is safe. If trying again does not help, close the app and open it again."
+          title={i18n.t('Something went wrong')}
+          message={i18n.t(
+            'What you saved is safe. If trying again does not help, close the app and open it again.',
+          )}
           onRetry={retry}
         />
       </Screen>

@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState, Screen } from '@/components/ui';
@@ -8,9 +9,9 @@ export function NotFoundScreen(): ReactElement {
     <Screen centred>
       <EmptyState
         icon="compass-outline"
-        title="Page not found"
-        message="The link may be incomplete or out of date."
-        action={{ label: 'Go to the start', onPress: () => router.replace(routes.start()) }}
+        title={i18n.t('Page not found')}
+        message={i18n.t('The link may be incomplete or out of date.')}
+        action={{ label: i18n.t('Go to the start'), onPress: () => router.replace(routes.start()) }}
       />
     </Screen>
   );

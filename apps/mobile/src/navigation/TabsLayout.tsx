@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { InTabs, TabBar, useWide, type TabItem } from '@/components/ui';
 import { routes } from '@/constants';
+import { Translated } from '@/state/language';
 
 /** Browsers keep a tab that was left behind the open one, where the keyboard could still reach it. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
@@ -20,7 +21,9 @@ export function TabsLayout({ tabs }: { tabs: readonly TabItem[] }): ReactElement
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
         screenLayout={({ route, children }) =>
           tabs.some((tab) => tab.name === route.name) ? (
-            <Scene>{children}</Scene>
+            <Scene>
+              <Translated>{children}</Translated>
+            </Scene>
           ) : (
             <Redirect href={routes.start()} />
           )

@@ -1,8 +1,9 @@
-import { Refusal, type Write } from '@dermomap/core';
+import { i18n, type Write } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { Button, Dialog, messageOf, Notice } from '@/components/ui';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Button, Dialog, Notice } from '@/components/ui';
 import { useWrite } from '@/state';
+import { showRefusal } from './showRefusal';
 import { useCloseGuard } from './useCloseGuard';
 
 interface WriteDialogProps<Values extends FieldValues, Parsed> {
@@ -32,10 +33,7 @@ export function WriteDialog<Values extends FieldValues, Parsed = Values>({
       if (writes.length > 0) await submit(writes);
       onClose();
     } catch (error) {
-      const faults =
-        error instanceof Refusal ? error.errors.filter(({ field }) => field in form.getValues()) : [];
-      for (const { field, message } of faults) form.setError(field as Path<Values>, { message });
-      if (faults.length === 0) form.setError('root', { message: messageOf(error) });
+      showRefusal(form, error);
     }
   });
 
@@ -43,7 +41,7 @@ export function WriteDialog<Values extends FieldValues, Parsed = Values>({
     <Dialog
       {...dialog}
       onClose={close}
-      actions={<Button label="Save" busy={isSubmitting} onPress={() => void save()} />}
+      actions={<Button label={i18n.t('Save')} busy={isSubmitting} onPress={() => void save()} />}
     >
       {children}
       {errors.root && <Notice tone="error" message={errors.root.message} />}

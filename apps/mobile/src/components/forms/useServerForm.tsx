@@ -1,15 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import {
-  useForm,
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useRef, type ReactElement } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { messageOf, Notice } from '@/components/ui';
-import { ApiError } from '@/state';
+import { Notice } from '@/components/ui';
+import { showRefusal } from './showRefusal';
 
 type ServerForm<Typed extends FieldValues, Parsed> = UseFormReturn<Typed, unknown, Parsed> & {
   submit(): void;
@@ -26,23 +20,25 @@ export function useServerForm<Typed extends FieldValues, Parsed>(
 ): ServerForm<Typed, Parsed> {
   const form = useForm<Typed, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
   const { errors, isSubmitting: busy } = form.formState;
+  // `busy` changes only with the next drawing, which a double tap does not wait for.
+  const sending = useRef(false);
 
   const handle = form.handleSubmit(async (values) => {
     try {
       await send(values);
     } catch (error) {
-      const named =
-        error instanceof ApiError ? error.errors.filter(({ field }) => field in defaultValues) : [];
-      for (const { field, message } of named)
-        form.setError(field as Path<Typed>, { message }, { shouldFocus: true });
-      if (named.length === 0) form.setError('root', { message: messageOf(error) });
+      showRefusal(form, error);
     }
   });
 
   return {
     ...form,
     busy,
-    submit: () => void (busy || handle()),
+    submit() {
+      if (sending.current) return;
+      sending.current = true;
+      void handle().finally(() => (sending.current = false));
+    },
     failure: errors.root ? <Notice tone="error" message={errors.root.message} /> : null,
   };
 }

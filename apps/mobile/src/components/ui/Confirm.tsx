@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { i18n } from '@dermomap/core';
+import { useEffect, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -30,9 +31,10 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
   return confirm;
 }
 
-/** Shows what `useConfirm` asks. The root layout renders it. */
+/** Shows what `useConfirm` asks. The root layout renders it, and removing it answers no. */
 export function ConfirmHost(): ReactElement | null {
   const asked = useAsked((state) => state.asked);
+  useEffect(() => () => useAsked.getState().asked?.answer(false), []);
   if (!asked) return null;
   const decline = (): void => asked.answer(false);
   return (
@@ -47,7 +49,7 @@ export function ConfirmHost(): ReactElement | null {
             label={asked.confirmLabel}
             onPress={() => asked.answer(true)}
           />
-          <Button variant="quiet" label={asked.cancelLabel ?? 'Cancel'} onPress={decline} />
+          <Button variant="quiet" label={asked.cancelLabel ?? i18n.t('Cancel')} onPress={decline} />
         </>
       }
     />

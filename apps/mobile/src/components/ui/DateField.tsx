@@ -1,4 +1,4 @@
-import { calendarDateOf, formatDate } from '@dermomap/core';
+import { calendarDateOf, formatDate, i18n } from '@dermomap/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
@@ -49,14 +49,14 @@ export function DateField({
         {...frame}
         icon="calendar-outline"
         shown={chosen && formatDate(value, 'd MMMM yyyy')}
-        placeholder="Choose a date"
+        placeholder={i18n.t('Choose a date')}
         onPress={open}
       />
       {turning && (
         <Dialog
           title={frame.label}
           onClose={() => setTurning(undefined)}
-          actions={<Button label="Done" onPress={() => choose(turning)} />}
+          actions={<Button label={i18n.t('Done')} onPress={() => choose(turning)} />}
         >
           <DateTimePicker
             display="spinner"

@@ -1,11 +1,12 @@
+import { i18n } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, size, space } from '@/constants';
-import { useReducedMotion } from '@/state/motion';
 import { themedStyles, useWide } from '@/state/theme';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useCramped } from './useCramped';
 
@@ -33,21 +34,12 @@ export function Dialog({
   const styles = useStyles();
   const wide = useWide();
   const insets = useSafeAreaInsets();
-  const reducedMotion = useReducedMotion();
   // In large text the buttons alone can fill the window, so they scroll with the content.
   const cramped = useCramped();
   if (!visible) return null;
   const buttons = actions && <Stack gap="sm">{actions}</Stack>;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={reducedMotion ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <KeyboardAvoidingView behavior="padding" style={[styles.place, wide && styles.centred]}>
         <View style={[styles.sheet, wide ? styles.box : { paddingBottom: space.xl + insets.bottom }]}>
@@ -55,7 +47,7 @@ export function Dialog({
             <Text variant="heading" level={2} maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </Text>
-            <IconButton variant="well" icon="close" label="Close" onPress={onClose} />
+            <IconButton variant="well" icon="close" label={i18n.t('Close')} onPress={onClose} />
           </Inline>
           <ScrollView
             tabIndex={cramped ? 0 : undefined}
@@ -69,7 +61,7 @@ export function Dialog({
           {!cramped && buttons && <View style={styles.inset}>{buttons}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

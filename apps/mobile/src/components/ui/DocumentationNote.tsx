@@ -1,4 +1,4 @@
-import { DOCUMENTATION_NOTE } from '@dermomap/core';
+import { DOCUMENTATION_NOTE, translated } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Text } from './Text';
 
@@ -6,7 +6,7 @@ import { Text } from './Text';
 export function DocumentationNote(): ReactElement {
   return (
     <Text variant="caption" align="center" style={{ fontSize: 12 }}>
-      {DOCUMENTATION_NOTE}
+      {translated(DOCUMENTATION_NOTE)}
     </Text>
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { noteActivity } from '@/state/activity';
@@ -73,7 +74,7 @@ export function Field({
             variant="plain"
             color="secondary"
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+            label={revealed ? i18n.t('Hide what is typed') : i18n.t('Show what is typed')}
             onPress={() => setRevealed(!revealed)}
             style={{ marginRight: -10 }}
           />

@@ -1,3 +1,4 @@
+import { translated } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import { radius, SANS, size, space } from '@/constants';
 import { themedStyles } from '@/state/theme';
@@ -41,7 +42,7 @@ export function FieldFrame({
         <Inline gap={6} align="flex-start">
           <Icon name="alert-circle" size={17} color="error" />
           <Text id={noteId} role="alert" variant="caption" color="error" style={styles.note}>
-            {error}
+            {translated(error)}
           </Text>
         </Inline>
       ) : (

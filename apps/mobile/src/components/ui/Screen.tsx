@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { router } from 'expo-router';
 import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -100,7 +101,7 @@ export function Screen({
   );
   const header = title !== undefined && (
     <Inline wrap={headerScrolls} style={[column, styles.header, !hasBack && styles.tallHeader]}>
-      {hasBack && <IconButton icon="arrow-back" label="Back" onPress={() => onBack()} />}
+      {hasBack && <IconButton icon="arrow-back" label={i18n.t('Back')} onPress={() => onBack()} />}
       {heading}
       {action}
     </Inline>

@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
@@ -20,7 +21,7 @@ export function SelectField<Value extends string>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+  placeholder = i18n.t('Choose'),
   ...frame
 }: SelectFieldProps<Value>): ReactElement {
   const { colors } = useTheme();
@@ -73,7 +74,7 @@ export function SelectField<Value extends string>({
         visible={open}
         title={frame.label}
         onClose={close}
-        actions={<Button label="Done" onPress={close} />}
+        actions={<Button label={i18n.t('Done')} onPress={close} />}
       >
         {picker}
       </Dialog>

@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space } from '@/constants';
@@ -37,7 +38,7 @@ export function Skeleton({ rows = 1, height = 72, width, style }: SkeletonProps)
     <Animated.View
       accessible
       role="progressbar"
-      aria-label="Loading"
+      aria-label={i18n.t('Loading')}
       style={[{ gap: space.md, width, opacity }, style]}
     >
       {Array.from({ length: rows }, (_, row) => (

@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/state/theme';
@@ -27,7 +28,7 @@ export function Slider({ label, min, max, value, onChange }: SliderProps): React
       <input
         type="range"
         aria-label={label}
-        aria-valuetext={value === undefined ? 'Not answered' : undefined}
+        aria-valuetext={value === undefined ? i18n.t('Not answered') : undefined}
         {...{ min, max }}
         value={value ?? min}
         onChange={({ target }) => onChange(target.valueAsNumber)}

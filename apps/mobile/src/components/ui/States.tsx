@@ -1,3 +1,4 @@
+import { i18n, translated } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants';
@@ -37,7 +38,9 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
 
 /** The words to show for something that was thrown. */
 export function messageOf(error: unknown): string {
-  return error instanceof Error && error.message ? error.message : 'Check your connection and try again.';
+  return error instanceof Error && error.message
+    ? translated(error.message)
+    : i18n.t('Check your connection and try again.');
 }
 
 export interface ErrorStateProps {
@@ -49,7 +52,7 @@ export interface ErrorStateProps {
 }
 
 export function ErrorState({
-  title = 'This did not load',
+  title = i18n.t('This did not load'),
   error,
   message = messageOf(error),
   onRetry,
@@ -58,7 +61,12 @@ export function ErrorState({
     <Stack role="alert">
       <EmptyState icon="alert-circle-outline" title={title} message={message}>
         {onRetry && (
-          <Button variant="secondary" icon="refresh" label="Try again" onPress={() => void onRetry()} />
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={i18n.t('Try again')}
+            onPress={() => void onRetry()}
+          />
         )}
       </EmptyState>
     </Stack>

@@ -1,7 +1,9 @@
+import { i18n, translated } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants';
+import { useLanguage } from '@/state/language';
 import { themedStyles, useWide } from '@/state/theme';
 import { BrandMark } from './BrandMark';
 import { Icon, type IconName } from './Icon';
@@ -25,30 +27,40 @@ export interface TabBarProps {
   tabs: readonly TabItem[];
   current: string | undefined;
   onSelect: (name: string) => void;
+  /** A narrow sidebar, which leaves a working screen its width. */
+  rail?: boolean;
 }
 
 /** Along the bottom of a phone, or down the side of a wide window. */
-export function TabBar({ tabs, current, onSelect }: TabBarProps): ReactElement {
+export function TabBar({ tabs, current, onSelect, rail = false }: TabBarProps): ReactElement {
   const styles = useStyles();
-  const wide = useWide();
+  const side = useWide();
+  const wide = side && !rail;
+  const language = useLanguage();
   const insets = useSafeAreaInsets();
   return (
     <View
+      key={language}
       role="navigation"
       style={
-        wide ? [styles.side, { paddingTop: insets.top }] : [styles.bottom, { paddingBottom: insets.bottom }]
+        side
+          ? [styles.side, rail && styles.rail, { paddingTop: insets.top }]
+          : [styles.bottom, { paddingBottom: insets.bottom }]
       }
     >
-      {wide && (
-        <Inline gap={10} style={styles.brand}>
+      {side && (
+        <Inline gap={10} style={[styles.brand, rail && styles.railBrand]}>
           <BrandMark size={34} />
-          <Text variant="heading" maxFontSizeMultiplier={1.2}>
-            Dermomap
-          </Text>
+          {wide && (
+            <Text variant="heading" maxFontSizeMultiplier={1.2}>
+              Dermomap
+            </Text>
+          )}
         </Inline>
       )}
-      <View role="tablist" style={wide ? styles.sideTabs : styles.bottomTabs}>
-        {tabs.map(({ name, label, icon, count }) => {
+      <View role="tablist" style={side ? styles.sideTabs : styles.bottomTabs}>
+        {tabs.map(({ name, icon, count, ...tab }) => {
+          const label = translated(tab.label);
           const active = name === current;
           const ink = active ? 'accent' : 'secondary';
           return (
@@ -56,11 +68,13 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps): ReactElement {
               key={name}
               role="tab"
               aria-selected={active}
-              aria-label={count ? `${label}, ${count} waiting` : label}
+              aria-label={count ? i18n.t('{label}, {count} waiting', { label, count }) : label}
               onPress={() => onSelect(name)}
-              style={wide ? [styles.sideTab, active && styles.active] : styles.bottomTab}
+              style={
+                wide ? [styles.sideTab, active && styles.active] : [styles.bottomTab, !rail && styles.share]
+              }
             >
-              {!wide && active && <View style={styles.bar} />}
+              {!side && active && <View style={styles.bar} />}
               <View style={!wide && [styles.pill, active && styles.active]}>
                 <Icon name={active ? icon : `${icon}-outline`} size={21} color={ink} />
               </View>
@@ -85,7 +99,10 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps): ReactElement {
 const useStyles = themedStyles((colors) => ({
   bottom: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.sheet },
   bottomTabs: { flexDirection: 'row', width: '100%', maxWidth: size.readingWidth, alignSelf: 'center' },
-  bottomTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10, outlineOffset: -4 },
+  share: { flex: 1 },
+  rail: { width: size.rail, paddingHorizontal: 0 },
+  railBrand: { justifyContent: 'center' },
+  bottomTab: { alignItems: 'center', gap: 2, paddingVertical: 10, outlineOffset: -4 },
   bar: {
     position: 'absolute',
     top: 0,

@@ -67,6 +67,7 @@ export function ToastHost(): ReactElement {
     const timer = setTimeout(dismiss, shown.action || shown.tone === 'error' ? 8000 : 3500);
     return () => clearTimeout(timer);
   }, [shown]);
+  useEffect(() => dismiss, []);
 
   return (
     <View aria-live="polite" style={[styles.host, { bottom: insets.bottom + 96 }]}>

@@ -1,15 +1,6 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
-import { useConfirm, type Question } from './Confirm';
-
-export const DISCARD_CHANGES: Question = {
-  title: 'Discard your changes?',
-  message: 'What you entered on this screen has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  danger: true,
-};
+import { useUnsavedInput } from './useUnsavedInput';
 
 /**
  * Asks before leaving a screen that has unsaved input.
@@ -17,15 +8,9 @@ export const DISCARD_CHANGES: Question = {
  */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const released = useRef(false);
-
+  const { mayLeave, release } = useUnsavedInput(unsaved, useIsFocused());
   usePreventRemove(unsaved, async ({ data }) => {
-    const leave = released.current || (await confirm(DISCARD_CHANGES));
-    if (leave) navigation.dispatch(data.action);
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
-
-  return () => {
-    released.current = true;
-  };
+  return release;
 }

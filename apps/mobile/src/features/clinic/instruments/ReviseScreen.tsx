@@ -1,8 +1,8 @@
 import { parseOrRefuse, Refusal, reviseDefinition, revisionInput, type Instrument } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
+import { useCloseGuard } from '@/components/forms/useCloseGuard';
 import {
   Button,
-  DISCARD_CHANGES,
   Field,
   messageOf,
   Notice,
@@ -32,6 +32,7 @@ export function ReviseScreen({
   const toast = useToast();
   const dirty = revision !== UNCHANGED;
   useLeaveGuard(dirty);
+  const close = useCloseGuard(dirty, onClose);
   const faults = failure instanceof Refusal ? failure.errors : [];
   const errors = Object.fromEntries(faults.map(({ field, message }) => [field, message]));
   const nextVersion = Number(instrument.version) + 1;
@@ -56,15 +57,12 @@ export function ReviseScreen({
       setFailure(error);
     }
   }
-  async function close(): Promise<void> {
-    if (!dirty || (await confirm(DISCARD_CHANGES))) onClose();
-  }
 
   return (
     <Screen
       title={`Correct ${instrument.name}`}
       subtitle={`From version ${instrument.version}`}
-      back={() => void close()}
+      back={close}
       footer={
         <>
           {failure !== undefined && (
