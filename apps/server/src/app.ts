@@ -15,6 +15,7 @@ import { AUDIT } from './resources/audit';
 import { CHARTS } from './resources/charts';
 import { COMPANION } from './resources/companion';
 import { EXPORTS } from './resources/exports';
+import { IMPORTS } from './resources/imports';
 import { INSTRUMENTS } from './resources/instruments';
 import { INVITATIONS } from './resources/invitations';
 import { JOINING } from './resources/joining';
@@ -28,6 +29,7 @@ const ROUTES: Routes[] = [
   ...CHARTS,
   ...COMPANION,
   ...EXPORTS,
+  ...IMPORTS,
   ...INSTRUMENTS,
   ...INVITATIONS,
   ...JOINING,
