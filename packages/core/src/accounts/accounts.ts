@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { emailSchema, freeText, line, optionalNumber, requiredNumber } from '../values/fields';
+import { emailSchema } from '../values/email';
+import { plainSigns } from '../values/text';
+import { freeText, line, optionalNumber, requiredNumber } from '../values/fields';
 import { LIMITS } from '../values/limits';
 import { countOf } from '../values/wording';
 import { practiceSchema } from './practice';
@@ -52,7 +54,7 @@ export const tokenSchema = z
 export const codeSchema = z
   .string('Code is required.')
   .max(40, 'Code must be 6 digits.')
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((code) => plainSigns(code).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Code must be 6 digits.');
 
 export const signInOptionsSchema = z.object({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { calendarDate, emailSchema, idSchema } from '../values/fields';
+import { emailSchema } from '../values/email';
+import { calendarDate, idSchema } from '../values/fields';
 import { roleSchema } from './permissions';
 import { passwordSchema, personNameSchema, tokenSchema } from './accounts';
 

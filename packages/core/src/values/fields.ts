@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { storable, tidyLine } from './text';
 import { readNumber, type NumberRule } from './typedNumber';
 
 export const idSchema = z.guid('Must be a UUID.').toLowerCase();
@@ -7,13 +8,6 @@ export const instantSchema = z.iso.datetime({
   error: 'Must be a time such as 2027-01-06T14:05:00Z.',
 });
 export const sha256Schema = z.hash('sha256', { error: 'sha256 must be 64 hex digits.' }).toLowerCase();
-
-export const emailSchema = z
-  .string('E-mail is required.')
-  .trim()
-  .toLowerCase()
-  .max(254, 'E-mail is too long.')
-  .pipe(z.email('E-mail must look like name@example.org.'));
 
 export function calendarDate(label: string): z.ZodISODate {
   return z.iso
@@ -25,26 +19,20 @@ export function calendarDate(label: string): z.ZodISODate {
     .refine((date) => date >= '1900-01-01', `${label} must be in 1900 or later.`);
 }
 
-/** Text of several lines, which may be empty. No database stores a NUL or half a surrogate pair faithfully. */
+const atMost = (label: string, max: number): z.core.$ZodCheckMaxLength =>
+  z.maxLength(max, { abort: true, error: `${label} can have at most ${max} characters.` });
+
+/** Text of several lines, which may be empty. */
 export function freeText(label: string, max: number): z.ZodString {
-  return z
-    .string(`${label} must be text.`)
-    .max(max, { abort: true, error: `${label} can have at most ${max} characters.` })
-    .refine((text) => !/[\0\p{Surrogate}]/u.test(text), `${label} has a character that cannot be stored.`);
+  return z.string(`${label} must be text.`).check(atMost(label, max)).overwrite(storable);
 }
 
-/** One required line. Stray and repeated spaces are dropped, and accents are composed. */
+/** One required line, without stray spaces or anything that cannot be seen. */
 export function line(label: string, max: number): z.ZodString {
   return z
     .string(`${label} is required.`)
-    .check(...(freeText(label, max).def.checks ?? []))
-    .overwrite((text) =>
-      text
-        .normalize('NFC')
-        .replace(/[\u200b\ufeff]/g, '')
-        .replace(/\s+/g, ' ')
-        .trim(),
-    )
+    .check(atMost(label, max))
+    .overwrite(tidyLine)
     .min(1, `${label} is required.`);
 }
 

@@ -12,7 +12,7 @@ export const problemSchema = z.object({
 export type Problem = z.infer<typeof problemSchema>;
 
 /** The codes of a 401. Only `token_expired` is mended by a refresh. */
-export type SignInCode = 'unauthenticated' | 'token_expired' | 'deactivated';
+export type SignInCode = 'unauthenticated' | 'token_expired' | 'deactivated' | 'needs_second_factor';
 
 export interface Page<Item> {
   items: Item[];

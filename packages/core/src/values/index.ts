@@ -1,5 +1,6 @@
 export * from './angles';
 export * from './dates';
+export * from './email';
 export * from './fields';
 export * from './hash';
 export * from './http';
@@ -9,5 +10,6 @@ export * from './lists';
 export * from './refusal';
 export * from './retry';
 export * from './search';
+export * from './text';
 export * from './typedNumber';
 export * from './wording';

@@ -1,3 +1,6 @@
+import { birthDatesIn } from './typedDate';
+import { plainDigits, withoutInvisibles } from './text';
+
 /** Letters that Unicode does not split into a base and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {
   ł: 'l',
@@ -13,25 +16,41 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
+/** All that keyboards and word processors put in O'Hara. Some count as letters, and some decompose to a space. */
+const APOSTROPHES = /['`´‘’‛′＇｀\u02b9\u02bb-\u02bf\u02ca\u02cb\u05f3\ua78c]/g;
+
 /** Text without case, accents or punctuation, as words parted by one space. */
 export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
+  return plainDigits(withoutInvisibles(text).replace(APOSTROPHES, '').normalize('NFKD'))
     .toLowerCase()
-    .replace(/[\p{M}\p{Cf}'’ʼ`]/gu, '')
+    .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(/[łøđðıħßæœþς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
 
-/** Two chart numbers with the same key are the same number: `#A-1042` and `a 1042`. */
+/**
+ * Two chart numbers with the same key are the same number: `#A-1042` and `a1042`. A separator counts only where
+ * nothing else shows the break, so `41-12` is not `411-2`.
+ */
 export function chartNumberKey(chartNo: string): string {
-  return foldText(chartNo).replaceAll(' ', '');
+  return foldText(chartNo)
+    .replace(/(\p{L}) (?=\p{N})|(\p{N}) (?=\p{L})/gu, '$1$2')
+    .replaceAll(' ', '-');
 }
 
-/** What a search looks through. A patient matches when it contains every one of `searchTerms`. */
-export function searchText(patient: { display_name: string; chart_no: string }): string {
-  return `${foldText(patient.display_name)} ${chartNumberKey(patient.chart_no)}`;
+type Named = { display_name: string; chart_no: string };
+
+/** The name and the chart number, each run together, since people disagree on where `van der Berg` breaks. */
+export function searchWords({ display_name, chart_no }: Named): string[] {
+  return [display_name, chart_no].map((text) => foldText(text).replaceAll(' ', ''));
+}
+
+/** What a search looks through. It begins with the name as written, so lists sort by it too. */
+export function searchText(patient: Named): string {
+  return [foldText(patient.display_name), ...searchWords(patient), chartNumberKey(patient.chart_no)].join(
+    '\t',
+  );
 }
 
 export function searchTerms(query: string): string[] {
@@ -42,14 +61,32 @@ export function matchesSearch(text: string, terms: string[]): boolean {
   return terms.every((term) => text.includes(term));
 }
 
-/**
- * The entries whose `searchText` matches a query, in the order given. Whoever has exactly that chart number comes
- * first, since `42` is also part of hundreds of others.
- */
-export function matching<Entry extends { text: string }>(entries: readonly Entry[], query: string): Entry[] {
+/** One way to read a query: every term is in the patient's `searchText`, and they were born on one of the dates. */
+export interface Reading {
+  terms: string[];
+  born?: string[];
+}
+
+/** A query that holds a date has two readings, since `12-05-80` can be a chart number too. */
+export function readingsOf(query: string): Reading[] {
   const terms = searchTerms(query);
-  const found = entries.filter(({ text }) => matchesSearch(text, terms));
-  const ending = ` ${terms.join('')}`;
+  const date = birthDatesIn(terms);
+  return date ? [{ terms }, { terms: date.rest, born: date.dates }] : [{ terms }];
+}
+
+/**
+ * The entries that match a query, in the order given. Whoever has exactly that chart number comes first, since `42` is
+ * also part of hundreds of others.
+ */
+export function matching<Entry extends { text: string; birth_date?: string }>(
+  entries: readonly Entry[],
+  query: string,
+): Entry[] {
+  const readings = readingsOf(query);
+  const found = entries.filter(({ text, birth_date = '' }) =>
+    readings.some(({ terms, born }) => (born?.includes(birth_date) ?? true) && matchesSearch(text, terms)),
+  );
+  const ending = `\t${chartNumberKey(query)}`;
   const holder = found.findIndex(({ text }) => text.endsWith(ending));
   if (holder > 0) found.unshift(...found.splice(holder, 1));
   return found;

@@ -1,3 +1,5 @@
+import { plainSigns } from './text';
+
 export type TypedNumber =
   { value: number | null; problem?: undefined } | { value?: undefined; problem: string };
 
@@ -17,7 +19,7 @@ function withoutUnit(text: string, spellings: string[]): string {
 }
 
 /**
- * Reads a number as people type it: `12.5`, `12,5`, ` 50 % `, full-width digits. A blank is null, never zero.
+ * Reads a number as people type it: `12.5`, `12,5`, ` 50 % `, any script's digits. A blank is null, never zero.
  * Anything else, or a value out of range, gives a sentence that names the field.
  */
 export function readNumber(typed: unknown, { label, min, max, unit = '', whole }: NumberRule): TypedNumber {
@@ -25,7 +27,7 @@ export function readNumber(typed: unknown, { label, min, max, unit = '', whole }
   const range = `from ${min} to ${max}`;
   let value = typed;
   if (typeof typed === 'string') {
-    const text = typed.normalize('NFKC').trim().toLowerCase().replace('−', '-');
+    const text = plainSigns(typed).trim().toLowerCase();
     if (text === '') return { value: null };
     const bare = withoutUnit(text, [unit].flat());
     const digits = whole && /^[1-9]\d{0,2}([.,]\d{3})+$/.test(bare) ? bare.replace(/\D/g, '') : bare;

@@ -1,3 +1,5 @@
+import { isolated } from './text';
+
 export const DOCUMENTATION_NOTE = 'For documentation only; not a diagnosis or treatment recommendation.';
 export const NO_PRACTICE_MESSAGE = 'Ask your practice admin for an invitation';
 
@@ -11,7 +13,7 @@ export function unbroken(text: string): string {
   return text.replaceAll(' ', '\u00a0');
 }
 
-/** Short facts parted by dots. A line breaks only between them. */
+/** Short facts parted by dots. A line breaks only between them, and none can reorder another. */
 export function factLine(facts: readonly (string | false | null | undefined)[]): string {
-  return facts.flatMap((fact) => (fact ? unbroken(fact) : [])).join(' · ');
+  return facts.flatMap((fact) => (fact ? isolated(unbroken(fact)) : [])).join(' · ');
 }

@@ -13,7 +13,12 @@ export interface SignInPorts {
 }
 
 /** A wrong password is a 401 too, but says nothing about the tokens. */
-const DENIALS: string[] = ['unauthenticated', 'token_expired', 'deactivated'] satisfies SignInCode[];
+const DENIALS: string[] = [
+  'unauthenticated',
+  'token_expired',
+  'deactivated',
+  'needs_second_factor',
+] satisfies SignInCode[];
 
 function isDenial(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status === 401 && DENIALS.includes(error.code);
@@ -55,10 +60,8 @@ export class SignIn {
     }
   }
 
-  /** Asks the server to withdraw the tokens. Offline it is not told, and they lapse by themselves. */
-  end(): void {
-    const body = { refresh_token: this.tokens.refresh_token };
-    this.ports.exchange({ method: 'POST', path: '/auth/logout', body }).catch(() => undefined);
+  get refreshToken(): string {
+    return this.tokens.refresh_token;
   }
 
   replace(tokens: Tokens): void {

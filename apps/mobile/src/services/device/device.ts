@@ -4,36 +4,15 @@ import { createApi, type Api } from '../api/client';
 import { ApiError } from '../api/errors';
 import { SignIn, type Tokens } from '../api/signIn';
 import { inTurn } from '../inTurn';
-import { Connection, type ConnectionPorts } from '../network/connection';
-import type { Disk, Keychain } from '../vault/ports';
+import { Connection } from '../network/connection';
 import { eraseDisk, KeyMissing, notSaved, Vault } from '../vault/vault';
 import { keepWorkspaces } from './clearing';
-import { openEngine, type Engine } from '../sync/engine';
+import { EndedSignIns } from './endedSignIns';
+import type { DeviceState, PasswordProof, Platform } from './types';
+import { openEngine } from '../sync/engine';
 import { workspacesOf } from '../sync/workspaces';
 
-/** All that differs between a phone, a browser and a test. */
-export interface Platform extends ConnectionPorts {
-  openDisk(): Promise<Disk>;
-  keychain: Keychain;
-  newId(): string;
-  /** The server's address until another is chosen. */
-  server: string;
-  photoCacheBytes: number;
-  /** How many patients' charts a workspace keeps. */
-  mostCharts: number;
-}
-
-export interface DeviceState {
-  /** `key_missing` and `unreadable`: the stored data cannot be opened, for good or just now. */
-  status: 'opening' | 'key_missing' | 'unreadable' | 'other_tab' | 'insecure' | 'signed_out' | 'signed_in';
-  server: string;
-  account?: Account;
-  /** One for each workspace. All of them send, whichever is on screen. */
-  engines: Engine[];
-  chosen?: Engine;
-  /** Why the last sign-in ended, if the user did not end it. */
-  ended?: 'expired' | 'deactivated';
-}
+export type { DeviceState, Platform };
 
 interface Saved {
   server?: string;
@@ -42,6 +21,7 @@ interface Saved {
 }
 
 const SAVED = 'sign-in';
+const PROOF = 'password-proof';
 
 /** The sign-in on this device, and the data that it opens. It imports nothing of React Native. */
 export class Device {
@@ -52,6 +32,7 @@ export class Device {
   private readonly turn = inTurn();
   private opened: Vault | undefined;
   private signIn: SignIn | undefined;
+  private ended: EndedSignIns | undefined;
   private accountRequests = 0;
 
   constructor(private readonly platform: Platform) {
@@ -75,6 +56,8 @@ export class Device {
       const { openDisk, keychain } = this.platform;
       try {
         this.opened = await Vault.open(await openDisk(), keychain);
+        this.ended = new EndedSignIns(this.opened, this.connection.call.bind(this.connection));
+        void this.ended.send();
         const [saved = {}, tokens] = await Promise.all([
           this.vault.read<Saved>(SAVED),
           keychain.loadTokens(),
@@ -84,7 +67,7 @@ export class Device {
         // The app was closed while a sign-in was ending.
         if (!tokens) return await this.leave('expired', saved.account);
         this.signIn = this.signInWith(JSON.parse(tokens));
-        await this.admit(saved.account, saved.workspace_id);
+        await this.admit(accountSchema.parse(saved.account), saved.workspace_id);
       } catch (error) {
         this.opened = this.signIn = undefined;
         this.state.setState({ status: error instanceof KeyMissing ? 'key_missing' : 'unreadable' });
@@ -107,13 +90,24 @@ export class Device {
       const sameUser = account?.user.id === session.user.id;
       if (account && !sameUser) await this.leave('expired');
       await this.saveTokens(session);
-      if (this.signIn) this.signIn.replace(session);
-      else this.signIn = this.signInWith(session);
+      await this.keepPasswordProof(undefined);
+      const replaced = this.signIn?.refreshToken;
+      (this.signIn ??= this.signInWith(session)).replace(session);
+      if (replaced !== session.refresh_token) await this.withdraw(replaced);
       await this.admit(
         accountSchema.parse(session),
         workspaceId ?? (sameUser ? chosen?.workspace.id : undefined),
       );
     });
+  }
+
+  /** It goes with the sign-in, which a password change on any other device ends. */
+  keepPasswordProof(proof: PasswordProof | undefined): Promise<void> {
+    return this.vault.commit({ [PROOF]: this.signIn && proof });
+  }
+
+  passwordProof(): Promise<PasswordProof | undefined> {
+    return this.vault.read(PROOF);
   }
 
   /** Fetches the account again, after a role, a name or a link has changed. */
@@ -142,7 +136,6 @@ export class Device {
 
   /** Clears the user's open workspaces, unsent work included. */
   signOut(): Promise<void> {
-    this.signIn?.end();
     return this.turn(() => this.leave());
   }
 
@@ -160,7 +153,7 @@ export class Device {
 
   /** Tries everything that is waiting: on launch, on reconnecting and on coming to the foreground. */
   async resume(): Promise<void> {
-    await Promise.all(this.now.engines.map((engine) => engine.resume()));
+    await Promise.all([this.ended?.send(), ...this.now.engines.map((engine) => engine.resume())]);
   }
 
   /** Stops all sending and storing, as closing the app does. */
@@ -191,7 +184,12 @@ export class Device {
   /** Forgets who was signed in. With the usual server that takes no room, so it works on a full device. */
   private saveServer(server: string): Promise<void> {
     const saved: Saved | undefined = server === this.platform.server ? undefined : { server };
-    return this.vault.commit({ [SAVED]: saved });
+    return this.vault.commit({ [SAVED]: saved, [PROOF]: undefined });
+  }
+
+  private async withdraw(refresh_token: string | undefined): Promise<void> {
+    if (refresh_token)
+      await this.ended?.add(this.platform.newId(), { server: this.now.server, refresh_token });
   }
 
   private whileSignedIn(signIn: SignIn, task: () => Promise<void>): Promise<void> {
@@ -214,7 +212,7 @@ export class Device {
 
   private async denied(code: string, practiceId: string | undefined): Promise<void> {
     const { account } = this.now;
-    if (code !== 'deactivated') return this.leave('expired');
+    if (code !== 'deactivated') return this.leave(code === 'needs_second_factor' ? code : 'expired');
     if (!account || !practiceId) return this.leave('deactivated');
     const elsewhere = (held: { practice_id: string }): boolean => held.practice_id !== practiceId;
     const { memberships, companions } = account;
@@ -268,9 +266,11 @@ export class Device {
   /** Ends the sign-in and clears the copy. Unsent work goes too only if the user ended it, having been warned. */
   private async leave(ended?: DeviceState['ended'], account = this.now.account): Promise<void> {
     const { engines, server } = this.now;
+    const refreshToken = this.signIn?.refreshToken;
     this.signIn = undefined;
     for (const engine of engines) engine.close();
     try {
+      await this.withdraw(refreshToken);
       await this.platform.keychain.saveTokens(undefined);
       if (account) await keepWorkspaces(this.vaultOf(account), [], { keepUnsent: ended !== undefined });
       await this.saveServer(server);

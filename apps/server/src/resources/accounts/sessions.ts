@@ -16,6 +16,7 @@ const STRAGGLER_TIME = 5 * MINUTE;
 const MESSAGES: Record<SignInCode, string> = {
   unauthenticated: 'Sign in to continue.',
   token_expired: 'The token has expired. Refresh it.',
+  needs_second_factor: 'Your practice requires a second factor. Sign in again to set it up.',
   deactivated: `Your access has ended. ${NO_PRACTICE_MESSAGE}.`,
 };
 const refuse = (code: SignInCode): HttpProblem => new HttpProblem(401, code, MESSAGES[code]);

@@ -26,10 +26,15 @@ describe('the patient list', async () => {
     ['obrien', ["O'Brien, Ann"]],
     ['#a-101', ['Łucja Nguyễn']],
     ['g%a', ['García, José', 'Łucja Nguyễn']],
+    ['garciajose', ['García, José']],
+    ['١٠١', ['Łucja Nguyễn']],
+    ['zed 17/5/80', ['Zed Test', 'Zed Test']],
+    ['18 May 1980', []],
     ["nobody' or '1'='1", []],
   ])('a search for %j finds %j', async (q, found) => {
     const { items } = ok(await staff.get(`/patients?q=${encodeURIComponent(q)}`));
     expect(items.map((patient) => patient.display_name)).toEqual(found);
+    expect(ok(await staff.post('/patients/search', { q })).items).toEqual(items);
   });
 
   test('comes by name, in pages whose cursor holds no name', async () => {
@@ -39,6 +44,12 @@ describe('the patient list', async () => {
     expect(ok(await staff.get('/patients?limit=2')).next).toMatch(/^[0-9a-f-]{36}$/);
     expect((await staff.get('/patients?cursor=stale')).body.errors).toMatchObject([{ field: 'cursor' }]);
   });
+});
+
+test('41-12 and 411-2 are two chart numbers, and case and padding make no third', async () => {
+  const { staff } = await server.newPractice();
+  for (const chart_no of ['a41-12', 'a411-2']) await staff.addPatient({ chart_no });
+  await expect(staff.addPatient({ chart_no: ' #A 41-12 ' })).rejects.toThrow('chart_no_taken');
 });
 
 test('a search finds the same as a device does, for common and rare terms, also after a rename', async () => {

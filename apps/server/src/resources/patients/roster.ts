@@ -1,7 +1,8 @@
 import {
   can,
+  demand,
   EMPTY_SUMMARY,
-  searchTerms,
+  readingsOf,
   type ChartSummary,
   type Page,
   type Patient,
@@ -30,15 +31,26 @@ export interface PatientSearch {
   limit: number;
 }
 
-/** By name. It matches as core's `matchesSearch` does: folded terms hold only letters and digits, so no wildcard. */
+/** By name. It matches as core's `matching` does: folded terms hold only letters and digits, so no wildcard. */
 export async function searchPatients(store: Store, search: PatientSearch): Promise<Page<RosterEntry>> {
   const { q = '', deleted, cursor, limit } = search;
+  if (deleted) demand(store.actor, 'administer');
   let rows = store.select('patients').where('deleted_at', deleted ? 'is not' : 'is', null);
-  const terms = searchTerms(q);
-  const candidates = await candidatesFor(store, terms);
+  const readings = readingsOf(q);
+  const lists = await Promise.all(readings.map((reading) => candidatesFor(store, reading)));
+  const candidates = lists.every((list) => list !== undefined) ? lists.flat() : undefined;
   if (candidates?.length === 0) return { items: [], next: null };
   if (candidates) rows = rows.where('id', 'in', candidates);
-  for (const term of terms) rows = rows.where('search_text', 'like', `%${term}%`);
+  rows = rows.where(({ and, or, eb }) =>
+    or(
+      readings.map(({ terms, born }) =>
+        and([
+          ...(born ? [eb('birth_date', 'in', born)] : []),
+          ...terms.map((term) => eb('search_text', 'like', `%${term}%`)),
+        ]),
+      ),
+    ),
+  );
   if (cursor) {
     const last = store.select('patients').select(['search_text', 'id']).where('id', '=', cursor);
     rows = rows.where(beyond('>', await last.executeTakeFirst()));

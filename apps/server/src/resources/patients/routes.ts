@@ -1,5 +1,4 @@
 import {
-  demand,
   freeText,
   LIMITS,
   pageSchema,
@@ -17,6 +16,11 @@ const config = { access: 'demographics' } as const;
 const tags = ['patients'];
 const syncToken = z.string().max(100).optional();
 
+const search = pageQuery({ usual: 50, most: 2000 }).extend({
+  q: freeText('Search', LIMITS.shortText).optional(),
+});
+const found = { 200: pageSchema(rosterEntrySchema) };
+
 export const patientRoutes: Routes = (app) => {
   app.get(
     '/patients',
@@ -24,18 +28,27 @@ export const patientRoutes: Routes = (app) => {
       config,
       schema: {
         tags,
-        summary: 'Patients by name, searched by name or chart number. Admins may list the deleted ones.',
-        querystring: pageQuery({ usual: 50, most: 2000 }).extend({
-          q: freeText('Search', LIMITS.shortText).optional(),
-          deleted: z.stringbool().optional(),
-        }),
-        response: { 200: pageSchema(rosterEntrySchema) },
+        summary:
+          'Patients by name, searched by name, chart number or birth date. Admins may list the deleted ones.',
+        querystring: search.extend({ deleted: z.stringbool().optional() }),
+        response: found,
       },
     },
-    ({ store, query }) => {
-      if (query.deleted) demand(store.actor, 'administer');
-      return searchPatients(store, query);
+    ({ store, query }) => searchPatients(store, query),
+  );
+
+  app.post(
+    '/patients/search',
+    {
+      config,
+      schema: {
+        tags,
+        summary: "The same as GET /patients, with no name in the address for a proxy's log to keep",
+        body: search.extend({ deleted: z.boolean().optional() }),
+        response: found,
+      },
     },
+    ({ store, body }) => searchPatients(store, body),
   );
 
   app.get(

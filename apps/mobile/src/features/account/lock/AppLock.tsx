@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSession } from '@/state';
-import { idleTime, noteActivity } from '@/state/activity';
+import { idleTime, noteActivity, useLock } from '@/state/activity';
 import { usePreferences } from '@/state/preferences';
 import { LockScreen } from './LockScreen';
 import { useLockTriggers } from './useLockTriggers';
@@ -16,6 +16,8 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
   // A session restored at launch starts locked. Signing in, or turning the lock on, has just proved who it is.
   const [locked, setLocked] = useState(enabled);
   if (locked && !enabled) setLocked(false);
+
+  useEffect(() => useLock.setState({ locked }), [locked]);
 
   const lock = useCallback(() => {
     Keyboard.dismiss();

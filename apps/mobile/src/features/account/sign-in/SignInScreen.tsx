@@ -14,6 +14,8 @@ import { useSignInOptions } from './useSignInOptions';
 
 const ENDED = {
   expired: 'Your sign-in has expired. Anything not yet sent is safe, and is sent once you sign in again.',
+  needs_second_factor:
+    'Your practice now requires a second factor. Sign in again to set it up. Anything not yet sent is safe.',
   deactivated: `Your access has ended. ${NO_PRACTICE_MESSAGE}. Anything not yet sent is kept on this device, and is sent if your access is restored.`,
 };
 const NEEDS_SETUP = 'This server has no practice yet. Open the set-up link that it printed when it started.';

@@ -39,7 +39,7 @@ function Waiting({
   const { waiting, set } = useWaitingInvitations();
   const invitation = waiting[patientId];
   if (!invitation) return null;
-  const { email, failure, unmailed } = invitation;
+  const { email, relation, failure, unmailed } = invitation;
   if (unmailed) {
     return (
       <Notice
@@ -64,7 +64,7 @@ function Waiting({
             compact
             variant="secondary"
             label="Try again"
-            onPress={() => void set(patientId, { email })}
+            onPress={() => void set(patientId, { email, relation })}
           />
         )}
         <Button

@@ -5,15 +5,15 @@ import { messageOf, useToast } from '@/components/ui';
 import { isUnanswered } from '@/services/api';
 import { useApi, useChart, useOnline } from '@/state';
 import { HandOver } from '@/components/invitations/HandOver';
-import { useWaitingInvitations } from './waitingInvitations';
+import { useWaitingInvitations, type WaitingInvitation } from './waitingInvitations';
 
 interface SendingProps {
   patientId: string;
-  email: string;
+  invitation: WaitingInvitation;
   onShow: (invitation: CompanionInvitation) => void;
 }
 
-function Sending({ patientId, email, onShow }: SendingProps): null {
+function Sending({ patientId, invitation: { email, relation }, onShow }: SendingProps): null {
   const api = useApi();
   const toast = useToast();
   const { set } = useWaitingInvitations();
@@ -21,10 +21,11 @@ function Sending({ patientId, email, onShow }: SendingProps): null {
 
   function fail(failure: string): Promise<void> {
     toast('An invitation was not sent. See the patient’s page.', { tone: 'error' });
-    return set(patientId, { email, failure });
+    return set(patientId, { email, relation, failure });
   }
   const { mutate } = useMutation({
-    mutationFn: () => api.post<CompanionInvitation>('/companion-links', { patient_id: patientId, email }),
+    mutationFn: () =>
+      api.post<CompanionInvitation>('/companion-links', { patient_id: patientId, email, relation }),
     // Without an answer the device counts as offline, and this is tried again when it is back.
     onError: (error) => isUnanswered(error) || fail(messageOf(error)),
     onSuccess(invitation) {
@@ -60,7 +61,7 @@ export function InvitationSender(): ReactElement {
           invitation &&
           !invitation.failure &&
           !invitation.unmailed && (
-            <Sending key={id} patientId={id} email={invitation.email} onShow={setShown} />
+            <Sending key={id} patientId={id} invitation={invitation} onShow={setShown} />
           ),
       )}
       {shown && (

@@ -1,8 +1,10 @@
-import type { CompanionInvitation } from '@dermomap/core';
+import type { CompanionInvitation, Relation } from '@dermomap/core';
 import { useLocalDraft } from '@/state';
 
 export interface WaitingInvitation {
   email: string;
+  /** Without it, the patient's age decides. */
+  relation?: Relation;
   /** Why it did not go. It is then left for the user to send another way. */
   failure?: string;
   /** The server made the invitation but did not mail it, so it waits to be handed over. */
@@ -28,7 +30,11 @@ export function useWaitingInvitations(): WaitingInvitations {
 }
 
 /** Call it after submitting the patient. It does not wait for the network: `InvitationSender` sends the mail. */
-export function useInviteCompanion(): (patientId: string, email: string) => Promise<void> {
+export function useInviteCompanion(): (
+  patientId: string,
+  email: string,
+  relation?: Relation,
+) => Promise<void> {
   const { set } = useWaitingInvitations();
-  return (patientId, email) => set(patientId, { email });
+  return (patientId, email, relation) => set(patientId, { email, relation });
 }
