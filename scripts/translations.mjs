@@ -1,31 +1,39 @@
 // Brings each catalogue's messages, and the list of catalogues, up to date with the code.
 // With --check it changes nothing, and fails if either is out of date or a message is untranslated.
 import { execSync } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { format, resolveConfig } from 'prettier';
 import config from '../lingui.config.js';
 
-const LIST = 'packages/core/src/locales/index.ts';
-const files = config.locales.map((code) => `packages/core/src/locales/${code}.json`);
-const read = (file) => readFileSync(file, 'utf8');
-const before = new Map([LIST, ...files].map((file) => [file, read(file)]));
+const FOLDER = 'packages/core/src/locales';
+const HEAD = '// Written by `npm run translations`.';
+const files = config.locales.map((code) => `${FOLDER}/${code}.json`);
+const read = (file) => (existsSync(file) ? readFileSync(file, 'utf8') : '');
 
 function entry(code) {
   const name = new Intl.DisplayNames(code, { type: 'language' }).of(code);
-  return `{ code: '${code}', name: '${name[0].toUpperCase()}${name.slice(1)}', load: async (): Promise<Catalogue> => ({
-    messages: (await import('./${code}.json', { with: { type: 'json' } })).default,
-    dates: (await import('date-fns/locale/${code}')).${code} }) }`;
+  return `{ code: '${code}', name: '${name[0].toUpperCase()}${name.slice(1)}', load: (): Promise<Catalogue> => import('./${code}') }`;
 }
 
-const list = `// Written by \`npm run translations\`.
-import type { Locale } from 'date-fns';
+// A module for each language, so that a bundler loads it only when it is chosen.
+const modules = new Map(
+  config.locales.map((code) => [
+    `${FOLDER}/${code}.ts`,
+    `${HEAD}\nexport { ${code} as dates } from 'date-fns/locale/${code}';
+    export { default as messages } from './${code}.json' with { type: 'json' };`,
+  ]),
+).set(
+  `${FOLDER}/index.ts`,
+  `${HEAD}\nimport type { Locale } from 'date-fns';\n
+  export interface Catalogue { messages: Record<string, string>; dates: Locale }\n
+  export const CATALOGUES = [${config.locales.map(entry)}];`,
+);
 
-export interface Catalogue { messages: Record<string, string>; dates: Locale }
-
-export const CATALOGUES = [${config.locales.map(entry)}];`;
-
+const before = new Map([...modules.keys(), ...files].map((file) => [file, read(file)]));
 execSync('lingui extract --clean', { stdio: ['ignore', 'ignore', 'inherit'] });
-writeFileSync(LIST, await format(list, { ...(await resolveConfig(LIST)), filepath: LIST }));
+for (const [filepath, code] of modules) {
+  writeFileSync(filepath, await format(code, { ...(await resolveConfig(filepath)), filepath }));
+}
 
 const problems = files.flatMap((file) =>
   Object.entries(JSON.parse(read(file))).flatMap(([english, text]) =>

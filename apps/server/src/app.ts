@@ -41,8 +41,8 @@ const ROUTES: Routes[] = [
   webAppRoutes,
 ];
 
-/** Room for the longest notes twice over, even with every character escaped. Uploads have their own limit. */
-const BODY_LIMIT = 256 * 1024;
+/** Room for a score with four full tracings. Uploads have their own limit. */
+const BODY_LIMIT = 1024 * 1024;
 
 /** An action such as sign has no required field, so its body may be left out, whatever the content type says. */
 function acceptJson(app: App): void {

@@ -6,13 +6,4 @@ export interface Catalogue {
   dates: Locale;
 }
 
-export const CATALOGUES = [
-  {
-    code: 'es',
-    name: 'Español',
-    load: async (): Promise<Catalogue> => ({
-      messages: (await import('./es.json', { with: { type: 'json' } })).default,
-      dates: (await import('date-fns/locale/es')).es,
-    }),
-  },
-];
+export const CATALOGUES = [{ code: 'es', name: 'Español', load: (): Promise<Catalogue> => import('./es') }];

@@ -1,0 +1,3 @@
+// Written by `npm run translations`.
+export { es as dates } from 'date-fns/locale/es';
+export { default as messages } from './es.json' with { type: 'json' };
