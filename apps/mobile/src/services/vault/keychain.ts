@@ -10,8 +10,12 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 function cipherOf(key: AESEncryptionKey): Cipher {
   return {
     seal: async (plain, additionalData) => (await aesEncryptAsync(plain, key, { additionalData })).combined(),
-    open: async (sealed, additionalData) =>
-      aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData }),
+    async open(sealed, additionalData) {
+      const data = AESSealedData.fromCombined(sealed);
+      const plain = await aesDecryptAsync(data, key, { additionalData });
+      // Android 7 to 9 leave room for the tag at the end of the result.
+      return plain.subarray(0, data.combinedSize - data.ivSize - data.tagSize);
+    },
   };
 }
 

@@ -8,7 +8,8 @@ export interface Disk {
   /** Files go by name alone, since the app's folder moves when the app is updated. */
   files(prefix: string): Promise<string[]>;
   readFile(name: string): Promise<Uint8Array | undefined>;
-  writeFile(name: string, bytes: Uint8Array): Promise<void>;
+  /** Resolves once the file would survive a power cut. A `spare` one need not, and the system may remove it. */
+  writeFile(name: string, bytes: Uint8Array, options?: { spare?: boolean }): Promise<void>;
   removeFile(name: string): Promise<void>;
 }
 

@@ -6,9 +6,17 @@ import { device, newId } from '../device';
 import { saveFile, sweepPlainFiles } from '../files';
 import { openDisk } from './disk';
 import { keychain } from './keychain';
-import { KeyMissing, Vault } from './vault';
+import { KeyMissing, NotSaved, Vault } from './vault';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+// On Android 7 to 9 the result is as long as the ciphertext with its tag (CipherExtensions.kt).
+jest.mock('expo-crypto', () => {
+  const crypto = jest.requireActual('expo-crypto');
+  const padded = async (...call: unknown[]) =>
+    Uint8Array.from([...(await crypto.aesDecryptAsync(...call)), ...new Uint8Array(16)]);
+  return require('react-native').Platform.OS === 'android' ? { ...crypto, aesDecryptAsync: padded } : crypto;
+});
 
 const MARKER = 'Markerwell';
 const image = new TextEncoder().encode(`${MARKER} image bytes`);
@@ -17,8 +25,8 @@ function filesUnder(folder: Directory): File[] {
   return folder.list().flatMap((entry) => (entry instanceof File ? entry : filesUnder(entry)));
 }
 
-const storedRows = () =>
-  databases.get('dermomap.db')!.prepare('SELECT * FROM vault').all() as { name: string; value: Buffer }[];
+const storedRows = (name = 'dermomap.db') =>
+  databases.get(name)!.prepare('SELECT * FROM vault').all() as { name: string; value: Buffer }[];
 
 afterAll(() => device.stop());
 
@@ -58,14 +66,12 @@ test('after an offline visit, no name, note, image or token lies in plain form, 
   );
   await drafts.write(MARKER, { note: MARKER, image });
 
-  const files = filesUnder(Paths.document);
+  const files = storedRows('dermomap-files.db');
   expect(files).toHaveLength(3);
-  const written = [
-    ...storedRows().flatMap(({ name, value }) => [Buffer.from(name), Buffer.from(value)]),
-    ...(await Promise.all(
-      files.map(async (file) => Buffer.concat([Buffer.from(file.uri), await file.bytes()])),
-    )),
-  ];
+  const written = [...storedRows(), ...files].flatMap(({ name, value }) => [
+    Buffer.from(name),
+    Buffer.from(value),
+  ]);
   expect(written.filter((bytes) => bytes.includes(MARKER))).toEqual([]);
 
   const vault = await Vault.open(await openDisk(), keychain);
@@ -73,6 +79,34 @@ test('after an offline visit, no name, note, image or token lies in plain form, 
   expect(contents).toContain(MARKER);
   expect(contents).not.toContain(Paths.document.uri);
   expect([...(await photos.original(id))!]).toEqual([...image]);
+});
+
+test('an unsent photo is flushed by SQLite, and a cached one lies where no backup copies it', async () => {
+  const vault = await Vault.open(await openDisk(), keychain);
+  await vault.writeFile('unsent', image);
+  await vault.writeFile('cached', image, { spare: true });
+  expect(storedRows('dermomap-files.db').map(({ name }) => name)).toContain('unsent');
+  expect(databases.get('dermomap-files.db')!.pragma('synchronous', { simple: true })).toBe(3);
+  expect([filesUnder(Paths.document), filesUnder(Paths.cache).map(({ name }) => name)]).toEqual([
+    [],
+    ['cached'],
+  ]);
+  for (const name of ['unsent', 'cached']) expect([...(await vault.readFile(name))!]).toEqual([...image]);
+  await vault.removeFiles(['unsent', 'cached']);
+  expect([await vault.files('unsent'), await vault.files('cached')]).toEqual([[], []]);
+});
+
+test('a file that the disk took only part of is not called saved', async () => {
+  const vault = await Vault.open(await openDisk(), keychain);
+  const { write } = File.prototype;
+  // Android's `channel.write` may write less than it was given, and its count is ignored (FileSystemFile.kt).
+  const short = jest.spyOn(File.prototype, 'write').mockImplementation(function (this: File, bytes) {
+    write.call(this, bytes.slice(0, 10));
+  });
+  await expect(vault.writeFile('cached', image, { spare: true })).rejects.toBeInstanceOf(NotSaved);
+  await vault.writeFile('unsent', image);
+  short.mockRestore();
+  expect([...(await vault.readFile('unsent'))!]).toEqual([...image]);
 });
 
 test('data without its key is reported, and neither a key nor the data changes', async () => {

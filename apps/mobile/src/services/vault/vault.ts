@@ -92,10 +92,10 @@ export class Vault {
     return sealed && this.cipher.open(sealed, utf8(this.prefix + name)).catch(() => undefined);
   }
 
-  async writeFile(name: string, bytes: Uint8Array): Promise<void> {
+  async writeFile(name: string, bytes: Uint8Array, options?: { spare?: boolean }): Promise<void> {
     const sealed = await this.seal(name, bytes);
     this.refuseIfClosed();
-    await this.disk.writeFile(this.prefix + name, sealed).catch(notSaved);
+    await this.disk.writeFile(this.prefix + name, sealed, options).catch(notSaved);
   }
 
   async removeFiles(names: readonly string[]): Promise<void> {

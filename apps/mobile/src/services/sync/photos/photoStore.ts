@@ -182,7 +182,7 @@ export class PhotoStore {
       excess -= length;
     }
     try {
-      await this.vault.writeFile(name, bytes);
+      await this.vault.writeFile(name, bytes, { spare: true });
       // It may have been withdrawn or evicted while it was being written.
       await this.evict(this.index.has(name) ? oldest : [...oldest, name], true);
     } catch (error) {
