@@ -10,11 +10,14 @@ import type { Edges, GreyImage, Landmarks, Pausable } from './edges';
 /** Larger photos line up no better, so a caller need decode no more than this long side. */
 export const ALIGNMENT_SIDE = 320;
 
-/** Coarse to fine: about 40, 80 and 160 cells along a photo, and how many candidates go on from each. */
+/**
+ * Coarse to fine: about 40, 80 and 160 cells along a photo. The `strongest` landmarks steer the search, and `keep`
+ * candidates go on to the next level.
+ */
 const LEVELS = [
-  { unit: 35, block: 1, landmarks: 160, keep: 6 },
-  { unit: 70, block: 2, landmarks: 320, keep: 2 },
-  { unit: 140, block: 3, landmarks: 600, keep: 1 },
+  { unit: 35, block: 1, landmarks: 160, strongest: 160, keep: 6 },
+  { unit: 70, block: 2, landmarks: 1000, strongest: 320, keep: 2 },
+  { unit: 140, block: 3, landmarks: 1500, strongest: 600, keep: 1 },
 ] as const;
 const TURNS = [-30, -22.5, -15, -7.5, 0, 7.5, 15, 22.5, 30];
 const SCALES = [0.72, 0.8, 0.89, 1, 1.12, 1.25, 1.38];
@@ -28,6 +31,7 @@ const SLICE_MS = 12;
 interface Level {
   edges: Edges;
   landmarks: Landmarks;
+  strongest: Landmarks;
 }
 
 interface Candidate extends Alignment {
@@ -37,10 +41,11 @@ interface Candidate extends Alignment {
 function* levelsOf(image: GreyImage): Pausable<Level[]> {
   const levels: Level[] = [];
   let copy = image;
-  for (const { unit, block, landmarks } of [...LEVELS].reverse()) {
+  for (const { unit, block, landmarks: count, strongest } of [...LEVELS].reverse()) {
     copy = yield* shrink(copy, unit);
     const edges = yield* edgesOf(copy);
-    levels.unshift({ edges, landmarks: yield* landmarksOf(edges, block, landmarks) });
+    const landmarks = yield* landmarksOf(edges, block, count);
+    levels.unshift({ edges, landmarks, strongest: landmarks.subarray(0, 4 * strongest) });
   }
   return levels;
 }
@@ -137,15 +142,18 @@ const STEPS: ((pose: Alignment, by: number) => Partial<Alignment>)[] = [
 ];
 const MOST_ROUNDS = 6;
 
-/** Climbs to the nearest peak of the correlation, taken both ways so that neither photo's extra edges are ignored. */
+/** Taken both ways, so that edges which only one of the photos has count against the match. */
+function bothWays(from: Level, to: Level, pose: Alignment, which: 'landmarks' | 'strongest'): number {
+  const forth = correlate(from[which], to.edges, pose);
+  return (forth + correlate(to[which], from.edges, reverseAlignment(pose))) / 2;
+}
+
+/** Climbs to the nearest peak of the correlation. */
 function* refine(from: Level, to: Level, start: Alignment): Pausable<Candidate> {
-  const tried = (pose: Alignment): Candidate => {
-    const forth = correlate(from.landmarks, to.edges, pose);
-    return {
-      ...pose,
-      correlation: (forth + correlate(to.landmarks, from.edges, reverseAlignment(pose))) / 2,
-    };
-  };
+  const tried = (pose: Alignment): Candidate => ({
+    ...pose,
+    correlation: bothWays(from, to, pose, 'strongest'),
+  });
   let best = tried(start);
   for (const cells of [1, 0.4]) {
     for (let round = 0, last; round < MOST_ROUNDS && best !== last; round++) {
@@ -176,7 +184,7 @@ function* search(from: GreyImage, to: GreyImage): Pausable<Alignment | undefined
     const found: Candidate[] = [];
     if (index === 0) {
       for (const pose of TURNS.flatMap((turn) => SCALES.map((scale) => ({ turn, scale, x: 0, y: 0 })))) {
-        found.push(bestShift(first.landmarks, second.edges, { ...shapes, ...pose }));
+        found.push(bestShift(first.strongest, second.edges, { ...shapes, ...pose }));
         yield;
       }
     }
@@ -184,7 +192,10 @@ function* search(from: GreyImage, to: GreyImage): Pausable<Alignment | undefined
     candidates = bestOf(found, keep);
   }
   const { correlation, ...alignment } = candidates[0] as Candidate;
-  return correlation >= LEAST_CORRELATION ? alignment : undefined;
+  // A head's outline alone matches from the front and from behind, so the verdict takes in the weaker edges too.
+  const agreement = (level: number): number =>
+    bothWays(froms[level] as Level, tos[level] as Level, alignment, 'landmarks');
+  return (agreement(1) + agreement(2)) / 2 >= LEAST_CORRELATION ? alignment : undefined;
 }
 
 function isUsable({ data, width, height }: GreyImage): boolean {

@@ -1,4 +1,5 @@
 export * from './alignment';
+export * from './counting';
 export type { GreyImage } from './edges';
 export * from './findAlignment';
 export { SPAN, toCorner, toPoint, type Corner } from './geometry';

@@ -4,6 +4,7 @@ export * from './kinds';
 export * from './ledger';
 
 export * from './addendum';
+export * from './alignment';
 export * from './baseline';
 export * from './close-up';
 export * from './density';

@@ -1,5 +1,6 @@
 // Every kind of record in a chart, under the name of its table.
 export { addendumKind as addenda } from './addendum';
+export { alignmentKind as alignments } from './alignment';
 export { baselineKind as baselines } from './baseline';
 export { closeUpKind as close_ups } from './close-up';
 export { densityKind as density_entries } from './density';

@@ -1,5 +1,6 @@
 import { recordKind, STAYS } from '../ledger/kind';
 import { densityEntrySchema } from './schema';
+import { densityLine } from './wording';
 import { densityWrites } from './writes';
 
 export const densityKind = recordKind('density_entries', {
@@ -7,19 +8,10 @@ export const densityKind = recordKind('density_entries', {
   schema: densityEntrySchema,
   references: { encounter_id: 'encounters', closeup_id: 'close_ups' },
   writes: densityWrites,
-  describe: ({ hairs_per_cm2, fu_per_cm2, thin_pct }) => ({
-    title: 'Density entry',
-    content: Object.entries({
-      'hairs per cm²': hairs_per_cm2,
-      'follicular units per cm²': fu_per_cm2,
-      '% thin': thin_pct,
-    })
-      .flatMap(([unit, value]) => (value === null ? [] : `${value} ${unit}`))
-      .join(', '),
-  }),
+  describe: (entry) => ({ title: 'Density entry', content: densityLine(entry) }),
   place: (entry) => entry.closeup_id,
-  signed: (row) =>
-    row.superseded ? undefined : [row.closeup_id, row.hairs_per_cm2, row.fu_per_cm2, row.thin_pct],
+  signed: ({ superseded, closeup_id, hairs_per_cm2, fu_per_cm2, thin_pct, count }) =>
+    superseded ? undefined : [closeup_id, hairs_per_cm2, fu_per_cm2, thin_pct, ...(count ? [count] : [])],
   refiling: {
     ...STAYS,
     travelsWith: (entry) => entry.closeup_id,

@@ -1,0 +1,3 @@
+export * from './kind';
+export * from './pairs';
+export * from './schema';
