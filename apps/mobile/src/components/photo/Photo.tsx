@@ -1,8 +1,9 @@
-import type { Photo as PhotoRecord } from '@dermomap/core';
+import { i18n, type Photo as PhotoRecord, type Tracing } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable, useTheme } from '@/components/ui';
 import { radius } from '@/constants';
+import { StillTracings } from './Outlines';
 import { Picture } from './Picture';
 import { Placeholder } from './Placeholder';
 import { UploadMark } from './UploadMark';
@@ -20,6 +21,9 @@ export interface PhotoProps {
   /** The side of a square. Without it, or a height in `style`, it is a square as wide as its parent. */
   side?: number;
   round?: boolean;
+  tracings?: readonly Tracing[];
+  /** In a list of patients, which the audit log tells apart from a view. */
+  listed?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -34,11 +38,18 @@ function Thumbnail({
   label,
   size = 'thumb',
   fit,
+  tracings,
+  listed,
   iconOnly,
 }: PhotoProps & { iconOnly: boolean }): ReactNode {
-  const { uri, absence } = usePicture(photo, size);
-  if (uri) return <Picture uri={uri} label={label} fit={fit} />;
-  return absence && <Placeholder {...absence} iconOnly={iconOnly} />;
+  const { uri, absence } = usePicture(photo, size, listed);
+  if (!uri) return absence && <Placeholder {...absence} iconOnly={iconOnly} />;
+  return (
+    <>
+      <Picture uri={uri} label={label} fit={fit} />
+      {!!tracings?.length && <StillTracings photo={photo} tracings={tracings} fit={fit} />}
+    </>
+  );
 }
 
 /** A photo that does not zoom. It marks a pending or failed upload, and says why when there is nothing to show. */
@@ -66,7 +77,7 @@ export function Photo(props: PhotoProps): ReactElement {
         onLayout={side ? undefined : ({ nativeEvent }) => setMeasured(nativeEvent.layout.width || measured)}
       >
         {veiled ? (
-          <Placeholder icon="eye-off-outline" message="Tap to show" iconOnly={iconOnly} />
+          <Placeholder icon="eye-off-outline" message={i18n.t('Tap to show')} iconOnly={iconOnly} />
         ) : (
           <Thumbnail {...props} label={onPress ? undefined : label} iconOnly={iconOnly} />
         )}
@@ -80,7 +91,7 @@ export function Photo(props: PhotoProps): ReactElement {
     return (
       <Touchable
         {...box}
-        aria-label={veiled ? `Show hidden photo: ${label ?? ''}` : label}
+        aria-label={veiled ? i18n.t('Show hidden photo: {label}', { label: label ?? '' }) : label}
         onPress={veiled ? reveal : onPress}
       >
         {content}

@@ -7,7 +7,7 @@ interface PictureProps {
   /** Without one, screen readers skip it. */
   label?: string;
   fit?: 'contain' | 'cover';
-  /** Keeps every pixel, for a picture that will be zoomed. */
+  /** Keeps every pixel, for a picture that will be zoomed. It must be small enough for Android to draw. */
   sharp?: boolean;
 }
 

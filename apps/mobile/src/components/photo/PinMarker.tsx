@@ -10,8 +10,8 @@ import { arrowKeyProps } from './desktopInput';
 import { useFrame } from './ZoomFrame';
 import { dragged, toFrame } from './zoomMath';
 
-/** `placing` is the cross-hair of a pin that is being put down. */
-export type PinLook = 'filled' | 'hollow' | 'unplaced' | 'placing';
+/** `placing` is the cross-hair of a pin that is being put down, and a `handle` shapes a line. */
+export type PinLook = 'filled' | 'hollow' | 'unplaced' | 'placing' | 'handle';
 
 const HALF = size.target / 2;
 const KEY_STEP = 4;
@@ -21,7 +21,7 @@ const CLICK_AFTER_GESTURE_MS = 250;
 function PinGlyph({ look, mark }: { look: PinLook; mark?: string }): ReactElement {
   const side = size.target;
   const { ink, pill } = overPhoto;
-  const ring = { r: look === 'placing' ? 14 : 10, fill: 'none' };
+  const ring = { r: look === 'placing' ? 14 : look === 'handle' ? 6 : 10, fill: 'none' };
   const ticks = 'M0 -20v12M0 20v-12M-20 0h12M20 0h-12';
   return (
     <Svg
@@ -35,7 +35,7 @@ function PinGlyph({ look, mark }: { look: PinLook; mark?: string }): ReactElemen
       {look === 'placing' && <Path d={ticks} stroke={pill} strokeWidth={4} />}
       <Circle
         {...ring}
-        fill={look === 'filled' ? ink : look === 'unplaced' ? pill : 'none'}
+        fill={look === 'filled' || look === 'handle' ? ink : look === 'unplaced' ? pill : 'none'}
         stroke={ink}
         strokeWidth={2.5}
         strokeDasharray={look === 'unplaced' ? '4 3' : undefined}
@@ -61,7 +61,7 @@ function PinGlyph({ look, mark }: { look: PinLook; mark?: string }): ReactElemen
 }
 
 /** Keeps a marker on its point of the photo, at a constant size. */
-function usePlacedAt(point: SharedValue<Point> | SharedValue<Point | null>): object {
+export function usePlacedAt(point: SharedValue<Point> | SharedValue<Point | null>): object {
   const { zoom, layout } = useFrame();
   const { view } = zoom;
   return useAnimatedStyle(() => {
@@ -88,6 +88,8 @@ interface PinMarkerProps extends Point {
   onPress?: (id: string) => void;
   /** Lets it be dragged, or moved with the arrow keys. */
   onMove?: (id: string, point: Point) => void;
+  /** A worklet, told of each place that it is dragged through. */
+  onDrag?: (id: string, point: Point) => void;
 }
 
 export const PinMarker = memo(function PinMarker({
@@ -99,6 +101,7 @@ export const PinMarker = memo(function PinMarker({
   mark,
   onPress,
   onMove,
+  onDrag,
 }: PinMarkerProps) {
   const { zoom, layout, fingers, endedAt } = useFrame();
   const { view } = zoom;
@@ -130,13 +133,17 @@ export const PinMarker = memo(function PinMarker({
               y: event.absoluteY - finger.y,
             }),
           );
+          onDrag?.(id, point.get());
         })
         .onEnd((_, done) => {
           endedAt.set(Date.now());
           if (done) scheduleOnRN(onMove, id, point.get());
-          else point.set(start.get().point);
+          else {
+            point.set(start.get().point);
+            onDrag?.(id, point.get());
+          }
         }),
-    [onMove, id, point, start, view, layout, fingers, endedAt],
+    [onMove, onDrag, id, point, start, view, layout, fingers, endedAt],
   );
 
   const nudge = (direction: Point): void => {

@@ -1,7 +1,8 @@
 import type { Point } from '@dermomap/core';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { HeldMarker, PinMarker, type PinLook } from './PinMarker';
+import { useSteady } from './useSteady';
 import { ZoomablePhoto, type ZoomablePhotoProps } from './ZoomablePhoto';
 
 /** Core's `Pin` and `VisitCloseUp` (with a `label`) both fit. */
@@ -12,6 +13,8 @@ export interface PhotoPin extends Point {
   state?: PinLook;
   /** A number inside the pin, to match a list. */
   mark?: string;
+  /** Said after the label, in place of the state's own word. */
+  note?: string;
 }
 
 export interface PinnedPhotoProps<Pin extends PhotoPin> extends Omit<ZoomablePhotoProps, 'onHoldStart'> {
@@ -26,6 +29,7 @@ const STATE_WORDS: Record<PinLook, string> = {
   hollow: ', due',
   unplaced: ', to be placed',
   placing: '',
+  handle: '',
 };
 
 /** A browser sends a click as the finger lifts, which must not land on whatever the hold opens. */
@@ -35,33 +39,26 @@ const signalHold = (): void => void impactAsync(ImpactFeedbackStyle.Medium);
 
 /** A zoomable photo with pins, which keep their size and follow it with no React render. */
 export function PinnedPhoto<Pin extends PhotoPin>(props: PinnedPhotoProps<Pin>): ReactElement {
-  const { pins, onPinPress, onPinMove, onHold, onTap, children, ...photo } = props;
-  // Steady handlers, so that a refreshed chart neither redraws 40 pins nor interrupts a gesture.
-  const latest = useRef(props);
-  useEffect(() => {
-    latest.current = props;
+  const { pins, onPinPress, onPinMove, onHold, children, ...photo } = props;
+  const press = useSteady((id: string) => {
+    const pin = pins.find((each) => each.id === id);
+    if (pin) onPinPress?.(pin);
   });
-  const press = useCallback((id: string) => {
-    const pin = latest.current.pins.find((each) => each.id === id);
-    if (pin) latest.current.onPinPress?.(pin);
-  }, []);
-  const move = useCallback((id: string, point: Point) => {
-    const pin = latest.current.pins.find((each) => each.id === id);
-    if (pin) latest.current.onPinMove?.(pin, point);
-  }, []);
-  const tap = useCallback((point: Point) => latest.current.onTap?.(point), []);
-  const hold = useCallback((point: Point) => {
-    setTimeout(() => latest.current.onHold?.(point), AFTER_CLICK_MS);
-  }, []);
+  const move = useSteady((id: string, point: Point) => {
+    const pin = pins.find((each) => each.id === id);
+    if (pin) onPinMove?.(pin, point);
+  });
+  const held = useSteady(onHold);
+  const hold = held && ((point: Point) => void setTimeout(() => held(point), AFTER_CLICK_MS));
 
   return (
-    <ZoomablePhoto {...photo} onTap={onTap && tap} onHold={onHold && hold} onHoldStart={signalHold}>
+    <ZoomablePhoto {...photo} onHold={hold} onHoldStart={signalHold}>
       {photo.photo.width !== null &&
-        pins.map(({ id, x, y, label, mark, state = 'filled' }) => (
+        pins.map(({ id, x, y, label, mark, note, state = 'filled' }) => (
           <PinMarker
             key={id}
             {...{ id, x, y, mark, look: state }}
-            label={`Pin: ${label}${STATE_WORDS[state]}`}
+            label={`Pin: ${label}${note ? `, ${note}` : STATE_WORDS[state]}`}
             onPress={onPinPress && press}
             onMove={onPinMove && state !== 'filled' ? move : undefined}
           />

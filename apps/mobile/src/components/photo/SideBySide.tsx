@@ -1,9 +1,10 @@
-import type { Photo } from '@dermomap/core';
+import { i18n, type Photo, type Tracing } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack, Text, useTheme } from '@/components/ui';
 import { radius, space } from '@/constants';
 import { Placeholder } from './Placeholder';
+import type { LinedUp } from './useLinedUp';
 import { useZoom, type Zoom } from './useZoom';
 import { ZoomablePhoto } from './ZoomablePhoto';
 import { clamp } from './zoomMath';
@@ -17,11 +18,13 @@ export interface Pane {
   missing?: string;
   /** Beneath the label, such as scores. */
   footer?: ReactNode;
+  tracings?: readonly Tracing[];
 }
 
 export interface SideBySideProps {
   panes: readonly Pane[];
   zoom?: Zoom;
+  linedUp?: LinedUp;
   /** The most that a photo's frame may take. */
   maxHeight?: number;
 }
@@ -30,7 +33,7 @@ const GAP = space.sm;
 const NARROWEST_THIRD = 260;
 
 /** Photos in equal frames that zoom and pan together: two to a row, or more where there is room. */
-export function SideBySide({ panes, zoom, maxHeight = Infinity }: SideBySideProps): ReactElement {
+export function SideBySide({ panes, zoom, linedUp, maxHeight = Infinity }: SideBySideProps): ReactElement {
   const { colors } = useTheme();
   const ownZoom = useZoom();
   const [room, setRoom] = useState(0);
@@ -44,10 +47,15 @@ export function SideBySide({ panes, zoom, maxHeight = Infinity }: SideBySideProp
   return (
     <View style={styles.panes} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}>
       {room > 0 &&
-        panes.map(({ key, photo, label, missing = 'No photo', footer }) => (
+        panes.map(({ key, photo, label, missing = i18n.t('No photo'), footer, tracings }) => (
           <Stack key={key} gap="xs" testID="pane" style={{ width }}>
             {photo ? (
-              <ZoomablePhoto photo={photo} label={label} zoom={zoom ?? ownZoom} style={{ height }} />
+              <ZoomablePhoto
+                {...{ photo, label, tracings }}
+                pose={linedUp?.poseOf(photo)}
+                zoom={zoom ?? ownZoom}
+                style={{ height }}
+              />
             ) : (
               <View style={[styles.empty, { height, borderColor: colors.outline }]}>
                 <Placeholder icon="image-outline" message={missing} />

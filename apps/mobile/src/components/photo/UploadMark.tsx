@@ -1,4 +1,4 @@
-import type { Photo } from '@dermomap/core';
+import { i18n, type Photo } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui';
@@ -10,7 +10,7 @@ export function UploadMark({ photo }: { photo: Photo }): ReactElement | null {
   return (
     <View style={styles.mark}>
       {photo.upload_state === 'failed' ? (
-        <Badge tone="photo" icon="alert-circle" label="Failed" />
+        <Badge tone="photo" icon="alert-circle" label={i18n.t('Failed')} />
       ) : (
         <PendingIcon onPhoto />
       )}

@@ -1,4 +1,4 @@
-import type { Photo } from '@dermomap/core';
+import { i18n, type Photo, type Tracing } from '@dermomap/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,6 +8,7 @@ import { Icon, useTheme } from '@/components/ui';
 import { overPhoto, palettes, radius, size } from '@/constants';
 import { arrowKeyProps } from './desktopInput';
 import { CornerTag, PhotoLayer, Unveiled } from './PhotoLayer';
+import type { LinedUp } from './useLinedUp';
 import { useFrame, ZoomFrame, type FrameProps } from './ZoomFrame';
 import { clamp } from './zoomMath';
 
@@ -15,16 +16,18 @@ export interface WipeSide {
   photo: Photo;
   /** Shown in a pill, such as "7 Jan 2026 · SALT 68.0". */
   label: string;
+  tracings?: readonly Tracing[];
 }
 
 export interface WipeProps extends FrameProps {
   before: WipeSide;
   after: WipeSide;
+  linedUp?: LinedUp;
 }
 
 const STEP = 0.05;
 
-function Halves({ before, after }: WipeProps): ReactElement {
+function Halves({ before, after, linedUp }: WipeProps): ReactElement {
   const { colors } = useTheme();
   const { width } = useFrame().layout.frame;
   const split = useSharedValue(0.5);
@@ -62,10 +65,10 @@ function Halves({ before, after }: WipeProps): ReactElement {
 
   return (
     <>
-      <PhotoLayer {...after} />
+      <PhotoLayer {...after} pose={linedUp?.poseOf(after.photo)} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.window, window]}>
         <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.photoGround }, content]}>
-          <PhotoLayer {...before} />
+          <PhotoLayer {...before} pose={linedUp?.poseOf(before.photo)} />
         </Animated.View>
       </Animated.View>
       <GestureDetector gesture={drag}>
@@ -74,7 +77,7 @@ function Halves({ before, after }: WipeProps): ReactElement {
           <View
             accessible
             role="slider"
-            aria-label="Before and after wipe"
+            aria-label={i18n.t('Before and after wipe')}
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={Math.round(settled * 100)}
@@ -93,11 +96,13 @@ function Halves({ before, after }: WipeProps): ReactElement {
 }
 
 /** Two photos in one frame, the earlier left of a handle. They zoom together. */
-export function Wipe({ before, after, ...frame }: WipeProps): ReactElement {
+export function Wipe({ before, after, linedUp, ...frame }: WipeProps): ReactElement {
+  const pose = linedUp?.poseOf(after.photo) ?? linedUp?.poseOf(before.photo);
+  const label = i18n.t('{before} and {after}', { before: before.label, after: after.label });
   return (
-    <ZoomFrame {...frame} pixels={after.photo} label={`${before.label} and ${after.label}`}>
+    <ZoomFrame {...frame} pixels={pose?.base ?? after.photo} label={label}>
       <Unveiled photos={[before.photo, after.photo]}>
-        <Halves before={before} after={after} />
+        <Halves before={before} after={after} linedUp={linedUp} />
       </Unveiled>
       <CornerTag label={before.label} />
       <CornerTag label={after.label} corner="right" />

@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { IconButton, Inline } from '@/components/ui';
 import { useZoomedPast, ZOOM_STEP, type Zoom } from './useZoom';
@@ -10,20 +11,20 @@ export function ZoomButtons({ zoom }: { zoom: Zoom }): ReactElement {
       <IconButton
         variant="plain"
         icon="remove-circle-outline"
-        label="Zoom out"
+        label={i18n.t('Zoom out')}
         disabled={whole}
         onPress={() => zoom.zoomBy(1 / ZOOM_STEP)}
       />
       <IconButton
         variant="plain"
         icon="add-circle-outline"
-        label="Zoom in"
+        label={i18n.t('Zoom in')}
         onPress={() => zoom.zoomBy(ZOOM_STEP)}
       />
       <IconButton
         variant="plain"
         icon="scan-outline"
-        label="Show whole photo"
+        label={i18n.t('Show whole photo')}
         disabled={whole}
         onPress={zoom.reset}
       />

@@ -72,7 +72,7 @@ export function ZoomFrame(props: ZoomFrameProps): ReactElement {
   const shaped = given.height !== undefined || given.flex !== undefined;
   const aspectRatio = width && height ? clamp(width / height, 3 / 4, 2) : 1;
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction={props.onStroke ? 'none' : 'pan-y'}>
       <View
         ref={element}
         collapsable={false}

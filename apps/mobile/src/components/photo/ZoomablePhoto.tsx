@@ -1,14 +1,10 @@
-import type { Photo } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
-import { CornerTag, PhotoLayer, Unveiled } from './PhotoLayer';
+import { CornerTag, PhotoLayer, Unveiled, type PhotoLayerProps } from './PhotoLayer';
 import { UploadMark } from './UploadMark';
 import type { PointHandlers } from './useFrameGestures';
 import { ZoomFrame, type FrameProps } from './ZoomFrame';
 
-export interface ZoomablePhotoProps extends FrameProps, PointHandlers {
-  photo: Photo;
-  /** What it shows, such as "Vertex, 6 Jan 2027". */
-  label: string;
+export interface ZoomablePhotoProps extends FrameProps, PointHandlers, PhotoLayerProps {
   /** A dark pill in the top left corner. */
   tag?: string;
   /** Drawn on top, and not zoomed. */
@@ -16,11 +12,12 @@ export interface ZoomablePhotoProps extends FrameProps, PointHandlers {
 }
 
 /** A whole photo on a neutral ground, with pinch, pan, double tap, wheel and keys. */
-export function ZoomablePhoto({ photo, tag, children, ...frame }: ZoomablePhotoProps): ReactElement {
+export function ZoomablePhoto(props: ZoomablePhotoProps): ReactElement {
+  const { photo, pose, tracings, tag, children, ...frame } = props;
   return (
-    <ZoomFrame {...frame} pixels={photo}>
+    <ZoomFrame {...frame} pixels={pose?.base ?? photo}>
       <Unveiled photos={[photo]}>
-        <PhotoLayer photo={photo} label={frame.label} />
+        <PhotoLayer {...{ photo, pose, tracings }} label={frame.label} />
         {children}
       </Unveiled>
       {tag ? <CornerTag label={tag} /> : null}

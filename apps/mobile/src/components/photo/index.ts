@@ -12,3 +12,5 @@ export { useZoom, type Zoom } from './useZoom';
 export { PhotoVeil, useVeil } from './veil';
 export { ZoomFrame, ZoomLayer, type FrameProps } from './ZoomFrame';
 export { fitInside, type Size } from './zoomMath';
+export { LinedUpSwitch } from './LinedUpSwitch';
+export { useLinedUp, type LinedUp, type Pose } from './useLinedUp';

@@ -1,10 +1,12 @@
 import type { Point } from '@dermomap/core';
 import { useMemo } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useSteady } from './useSteady';
 import { easedTo, type Zoom } from './useZoom';
-import { panned, toPhoto, WHOLE, zoomed, type Layout } from './zoomMath';
+import { apart, panned, pinched, toFractions, toPhoto, WHOLE, zoomed } from './zoomMath';
+import type { Grip, Layout, View } from './zoomMath';
 
 /** What the controls inside a frame need to know of the fingers on it. */
 export interface Touches {
@@ -13,6 +15,8 @@ export interface Touches {
   endedAt: SharedValue<number>;
   /** The point of the photo that is being held. */
   held: SharedValue<Point | null>;
+  /** The line that is being drawn, if there is one. */
+  stroke: SharedValue<Point[][]>;
 }
 
 export interface PointHandlers {
@@ -21,38 +25,74 @@ export interface PointHandlers {
   /** Called when the finger lifts. */
   onHold?: (point: Point) => void;
   onHoldStart?: () => void;
+  /** One finger, a pen or the mouse then draws, and only two fingers pan. The line may run off the photo. */
+  onStroke?: (line: Point[]) => void;
 }
 
 const HOLD_MS = 400;
 const DOUBLE_TAP_SCALE = 2.5;
+const STROKE_STEP = 3;
+/** More than a marker's drag needs, so that the marker wins. */
+const STROKE_FROM = 10;
 
-/** Pinch, pan, double tap and hold. They run on the UI thread and call React only when a tap or hold ends. */
+function gripOf([a, b, third]: readonly Point[]): Grip | null {
+  'worklet';
+  if (!a || !b || third) return null;
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2, span: Math.max(1, Math.hypot(a.x - b.x, a.y - b.y)) };
+}
+
+/** Pinch, pan, double tap, hold and drawing. They run on the UI thread, and call React only when one ends. */
 export function useFrameGestures(
   { view, layout: lastLayout }: Zoom,
   layout: Layout | null,
-  { onTap, onHold, onHoldStart }: PointHandlers,
+  handlers: PointHandlers,
 ): { gesture: ComposedGesture; touches: Touches } {
   const fingers = useSharedValue(0);
   const endedAt = useSharedValue(0);
   const held = useSharedValue<Point | null>(null);
-  const focus = useSharedValue<Point>({ x: 0, y: 0 });
+  const stroke = useSharedValue<Point[][]>([]);
+  const start = useSharedValue<{ grip: Grip; view: View } | null>(null);
+  const onTap = useSteady(handlers.onTap);
+  const onHold = useSteady(handlers.onHold);
+  const onHoldStart = useSteady(handlers.onHoldStart);
+  const onStroke = useSteady(handlers.onStroke);
 
   return useMemo(() => {
+    // Worked out from the touches: in a browser, the pinch's own focal point is measured from the page, not the frame.
     const pinch = Gesture.Pinch()
       .onTouchesDown((event) => {
         fingers.set(event.numberOfTouches);
         lastLayout.set(layout);
+        const grip = gripOf(event.allTouches);
+        start.set(grip && { grip, view: view.get() });
       })
-      .onStart((event) => focus.set({ x: event.focalX, y: event.focalY }))
-      .onChange((event) => {
-        // The focus jumps to the remaining finger when the other lifts.
-        if (!layout || event.numberOfPointers < 2) return;
-        const [from, to] = [focus.get(), { x: event.focalX, y: event.focalY }];
-        const scaled = zoomed(view.get(), layout, event.scaleChange, from);
-        view.set(panned(scaled, layout, { x: to.x - from.x, y: to.y - from.y }));
-        focus.set(to);
+      .onTouchesMove((event) => {
+        const [from, grip] = [start.get(), gripOf(event.allTouches)];
+        if (layout && from && grip) view.set(pinched(from.view, layout, from.grip, grip));
       })
+      .onTouchesUp(() => start.set(null))
       .onEnd(() => endedAt.set(Date.now()));
+
+    const extend = ({ allTouches: [touch] }: GestureTouchEvent): void => {
+      'worklet';
+      if (!layout || !touch || fingers.get() > 1) return stroke.set([]);
+      const [line = []] = stroke.get();
+      const [last, next] = [line[line.length - 1], toFractions(view.get(), layout, touch)];
+      if (!last || apart(view.get(), layout, last, next) >= STROKE_STEP) stroke.set([[...line, next]]);
+    };
+    const draw = Gesture.Pan()
+      .maxPointers(1)
+      .minDistance(STROKE_FROM)
+      .onTouchesDown((event) => {
+        fingers.set(event.numberOfTouches);
+        extend(event);
+      })
+      .onTouchesMove(extend)
+      .onFinalize((_, done) => {
+        const [line] = stroke.get();
+        stroke.set([]);
+        if (done && line && onStroke) scheduleOnRN(onStroke, line);
+      });
 
     const pan = Gesture.Pan()
       .maxPointers(1)
@@ -91,7 +131,7 @@ export function useFrameGestures(
         if (done) scheduleOnRN(onHold, point);
       });
 
-    const gesture = Gesture.Simultaneous(pinch, hold, Gesture.Race(pan, tap));
-    return { gesture, touches: { fingers, endedAt, held } };
-  }, [view, lastLayout, layout, onTap, onHold, onHoldStart, fingers, endedAt, held, focus]);
+    const gesture = Gesture.Simultaneous(pinch, hold, Gesture.Race(onStroke ? draw : pan, tap));
+    return { gesture, touches: { fingers, endedAt, held, stroke } };
+  }, [view, lastLayout, layout, onTap, onHold, onHoldStart, onStroke, fingers, endedAt, held, stroke, start]);
 }

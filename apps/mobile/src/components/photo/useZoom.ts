@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion } from '@/constants';
-import { toPhoto, WHOLE, zoomed, type Layout, type View } from './zoomMath';
+import { apart, toPhoto, WHOLE, zoomed, type Layout, type View } from './zoomMath';
 
 export interface Zoom {
   view: SharedValue<View>;
@@ -14,6 +14,8 @@ export interface Zoom {
   reset: () => void;
   /** The point of the photo in the middle of the frame. */
   middle: () => Point;
+  /** How far apart two points of the photo are on the screen. */
+  apart: (a: Point, b: Point) => number;
 }
 
 export const ZOOM_STEP = 1.6;
@@ -37,6 +39,10 @@ export function useZoom(): Zoom {
       middle() {
         const shown = layout.get();
         return (shown && toPhoto(view.get(), shown, middleOf(shown))) ?? { x: 0.5, y: 0.5 };
+      },
+      apart(a, b) {
+        const shown = layout.get();
+        return shown ? apart(view.get(), shown, a, b) : Infinity;
       },
       zoomBy(factor) {
         const shown = layout.get();

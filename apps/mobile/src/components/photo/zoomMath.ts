@@ -49,17 +49,28 @@ export function panned(view: View, { frame, fitted }: Layout, by: Point): View {
   };
 }
 
-/** Zooms by a factor, keeping still whatever is under `focus`, a place in the frame. */
-export function zoomed(view: View, layout: Layout, factor: number, focus: Point): View {
+/** Two fingers: the place midway between them, and how far apart they are. */
+export interface Grip extends Point {
+  span: number;
+}
+
+/** The view once two fingers have moved, with what was between them still there. */
+export function pinched(view: View, layout: Layout, from: Grip, to: Grip): View {
   'worklet';
-  const { width, height } = layout.frame;
   // A neighbour with more pixels may have taken a shared view deeper than this photo would.
-  const scale = clamp(view.scale * factor, 1, Math.max(layout.maxScale, view.scale));
+  const scale = clamp((view.scale * to.span) / from.span, 1, Math.max(layout.maxScale, view.scale));
+  const { width, height } = layout.frame;
   const growth = scale / view.scale - 1;
   return panned({ scale, x: view.x, y: view.y }, layout, {
-    x: ((0.5 + view.x) * width - focus.x) * growth,
-    y: ((0.5 + view.y) * height - focus.y) * growth,
+    x: ((0.5 + view.x) * width - from.x) * growth + to.x - from.x,
+    y: ((0.5 + view.y) * height - from.y) * growth + to.y - from.y,
   });
+}
+
+/** Zooms by a factor, keeping still whatever is under `focus`, a place in the frame. */
+export function zoomed(view: View, layout: Layout, factor: number, { x, y }: Point): View {
+  'worklet';
+  return pinched(view, layout, { x, y, span: 1 }, { x, y, span: factor });
 }
 
 /** Where a point of the photo, in fractions, lies in the frame. */
@@ -71,11 +82,25 @@ export function toFrame(view: View, { frame, fitted }: Layout, point: Point): Po
   };
 }
 
-/** The point of the photo under a place in the frame, or null beside the photo. */
-export function toPhoto(view: View, { frame, fitted }: Layout, place: Point): Point | null {
+/** A place in the frame in fractions of the photo, which run past 0 and 1 beside it. */
+export function toFractions(view: View, { frame, fitted }: Layout, place: Point): Point {
   'worklet';
-  const x = 0.5 + (place.x - (0.5 + view.x) * frame.width) / (fitted.width * view.scale);
-  const y = 0.5 + (place.y - (0.5 + view.y) * frame.height) / (fitted.height * view.scale);
+  return {
+    x: 0.5 + (place.x - (0.5 + view.x) * frame.width) / (fitted.width * view.scale),
+    y: 0.5 + (place.y - (0.5 + view.y) * frame.height) / (fitted.height * view.scale),
+  };
+}
+
+/** How far apart two points of the photo are on the screen. */
+export function apart(view: View, { fitted }: Layout, a: Point, b: Point): number {
+  'worklet';
+  return view.scale * Math.hypot((a.x - b.x) * fitted.width, (a.y - b.y) * fitted.height);
+}
+
+/** The point of the photo under a place in the frame, or null beside the photo. */
+export function toPhoto(view: View, layout: Layout, place: Point): Point | null {
+  'worklet';
+  const { x, y } = toFractions(view, layout, place);
   return x < 0 || x > 1 || y < 0 || y > 1 ? null : { x, y };
 }
 
