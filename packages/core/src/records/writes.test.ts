@@ -112,7 +112,10 @@ describe('notes from two devices', () => {
     at.write('encounter.update', encounter.id, { notes: 'Nurse', seen_notes: '' });
     at.write('encounter.update', encounter.id, { notes: 'Doctor', seen_notes: '' });
     at.write('encounter.update', encounter.id, { notes: 'Doctor, more', seen_notes: 'Doctor' });
-    expect(at.chart().encounters[0]).toMatchObject({ notes: 'Doctor, more', overwritten_notes: ['Nurse'] });
+    expect(at.chart().encounters[0]).toMatchObject({
+      notes: 'Doctor, more',
+      overwritten_notes: [{ text: 'Nurse' }],
+    });
   });
 });
 
@@ -238,7 +241,7 @@ describe('audit entries', () => {
         action: 'update',
         entity: 'encounter',
         entity_id: encounter.id,
-        detail: { patient_id: at.patient.id, fields: ['notes'] },
+        detail: { patient_id: at.patient.id, fields: ['notes', 'notes_author_id', 'notes_author_name'] },
       },
     ]);
   });

@@ -1,3 +1,4 @@
 export * from './kind';
 export * from './schema';
 export { closeUpDetailsInput } from './writes';
+export * from './moving';

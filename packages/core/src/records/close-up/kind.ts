@@ -1,8 +1,9 @@
 import { siteAfterMove } from '../site/move';
 import { siteFinder } from '../site/sites';
-import { recordKind } from '../ledger/kind';
+import { recordKind, STAYS } from '../ledger/kind';
+import { whereabouts } from '../photo/shots';
 import { closeUpSchema, sharedCloseUpSchema } from './schema';
-import { closeUpWrites } from './writes';
+import { closeUpWrites, unpinIfApart } from './writes';
 
 export const closeUpKind = recordKind('close_ups', {
   entity: 'close_up',
@@ -14,21 +15,22 @@ export const closeUpKind = recordKind('close_ups', {
     content: device_note,
   }),
   place: (closeUp) => closeUp.site_id,
-  signed: (row, chart) =>
-    row.superseded
-      ? undefined
-      : [
-          [row.sha256, row.magnification, row.device_note],
-          [row.site_id, siteFinder(chart.sites)(row.site_id)?.label, row.global_photo_id, row.x, row.y],
-        ],
+  signed: (row, chart) => [
+    [row.sha256, row.magnification, row.device_note, row.superseded],
+    [row.site_id, siteFinder(chart.sites)(row.site_id)?.label, row.global_photo_id, row.x, row.y],
+  ],
+  // A site's close-ups move together, wherever each is pinned: see `closeUpsMovingWith`.
   refiling: {
-    travelsWith: (closeUp) => closeUp.global_photo_id,
-    arrive: (ledger, closeUp, move) => ({ site_id: siteAfterMove(ledger, closeUp, move) }),
-    // A close-up is never lost with its photo: it stays, unplaced.
-    leftBy(ledger, { table, row, move }) {
-      if (table !== 'global_photos' || move) return;
-      for (const closeUp of ledger.where('close_ups', (one) => one.global_photo_id === row.id)) {
-        ledger.update('close_ups', closeUp, { global_photo_id: null });
+    ...STAYS,
+    arrive: (ledger, closeUp, move) => ({
+      site_id: move.site_id ?? siteAfterMove(ledger, closeUp, move),
+      moved_from: whereabouts(closeUp.encounter_id, closeUp.site_id),
+    }),
+    leftBy(ledger, { row }) {
+      for (const closeUp of ledger.where('close_ups', (one) =>
+        [one.id, one.global_photo_id].includes(row.id),
+      )) {
+        unpinIfApart(ledger, closeUp);
       }
     },
   },

@@ -1,18 +1,17 @@
 import { z } from 'zod';
 import { id, inEncounter, supersedable } from '../ledger/columns';
-import { photoSchema } from '../photo/schema';
+import { photoRecordSchema, photoSchema } from '../photo/schema';
 
-export const closeUpSchema = photoSchema.extend({
+export const closeUpSchema = photoRecordSchema.extend({
   ...inEncounter,
   ...supersedable,
   site_id: id,
-  /** Null once the photo it was pinned to is deleted. */
+  /** Null once the photo it was pinned to is deleted, or has moved without it. */
   global_photo_id: id.nullable(),
   x: z.number(),
   y: z.number(),
   magnification: z.int().nullable(),
   device_note: z.string(),
-  sha256: z.string(),
   /** The site's label at signing. */
   signed_label: z.string().nullable(),
 });

@@ -1,2 +1,3 @@
 export * from './kind';
 export * from './schema';
+export { mayDropNote, replacedNotesOf } from './notes';

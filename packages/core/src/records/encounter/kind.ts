@@ -1,3 +1,4 @@
+import { replacedNotesOf } from './notes';
 import { homeSetWrites } from './homeSets';
 import { recordKind, STAYS } from '../ledger/kind';
 import { encounterSchema, sharedEncounterSchema } from './schema';
@@ -10,7 +11,13 @@ export const encounterKind = recordKind('encounters', {
   writes: { ...encounterWrites, ...homeSetWrites },
   describe: () => ({ title: 'Encounter' }),
   place: null,
-  signed: ({ date, notes, patient_note }) => [date, notes, patient_note],
+  signed: (row) => [
+    row.patient_id,
+    row.date,
+    row.notes,
+    row.patient_note,
+    replacedNotesOf(row).map(({ text }) => text),
+  ],
   refiling: STAYS,
   strikable: true,
   shared: sharedEncounterSchema,

@@ -4,9 +4,13 @@ import { LIMITS } from '../../values/limits';
 import type { Encounter } from './schema';
 import { Refusal } from '../../values/refusal';
 import { digestOf } from './digest';
-import { encounterTables, removeFromDraft } from '../ledger/refile';
+import { refileDraft, removeDraft } from '../ledger/refile';
+import { refuseImpossibleDate } from '../ledger/dates';
+import { utcInstant } from '../photo/file';
+import { movingSites } from '../site/move';
+import { mayDropNote, withNotes } from './notes';
 import type { Ledger } from '../ledger/ledger';
-import { draft, newInChart, noBody, refuseFuture, routesOf, rule, signed, type Step } from '../ledger/rule';
+import { draft, newInChart, noBody, routesOf, rule, signed, type Step } from '../ledger/rule';
 
 const routes = routesOf('encounters');
 const notes = freeText('Notes', LIMITS.notes);
@@ -20,25 +24,21 @@ export function newDraft(step: Step<{ patient_id: string; date: string }>): Enco
     source: 'clinic',
     state: 'draft',
     signed_at: null,
+    signed_device_at: null,
     signed_by_name: null,
     released: false,
+    released_at: null,
     release_message: '',
+    shared_shot_ids: [],
     notes: '',
+    notes_author_id: null,
+    notes_author_name: null,
     overwritten_notes: [],
     patient_note: '',
     reviewed_at: null,
     retake_angles: [],
     retake_reason: '',
   };
-}
-
-export function removeDraft(ledger: Ledger, id: string): void {
-  draft(ledger, id);
-  for (const table of encounterTables(ledger)) {
-    for (const row of ledger.where(table, (one) => one.encounter_id === id))
-      removeFromDraft(ledger, table, row.id);
-  }
-  ledger.remove('encounters', id);
 }
 
 function refuseIfUploading(ledger: Ledger, encounterId: string): void {
@@ -60,8 +60,13 @@ export const encounterWrites = {
     refs: (body) => [{ table: 'patients', id: body.patient_id }],
     describe: (body) => ({ title: 'New encounter', content: body.notes }),
     apply(step) {
-      const clinician_id = step.actor.roles.includes('clinician') ? step.actor.user_id : null;
-      step.ledger.insert('encounters', { ...newDraft(step), clinician_id, notes: step.body.notes ?? '' });
+      const { ledger, body, actor } = step;
+      const encounter = {
+        ...newDraft(step),
+        clinician_id: actor.roles.includes('clinician') ? actor.user_id : null,
+      };
+      refuseImpossibleDate(step, body.patient_id, 'date', 'Date', body.date);
+      ledger.insert('encounters', { ...encounter, ...withNotes(encounter, body.notes ?? '', '', actor) });
     },
   }),
 
@@ -74,15 +79,44 @@ export const encounterWrites = {
       title: 'notes' in body ? 'Encounter notes' : 'Encounter date',
       content: body.notes,
     }),
-    apply({ ledger, id, body: { seen_notes, ...fields }, now }) {
+    apply(step) {
+      const { ledger, id, body, actor } = step;
       const encounter = draft(ledger, id);
-      // Only a typed date: a new encounter's comes from the device's clock, which must not cost it the visit.
-      refuseFuture('date', 'Date', fields.date, now);
-      const accountedFor = ['', seen_notes, fields.notes, ...encounter.overwritten_notes];
-      const unseen =
-        fields.notes !== undefined && seen_notes !== undefined && !accountedFor.includes(encounter.notes);
-      const overwritten_notes = unseen ? [...encounter.overwritten_notes, encounter.notes] : undefined;
-      ledger.update('encounters', encounter, { ...fields, overwritten_notes });
+      refuseImpossibleDate(step, encounter.patient_id, 'date', 'Date', body.date);
+      const written = body.notes !== undefined && withNotes(encounter, body.notes, body.seen_notes, actor);
+      ledger.update('encounters', encounter, { date: body.date, ...written });
+    },
+  }),
+
+  'encounter.drop_note': rule({
+    ...routes.act('drop-note'),
+    permission: 'document',
+    body: z.object({ text: notes }),
+    describe: () => ({ title: 'Removal of replaced notes' }),
+    apply({ ledger, id, body, actor }) {
+      const encounter = draft(ledger, id);
+      const note = encounter.overwritten_notes.find(({ text }) => text === body.text);
+      if (note && !mayDropNote(note, actor))
+        throw new Refusal('forbidden', 'Only their author can remove replaced notes.');
+      ledger.update('encounters', encounter, {
+        overwritten_notes: encounter.overwritten_notes.filter((one) => one !== note),
+      });
+    },
+  }),
+
+  /** Moves a whole draft to another patient. */
+  'encounter.refile': rule({
+    ...routes.act('refile'),
+    permission: 'document',
+    body: z.object({ patient_id: idSchema }),
+    refs: (body) => [{ table: 'patients', id: body.patient_id }],
+    describe: () => ({ title: 'Refiled encounter' }),
+    apply(step) {
+      const { ledger, id, body, now } = step;
+      const encounter = draft(ledger, id);
+      if (body.patient_id === encounter.patient_id) return;
+      refuseImpossibleDate(step, body.patient_id, 'patient_id', "The encounter's date", encounter.date);
+      movingSites(ledger, () => refileDraft(ledger, encounter, body.patient_id, now));
     },
   }),
 
@@ -96,7 +130,10 @@ export const encounterWrites = {
   'encounter.sign': rule({
     ...routes.act('sign'),
     permission: 'assess',
-    body: z.object({ digest: z.string().max(128).optional() }),
+    body: z.object({
+      digest: z.string().max(128).optional(),
+      device_time: utcInstant.optional(),
+    }),
     describe: () => ({ title: 'Signature' }),
     apply({ ledger, id, body, actor, now }) {
       const encounter = draft(ledger, id);
@@ -110,6 +147,7 @@ export const encounterWrites = {
       }
       for (const closeUp of chart.close_ups.filter((row) => row.encounter_id === id)) {
         const site = ledger.get('sites', closeUp.site_id);
+        ledger.update('sites', site, { former_sites: [] });
         ledger.update('close_ups', closeUp, {
           signed_label: ledger.get('sites', site.merged_into ?? site.id).label,
         });
@@ -117,6 +155,7 @@ export const encounterWrites = {
       ledger.update('encounters', encounter, {
         state: 'signed',
         signed_at: now,
+        signed_device_at: body.device_time ?? null,
         clinician_id: actor.user_id,
         signed_by_name: actor.name,
         reviewed_at: encounter.source === 'patient' ? (encounter.reviewed_at ?? now) : null,
@@ -127,9 +166,12 @@ export const encounterWrites = {
   'encounter.release': rule({
     ...routes.act('release'),
     permission: 'assess',
-    body: z.object({ message: freeText('Message', LIMITS.message).trim().optional() }),
+    body: z.object({
+      message: freeText('Message', LIMITS.message).trim().optional(),
+      shared_shot_ids: z.array(idSchema).max(250).optional(),
+    }),
     describe: (body) => ({ title: 'Release to the companion', content: body.message }),
-    apply({ ledger, id, body, side }) {
+    apply({ ledger, id, body: { message = '', shared_shot_ids = [] }, side, now }) {
       const encounter = signed(ledger, id);
       if (ledger.where('addenda', (addendum) => addendum.in_error_id === id).length > 0) {
         throw new Refusal(
@@ -138,7 +180,12 @@ export const encounterWrites = {
         );
       }
       if (side === 'server') refuseIfUploading(ledger, id);
-      ledger.update('encounters', encounter, { released: true, release_message: body.message ?? '' });
+      ledger.update('encounters', encounter, {
+        released: true,
+        released_at: encounter.released && message === encounter.release_message ? undefined : now,
+        release_message: message,
+        shared_shot_ids,
+      });
     },
   }),
 

@@ -1,4 +1,5 @@
-import { ANGLES } from '../../values/angles';
+import { slotKey, slotName } from '../../values/slots';
+import { whereabouts } from '../photo/shots';
 import { recordKind, STAYS } from '../ledger/kind';
 import { globalPhotoSchema, sharedGlobalPhotoSchema } from './schema';
 import { globalPhotoWrites } from './writes';
@@ -8,15 +9,13 @@ export const globalPhotoKind = recordKind('global_photos', {
   schema: globalPhotoSchema,
   references: { encounter_id: 'encounters' },
   writes: globalPhotoWrites,
-  describe: (photo) => ({ title: `${ANGLES[photo.angle_code].label} photo` }),
-  place: (photo) => photo.angle_code,
-  signed: (photo) => (photo.superseded ? undefined : [photo.angle_code, photo.sha256]),
+  describe: (photo) => ({ title: `${slotName(photo)} photo` }),
+  place: slotKey,
+  signed: (photo) => [photo.angle_code, photo.label, photo.sha256, photo.superseded],
   refiling: {
     ...STAYS,
-    arrive: (_ledger, photo, { angle, leaves }) => ({
-      angle_code: angle,
-      origin: leaves ? 'clinic' : photo.origin,
-    }),
+    arrive: (_ledger, photo, { slot, leaves }) =>
+      slot || leaves ? { ...slot, moved_from: whereabouts(photo.encounter_id, slotKey(photo)) } : {},
   },
   strikable: true,
   shared: sharedGlobalPhotoSchema,

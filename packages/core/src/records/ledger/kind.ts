@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { Definition } from '../../instruments/definitions/schema';
-import type { AngleCode } from '../../values/angles';
+import type { Slot } from '../../values/slots';
 import type { Ledger } from './ledger';
 import type { Chart, ChartTable, Rows, Table } from './rows';
 import type { WriteRule } from './rule';
@@ -20,8 +20,11 @@ export interface Lookups {
 /** Where a refile takes a photo, and all that travels with it. */
 export interface Move {
   target: Rows['encounters'];
-  angle: AngleCode;
-  /** Whether the target is another encounter. */
+  /** Set when the photo changes its angle or label. */
+  slot?: Required<Slot>;
+  /** Set when close-ups go to a site that the user chose. */
+  site_id?: string;
+  /** Whether the target is another encounter. A whole draft that goes to another patient leaves none. */
   leaves: boolean;
   now: string;
 }
@@ -36,6 +39,13 @@ export interface Refiling<Row> {
   arrive(ledger: Ledger, row: Row, move: Move): Partial<Row>;
   /** Mends the rows of this kind that stay behind when another record is refiled or deleted. */
   leftBy(ledger: Ledger, departure: Departure): void;
+  /** Another encounter of the target's patient, where this kind needs a refiled photo to go instead. */
+  divert?(
+    ledger: Ledger,
+    photo: Rows['global_photos'],
+    target: Rows['encounters'],
+    now: string,
+  ): Rows['encounters'] | undefined;
 }
 
 /** The refiling of a kind that never moves, and rests on nothing that does. */

@@ -1,6 +1,7 @@
 import { sortedBy } from '../../values/lists';
 import type { Rows, TableWith } from './rows';
 import type { Ledger } from './ledger';
+import { draft, noBody, routesOf, type WriteRule } from './rule';
 
 export type Rivalrous = TableWith<{ encounter_id: string; seq: number; superseded: boolean }>;
 
@@ -35,4 +36,21 @@ export function insertCurrent<T extends Rivalrous>(
 ): void {
   ledger.insert(table, { ...row, ...latest(ledger, table, row.encounter_id) } as Rows[T]);
   settle(ledger, table, row.encounter_id);
+}
+
+/** The write that gives a kept row its place back. The row that held it is kept in turn. */
+export function makingCurrent(table: Rivalrous): WriteRule<typeof noBody> {
+  return {
+    ...routesOf(table).act('make-current'),
+    permission: 'document',
+    body: noBody,
+    describe: () => ({ title: 'Earlier shot made current' }),
+    apply({ ledger, id }) {
+      const row = ledger.get(table, id);
+      draft(ledger, row.encounter_id);
+      if (!row.superseded) return;
+      ledger.update(table, row, latest(ledger, table, row.encounter_id));
+      settle(ledger, table, row.encounter_id);
+    },
+  };
 }

@@ -1,1 +1,2 @@
 export * from './schema';
+export { usualCompany, whereabouts } from './shots';

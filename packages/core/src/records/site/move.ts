@@ -1,34 +1,76 @@
+import type { AngleCode } from '../../values/angles';
 import { derivedId } from '../../values/hash';
+import { sortedBy } from '../../values/lists';
 import type { Move } from '../ledger/kind';
 import type { Ledger } from '../ledger/ledger';
-import { suggestSiteLabel, type Point } from './sites';
-import { refuseIfAngleFull } from './writes';
+import { freeLabel, labelOnAngle, labelStem } from './labels';
+import type { Site } from './schema';
+import { refuseIfAngleFull, sitesOf } from './writes';
 
-/** A site belongs to one patient and angle, so a pin that leaves either gets a new one. */
-export function siteAfterMove(
-  ledger: Ledger,
-  closeUp: Point & { site_id: string },
-  { target, angle, now }: Move,
+// A site belongs to one patient and one angle, so a close-up that leaves either gets a stand-in. The stand-in
+// remembers the sites that it stands for, and a move back returns to them.
+
+const homeOf = (patientId: string, angle: AngleCode): string => derivedId(patientId, angle);
+
+/** The id of the site that a close-up of this one has in the target. The device and the server derive the same. */
+export function siteIdAfterMove(
+  site: Site,
+  target: Pick<Move['target'], 'id' | 'patient_id'>,
+  angle: AngleCode,
 ): string {
-  const site = ledger.get('sites', closeUp.site_id);
-  if (site.patient_id === target.patient_id && site.angle_code === angle) return site.id;
+  const home = homeOf(target.patient_id, angle);
+  if (home === homeOf(site.patient_id, site.angle_code)) return site.id;
+  return site.former_sites.find((former) => former.home === home)?.id ?? derivedId(site.id, target.id, angle);
+}
 
-  // Derived, so that the device and the server give it the same id.
-  const id = derivedId(site.id, target.id, angle);
-  if (!ledger.find('sites', id)) {
-    refuseIfAngleFull(ledger, target.patient_id, angle);
-    const neighbours = ledger.where('sites', (row) => row.patient_id === target.patient_id);
-    const label = suggestSiteLabel(neighbours, angle, closeUp);
-    const place = { patient_id: target.patient_id, angle_code: angle };
-    ledger.insert('sites', {
-      ...site,
-      ...place,
-      id,
-      label,
-      created_at: now,
-      archived: false,
-      merged_into: null,
-    });
-  }
+/** The same, with the site made if need be. Call it inside `movingSites`. */
+export function siteAfterMove(ledger: Ledger, closeUp: { site_id: string; y: number }, move: Move): string {
+  const site = ledger.get('sites', closeUp.site_id);
+  const angle_code = move.slot?.angle_code ?? site.angle_code;
+  const id = siteIdAfterMove(site, move.target, angle_code);
+  if (ledger.find('sites', id)) return id;
+
+  const former = site.former_sites.find((one) => one.id === id);
+  const carried = labelOnAngle(ledger.get('sites', site.merged_into ?? site.id), angle_code, closeUp);
+  const relabelled =
+    former && labelStem({ ...former, angle_code }) !== labelStem({ label: carried.label, angle_code });
+  const left = {
+    home: homeOf(site.patient_id, site.angle_code),
+    id: site.id,
+    label: site.label,
+    merged_into: site.merged_into,
+  };
+  ledger.insert('sites', {
+    ...site,
+    id,
+    patient_id: move.target.patient_id,
+    angle_code,
+    label: former && !(relabelled && carried.typed) ? former.label : carried.label,
+    archived: false,
+    merged_into: former?.merged_into ?? null,
+    former_sites: [...site.former_sites.filter((one) => one !== former), left],
+  });
   return id;
+}
+
+/**
+ * Runs moves of close-ups, and then fits the sites that they made among the patient's own. Doing so afterwards lets
+ * the sites of a swap take the labels, and the room, that the other side gives up.
+ */
+export function movingSites(ledger: Ledger, moves: () => void): void {
+  const settled = new Set(ledger.where('sites', () => true).map(({ id }) => id));
+  moves();
+  for (const site of sortedBy(
+    ledger.where('sites', ({ id }) => !settled.has(id)),
+    ({ created_at, id }) => created_at + id,
+  )) {
+    const others = sitesOf(ledger, site.patient_id).filter(({ id }) => settled.has(id));
+    const joined = site.merged_into ? ledger.find('sites', site.merged_into) : undefined;
+    if (joined) ledger.update('sites', site, { merged_into: joined.merged_into ?? joined.id });
+    else {
+      refuseIfAngleFull(others, site.angle_code);
+      ledger.update('sites', site, { merged_into: null, label: freeLabel(others, site) });
+    }
+    settled.add(site.id);
+  }
 }

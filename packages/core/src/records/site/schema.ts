@@ -9,6 +9,8 @@ export const siteSchema = z.object({
   archived: z.boolean(),
   /** A merged site keeps its row, so that no signed close-up changes. */
   merged_into: id.nullable(),
+  /** The sites that a refile made this one from, each with a hash of its patient and angle. Emptied at signing. */
+  former_sites: z.array(z.object({ home: z.string(), id, label: z.string(), merged_into: id.nullable() })),
 });
 export type Site = z.infer<typeof siteSchema>;
 

@@ -33,22 +33,3 @@ export function nearby<Placed extends Point>(placed: readonly Placed[], point: P
   const within = placed.filter((other) => distance(other) <= LIMITS.sameSiteDistance + 1e-9);
   return sortedBy(within, distance);
 }
-
-/** Names for the upper and lower half of each view. They hold however the head is turned in the frame. */
-const REGIONS: Record<AngleCode, [string, string]> = {
-  frontal: ['Frontal', 'Hairline'],
-  vertex: ['Vertex', 'Vertex'],
-  left: ['Left parietal', 'Left temporal'],
-  right: ['Right parietal', 'Right temporal'],
-  posterior: ['Crown', 'Occipital'],
-  midline_part: ['Midline', 'Midline'],
-};
-
-/** A label such as "Left parietal 2" that none of the patient's sites has. */
-export function suggestSiteLabel(sites: readonly Site[], angle: AngleCode, point: Point): string {
-  const region = REGIONS[angle][point.y < 0.45 ? 0 : 1];
-  const taken = new Set(sites.map((site) => site.label));
-  let number = 1;
-  while (taken.has(`${region} ${number}`)) number += 1;
-  return `${region} ${number}`;
-}

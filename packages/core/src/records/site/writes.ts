@@ -5,15 +5,37 @@ import { invalid, Refusal } from '../../values/refusal';
 import { whyAngleIsFull } from './sites';
 import type { Ledger } from '../ledger/ledger';
 import { demand } from '../../accounts/permissions';
-import { newInChart, routesOf, rule } from '../ledger/rule';
+import { newInChart, routesOf, rule, type Step } from '../ledger/rule';
+import { freeLabel, labelStem, whyLabelIsTaken } from './labels';
+import type { Site } from './schema';
 
 const routes = routesOf('sites');
 export const siteLabelInput = line('Site label', 60);
 
-export function refuseIfAngleFull(ledger: Ledger, patientId: string, angle: AngleCode): void {
-  const sites = ledger.where('sites', (site) => site.patient_id === patientId);
+export function sitesOf(ledger: Ledger, patientId: string): Site[] {
+  return ledger.where('sites', (site) => site.patient_id === patientId);
+}
+
+export function refuseIfAngleFull(sites: readonly Site[], angle: AngleCode): void {
   const full = whyAngleIsFull(sites, angle);
   if (full) throw new Refusal('site_limit', full);
+}
+
+/** A label that another device has given out meanwhile is numbered, since refusing it would hold up a close-up. */
+export function addSite(
+  step: Step<unknown>,
+  fields: Pick<Site, 'patient_id' | 'label' | 'angle_code'>,
+): void {
+  const sites = sitesOf(step.ledger, fields.patient_id);
+  const site = {
+    ...fields,
+    ...newInChart(step, fields.patient_id),
+    archived: false,
+    merged_into: null,
+    former_sites: [],
+  };
+  refuseIfAngleFull(sites, site.angle_code);
+  step.ledger.insert('sites', { ...site, label: freeLabel(sites, site) });
 }
 
 /** A site with no close-up has no place on the scalp, so it goes with its last one. */
@@ -33,12 +55,15 @@ export const siteWrites = {
     permission: 'document',
     body: z.object({ patient_id: idSchema, label: siteLabelInput, angle_code: angleCodeSchema }),
     refs: (body) => [{ table: 'patients', id: body.patient_id }],
-    apply(step) {
-      const { ledger, body } = step;
-      const site = { ...body, ...newInChart(step, body.patient_id), archived: false, merged_into: null };
-      refuseIfAngleFull(ledger, body.patient_id, body.angle_code);
-      ledger.insert('sites', site);
+    repeats({ ledger, id, body }) {
+      const site = ledger.get('sites', id);
+      return (
+        site.patient_id === body.patient_id &&
+        site.angle_code === body.angle_code &&
+        labelStem(site) === labelStem(body)
+      );
     },
+    apply: (step) => addSite(step, step.body),
   }),
 
   'site.update': rule({
@@ -50,8 +75,11 @@ export const siteWrites = {
     apply({ ledger, id, body, actor }) {
       const site = ledger.get('sites', id);
       if (body.archived !== undefined) demand(actor, 'curate');
-      if (site.archived && body.archived === false)
-        refuseIfAngleFull(ledger, site.patient_id, site.angle_code);
+      const sites = sitesOf(ledger, site.patient_id);
+      if (site.archived && body.archived === false) refuseIfAngleFull(sites, site.angle_code);
+      const taken =
+        body.label && body.label !== site.label && whyLabelIsTaken(sites, { ...site, label: body.label });
+      if (taken) throw invalid({ field: 'label', message: taken });
       ledger.update('sites', site, body);
     },
   }),

@@ -1,2 +1,3 @@
 export * from './map';
 export * from './pins';
+export * from './sites';

@@ -105,7 +105,7 @@ test('Compare starts with the first and last visits that have the image, and kee
   const { c, first, second, sites } = followUp();
   const middle = c.encounter('2026-06-01');
   c.photo(middle);
-  c.photo(c.encounter('2027-06-01'), 'left');
+  c.photo(c.encounter('2027-01-07'), 'left');
   const visits = visitsOf(c.chart());
   const subjects = subjectsOf(visits, sites);
   const ids = (key, asked?) => defaultVisits(visits, key, asked).map(({ id }) => id);

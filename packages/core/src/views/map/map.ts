@@ -1,3 +1,4 @@
+import { slotKey } from '../../values/slots';
 import { ANGLE_CODES, type AngleCode } from '../../values/angles';
 import { sortedBy } from '../../values/lists';
 import type { Chart } from '../../records/ledger/rows';
@@ -8,11 +9,9 @@ import { countSites, earlierClinicVisits, firstCloseUpOf, pinsOf, type Pin } fro
 import { isActiveSite, nearby, siteFinder, type Point } from '../../records/site/sites';
 import { idsInError, visitsOf } from '../visits/visits';
 
-/** An encounter's photos of one angle: the current one, then those that it replaced, latest first. */
-export function shotsOf(chart: Chart, encounterId: string, angle: AngleCode): GlobalPhoto[] {
-  const shots = chart.global_photos.filter(
-    (row) => row.encounter_id === encounterId && row.angle_code === angle,
-  );
+/** An encounter's photos of one slot, named by its key: the current one, then those that it replaced, latest first. */
+export function shotsOf(chart: Chart, encounterId: string, key: string): GlobalPhoto[] {
+  const shots = chart.global_photos.filter((row) => row.encounter_id === encounterId && slotKey(row) === key);
   return sortedBy(shots, ({ seq }) => -seq);
 }
 

@@ -1,3 +1,4 @@
+import { slotKey } from '../../values/slots';
 import type { AngleCode } from '../../values/angles';
 import type { Chart } from '../../records/ledger/rows';
 import type { Site } from '../../records/site/schema';
@@ -6,6 +7,7 @@ import {
   closeUpIn,
   inDateOrder,
   visitsOf,
+  type ExtraPhoto,
   type Visit,
   type VisitCloseUp,
   type VisitPhoto,
@@ -25,10 +27,13 @@ export interface Dated<Image> {
   photo: Image;
 }
 
-/** The first photo of an angle among the visits given. With `earlierClinicVisits`, that is the outline. */
-export function firstPhotoOf(visits: readonly Visit[], angle: AngleCode): Dated<VisitPhoto> | undefined {
-  return visits.flatMap(({ date, photos }) =>
-    photos.filter((photo) => photo.angle_code === angle).map((photo) => ({ date, photo })),
+/** The first photo of a slot among the visits given. With `earlierClinicVisits`, that is the outline. */
+export function firstPhotoOf(
+  visits: readonly Visit[],
+  key: string,
+): Dated<VisitPhoto | ExtraPhoto> | undefined {
+  return visits.flatMap(({ date, photos, extra_photos }) =>
+    [...photos, ...extra_photos].filter((photo) => slotKey(photo) === key).map((photo) => ({ date, photo })),
   )[0];
 }
 

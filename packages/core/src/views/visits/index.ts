@@ -1,1 +1,2 @@
 export * from './visits';
+export * from './scores';

@@ -1,19 +1,22 @@
 import { z } from 'zod';
-import { angleCodeSchema, ANGLES } from '../../values/angles';
+import { angleCodeSchema } from '../../values/angles';
+import { calendarDateOf } from '../../values/dates';
+import { slotOrder } from '../../values/slots';
 import { groupedBy, sortedBy } from '../../values/lists';
 import { sharedEncounterSchema, type Encounter } from '../../records/encounter/schema';
 import { photoSchema, type Photo } from '../../records/photo/schema';
-import { sharedScoreSchema, type ScoreEntry } from '../../records/score/schema';
 import { sharedPart } from '../../records/ledger/kind';
 import type { Chart } from '../../records/ledger/rows';
 import { sharedCloseUpSchema, type CloseUp } from '../../records/close-up/schema';
 import { sharedGlobalPhotoSchema, type GlobalPhoto } from '../../records/global-photo/schema';
 import { siteFinder } from '../../records/site/sites';
+import { visitScoreSchema, visitScoresOf, type ScoredImage } from './scores';
 
 // A visit is an encounter as it counts: in trends, outlines, Compare, reports and the companion.
 // Its fields are an allow-list, safe to show a patient once it is released. Notes and addenda are never among them.
 
-export const visitPhotoSchema = sharedGlobalPhotoSchema;
+export const visitPhotoSchema = photoSchema.extend({ angle_code: angleCodeSchema });
+const extraPhotoSchema = photoSchema.extend({ angle_code: z.null(), label: z.string() });
 
 /** Its `global_photo_id` is null unless it is pinned to one of the visit's photos. */
 export const visitCloseUpSchema = sharedCloseUpSchema.extend({
@@ -21,18 +24,9 @@ export const visitCloseUpSchema = sharedCloseUpSchema.extend({
   site_label: z.string(),
 });
 
-export const visitScoreSchema = sharedScoreSchema.extend({
-  /** `site_label` is null for a global photo. No `item_ids` means that it supports the whole score. */
-  evidence: z.array(
-    visitPhotoSchema.extend({ site_label: z.string().nullable(), item_ids: z.array(z.string()) }),
-  ),
-  /** A photo that it rested on was entered in error, or its file was refused. */
-  evidence_in_error: z.boolean(),
-  corrected: z.boolean(),
-});
-
 export const visitSchema = sharedEncounterSchema.extend({
   photos: z.array(visitPhotoSchema),
+  extra_photos: z.array(extraPhotoSchema),
   close_ups: z.array(visitCloseUpSchema),
   scores: z.array(visitScoreSchema),
 });
@@ -40,14 +34,39 @@ export const visitSchema = sharedEncounterSchema.extend({
 export type Visit = z.infer<typeof visitSchema>;
 export type VisitPhoto = z.infer<typeof visitPhotoSchema>;
 export type VisitCloseUp = z.infer<typeof visitCloseUpSchema>;
-export type VisitScore = z.infer<typeof visitScoreSchema>;
+export type ExtraPhoto = z.infer<typeof extraPhotoSchema>;
 
 export function photoOf(photo: Photo): Photo {
   return sharedPart(photoSchema, photo);
 }
 
-export function visitPhotoOf(photo: GlobalPhoto): VisitPhoto {
-  return sharedPart(sharedGlobalPhotoSchema, photo);
+/** The photo as one of a visit's six angles: a list of one, or of none for an extra photo. */
+export function anglePhotoOf(photo: GlobalPhoto): VisitPhoto[] {
+  return photo.angle_code ? [{ ...photoOf(photo), angle_code: photo.angle_code }] : [];
+}
+
+/** The reverse: a list of one for an extra photo. */
+export function extraPhotoOf(photo: GlobalPhoto): ExtraPhoto[] {
+  return photo.label ? [{ ...photoOf(photo), angle_code: null, label: photo.label }] : [];
+}
+
+/** A visit as its patient gets it: an earlier shot is a score's evidence only if the clinician has confirmed it. */
+export function sharedVisit(visit: Visit, confirmed: readonly string[] = visit.shared_shot_ids): Visit {
+  const scores = visit.scores.map((score) => ({
+    ...score,
+    evidence: score.evidence.filter(({ id, earlier_shot }) => !earlier_shot || confirmed.includes(id)),
+  }));
+  return { ...visit, scores };
+}
+
+/** When a visit was signed and, if the server got the signature on another day, when that was. */
+export function signingTimes(
+  { signed_at, signed_device_at }: Pick<Encounter, 'signed_at' | 'signed_device_at'>,
+  dayOf: (instant: string) => string = (instant) => calendarDateOf(new Date(instant)),
+): { signed: string; received?: string } | undefined {
+  if (!signed_at) return undefined;
+  const apart = signed_device_at && dayOf(signed_device_at) !== dayOf(signed_at);
+  return apart ? { signed: signed_device_at, received: signed_at } : { signed: signed_at };
 }
 
 /** A visit's close-up of a site. Where a merge has left it two, the later. */
@@ -74,10 +93,7 @@ export function visitsOf(chart: Chart): Visit[] {
   const siteOf = siteFinder(chart.sites);
   const sound = (photo: Photo): boolean => !inError.has(photo.id) && photo.upload_state !== 'failed';
   const byEncounter = (row: { encounter_id: string }): string => row.encounter_id;
-  const photosIn = groupedBy(
-    sortedBy(chart.global_photos.filter(sound), (row) => ANGLES[row.angle_code].sort),
-    byEncounter,
-  );
+  const photosIn = groupedBy(sortedBy(chart.global_photos.filter(sound), slotOrder), byEncounter);
   const closeUpsIn = groupedBy(
     sortedBy(chart.close_ups.filter(sound), (row) => row.seq),
     byEncounter,
@@ -102,42 +118,46 @@ export function visitsOf(chart: Chart): Visit[] {
     return [{ ...sharedPart(sharedCloseUpSchema, closeUp), ...place, global_photo_id }];
   }
 
-  function scoreOf(entry: ScoreEntry): VisitScore {
-    const cited = (photo: Photo): boolean => entry.evidence_ids.includes(photo.id);
-    const evidence = [
-      ...photosIn(entry.encounter_id)
-        .filter(cited)
-        .map((photo) => ({ ...photo, site_label: null })),
-      ...closeUpsIn(entry.encounter_id)
-        .filter(cited)
-        .flatMap((closeUp) => closeUpOf(closeUp, [])),
-    ].map((photo) => ({
-      ...photoOf(photo),
-      angle_code: photo.angle_code,
-      site_label: photo.site_label,
-      item_ids: Object.keys(entry.evidence_by_item).filter((item) =>
-        entry.evidence_by_item[item]?.includes(photo.id),
-      ),
-    }));
-    const flags = {
-      evidence_in_error: evidence.length < entry.evidence_ids.length,
-      corrected: entry.addendum_id !== null,
-    };
-    return { ...sharedPart(sharedScoreSchema, entry), evidence, ...flags };
+  function citedIn(encounterId: string, ids: Set<string>): ScoredImage[] {
+    const cited = ({ id }: Photo): boolean => ids.has(id);
+    const photos = photosIn(encounterId)
+      .filter(cited)
+      .map((row) => ({
+        ...sharedPart(sharedGlobalPhotoSchema, row),
+        site_id: null,
+        site_label: null,
+        earlier_shot: row.superseded,
+      }));
+    const closeUps = closeUpsIn(encounterId)
+      .filter(cited)
+      .flatMap((row) =>
+        closeUpOf(row, []).map(({ angle_code, site_id, site_label }) => ({
+          ...photoOf(row),
+          angle_code,
+          label: null,
+          site_id,
+          site_label,
+          earlier_shot: row.superseded,
+        })),
+      );
+    return [...photos, ...closeUps];
   }
 
   return inDateOrder(chart.encounters).flatMap((encounter) => {
-    const { id, state } = encounter;
-    const photos = photosIn(id)
-      .filter((row) => !row.superseded)
-      .map(visitPhotoOf);
+    const { id, state, notes, overwritten_notes } = encounter;
+    const current = photosIn(id).filter((row) => !row.superseded);
+    const photos = current.flatMap(anglePhotoOf);
     const close_ups = closeUpsIn(id).flatMap((row) => (row.superseded ? [] : closeUpOf(row, photos)));
-    const scores = scoresIn(id).map(scoreOf);
-    const empty =
-      state === 'draft' &&
-      encounter.notes.trim() === '' &&
-      photos.length + close_ups.length + scores.length === 0;
-    if (empty || inError.has(id)) return [];
-    return [{ ...sharedPart(sharedEncounterSchema, encounter), photos, close_ups, scores }];
+    const entries = scoresIn(id);
+    const held = [notes.trim(), overwritten_notes, photosIn(id), closeUpsIn(id), entries];
+    if ((state === 'draft' && held.every(({ length }) => length === 0)) || inError.has(id)) return [];
+    const images = citedIn(id, new Set(entries.flatMap((entry) => entry.evidence_ids)));
+    return {
+      ...sharedPart(sharedEncounterSchema, encounter),
+      photos,
+      extra_photos: current.flatMap(extraPhotoOf),
+      close_ups,
+      scores: visitScoresOf(encounter, entries, images),
+    };
   });
 }

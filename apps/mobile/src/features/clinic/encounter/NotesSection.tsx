@@ -22,6 +22,7 @@ export function NotesSection({ encounter, notes }: { encounter: Encounter; notes
           onBlur={() => void notes.flush()}
         />
         {encounter.overwritten_notes
+          .map(({ text }) => text)
           .filter((text) => !notes.text.includes(text))
           .map((text) => (
             <Notice key={text} tone="waiting" title="Replaced from another device" message={text}>

@@ -1,4 +1,4 @@
-import { ANGLES, labelOf, type Chart } from '@dermomap/core';
+import { slotName, labelOf, type Chart } from '@dermomap/core';
 
 export interface Content {
   value: string;
@@ -21,7 +21,7 @@ export function contentsOf(chart: Chart, encounterId: string): Content[] {
       })),
     ...chart.global_photos
       .filter(inside)
-      .map((row) => ({ value: row.id, label: `${ANGLES[row.angle_code].label} photo${replaced(row)}` })),
+      .map((row) => ({ value: row.id, label: `${slotName(row)} photo${replaced(row)}` })),
     ...chart.close_ups
       .filter(inside)
       .map((row) => ({ value: row.id, label: `Close-up of ${labelOf(chart, row)}${replaced(row)}` })),

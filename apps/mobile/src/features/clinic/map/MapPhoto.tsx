@@ -1,4 +1,4 @@
-import { ANGLES, formatDate, type GlobalPhoto } from '@dermomap/core';
+import { slotName, formatDate, type GlobalPhoto } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useWide } from '@/components/ui';
@@ -29,7 +29,7 @@ export function MapPhoto({ photo, date, pinning, zoom, pinnable }: MapPhotoProps
     <PinnedPhoto
       testID="map"
       photo={photo}
-      label={`${ANGLES[photo.angle_code].label}, ${formatDate(date)}`}
+      label={`${slotName(photo)}, ${formatDate(date)}`}
       zoom={zoom}
       fill={wide}
       style={!wide && { maxHeight: Math.max(height * 0.6, 240) }}

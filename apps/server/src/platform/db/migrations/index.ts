@@ -2,6 +2,7 @@ import * as initial from './001-initial';
 import * as auditByPatient from './002-audit-by-patient';
 import * as upkeep from './003-upkeep';
 import * as imaging from './030-imaging';
+import * as mending from './010-mending';
 
 /** In the order that they run. A released one never changes. */
 export const MIGRATIONS = {
@@ -9,4 +10,5 @@ export const MIGRATIONS = {
   '002-audit-by-patient': auditByPatient,
   '003-upkeep': upkeep,
   '030-imaging': imaging,
+  '010-mending': mending,
 };

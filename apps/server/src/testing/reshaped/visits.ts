@@ -1,0 +1,1 @@
+export const RESHAPED = { encounters: ['overwritten_notes'] };

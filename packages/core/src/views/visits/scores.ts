@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { sharedPart } from '../../records/ledger/kind';
+import { photoSchema } from '../../records/photo/schema';
+import { sharedScoreSchema, type ScoreEntry } from '../../records/score/schema';
+import { angleCodeSchema } from '../../values/angles';
+
+/** A sound image of an encounter that a score can rest on. */
+const imageSchema = photoSchema.extend({
+  /** Null for an extra photo, which has a `label`. */
+  angle_code: angleCodeSchema.nullable(),
+  label: z.string().nullable(),
+  /** Null for a global photo. */
+  site_id: z.string().nullable(),
+  site_label: z.string().nullable(),
+  /** A retake has replaced it. It reaches a patient only if the clinician confirms it. */
+  earlier_shot: z.boolean(),
+});
+export type ScoredImage = z.infer<typeof imageSchema>;
+
+export const visitScoreSchema = sharedScoreSchema.extend({
+  /** No `item_ids` means that it supports the whole score. */
+  evidence: z.array(imageSchema.extend({ item_ids: z.array(z.string()) })),
+  /** A photo that it rested on was entered in error, or its file was refused. */
+  evidence_in_error: z.boolean(),
+  corrected: z.boolean(),
+});
+export type VisitScore = z.infer<typeof visitScoreSchema>;
+
+/** An encounter's scores as they count, from its current entries and the images that any of them cites. */
+export function visitScoresOf(
+  _encounter: { date: string },
+  entries: readonly ScoreEntry[],
+  images: readonly ScoredImage[],
+): VisitScore[] {
+  return entries.map((entry) => {
+    const evidence = images
+      .filter(({ id }) => entry.evidence_ids.includes(id))
+      .map((image) => ({
+        ...image,
+        item_ids: Object.keys(entry.evidence_by_item).filter((item) =>
+          entry.evidence_by_item[item]?.includes(image.id),
+        ),
+      }));
+    return {
+      ...sharedPart(sharedScoreSchema, entry),
+      evidence,
+      evidence_in_error: evidence.length < entry.evidence_ids.length,
+      corrected: entry.addendum_id !== null,
+    };
+  });
+}
