@@ -13,3 +13,4 @@ export * from './search';
 export * from './text';
 export * from './typedNumber';
 export * from './wording';
+export * from './slots';

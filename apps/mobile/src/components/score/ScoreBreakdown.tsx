@@ -29,7 +29,11 @@ export function ScoreBreakdown({ definition, score, everyday = false }: ScoreBre
   const labelOf = (item: Item): string =>
     everyday && item.kind === 'number' && item.angle ? ANGLES[item.angle].everyday : item.label;
   const nameOf = (photo: Evidence): string =>
-    everyday && !photo.site_label ? ANGLES[photo.angle_code].everyday : evidenceName(photo);
+    everyday && !photo.site_label
+      ? photo.angle_code
+        ? ANGLES[photo.angle_code].everyday
+        : evidenceName(photo)
+      : evidenceName(photo);
   const thumbnails = (photos: Evidence[]): ReactNode =>
     photos.map((photo) => (
       <Photo

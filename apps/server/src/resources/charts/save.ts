@@ -95,7 +95,12 @@ async function saveRow(store: Store, change: Change): Promise<void> {
   const table = change.table as 'sites';
   if (!after) await store.delete(table).where('id', '=', id).execute();
   else if (!before) await store.insert(table, after as never).execute();
-  else await store.update(table).set(after).where('id', '=', id).execute();
+  else
+    await store
+      .update(table)
+      .set(after as never)
+      .where('id', '=', id)
+      .execute();
 
   if (!after && before && 'sha256' in before) {
     await discardFiles(store, before);

@@ -8,7 +8,8 @@ import { invalid, Refusal } from '../../values/refusal';
 import { awaitingBytes, photoFileInput } from '../photo/file';
 import { newInEncounter, routesOf, rule, type Step } from '../ledger/rule';
 import { insertCurrent } from '../ledger/rivals';
-import { newDraft, removeDraft } from './writes';
+import { removeDraft } from '../ledger/refile';
+import { newDraft } from './writes';
 
 const submission = {
   table: 'encounters',
@@ -90,6 +91,7 @@ export const homeSetWrites = {
           ...awaitingBytes(photo, now),
           id: photo.id,
           angle_code: photo.angle_code,
+          label: null,
           origin: 'patient',
         });
       }

@@ -16,5 +16,5 @@ function dropEvidence(ledger: Ledger, photoId: string, from: 'score' | 'items'):
 /** A photo that leaves the encounter supports no score. One that only changes its angle supports no single item. */
 export function evidenceLeftBy(ledger: Ledger, { table, row, move }: Departure): void {
   if (!move || move.leaves) dropEvidence(ledger, row.id, 'score');
-  else if (table === 'global_photos') dropEvidence(ledger, row.id, 'items');
+  else if (table === 'global_photos' && move.slot) dropEvidence(ledger, row.id, 'items');
 }

@@ -6,7 +6,7 @@ import type { Chart } from '../../records/ledger/rows';
 import { practiceSchema, type Practice } from '../../accounts/practice';
 import { baselineOf, baselineSchema, type Baseline } from '../scores/baseline';
 import { receiptSchema, receiptsOf } from './receipts';
-import { visitSchema, visitsOf, type Visit } from '../visits/visits';
+import { sharedVisit, visitSchema, visitsOf, type Visit } from '../visits/visits';
 
 /** All that a patient may see. Every companion route, report and photo is decided from this. */
 export const companionRecordSchema = z.object({
@@ -22,7 +22,9 @@ export const companionRecordSchema = z.object({
 export type CompanionRecord = z.infer<typeof companionRecordSchema>;
 
 function releasedOf(visits: Visit[]): Visit[] {
-  return visits.filter((visit) => visit.released && visit.state === 'signed');
+  return visits
+    .filter((visit) => visit.released && visit.state === 'signed')
+    .map((visit) => sharedVisit(visit));
 }
 
 export function companionRecord(
@@ -60,6 +62,7 @@ export function companionRecord(
 export function photoIdsIn({ visits, receipts }: Pick<CompanionRecord, 'visits' | 'receipts'>): Set<string> {
   const released = visits.flatMap((visit) => [
     ...visit.photos,
+    ...visit.extra_photos,
     ...visit.close_ups,
     ...visit.scores.flatMap((score) => score.evidence),
   ]);

@@ -12,7 +12,7 @@ function photo(date: string, angle_code: AngleCode, upload_state: VisitPhoto['up
 
 function visit(date: string, more: Partial<Visit> = {}): Visit {
   const signed = { state: 'signed', released: true, release_message: '', signed_by_name: 'Test' } as const;
-  const content = { photos: [photo(date, 'vertex')], close_ups: [], scores: [] };
+  const content = { photos: [photo(date, 'vertex')], extra_photos: [], close_ups: [], scores: [] };
   return { id: date, date, source: 'clinic', ...signed, ...content, ...more };
 }
 

@@ -4,7 +4,7 @@ import { ANGLE_CODES, type AngleCode } from '../../values/angles';
 import { calendarDateOf } from '../../values/dates';
 import { sortedBy } from '../../values/lists';
 import type { CompanionRecord } from './companion';
-import { firstPhotoOf, type Dated } from '../map/pins';
+import { firstPhotoOf } from '../map/pins';
 import type { Receipt } from './receipts';
 import type { VisitPhoto } from '../visits/visits';
 
@@ -64,7 +64,7 @@ export function anglesAskedAgain(requests: readonly RetakeRequest[]): AngleCode[
 export function homeOutline(
   { visits }: Pick<Seen, 'visits'>,
   angle: AngleCode,
-): Dated<VisitPhoto> | undefined {
+): ReturnType<typeof firstPhotoOf> {
   return firstPhotoOf(visits.filter((visit) => visit.source === 'clinic').reverse(), angle);
 }
 

@@ -4,7 +4,7 @@ import { sortedBy } from '../../values/lists';
 import { encounterSchema, type Encounter } from '../../records/encounter/schema';
 import type { Chart } from '../../records/ledger/rows';
 import type { Photo } from '../../records/photo/schema';
-import { idsInError, inDateOrder, visitPhotoOf, visitPhotoSchema } from '../visits/visits';
+import { idsInError, inDateOrder, anglePhotoOf, visitPhotoSchema } from '../visits/visits';
 
 /** What a patient sees of a home set before it is released: what they sent, and how far it has got. */
 export const receiptSchema = encounterSchema
@@ -42,7 +42,7 @@ export function receiptsOf(chart: Chart): Receipt[] {
     .filter((encounter) => encounter.source === 'patient' && !inError.has(encounter.id))
     .map(({ id, date, created_at, patient_note, reviewed_at, retake_angles, retake_reason }) => {
       const sent = own.filter((photo) => photo.encounter_id === id);
-      const photos = sortedBy(sent, (photo) => ANGLES[photo.angle_code].sort).map(visitPhotoOf);
+      const photos = sortedBy(sent.flatMap(anglePhotoOf), (photo) => ANGLES[photo.angle_code].sort);
       const status = homeSetStatus({ reviewed_at }, photos);
       return {
         id,

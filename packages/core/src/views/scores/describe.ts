@@ -1,6 +1,6 @@
-import { ANGLES } from '../../values/angles';
+import { slotName } from '../../values/slots';
 import { formatDate } from '../../values/dates';
-import type { VisitScore } from '../visits/visits';
+import type { VisitScore } from '../visits/scores';
 import { countOf, DOCUMENTATION_NOTE } from '../../values/wording';
 import { breakdownOf, entrySummary, workingOf } from '../../instruments/breakdown';
 import { baselineName, changeFromBaseline, measuredChange } from './change';
@@ -21,8 +21,10 @@ export const VERIFICATION_NAMES: Record<Definition['verification'], string> = {
 };
 
 /** A close-up's site, or a global photo's angle. */
-export function evidenceName(photo: Pick<Evidence, 'angle_code' | 'site_label'>): string {
-  return photo.site_label ?? ANGLES[photo.angle_code].label;
+export function evidenceName(
+  photo: Pick<Evidence, 'angle_code' | 'site_label'> & { label?: string | null },
+): string {
+  return photo.site_label ?? slotName(photo);
 }
 
 /** The photos that support one item or, given null, the score as a whole. */

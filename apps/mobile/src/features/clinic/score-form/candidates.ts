@@ -6,13 +6,25 @@ export function candidatesOf(chart: Chart, visit: Visit | undefined): Candidate[
   if (!visit) return [];
   const current = [...visit.photos.map((photo) => ({ ...photo, site_label: null })), ...visit.close_ups];
   const all = new Map(
-    [...current, ...visit.scores.flatMap((score) => score.evidence)].map((photo) => [photo.id, photo]),
+    [
+      ...current,
+      ...visit.scores
+        .flatMap((score) => score.evidence)
+        .flatMap(({ angle_code, ...photo }) => (angle_code ? { ...photo, angle_code } : [])),
+    ].map((photo) => [photo.id, photo]),
   );
   return [...all.values()].flatMap((photo) => {
     const row = [...chart.global_photos, ...chart.close_ups].find(({ id }) => id === photo.id);
     if (!row) return [];
     const site_id = visit.close_ups.find(({ id }) => id === photo.id)?.site_id ?? null;
-    return { ...photo, site_id, created_at: row.created_at, superseded: row.superseded };
+    return {
+      label: null,
+      earlier_shot: row.superseded,
+      ...photo,
+      site_id,
+      created_at: row.created_at,
+      superseded: row.superseded,
+    };
   });
 }
 

@@ -1,14 +1,14 @@
 import * as initial from './001-initial';
 import * as auditByPatient from './002-audit-by-patient';
 import * as upkeep from './003-upkeep';
-import * as imaging from './030-imaging';
 import * as mending from './010-mending';
+import * as imaging from './030-imaging';
 
 /** In the order that they run. A released one never changes. */
 export const MIGRATIONS = {
   '001-initial': initial,
   '002-audit-by-patient': auditByPatient,
   '003-upkeep': upkeep,
-  '030-imaging': imaging,
   '010-mending': mending,
+  '030-imaging': imaging,
 };

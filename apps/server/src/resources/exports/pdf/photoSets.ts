@@ -1,10 +1,10 @@
-import { ANGLES, sortedBy, type CompanionRecord, type VisitPhoto } from '@dermomap/core';
+import { ANGLES, sortedBy, type CompanionRecord, slotName, type Photo, type Slot } from '@dermomap/core';
 
 export interface PhotoSet {
   id: string;
   date: string;
   title: 'Visit' | 'Home photos';
-  photos: { photo: VisitPhoto; name: string }[];
+  photos: { photo: Photo; name: string }[];
 }
 
 /** A patient's shared visits and own home sets, oldest first, with each photo once and in everyday words. */
@@ -14,13 +14,17 @@ export function photoSetsOf({ visits, receipts }: CompanionRecord): PhotoSet[] {
     id: string,
     date: string,
     title: PhotoSet['title'],
-    photos: (VisitPhoto & { site_label?: string | null })[],
+    photos: (Photo & Slot & { site_label?: string | null })[],
   ): void {
     const set = sets.get(id) ?? { id, date, title, photos: [] };
     sets.set(id, set);
     for (const photo of photos) {
       if (photo.upload_state === 'failed' || set.photos.some((held) => held.photo.id === photo.id)) continue;
-      const name = photo.site_label ? `Close-up, ${photo.site_label}` : ANGLES[photo.angle_code].everyday;
+      const name = photo.site_label
+        ? `Close-up, ${photo.site_label}`
+        : photo.angle_code
+          ? ANGLES[photo.angle_code].everyday
+          : slotName(photo);
       set.photos.push({ photo, name });
     }
   }
