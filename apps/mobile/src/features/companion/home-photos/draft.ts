@@ -39,7 +39,7 @@ export function withSidesSwapped(draft: Draft): Draft {
 /** The day of the latest photo. An import keeps its camera's time, which may be set wrong, so it is never after today. */
 export function dayTaken(photos: readonly CheckedPhoto[], today: string): string {
   const latest = photos
-    .map(({ captured_at }) => calendarDateOf(new Date(captured_at)))
+    .map(({ captured_at }) => (captured_at ? calendarDateOf(new Date(captured_at)) : today))
     .sort()
     .at(-1);
   return latest && latest < today ? latest : today;
