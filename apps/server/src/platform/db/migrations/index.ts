@@ -3,6 +3,7 @@ import * as auditByPatient from './002-audit-by-patient';
 import * as upkeep from './003-upkeep';
 import * as mending from './010-mending';
 import * as imaging from './030-imaging';
+import * as calibrations from './031-calibrations';
 
 /** In the order that they run. A released one never changes. */
 export const MIGRATIONS = {
@@ -11,4 +12,5 @@ export const MIGRATIONS = {
   '003-upkeep': upkeep,
   '010-mending': mending,
   '030-imaging': imaging,
+  '031-calibrations': calibrations,
 };
