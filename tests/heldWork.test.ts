@@ -74,7 +74,7 @@ test('an addendum takes the held text and numbers, and leaves the photos in the 
   const { phone } = await workOnASignedEncounter();
   const notice = phone.notices[0]!;
   expect(addendumOf(notice, phone.engine.store.held.instruments!)).toMatch(
-    /^Written offline\n\n.*88 hairs per cm²\n\nSALT score\. Total 29\.6/,
+    /^Written offline\n\n.*88 hairs\/cm²\n\nSALT score\. Total 29\.6/,
   );
   expect(photoWorkIn(notice.items).map(({ write }) => write.kind)).toEqual([
     'close_up.create',

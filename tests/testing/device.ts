@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { signingDigest, type AngleCode, type Write, type WriteBody, type WriteKind } from '@dermomap/core';
+import {
+  HEADERS,
+  PROTOCOL,
+  signingDigest,
+  type AngleCode,
+  type Write,
+  type WriteBody,
+  type WriteKind,
+} from '@dermomap/core';
 import { Device, type Platform } from '@/services/device/device';
 import type { LocalPhoto } from '@/services/sync/photos/photoStore';
 import { noticesOf } from '@/services/sync/outbox/notices';
@@ -25,7 +33,7 @@ export const offline: Network = () => Promise.reject(new TypeError('Network requ
 export function problem(status: number, code: string) {
   return Response.json(
     { type: 'about:blank', title: code, status, code, detail: `Test ${code}.` },
-    { status },
+    { status, headers: { [HEADERS.protocol]: String(PROTOCOL) } },
   );
 }
 
@@ -105,6 +113,7 @@ export class TestDevice {
       newId: randomUUID,
       server: 'http://clinic.test',
       photoCacheBytes: 1_000_000,
+      sentPhotoBytes: 1_000_000,
       mostCharts: 100,
       fetch: (url, init) => this.fetch(url.replace('http://clinic.test', ''), init),
       clock: () => Date.now() + this.clockError,

@@ -21,6 +21,7 @@ import { INVITATIONS } from './resources/invitations';
 import { JOINING } from './resources/joining';
 import { MEDIA } from './resources/media';
 import { PATIENTS } from './resources/patients';
+import { speakProtocol } from './resources/protocol';
 import { PRACTICES } from './resources/practices';
 
 const ROUTES: Routes[] = [
@@ -79,6 +80,7 @@ export async function buildApp(services: Services, logStream?: LogStream): Promi
   app.setErrorHandler(handleError);
   acceptJson(app);
   await secureHeaders(app, services.config);
+  await speakProtocol(app, services);
   guardRoutes(app, services);
   app.setNotFoundHandler((request, reply) => sendProblem(plainProblem(404), request, reply));
   await describeApi(app);

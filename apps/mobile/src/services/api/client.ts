@@ -11,14 +11,19 @@ export interface Api {
   patch<Reply = unknown>(path: string, body: object): Promise<Reply>;
   delete<Reply = unknown>(path: string): Promise<Reply>;
   /** Sends a write past the outbox: for one on a record that the device does not hold. */
-  send<Reply = unknown>(write: Write, idempotencyKey?: string): Promise<Reply>;
+  send<Reply = unknown>(write: Write, idempotencyKey?: string, headers?: Call['headers']): Promise<Reply>;
   /** Fetches a file: by GET, or by POST when there is a body. */
   download(path: string, body?: object): Promise<Download>;
   /** As `download`, for a file that may not fit in memory. */
   stream(path: string, body?: object): Promise<Response>;
   /** A POST that changes nothing and may take long. Bytes need their content type. */
   ask<Reply>(path: string, body: object | Uint8Array, type?: string): Promise<Reply>;
-  upload(path: string, photoId: string, bytes: Uint8Array): Promise<{ media_key: string }>;
+  upload(
+    path: string,
+    photoId: string,
+    bytes: Uint8Array,
+    headers?: Call['headers'],
+  ): Promise<{ media_key: string }>;
 }
 
 const FILE_TIMEOUT_MS = 120_000;
@@ -32,7 +37,11 @@ export function withQuery(path: string, name: string, value: string | null | und
 const keyed = (key: string | undefined): Call['headers'] => (key ? { 'idempotency-key': key } : {});
 
 /** Built by hand because a phone's FormData takes no bytes from memory, and a plain file must not be made. */
-function multipart(photoId: string, file: Uint8Array): Pick<Call, 'body' | 'headers'> {
+function multipart(
+  photoId: string,
+  file: Uint8Array,
+  headers: Call['headers'],
+): Pick<Call, 'body' | 'headers'> {
   const boundary = `dermomap-${photoId}`;
   const part = (names: string): string => `--${boundary}\r\nContent-Disposition: form-data; ${names}\r\n`;
   const encoder = new TextEncoder();
@@ -45,7 +54,7 @@ function multipart(photoId: string, file: Uint8Array): Pick<Call, 'body' | 'head
   body.set(head);
   body.set(file, head.length);
   body.set(tail, head.length + file.length);
-  return { body, headers: { 'content-type': `multipart/form-data; boundary=${boundary}` } };
+  return { body, headers: { ...headers, 'content-type': `multipart/form-data; boundary=${boundary}` } };
 }
 
 export function createApi(exchange: (call: Call) => Promise<unknown>): Api {
@@ -66,7 +75,7 @@ export function createApi(exchange: (call: Call) => Promise<unknown>): Api {
     put: (path, body) => call({ method: 'PUT', path, body }),
     patch: (path, body) => call({ method: 'PATCH', path, body }),
     delete: (path) => call({ method: 'DELETE', path }),
-    send: (write, key) => call({ ...requestFor(write), headers: keyed(key) }),
+    send: (write, key, headers) => call({ ...requestFor(write), headers: { ...headers, ...keyed(key) } }),
     download: (path, body) =>
       call({ method: body ? 'POST' : 'GET', path, body, gives: 'bytes', timeoutMs: FILE_TIMEOUT_MS }),
     stream: (path, body) =>
@@ -79,11 +88,11 @@ export function createApi(exchange: (call: Call) => Promise<unknown>): Api {
         headers: type ? { 'content-type': type } : {},
         timeoutMs: FILE_TIMEOUT_MS,
       }),
-    upload: (path, photoId, bytes) =>
+    upload: (path, photoId, bytes, headers) =>
       call({
         method: 'POST',
         path,
-        ...multipart(photoId, bytes),
+        ...multipart(photoId, bytes, headers),
         timeoutMs: FILE_TIMEOUT_MS / 2 + bytes.length / SLOWEST_BYTES_PER_MS,
       }),
   };

@@ -1,4 +1,4 @@
-import type { FieldError } from '@dermomap/core';
+import type { FieldError, Mismatch } from '@dermomap/core';
 
 /** A call that did not succeed. The message is for the user. */
 export class ApiError extends Error {
@@ -22,7 +22,12 @@ export function unreachable(): ApiError {
 /** Whether the server itself said no, so that the same call would fail again. */
 export function isRefused(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.code === 'bad_answer') return false;
-  return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
+  return error.status >= 400 && error.status < 500 && ![401, 408, 412, 429].includes(error.status);
+}
+
+/** The app and the server speak different versions, so no call can succeed until one is updated. */
+export function isMismatch(error: unknown): error is ApiError & Mismatch {
+  return error instanceof ApiError && ['app_too_old', 'app_too_new'].includes(error.code);
 }
 
 export function isUnanswered(error: unknown): boolean {

@@ -1,4 +1,4 @@
-import { problemSchema } from '@dermomap/core';
+import { HEADERS, mismatchOf, problemSchema, PROTOCOL } from '@dermomap/core';
 import { ApiError, unreachable } from './errors';
 
 export interface Call {
@@ -17,10 +17,15 @@ export interface Download {
   type: string;
 }
 
+/** How a call ended. `headers` is absent unless the server itself answered. */
+export interface Outcome {
+  content?: unknown;
+  error?: ApiError;
+  headers?: Headers;
+}
+
 export interface TransportPorts {
   fetch(url: string, init: RequestInit): Promise<Response>;
-  /** Told after each call whether the server answered, and its clock if it gave it. */
-  onAnswer(answered: boolean, serverTime?: number): void;
 }
 
 const TIMEOUT_MS = 20_000;
@@ -62,13 +67,13 @@ async function contentOf(response: Response, gives: Call['gives']): Promise<unkn
   return content;
 }
 
-/** One HTTP exchange at a time limit. Every failure is an `ApiError`. */
+/** One HTTP exchange at a time limit. It never rejects. */
 export class Transport {
   private readonly open = new Set<AbortController>();
 
   constructor(private readonly ports: TransportPorts) {}
 
-  async call(server: string, { method, path, body, headers, gives, timeoutMs }: Call): Promise<unknown> {
+  async call(server: string, { method, path, body, headers, gives, timeoutMs }: Call): Promise<Outcome> {
     const json = body !== undefined && !(body instanceof Uint8Array);
     const controller = new AbortController();
     let late = false;
@@ -77,22 +82,33 @@ export class Transport {
       controller.abort();
     }, timeoutMs ?? TIMEOUT_MS);
     this.open.add(controller);
+    let response: Response | undefined;
     try {
-      const response = await this.ports.fetch(server + path, {
+      response = await this.ports.fetch(server + path, {
         method,
-        headers: { ...(json && { 'content-type': 'application/json' }), ...headers },
+        headers: {
+          [HEADERS.protocol]: String(PROTOCOL),
+          ...(json && { 'content-type': 'application/json' }),
+          ...headers,
+        },
         body: json ? JSON.stringify(body) : (body as BodyInit | undefined),
         signal: controller.signal,
       });
       const content = await contentOf(response, gives);
-      this.ports.onAnswer(true, Date.parse(response.headers.get('date') ?? '') || undefined);
-      return content;
+      // Only the first release names no protocol.
+      const mismatch = mismatchOf(PROTOCOL, Number(response.headers.get(HEADERS.protocol) ?? 1));
+      if (mismatch) throw new ApiError(412, mismatch.code, mismatch.message);
+      return { content, headers: response.headers };
     } catch (error) {
-      this.ports.onAnswer(error instanceof ApiError && error.status > 0 && error.code !== 'bad_answer');
-      if (error instanceof ApiError) throw error;
-      throw late
-        ? new ApiError(0, 'timeout', 'The server took too long to answer. Try again.')
-        : unreachable();
+      if (!(error instanceof ApiError))
+        return {
+          error: late
+            ? new ApiError(0, 'timeout', 'The server took too long to answer. Try again.')
+            : unreachable(),
+        };
+      return error.status > 0 && error.code !== 'bad_answer'
+        ? { error, headers: response?.headers }
+        : { error };
     } finally {
       clearTimeout(timer);
       this.open.delete(controller);

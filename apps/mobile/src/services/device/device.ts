@@ -134,9 +134,9 @@ export class Device {
     });
   }
 
-  /** Clears the user's open workspaces, unsent work included. */
-  signOut(): Promise<void> {
-    return this.turn(() => this.leave());
+  /** Clears the user's open workspaces. Unsent work goes too, unless it is kept for their next sign-in. */
+  signOut({ keepUnsent = false } = {}): Promise<void> {
+    return this.turn(() => this.leave(keepUnsent ? 'expired' : undefined));
   }
 
   /** Clears a record that the user has left, unsent work included. With nothing else to open, it signs them out. */
@@ -245,7 +245,7 @@ export class Device {
           if (signIn && signIn === this.signIn) return signIn.call(call, workspace.practice_id);
           throw new ApiError(401, 'unauthenticated', 'You are signed out.');
         });
-        const ports = { ...platform, api, now: () => connection.serverTime() };
+        const ports = { ...platform, api, connection, now: () => connection.serverTime() };
         return openEngine(vault.within(workspace.id), workspace, actor, ports);
       }),
     );
@@ -258,7 +258,7 @@ export class Device {
     this.state.setState({ status: 'signed_in', account, engines, chosen, ended: undefined });
 
     for (const engine of before) if (!ids.includes(engine.workspace.id)) engine.close();
-    await keepWorkspaces(vault, ids, { keepUnsent: true });
+    await keepWorkspaces(vault, ids, 'unsent');
     await Promise.all(engines.map((engine) => engine.dropForbidden()));
     void this.resume();
   }
@@ -272,7 +272,12 @@ export class Device {
     try {
       await this.withdraw(refreshToken);
       await this.platform.keychain.saveTokens(undefined);
-      if (account) await keepWorkspaces(this.vaultOf(account), [], { keepUnsent: ended !== undefined });
+      if (account)
+        await keepWorkspaces(
+          this.vaultOf(account),
+          [],
+          !ended ? 'nothing' : ended === 'deactivated' ? 'unsent' : 'sent',
+        );
       await this.saveServer(server);
     } finally {
       this.state.setState({

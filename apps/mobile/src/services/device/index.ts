@@ -16,6 +16,7 @@ export const device = new Device({
   newId,
   server: defaultServer,
   photoCacheBytes: 500 * 1024 * 1024,
+  sentPhotoBytes: 2 * 1024 * 1024 * 1024,
   mostCharts: 500,
   fetch: (url, init) => fetch(url, init),
   clock: () => Date.now(),

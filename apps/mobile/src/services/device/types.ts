@@ -11,6 +11,8 @@ export interface Platform extends ConnectionPorts {
   /** The server's address until another is chosen. */
   server: string;
   photoCacheBytes: number;
+  /** The room for originals that are kept after their upload, against a restore of the server. */
+  sentPhotoBytes: number;
   /** How many patients' charts a workspace keeps. */
   mostCharts: number;
 }

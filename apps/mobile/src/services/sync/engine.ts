@@ -5,6 +5,9 @@ import { PhotoStore } from './photos/photoStore';
 import { ViewLog } from './photos/viewLog';
 import type { Schedule } from '../schedule';
 import { Outbox } from './outbox/outbox';
+import type { Connection } from '../network/connection';
+import { SentLog } from './queue/sent';
+import { Recovery } from './restore/recovery';
 import { Fetcher } from './replica/fetcher';
 import { RecentCharts } from './replica/recent';
 import { HeldStore } from './replica/store';
@@ -14,10 +17,12 @@ import type { Workspace } from './workspaces';
 
 export interface EnginePorts {
   api: Api;
+  connection: Pick<Connection, 'watchRestores'>;
   now(): string;
   newId(): string;
   schedule: Schedule;
   photoCacheBytes: number;
+  sentPhotoBytes: number;
   mostCharts: number;
 }
 
@@ -34,6 +39,7 @@ export interface Engine {
   photos: PhotoStore;
   views: ViewLog;
   drafts: Drafts;
+  recovery: Recovery;
   /** Fetches the photos that this patient's next visit needs offline. */
   prefetch(patientId: string): Promise<void>;
   /** Clears the charts and photos of a member whose role no longer includes them. */
@@ -53,16 +59,36 @@ export async function openEngine(
   const companion = workspace.kind === 'companion';
   const store = await HeldStore.open(vault, actor);
   const views = new ViewLog(vault.within('views'), ports);
-  const photos = await PhotoStore.open(
+  const restored = await Recovery.stateIn(vault);
+  const sent = await SentLog.open(vault, {
+    now: ports.now,
+    capBytes: ports.sentPhotoBytes,
+    // A restore can have put a photo back in the outbox.
+    dropFiles: (ids) => photos.dropUploaded(ids.filter((id) => !unsentIds().includes(id))),
+  });
+  const unsentIds = (): string[] => store.held.items.flatMap((item) => item.photo_ids);
+  const photos: PhotoStore = await PhotoStore.open(
     vault.within('photos'),
     { api, capBytes: ports.photoCacheBytes, onViewed: (id) => views.add(id) },
-    store.held.items.flatMap((item) => item.photo_ids),
+    [...unsentIds(), ...sent.photoIds],
   );
-  const recent = new RecentCharts(vault, store, ports.mostCharts);
-  const fetcher = new Fetcher(store, { api, companion, recent, forgetPhotos: (ids) => photos.forget(ids) });
+  const fetcher = new Fetcher(store, {
+    api,
+    companion,
+    recent: new RecentCharts(vault, store, ports.mostCharts),
+    forgetPhotos(ids) {
+      const missing = new Set(
+        Object.values(restored.getState().missing).flatMap(({ lines }) => lines.map(({ id }) => id)),
+      );
+      return photos.forget(ids.filter((id) => !missing.has(id)));
+    },
+    onForgotten: (ids) => sent.forget((item) => item.patient_ids.every((id) => ids.includes(id))),
+  });
   const outbox = new Outbox(store, {
     ...ports,
     photos,
+    sent,
+    restoreMark: () => restored.getState().mark,
     onAnswered: (ids) => fetcher.acknowledged(ids),
     onQuiet(ids) {
       if (!companion && !can(store.held.actor, 'view_record')) return;
@@ -71,10 +97,24 @@ export async function openEngine(
     },
   });
 
+  const drafts = await Drafts.open(vault.within('drafts'), ports.newId);
+  const recovery = new Recovery(restored, {
+    store,
+    sent,
+    fetcher,
+    outbox,
+    companion,
+    schedule: ports.schedule,
+  });
+  const stopWatching = ports.connection.watchRestores(async (mark) => {
+    await recovery.heard(mark);
+    sent.expire().catch(() => undefined);
+  });
+
   const prefetching = new Map<string, Promise<void>>();
   return {
     ...{ scope: ports.newId(), workspace, api, vault, store, fetcher, outbox, photos, views },
-    drafts: await Drafts.open(vault.within('drafts'), ports.newId),
+    ...{ drafts, recovery },
     prefetch(patientId) {
       const run = (prefetching.get(patientId) ?? Promise.resolve()).then(() => {
         const copy = store.held.copies.get(patientId);
@@ -86,13 +126,17 @@ export async function openEngine(
     async dropForbidden() {
       const ids = companion || can(store.held.actor, 'view_record') ? [] : await store.storedPatientIds();
       if (ids.length === 0) return;
+      await recovery.dismiss();
       await fetcher.forget(ids);
       await store.update(() => ({ rosterToken: '' }));
     },
     async resume() {
       await Promise.all([outbox.restart(), views.send()]);
+      await recovery.review();
     },
     close() {
+      stopWatching();
+      recovery.stop();
       outbox.stop();
       vault.close();
     },

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { RowOf, TableDefinition } from './tables/table';
 import { accountTables } from './tables/accounts';
+import { changeTables } from './tables/changes';
 import { chartTables } from './tables/charts';
 import { instrumentTables } from './tables/instruments';
 import { ledgerTables } from './tables/ledgers';
@@ -9,6 +10,7 @@ import { upkeepTables } from './tables/upkeep';
 /** Each area declares its tables in a file of its own, and lists it here. */
 const definitions = {
   ...accountTables,
+  ...changeTables,
   ...chartTables,
   ...instrumentTables,
   ...ledgerTables,

@@ -2,6 +2,7 @@ import {
   angleCodeSchema,
   ANGLES,
   CHART_TABLES,
+  chartChangesSchema,
   chartSchema,
   idSchema,
   pageSchema,
@@ -11,7 +12,9 @@ import {
 import { z } from 'zod';
 import { beyond, idParams, pageOf, pageQuery } from '../../platform/http/paging';
 import type { App, Routes } from '../../platform/http/types';
-import { readChart, readRow } from './load';
+import { HttpProblem } from '../../platform/problems/problems';
+import { auditReading } from '../../platform/store/reading';
+import { liveChart, loadChanges, loadPatient, readChart, readRow } from './load';
 
 const config = { access: 'view_record' } as const;
 
@@ -33,7 +36,11 @@ function resourceRoutes(app: App, name: ChartTable): void {
   app.get(
     `${path}/:id`,
     { config, schema: { tags, params: idParams, response: { 200: record } } },
-    ({ store, params }) => readRow(store, table, params.id),
+    async ({ store, params }) => {
+      const row = await readRow(store, table, params.id);
+      await auditReading(store, row.patient_id);
+      return row;
+    },
   );
 
   app.get(
@@ -60,13 +67,15 @@ function resourceRoutes(app: App, name: ChartTable): void {
         rows = rows.where(beyond('>', await last.executeTakeFirst()));
       }
       for (const column of order) rows = rows.orderBy(column);
-      return pageOf(
+      const page = pageOf(
         await rows
           .selectAll()
           .limit(limit + 1)
           .execute(),
         limit,
       );
+      for (const id of new Set(page.items.map((row) => row.patient_id))) await auditReading(store, id);
+      return page;
     },
   );
 }
@@ -94,15 +103,33 @@ export const readRoutes: Routes = (app) => {
       },
     },
     async ({ store, params: { id }, query: { revision } }, reply) => {
-      const unchanged =
-        revision !== undefined &&
-        (await store
-          .select('patients')
-          .select('id')
-          .where((row) => row.and({ id, revision }))
-          .where('deleted_at', 'is', null)
-          .executeTakeFirst());
-      return unchanged ? reply.status(204).send(undefined) : readChart(store, id);
+      const head = liveChart(id, await loadPatient(store, id));
+      await auditReading(store, id);
+      return head.revision === revision ? reply.status(204).send(undefined) : readChart(store, id);
+    },
+  );
+
+  app.get(
+    '/patients/:id/chart/changes',
+    {
+      config,
+      schema: {
+        tags: ['patients'],
+        summary: 'The rows changed and removed since a revision of the chart, or 204 when there are none',
+        params: idParams,
+        querystring: z.object({ since: z.coerce.number().int().min(0) }),
+        response: { 200: chartChangesSchema, 204: z.undefined() },
+      },
+    },
+    async ({ store: outer, params: { id }, query: { since } }, reply) => {
+      const changes = await outer.snapshot(async (store) => {
+        const head = liveChart(id, await loadPatient(store, id));
+        if (since > head.revision)
+          throw new HttpProblem(409, 'revision_unknown', 'The chart has no such revision. Fetch it whole.');
+        return since < head.revision ? loadChanges(store, head, since) : undefined;
+      });
+      await auditReading(outer, id);
+      return changes ?? reply.status(204).send(undefined);
     },
   );
 

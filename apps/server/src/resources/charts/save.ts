@@ -16,7 +16,7 @@ import { isUniqueViolation } from '../../platform/db/errors';
 import { indexForSearch } from './searchIndex';
 import { discardFiles } from './discardedFiles';
 import type { Store } from '../../platform/store/store';
-import { loadChart } from './load';
+import { noteUncommitted, recentChart } from './recent';
 
 /**
  * Holds these patients against every other writer until the transaction ends, and loads their charts. This settles a
@@ -30,7 +30,7 @@ export async function lockCharts(store: Store, patientIds: string[]): Promise<Ch
       .set((row) => ({ revision: row.ref('revision') }))
       .where('id', '=', id)
       .execute();
-    const chart = await loadChart(store, id);
+    const chart = await recentChart(store, id);
     if (chart) charts.push(chart);
   }
   return charts;
@@ -119,7 +119,28 @@ async function nextRosterVersion(store: Store): Promise<number> {
   return counter;
 }
 
-async function publish(store: Store, chart: Chart, patientChanged: boolean): Promise<void> {
+/** Rows to an insert, well within what either database takes as parameters. */
+const BATCH = 500;
+
+async function logChanges(
+  store: Store,
+  patient_id: string,
+  revision: number,
+  changes: Change[],
+): Promise<void> {
+  const entries = changes.flatMap(({ id, table }) =>
+    table === 'patients' ? [] : { patient_id, id, table_name: table, revision },
+  );
+  for (let at = 0; at < entries.length; at += BATCH) {
+    await store
+      .insert('chart_changes', entries.slice(at, at + BATCH))
+      .onConflict((conflict) => conflict.columns(['patient_id', 'id']).doUpdateSet({ revision }))
+      .execute();
+  }
+}
+
+async function publish(store: Store, chart: Chart, changes: Change[]): Promise<void> {
+  const patientChanged = changes.some(({ table }) => table === 'patients');
   const summary = summaryOf(chart);
   const stored = await store
     .select('patients')
@@ -135,24 +156,28 @@ async function publish(store: Store, chart: Chart, patientChanged: boolean): Pro
     .set({ revision, summary, roster_version })
     .where('id', '=', chart.patient.id)
     .execute();
+  await logChanges(store, chart.patient.id, revision, changes);
 }
 
 /** Stores what a ledger of locked charts changed, and raises those charts' revisions. */
 export async function saveChanges(store: Store, ledger: Ledger, changes: Change[]): Promise<void> {
-  const touched = new Set<string>();
+  noteUncommitted(store);
+  const patientsOf = (change: Change): string[] => [
+    patientIdOf(change),
+    patientIdOf({ ...change, after: undefined }),
+  ];
   for (const change of changes) {
-    const patients = [patientIdOf(change), patientIdOf({ ...change, after: undefined })];
-    if (!change.before || !change.after || patients[0] !== patients[1]) await trackId(store, change);
+    const [is, was] = patientsOf(change);
+    if (!change.before || !change.after || is !== was) await trackId(store, change);
     await saveRow(store, change);
-    for (const id of patients) touched.add(id);
   }
-  for (const id of touched) {
+  for (const id of new Set(changes.flatMap(patientsOf))) {
     const chart = ledger.chart(id);
     if (chart)
       await publish(
         store,
         chart,
-        changes.some((change) => change.id === id),
+        changes.filter((change) => patientsOf(change).includes(id)),
       );
   }
 }

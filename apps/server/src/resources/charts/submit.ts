@@ -3,6 +3,7 @@ import {
   auditEntriesFor,
   can,
   demand,
+  invalid,
   ledgerOf,
   type Ledger,
   parseOrRefuse,
@@ -70,7 +71,7 @@ function replyIn(ledger: Ledger, write: Write): Outcome<WriteReply> | undefined 
   return reply && { reply, patient_id };
 }
 
-async function decide(store: Store, db: Db, write: Write): Promise<Outcome<WriteReply>> {
+async function decide(store: Store, db: Db, write: Write, resent: boolean): Promise<Outcome<WriteReply>> {
   const { method, table, permission } = ruleOf(write.kind);
   const named = { table, id: write.id };
   const needed = rowsNeededBy(write);
@@ -103,21 +104,39 @@ async function decide(store: Store, db: Db, write: Write): Promise<Outcome<Write
   if (!outcome) throw missing(named);
 
   await saveChanges(store, ledger, changes);
-  await store.audit(...auditEntriesFor(write, changes));
+  const events = auditEntriesFor(write, changes);
+  await store.audit(
+    ...(resent ? events.map((event) => ({ ...event, detail: { ...event.detail, resent } })) : events),
+  );
   await queueNews(store, changes);
   return outcome;
+}
+
+/** Several times what any write needs. Parsing and hashing recurse, so an unbounded depth would overflow the stack. */
+const MOST_DEPTH = 24;
+
+function isDeeperThan(depth: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return depth === 0 || Object.values(value).some((part) => isDeeperThan(depth - 1, part));
 }
 
 /**
  * The one way that a user's write reaches a chart: routes, the demo and the benchmarks all call it. The change, its
  * audit events and its idempotency key commit together. Throws a `Refusal`.
  */
-export async function submitWrite(store: Store, sent: Write, idempotencyKey?: string): Promise<WriteReply> {
+export async function submitWrite(
+  store: Store,
+  sent: Write,
+  idempotencyKey?: string,
+  { resent = false } = {},
+): Promise<WriteReply> {
   const rule = ruleOf(sent.kind);
   demand(store.actor, rule.permission);
+  if (isDeeperThan(MOST_DEPTH, sent.body))
+    throw invalid({ field: 'body', message: 'The request is nested too deeply.' });
   const write = { ...sent, body: parseOrRefuse(rule.body, sent.body) } as Write;
   const reply = await once<WriteReply>(store, { key: idempotencyKey, request: write }, (locked, db) =>
-    decide(locked, db, write),
+    decide(locked, db, write, resent),
   );
   // The write stands even if a file cannot be removed yet: housekeeping tries again, and logs a failure.
   if (rule.method === 'DELETE') await removeDiscardedFiles(store).catch(() => undefined);

@@ -61,7 +61,11 @@ describe('a write', () => {
     await staff.patch(`/encounters/${encounter.id}`, { notes: 'First' });
     await clinician.patch(`/encounters/${encounter.id}`, { date: '2020-01-01' });
     const last = await clinician.patch(`/encounters/${encounter.id}`, { notes: 'Second', seen_notes: '' });
-    expect(last.body).toMatchObject({ notes: 'Second', date: '2020-01-01', overwritten_notes: ['First'] });
+    expect(last.body).toMatchObject({
+      notes: 'Second',
+      date: '2020-01-01',
+      overwritten_notes: [{ text: 'First' }],
+    });
   });
 
   test('is audited with ids and field names, never the text', async () => {
@@ -75,7 +79,10 @@ describe('a write', () => {
       actor_id: staff.user.id,
       actor_name: 'Test staff',
     });
-    expect((await eventsOf(encounter))[3].detail).toEqual({ patient_id: patient.id, fields: ['notes'] });
+    expect((await eventsOf(encounter))[3].detail).toEqual({
+      patient_id: patient.id,
+      fields: ['notes', 'notes_author_id', 'notes_author_name'],
+    });
   });
 
   test('is judged by role before existence', async () => {

@@ -1,5 +1,5 @@
 import { retryDelayMs } from '@dermomap/core';
-import { ApiError } from '../../api/errors';
+import { ApiError, isMismatch } from '../../api/errors';
 import type { Schedule } from '../../schedule';
 import type { Item } from '../queue/items';
 
@@ -68,7 +68,7 @@ export class Lane {
     } catch (error) {
       // A reconnection during the try has already asked for another.
       if (this.stopped || restarts !== this.restarts) return;
-      const outOfReach = error instanceof ApiError && error.code === 'unreachable';
+      const outOfReach = isMismatch(error) || (error instanceof ApiError && error.code === 'unreachable');
       const failures = this.rest(outOfReach ? EVERYTHING : item.key);
       if (!outOfReach) this.ports.onTried(item, { failures, message: (error as Error).message });
     }

@@ -1,10 +1,12 @@
-import type { Write } from '@dermomap/core';
+import { HEADERS, type Write } from '@dermomap/core';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from '../../api/client';
 import { ApiError, isRefused } from '../../api/errors';
 import type { LocalPhoto, PhotoStore } from '../photos/photoStore';
 import type { Held } from '../replica/copies';
 import type { HeldStore, Update } from '../replica/store';
+import { carriedSignature } from '../migrations/signature';
+import type { SentLog } from '../queue/sent';
 import { NotSaved } from '../../vault/vault';
 import { heldItemsFor, isOvertaken, itemsFor, patientsNamedBy } from './enqueue';
 import { holdOf, holdWithDependants, nextToSend, uploadPathOf, type Hold, type Item } from '../queue/items';
@@ -15,6 +17,9 @@ import { fileStored, writeStored } from './settle';
 export interface OutboxPorts {
   api: Api;
   photos: PhotoStore;
+  sent: SentLog;
+  /** The server's last restore that the device has dealt with. */
+  restoreMark(): string;
   now(): string;
   newId(): string;
   schedule: Schedule;
@@ -148,7 +153,7 @@ export class Outbox {
 
   /**
    * Changes the items, lets go of the files that none needs any more, and sends what is then due. On a full disk,
-   * cached photos make way: they can be fetched again, and new work cannot.
+   * cached photos make way, then uploaded originals: the server has them, and new work cannot.
    */
   private async change(decide: (held: Held) => Update | undefined | Promise<Update>): Promise<void> {
     let released: string[] = [];
@@ -160,7 +165,11 @@ export class Outbox {
         return update;
       });
     } catch (error) {
-      if (error instanceof NotSaved && (await this.ports.photos.makeRoom())) return this.change(decide);
+      if (
+        error instanceof NotSaved &&
+        ((await this.ports.photos.makeRoom()) || (await this.ports.sent.makeRoom()))
+      )
+        return this.change(decide);
       throw error;
     }
     for (const lane of this.lanes) void lane.run();
@@ -175,11 +184,16 @@ export class Outbox {
   }
 
   private async deliver(item: Item): Promise<void> {
+    const mark = this.ports.restoreMark();
     try {
-      const mediaKey = await this.transmit(item);
+      const mediaKey = await this.transmit(item, {
+        [HEADERS.restore]: mark,
+        ...(item.restore === 'resent' && { [HEADERS.resent]: 'true' }),
+      });
       await this.change((held) => {
         const current = held.items.find(({ key }) => key === item.key);
-        if (!current) return undefined;
+        // An answer from before a restore no longer holds.
+        if (!current || mark !== this.ports.restoreMark()) return undefined;
         this.ports.onAnswered(current.patient_ids);
         return mediaKey
           ? fileStored(held, current, mediaKey)
@@ -197,13 +211,21 @@ export class Outbox {
   }
 
   /** Resolves with the media key of a file. */
-  private async transmit(item: Item): Promise<string | undefined> {
-    const { api, photos } = this.ports;
-    if (item.lane === 'record') return api.send(item.write, item.key).then(() => undefined);
+  private async transmit(item: Item, headers: Record<string, string>): Promise<string | undefined> {
+    const { api, photos, sent } = this.ports;
+    if (item.lane === 'record') {
+      const write = item.earlier_digest ? await carriedSignature(api, item) : item.write;
+      await api.send(write, item.key, headers).catch((error: unknown) => {
+        // No other write has this key, so the server has this one, in the form that it had before an upgrade.
+        if (!isRefused(error) || error.code !== 'idempotency_key_reused') throw error;
+      });
+      await sent.add(item);
+      return undefined;
+    }
     const bytes = await photos.original(item.key);
     if (!bytes) throw new ApiError(410, 'file_lost', FILE_LOST);
-    const { media_key } = await api.upload(uploadPathOf(item), item.key, bytes);
-    await photos.uploaded(item.key);
+    const { media_key } = await api.upload(uploadPathOf(item), item.key, bytes, headers);
+    if (await photos.uploaded(item.key, bytes)) await sent.add(item, bytes.length);
     return media_key;
   }
 }

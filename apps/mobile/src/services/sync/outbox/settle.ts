@@ -1,5 +1,5 @@
-import { can, ledgerOf, type Ledger, replayPending, type Photo } from '@dermomap/core';
-import { copyOf, type Copy, type Held } from '../replica/copies';
+import { can, changesBetween, ledgerOf, type Ledger, replayPending, type Photo } from '@dermomap/core';
+import { copyOf, serverChartOf, type Copy, type Held } from '../replica/copies';
 import { withCopies } from '../replica/fetcher';
 import type { Update } from '../replica/store';
 import type { Item } from '../queue/items';
@@ -18,7 +18,9 @@ function amendedCopies(held: Held, item: Item, ledger: Ledger): Update {
   for (const id of item.patient_ids) {
     const chart = ledger.chart(id);
     const before = item.write.kind === 'patient.create' ? undefined : copyOf(held, id);
-    if (chart) copies.set(id, { ...before, chart, amended: true });
+    const served = before?.record ? undefined : serverChartOf(before);
+    if (chart)
+      copies.set(id, { ...before, chart, amended: true, undo: served && changesBetween(chart, served) });
   }
   const update = withCopies(held, copies);
   // An admin has the patient list and no charts.

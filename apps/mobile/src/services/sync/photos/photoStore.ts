@@ -38,6 +38,7 @@ const INDEX = 'index';
 
 const isJpeg = (bytes: Uint8Array): boolean => bytes[0] === 0xff && bytes[1] === 0xd8;
 const unsent = (id: string, size: MediaSize): string => `unsent.${id}.${size}`;
+const sent = (id: string): string => `sent.${id}`;
 const cached = (id: string, size: MediaSize): string => `cached.${id}.${size}`;
 
 /** Photo bytes on the device. Unsent photos lie apart from the cache, so its size cap never touches them. */
@@ -53,11 +54,11 @@ export class PhotoStore {
   ) {}
 
   /** Also removes the files that a crash left with nothing to name them. */
-  static async open(vault: Vault, ports: PhotoStorePorts, unsentIds: readonly string[]): Promise<PhotoStore> {
+  static async open(vault: Vault, ports: PhotoStorePorts, neededIds: readonly string[]): Promise<PhotoStore> {
     const [listed, files] = await Promise.all([vault.read<[string, number][]>(INDEX), vault.files('')]);
     const present = new Set(files);
     const index = new Map(listed?.filter(([name]) => present.has(name)));
-    const wanted = new Set(unsentIds.flatMap((id) => SIZES.map((size) => unsent(id, size))));
+    const wanted = new Set(neededIds.flatMap((id) => [sent(id), ...SIZES.map((size) => unsent(id, size))]));
     await vault.removeFiles(files.filter((name) => !index.has(name) && !wanted.has(name)));
     return new PhotoStore(vault, ports, index);
   }
@@ -67,24 +68,32 @@ export class PhotoStore {
     for (const size of SIZES) if (files[size]) await this.vault.writeFile(unsent(id, size), files[size]);
   }
 
-  original(id: string): Promise<Uint8Array | undefined> {
-    return this.vault.readFile(unsent(id, 'full'));
+  async original(id: string): Promise<Uint8Array | undefined> {
+    return (await this.vault.readFile(unsent(id, 'full'))) ?? this.vault.readFile(sent(id));
   }
 
-  /** An unsent photo, as it was handed over. */
+  /** A photo that the device has the original of, as it was handed over. */
   async local(id: string): Promise<LocalPhoto | undefined> {
-    const [thumb, preview, bytes] = await Promise.all(
-      SIZES.map((size) => this.vault.readFile(unsent(id, size))),
-    );
+    const small = async (size: MediaSize): Promise<Uint8Array | undefined> =>
+      (await this.vault.readFile(unsent(id, size))) ?? this.vault.readFile(cached(id, size));
+    const [bytes, thumb, preview] = await Promise.all([this.original(id), small('thumb'), small('preview')]);
     return bytes && { id, bytes, thumb, preview };
   }
 
-  /** Keeps an uploaded photo's small sizes, so that it still shows offline. */
-  async uploaded(id: string): Promise<void> {
+  /** Keeps an uploaded photo's small sizes, so that it still shows offline, and its original if there is room. */
+  async uploaded(id: string, original: Uint8Array): Promise<boolean> {
     for (const size of ['thumb', 'preview'] as const) {
       const bytes = await this.vault.readFile(unsent(id, size));
       if (bytes) await this.cache(cached(id, size), bytes);
     }
+    return this.vault.writeFile(sent(id), original, { spare: true }).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  dropUploaded(ids: readonly string[]): Promise<void> {
+    return this.vault.removeFiles(ids.map(sent));
   }
 
   /** A file that cannot be removed now goes at the next launch. */

@@ -1,7 +1,7 @@
 import { dependsOn, type FieldError, type Rows, type Site, type Table, type Write } from '@dermomap/core';
 
 export interface Hold {
-  /** The server's code; `blocked` behind another refusal; or `set_aside` by the user. */
+  /** The server's code; `blocked` behind another refusal; `set_aside` by the user; or `restored`, for a release that a restore undid. */
   code: string;
   message: string;
   /** The fields of the write that were at fault. */
@@ -25,6 +25,10 @@ export interface Item {
   photo_ids: string[];
   /** What it was about when it was queued, so that it can be named and filed whatever happens to the chart. */
   subject: { patient_name: string; encounter_id?: string; date?: string; row?: Rows[Table]; site?: Site };
+  /** The server was restored after acknowledging it, or while it waited. It may rest on work that is yet to come back. */
+  restore?: 'resent' | 'waited';
+  /** A signature's digest as an earlier version made it, which is exchanged for today's when it is sent. */
+  earlier_digest?: string;
   /** Set once it is refused. It is then kept, unsent, until the user decides. */
   hold?: Hold;
 }

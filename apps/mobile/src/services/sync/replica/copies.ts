@@ -5,7 +5,9 @@ import {
   patientSchema,
   summaryOf,
   type Actor,
+  withChanges,
   type Chart,
+  type ChartChanges,
   type CompanionRecord,
   type Instrument,
   type RosterEntry,
@@ -17,6 +19,8 @@ export interface Copy {
   chart: Chart;
   /** Holds acknowledged writes as the device worked them out, so its revision no longer names its content. */
   amended?: boolean;
+  /** The changes that take an amended chart back to the server's at that revision. */
+  undo?: ChartChanges;
   /** Begun from the patient's list entry while offline. Their earlier encounters are missing. */
   partial?: boolean;
   /** In a companion: the record as fetched. `chart` then holds the home sets only. */
@@ -33,6 +37,17 @@ export interface Held {
   /** Undefined until the list has been fetched once. */
   rosterToken: string | undefined;
   instruments: Instrument[] | undefined;
+}
+
+/** The chart exactly as the server had it at its revision, if the device can still tell. */
+export function serverChartOf(copy: Copy | undefined): Chart | undefined {
+  if (copy?.amended === false) return copy.chart;
+  return copy?.undo && withChanges(copy.chart, copy.undo);
+}
+
+/** A copy that is still shown, but that the next fetch replaces whole. */
+export function distrusted(copy: Copy): Copy {
+  return { ...copy, amended: true, undo: undefined };
 }
 
 export function copyOf(

@@ -1,7 +1,9 @@
 import {
   hashOf,
   photoIdsIn,
+  withChanges,
   type Chart,
+  type ChartChanges,
   type CompanionRecord,
   type Instrument,
   type RosterDelta,
@@ -9,7 +11,7 @@ import {
 } from '@dermomap/core';
 import { withQuery, type Api } from '../../api/client';
 import { isRefused } from '../../api/errors';
-import { chartOfReceipts, rosterEntryOf, type Copy, type Held } from './copies';
+import { chartOfReceipts, distrusted, rosterEntryOf, serverChartOf, type Copy, type Held } from './copies';
 import type { RecentCharts } from './recent';
 import type { HeldStore, Update } from './store';
 
@@ -19,6 +21,8 @@ export interface FetcherPorts {
   recent: RecentCharts;
   /** These photos are no longer the user's to see. */
   forgetPhotos(photoIds: string[]): Promise<void>;
+  /** These patients are deleted, or no longer the user's to see. */
+  onForgotten(patientIds: string[]): Promise<void>;
 }
 
 function photosOf(copy: Copy | undefined): string[] {
@@ -117,6 +121,7 @@ export class Fetcher {
     ]);
     await this.store.update((held) => withCopies(held, new Map(patientIds.map((id) => [id, undefined]))));
     await this.ports.forgetPhotos(photoIds);
+    await this.ports.onForgotten(patientIds);
   }
 
   private async refresh(id: string): Promise<void> {
@@ -144,11 +149,11 @@ export class Fetcher {
     }
   }
 
-  /** A server restored from a backup counts revisions again, so one number can name two contents. */
+  /** A data folder that was copied back by hand bears no mark of a restore, but starts the list afresh. */
   private async distrustRevisions(): Promise<void> {
     await this.store.load(await this.store.storedPatientIds());
     await this.store.update(({ copies }) => ({
-      copies: new Map([...copies].map(([id, copy]) => [id, { ...copy, amended: true }])),
+      copies: new Map([...copies].map(([id, copy]) => [id, distrusted(copy)])),
     }));
   }
 
@@ -176,8 +181,22 @@ export class Fetcher {
       if (JSON.stringify(record) === JSON.stringify(current?.record)) return undefined;
       return { record, chart: chartOfReceipts(record), amended: false };
     }
-    const path = withQuery(`/patients/${id}/chart`, 'revision', current?.chart.revision.toString());
-    const chart = await this.ports.api.get<Chart | undefined>(path);
-    return chart && { chart, amended: false };
+    const path = `/patients/${id}/chart`;
+    const whole = async (): Promise<Copy> => ({
+      chart: await this.ports.api.get<Chart>(path),
+      amended: false,
+    });
+    const served = serverChartOf(held);
+    if (!served) return whole();
+    try {
+      const changes = await this.ports.api.get<ChartChanges | undefined>(
+        `${path}/changes?since=${served.revision}`,
+      );
+      if (!changes && current) return undefined;
+      return { chart: changes ? withChanges(served, changes) : served, amended: false };
+    } catch (error) {
+      if (isRefused(error) && error.code === 'revision_unknown') return whole();
+      throw error;
+    }
   }
 }

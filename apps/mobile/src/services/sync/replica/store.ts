@@ -13,6 +13,8 @@ export interface Update {
   roster?: Map<string, RosterEntry | undefined>;
   rosterToken?: string;
   instruments?: Instrument[];
+  /** Other rows of the vault, to change in the same commit. */
+  rows?: Changes;
 }
 
 /** The list is stored in 16 parts, so that a change to one of 10,000 patients does not rewrite them all. */
@@ -45,7 +47,7 @@ function applied(held: Held, { put = [], remove = [], ...update }: Update): Held
 }
 
 function rowsOf(update: Update, after: Held): Changes {
-  const rows: Changes = {};
+  const rows: Changes = { ...update.rows };
   for (const item of update.remove ?? []) rows[`outbox.${item.key}`] = undefined;
   for (const item of update.put ?? []) rows[`outbox.${item.key}`] = item;
   for (const [id, copy] of update.copies ?? []) rows[`copy.${id}`] = copy;
