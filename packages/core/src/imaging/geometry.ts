@@ -27,9 +27,7 @@ export function listOf<Item extends z.ZodType>(
   item: Item,
   most: number,
   tooMany: string,
-): z.ZodPreprocess<z.ZodArray<Item>> {
-  return z.preprocess((list, context) => {
-    if (Array.isArray(list) && list.length > most) context.addIssue(tooMany);
-    return list;
-  }, z.array(item).max(most));
+): z.ZodType<z.output<Item>[], unknown[]> {
+  const items: z.ZodType<z.output<Item>[], unknown[]> = z.array(item);
+  return z.array(z.unknown()).max(most, { error: tooMany, abort: true }).pipe(items);
 }

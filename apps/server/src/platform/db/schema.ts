@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { RowOf, TableDefinition } from './tables/table';
 import { accountTables } from './tables/accounts';
 import { changeTables } from './tables/changes';
+import { calibrationTables } from './tables/calibrations';
 import { chartTables } from './tables/charts';
 import { instrumentTables } from './tables/instruments';
 import { ledgerTables } from './tables/ledgers';
@@ -11,6 +12,7 @@ import { upkeepTables } from './tables/upkeep';
 const definitions = {
   ...accountTables,
   ...changeTables,
+  ...calibrationTables,
   ...chartTables,
   ...instrumentTables,
   ...ledgerTables,

@@ -1,0 +1,3 @@
+import { calibrationRoutes } from './routes';
+
+export const CALIBRATIONS = [calibrationRoutes];
