@@ -1,10 +1,12 @@
-import { formatDate, unbroken, type Patient } from '@dermomap/core';
+import { factLine, formatDate, isolated, type Patient } from '@dermomap/core';
 
 export function birthAndChart({ birth_date, chart_no }: Patient): string {
-  return `${unbroken(formatDate(birth_date))} · #${chart_no.replace(/^#/, '')}`;
+  // A word joiner after each hyphen or slash keeps the number on one line.
+  const number = chart_no.replace(/^#/, '').replace(/[\p{Pd}/]/gu, '$&\u2060');
+  return factLine([formatDate(birth_date), `#${isolated(number)}`]);
 }
 
 /** Shown wherever something is captured or scored, so that it goes to the right patient. */
 export function patientLine(patient: Patient): string {
-  return `${patient.display_name} · ${birthAndChart(patient)}`;
+  return `${isolated(patient.display_name)} · ${birthAndChart(patient)}`;
 }

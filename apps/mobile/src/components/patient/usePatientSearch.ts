@@ -10,12 +10,12 @@ function textOf(patient: RosterEntry): string {
   return text;
 }
 
-/** The patients who match what is typed, by name. */
+/** The patients whose name, chart number or date of birth matches what is typed, in order of name. */
 export function usePatientSearch(patients: readonly RosterEntry[], query: string): RosterEntry[] {
   const indexed = useMemo(
     () =>
       sortedBy(
-        patients.map((patient) => ({ patient, text: textOf(patient) })),
+        patients.map((patient) => ({ patient, text: textOf(patient), birth_date: patient.birth_date })),
         ({ text }) => text,
       ),
     [patients],

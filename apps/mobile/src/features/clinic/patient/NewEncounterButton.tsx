@@ -1,9 +1,9 @@
-import { calendarDateOf, inDateOrder, type Chart } from '@dermomap/core';
+import { inDateOrder, type Chart } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button, Dialog, messageOf, useToast } from '@/components/ui';
 import { routes } from '@/constants';
-import { newId, useWrite } from '@/state';
+import { newId, today, useWrite } from '@/state';
 
 /** Offers today's draft first, so that a nurse and a doctor work in one visit. */
 export function NewEncounterButton({ chart }: { chart: Chart }): ReactElement {
@@ -22,16 +22,15 @@ export function NewEncounterButton({ chart }: { chart: Chart }): ReactElement {
     submit({
       kind: 'encounter.create',
       id,
-      body: { patient_id: chart.patient.id, date: calendarDateOf(new Date()) },
+      body: { patient_id: chart.patient.id, date: today() },
     })
       .then(() => open(id))
       .catch((error) => toast(messageOf(error), { tone: 'error' }))
       .finally(() => setBusy(false));
   }
   function start(): void {
-    const today = calendarDateOf(new Date());
     const drafts = chart.encounters.filter(
-      ({ date, state, source }) => date === today && state === 'draft' && source === 'clinic',
+      ({ date, state, source }) => date === today() && state === 'draft' && source === 'clinic',
     );
     const draft = inDateOrder(drafts).at(-1);
     if (draft) setOfferedId(draft.id);

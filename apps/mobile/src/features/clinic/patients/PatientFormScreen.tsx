@@ -1,22 +1,27 @@
 import {
-  calendarDateOf,
-  chartNumberKey,
   emailSchema,
+  isolated,
+  namesakeOf,
   patientInput,
-  Refusal,
+  relationSchema,
+  sameChartNumber,
+  usualRelation,
   type Patient,
 } from '@dermomap/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { showRefusal } from '@/components/forms/showRefusal';
+import { RelationChoice } from '@/components/invitations/RelationChoice';
+import { patientLine } from '@/components/patient/patientLine';
 import {
   Button,
+  Dialog,
   FormDateField,
   FormField,
   goBack,
-  messageOf,
   Notice,
   Screen,
   SelectField,
@@ -24,7 +29,7 @@ import {
 } from '@/components/ui';
 import { routes } from '@/constants';
 import { useInviteCompanion } from '@/features/clinic/companion-links/waitingInvitations';
-import { newId, useCan, useRoster, useWrite } from '@/state';
+import { newId, today, useCan, useRoster, useWrite } from '@/state';
 import { ChartGate } from '@/features/clinic/gates/ChartGate';
 
 const formSchema = patientInput.extend({
@@ -33,7 +38,11 @@ const formSchema = patientInput.extend({
     .trim()
     .transform((typed) => typed || undefined)
     .pipe(emailSchema.optional()),
+  /** Unset until staff choose, so that it follows the date of birth. */
+  relation: relationSchema.optional(),
 });
+
+type Entered = z.output<typeof formSchema>;
 
 const SEXES = [
   { value: 'female', label: 'Female' },
@@ -49,36 +58,46 @@ function PatientForm({ patient }: { patient?: Patient }): ReactElement {
   const invite = useInviteCompanion();
   const mayInvite = useCan('view_record') && !patient;
   const { display_name = '', chart_no = '', birth_date = '', sex } = patient ?? {};
-  const { control, handleSubmit, setError, formState } = useForm<
-    z.input<typeof formSchema>,
-    unknown,
-    z.output<typeof formSchema>
-  >({
+  const form = useForm<z.input<typeof formSchema>, unknown, Entered>({
     resolver: zodResolver(formSchema),
     defaultValues: { display_name, chart_no, birth_date, sex, email: '' },
   });
-  const { dirtyFields, isDirty, isSubmitting, errors } = formState;
+  const { control, handleSubmit, setError } = form;
+  const { dirtyFields, isDirty, isSubmitting, errors } = form.formState;
+  const [born, typedEmail] = useWatch({ control, name: ['birth_date', 'email'] });
+  const [namesake, setNamesake] = useState<Patient>();
   const release = useLeaveGuard(isDirty);
 
-  const save = handleSubmit(async ({ email, ...body }) => {
-    const key = chartNumberKey(body.chart_no);
-    const holder = patients.find((other) => other.id !== id && chartNumberKey(other.chart_no) === key);
-    if (holder)
-      return setError('chart_no', { message: `Chart number is already used by ${holder.display_name}.` });
+  function leaveFor(patientId: string): void {
+    release();
+    if (patientId === patient?.id) goBack(routes.patient(patientId));
+    else router.replace(routes.patient(patientId));
+  }
+
+  async function store({ email, relation, ...body }: Entered): Promise<void> {
+    setNamesake(undefined);
     try {
       // Only what was changed is sent, so that a colleague's edit of another field stands.
       const changed = Object.fromEntries(Object.entries(body).filter(([field]) => field in dirtyFields));
       await submit(
         patient ? { kind: 'patient.update', id, body: changed } : { kind: 'patient.create', id, body },
       );
-      if (email) await invite(id, email);
-      release();
-      if (patient) goBack(routes.patient(id));
-      else router.replace(routes.patient(id));
+      if (email) await invite(id, email, relation ?? usualRelation(body.birth_date, today()));
+      leaveFor(id);
     } catch (error) {
-      const field = error instanceof Refusal ? error.errors[0]?.field : undefined;
-      setError(field === 'birth_date' ? field : 'root', { message: messageOf(error) });
+      showRefusal(form, error);
     }
+  }
+
+  const save = handleSubmit(async (entered) => {
+    const others = patients.filter((other) => other.id !== id);
+    const holder = sameChartNumber(others, entered);
+    if (holder)
+      return setError('chart_no', {
+        message: `Chart number is already used by ${isolated(holder.display_name)}.`,
+      });
+    const same = (dirtyFields.display_name || dirtyFields.birth_date) && namesakeOf(others, entered);
+    return same ? setNamesake(same) : store(entered);
   });
 
   return (
@@ -96,12 +115,7 @@ function PatientForm({ patient }: { patient?: Patient }): ReactElement {
         autoCorrect={false}
         autoComplete="off"
       />
-      <FormDateField
-        control={control}
-        name="birth_date"
-        label="Date of birth"
-        max={calendarDateOf(new Date())}
-      />
+      <FormDateField control={control} name="birth_date" label="Date of birth" max={today()} />
       <Controller
         control={control}
         name="sex"
@@ -129,11 +143,40 @@ function PatientForm({ patient }: { patient?: Patient }): ReactElement {
           control={control}
           name="email"
           label="Companion invite e-mail"
-          hint="Optional. The patient gets an invitation to follow their record."
+          hint="Optional. An invitation to follow the record goes to this address."
           inputMode="email"
           onSubmitEditing={() => void save()}
           autoCapitalize="none"
           autoComplete="off"
+        />
+      )}
+      {typedEmail.trim() !== '' && (
+        <Controller
+          control={control}
+          name="relation"
+          render={({ field }) => (
+            <RelationChoice
+              value={field.value ?? usualRelation(born || '1900-01-01', today())}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+      {namesake && (
+        <Dialog
+          title="Is this the same patient?"
+          message={`A record with this name and date of birth is already here: ${patientLine(namesake)}.`}
+          onClose={() => setNamesake(undefined)}
+          actions={
+            <>
+              <Button label="Open that record" onPress={() => leaveFor(namesake.id)} />
+              <Button
+                variant="secondary"
+                label="No, save as another patient"
+                onPress={() => void handleSubmit(store)()}
+              />
+            </>
+          }
         />
       )}
       {errors.root && <Notice tone="error" message={errors.root.message} />}

@@ -13,9 +13,10 @@ import {
   Stack,
   useCramped,
   useFontScale,
+  useWide,
 } from '@/components/ui';
 import { routes } from '@/constants';
-import { useCan, useRoster } from '@/state';
+import { today, useCan, useRoster } from '@/state';
 import { PatientList } from './PatientList';
 import { usePatientSearch } from '@/components/patient/usePatientSearch';
 
@@ -23,14 +24,26 @@ export function PatientListScreen(): ReactElement {
   const { patients, pendingIds, loading, error, refetch } = useRoster();
   const clinical = useCan('view_record');
   const cramped = useCramped();
+  const wide = useWide();
   const fontScale = useFontScale();
   const [query, setQuery] = useState('');
   const [unsignedOnly, setUnsignedOnly] = useState(false);
+  const [todayOnly, setTodayOnly] = useState(false);
+  const since = todayOnly ? today() : '';
   const found = usePatientSearch(patients, query);
   const shown = useMemo(
-    () => (unsignedOnly ? found.filter((patient) => patient.unsigned_count > 0) : found),
-    [found, unsignedOnly],
+    () =>
+      found.filter(
+        (patient) =>
+          (!unsignedOnly || patient.unsigned_count > 0) && (patient.last_encounter_date ?? '') >= since,
+      ),
+    [found, unsignedOnly, since],
   );
+  const importList = {
+    label: 'Import a list',
+    icon: 'grid-outline',
+    onPress: () => router.push(routes.importPatients()),
+  } as const;
   const add = { label: 'Add patient', icon: 'add', onPress: () => router.push(routes.newPatient()) } as const;
 
   if (patients.length === 0) {
@@ -44,7 +57,9 @@ export function PatientListScreen(): ReactElement {
             title="No patients yet"
             message="Add a patient to start their record."
             action={add}
-          />
+          >
+            <Button variant="quiet" {...importList} />
+          </EmptyState>
         )}
       </Screen>
     );
@@ -53,14 +68,19 @@ export function PatientListScreen(): ReactElement {
     <Screen
       title="Patients"
       scroll={false}
-      action={cramped ? <IconButton {...add} /> : <Button compact {...add} />}
+      action={
+        <Inline gap="sm">
+          {wide ? <Button compact variant="secondary" {...importList} /> : <IconButton {...importList} />}
+          {cramped ? <IconButton {...add} /> : <Button compact {...add} />}
+        </Inline>
+      }
     >
       <Inline gap="sm" wrap>
-        <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 * fontScale }}>
+        <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 * fontScale }}>
           <Field
             hideLabel
             label="Search patients"
-            placeholder="Name or chart number"
+            placeholder="Name, chart number or birth date"
             icon="search"
             autoCorrect={false}
             value={query}
@@ -68,10 +88,13 @@ export function PatientListScreen(): ReactElement {
           />
         </Stack>
         {clinical && (
-          <Chip label="Unsigned" selected={unsignedOnly} onPress={() => setUnsignedOnly(!unsignedOnly)} />
+          <Inline gap="sm" wrap>
+            <Chip label="Seen today" selected={todayOnly} onPress={() => setTodayOnly(!todayOnly)} />
+            <Chip label="Unsigned" selected={unsignedOnly} onPress={() => setUnsignedOnly(!unsignedOnly)} />
+          </Inline>
         )}
       </Inline>
-      <PatientList patients={shown} pendingIds={pendingIds} search={`${unsignedOnly} ${query}`} />
+      <PatientList patients={shown} pendingIds={pendingIds} search={`${unsignedOnly} ${since} ${query}`} />
     </Screen>
   );
 }
