@@ -1,4 +1,4 @@
-import type { ImportChoices, ImportPreview } from '@dermomap/core';
+import { DAY_MS, type ImportChoices, type ImportPreview } from '@dermomap/core';
 
 type Order = NonNullable<ImportChoices['date_order']>;
 
@@ -51,6 +51,15 @@ export interface BirthDates {
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+const EXCEL_DAY = /^\d{5}(\.\d+)?$/;
+const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
+
+/** Excel's dates that have lost their format. 10580 could also be 1.05.80, so some row must rule that out. */
+function holdsExcelDays(column: readonly string[]): boolean {
+  const noPackedDate = (typed: string): boolean => EXCEL_DAY.test(typed) && Number(typed.slice(1, 3)) > 31;
+  return column.some(noPackedDate) && !column.some((typed) => /^\d{6}$/.test(typed));
+}
+
 /** Settles day and month for a whole column: by its own rows if they agree, or else by the user's answer. */
 export function birthDatesOf(column: readonly string[], choices: ImportChoices, today: string): BirthDates {
   const parts = column.flatMap((typed) => partsOfDate(typed) ?? []);
@@ -58,6 +67,7 @@ export function birthDatesOf(column: readonly string[], choices: ImportChoices, 
   const dayFirst = open.some(({ first, second }) => first > 12 && first <= 31 && second <= 12);
   const monthFirst = open.some(({ first, second }) => second > 12 && second <= 31 && first <= 12);
   const settled = dayFirst === monthFirst ? undefined : dayFirst ? 'day_first' : 'month_first';
+  const excelDays = holdsExcelDays(column);
   const columnOrder = choices.date_order ?? settled;
 
   return {
@@ -67,6 +77,8 @@ export function birthDatesOf(column: readonly string[], choices: ImportChoices, 
     ],
     read(typed) {
       if (typed === '') return { problem: 'Date of birth is missing.' };
+      if (excelDays && EXCEL_DAY.test(typed))
+        return { date: new Date(EXCEL_DAY_ZERO + parseInt(typed) * DAY_MS).toISOString().slice(0, 10) };
       const quoted = `Date of birth "${typed.slice(0, 40)}"`;
       const found = partsOfDate(typed);
       if (!found) return { problem: `${quoted} is not a date. Write it as 1980-05-17.` };

@@ -78,7 +78,7 @@ describe('a CSV', () => {
       ',6,1980-05-17,F',
       'H,1.23E+11,1980-05-17,F',
       'Lee, Bo,8,1980-05-17,F',
-      'J,9,29358,F',
+      'J,9,1980,F',
     ];
     expect(values(await read(['Name,Chart,DOB,Sex', ...rows, ...more].join('\n')))).toEqual([
       'Chart number T1 is already in this practice.',
@@ -122,6 +122,11 @@ describe('dates of birth', () => {
       '1982-05-17',
     ]);
     expect(daysOf(await born(['25/12/1981', '12/25/1981', '03/04/1980']))).toEqual([null, null, null]);
+  });
+
+  it("are read from Excel's day numbers, unless those could be dates without separators", async () => {
+    expect(daysOf(await born(['29358', '10580']))).toEqual(['1980-05-17', '1928-12-18']);
+    expect(daysOf(await born(['10580', '170580']))).toEqual([null, null]);
   });
 
   it('are asked about when the year has two digits', async () => {

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { angleCodeSchema } from '../../values/angles';
 import { calendarDate, line } from '../../values/fields';
 import { LIMITS } from '../../values/limits';
-import { sexSchema } from './schema';
+import { DAY_MS } from '../../values/dates';
+import { invalid } from '../../values/refusal';
+import type { Ledger } from '../ledger/ledger';
+import { sexSchema, type Patient } from './schema';
 import { chartNumberKey } from '../../values/search';
 import { noBody, refuseFuture, routesOf, rule } from '../ledger/rule';
 
@@ -20,6 +23,19 @@ export const patientInput = z.object({
 
 function nameAndNumber({ display_name, chart_no }: Partial<z.output<typeof patientInput>>): string {
   return [display_name, chart_no].filter(Boolean).join(', ');
+}
+
+/** A date that is already before the birth does not count: it must not block a correction that it is no part of. */
+function refuseBirthAfterRecord(ledger: Ledger, patient: Patient, born: string): void {
+  const struck = new Set(ledger.where('addenda', () => true).map((addendum) => addendum.in_error_id));
+  const precedes = (date: string, birth: string): boolean => Date.parse(date) < Date.parse(birth) - DAY_MS;
+  const overtaken = ledger.chartTables
+    .flatMap((table) => ledger.where(table, (row) => row.patient_id === patient.id && !struck.has(row.id)))
+    .flatMap((row) => Object.entries(row).filter(([field]) => field === 'date' || field === 'start_date'))
+    .some(([, date]) => precedes(String(date), born) && !precedes(String(date), patient.birth_date));
+  // It names no date, since an admin may edit a patient and sees nothing clinical.
+  const message = 'Date of birth cannot be after a visit or anything else in this record.';
+  if (overtaken) throw invalid({ field: 'birth_date', message });
 }
 
 export const patientWrites = {
@@ -50,7 +66,9 @@ export const patientWrites = {
     describe: (body) => ({ title: 'Patient details', content: nameAndNumber(body) }),
     apply({ ledger, id, body, now }) {
       refuseFuture('birth_date', 'Date of birth', body.birth_date, now);
-      ledger.update('patients', ledger.get('patients', id), body);
+      const patient = ledger.get('patients', id);
+      if (body.birth_date) refuseBirthAfterRecord(ledger, patient, body.birth_date);
+      ledger.update('patients', patient, body);
     },
   }),
 

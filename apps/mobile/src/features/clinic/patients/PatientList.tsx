@@ -20,7 +20,7 @@ function Thumbnail({ photo, typing }: { photo: PhotoRecord; typing: boolean }): 
   const { colors } = useTheme();
   const [shownId, setShownId] = useState(typing ? undefined : photo.id);
   if (!typing && shownId !== photo.id) setShownId(photo.id);
-  if (shownId === photo.id) return <Photo photo={photo} side={THUMB} fit="cover" />;
+  if (shownId === photo.id) return <Photo listed photo={photo} side={THUMB} fit="cover" />;
   return (
     <View
       style={{ width: THUMB, height: THUMB, borderRadius: radius.photo, backgroundColor: colors.photoGround }}
