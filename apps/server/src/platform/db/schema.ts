@@ -5,6 +5,7 @@ import { changeTables } from './tables/changes';
 import { calibrationTables } from './tables/calibrations';
 import { chartTables } from './tables/charts';
 import { instrumentTables } from './tables/instruments';
+import { companionTables } from './tables/companion';
 import { ledgerTables } from './tables/ledgers';
 import { upkeepTables } from './tables/upkeep';
 
@@ -15,6 +16,7 @@ const definitions = {
   ...calibrationTables,
   ...chartTables,
   ...instrumentTables,
+  ...companionTables,
   ...ledgerTables,
   ...upkeepTables,
 };

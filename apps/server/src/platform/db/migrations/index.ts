@@ -4,6 +4,7 @@ import * as upkeep from './003-upkeep';
 import * as mending from './010-mending';
 import * as imaging from './030-imaging';
 import * as calibrations from './031-calibrations';
+import * as reminders from './040-reminders';
 import * as chartChanges from './060-chart-changes';
 
 /** In the order that they run. A released one never changes. */
@@ -14,5 +15,6 @@ export const MIGRATIONS = {
   '010-mending': mending,
   '030-imaging': imaging,
   '031-calibrations': calibrations,
+  '040-reminders': reminders,
   '060-chart-changes': chartChanges,
 };
