@@ -7,9 +7,6 @@ import { RADIANS_PER_DEGREE, reverseAlignment, type Alignment } from './alignmen
 import { edgesOf, landmarksOf, shrink } from './edges';
 import type { Edges, GreyImage, Landmarks, Pausable } from './edges';
 
-/** Larger photos line up no better, so a caller need decode no more than this long side. */
-export const ALIGNMENT_SIDE = 320;
-
 /**
  * Coarse to fine: about 40, 80 and 160 cells along a photo. The `strongest` landmarks steer the search, and `keep`
  * candidates go on to the next level.

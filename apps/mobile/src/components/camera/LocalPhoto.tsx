@@ -1,34 +1,58 @@
-import type { ReactElement } from 'react';
+import { i18n } from '@dermomap/core';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui';
 import { Picture, ZoomFrame, ZoomLayer, type FrameProps } from '@/components/photo';
+import { centredIn } from '@/components/photo/PhotoLayer';
+import { useFrame } from '@/components/photo/ZoomFrame';
 import type { PreparedPhoto } from '@/services/import';
 import { useJpegUri } from './useJpegUri';
+
+type Turn = 0 | 90 | 180 | 270;
 
 export interface LocalPhotoProps extends FrameProps {
   photo: Pick<PreparedPhoto, 'name' | 'preview' | 'width' | 'height'>;
   label: string;
+  /** Clockwise, before the flip. */
+  turn?: Turn;
   flipped?: boolean;
+  children?: ReactNode;
+}
+
+function Turned({
+  turn,
+  flipped,
+  children,
+}: {
+  turn: Turn;
+  flipped?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const { frame } = useFrame().layout;
+  const box = turn % 180 === 0 ? frame : { width: frame.height, height: frame.width };
+  const transform = [{ scaleX: flipped ? -1 : 1 }, { rotate: `${turn}deg` }];
+  return <View style={[centredIn(frame, box), { transform }]}>{children}</View>;
 }
 
 /** A zoomable photo that has no record yet. */
-export function LocalPhoto({ photo, flipped, ...frame }: LocalPhotoProps): ReactElement {
+export function LocalPhoto({ photo, turn = 0, flipped, children, ...frame }: LocalPhotoProps): ReactElement {
   const uri = useJpegUri(photo.preview);
   return (
-    <ZoomFrame {...frame} pixels={photo}>
+    <ZoomFrame {...frame} pixels={turn % 180 === 0 ? photo : { width: photo.height, height: photo.width }}>
       {uri && (
         <ZoomLayer>
-          <View style={[StyleSheet.absoluteFill, flipped && styles.flipped]}>
+          <Turned turn={turn} flipped={flipped}>
             <Picture uri={uri} label={frame.label} sharp />
-          </View>
+          </Turned>
         </ZoomLayer>
       )}
+      {children}
       {!photo.preview && (
         <View style={styles.centre}>
           <EmptyState
             icon="cloud-upload-outline"
-            title="Preview after upload"
-            message={`This device cannot show ${photo.name}, but the server can.`}
+            title={i18n.t('Preview after upload')}
+            message={i18n.t('This device cannot show {name}, but the server can.', { name: photo.name })}
           />
         </View>
       )}
@@ -37,6 +61,5 @@ export function LocalPhoto({ photo, flipped, ...frame }: LocalPhotoProps): React
 }
 
 const styles = StyleSheet.create({
-  flipped: { transform: [{ scaleX: -1 }] },
   centre: { flex: 1, justifyContent: 'center', paddingHorizontal: 20 },
 });

@@ -32,7 +32,7 @@ function FullSize({ photo, shown }: { photo: Photo; shown: Size }): ReactNode {
   );
 }
 
-function centredIn(outer: Size, { width, height }: Size): ViewStyle & Size {
+export function centredIn(outer: Size, { width, height }: Size): ViewStyle & Size {
   return {
     position: 'absolute',
     width,

@@ -19,6 +19,8 @@ export interface Pane {
   /** Beneath the label, such as scores. */
   footer?: ReactNode;
   tracings?: readonly Tracing[];
+  /** Inside the photo's frame, such as a count's marks. */
+  marks?: ReactNode;
 }
 
 export interface SideBySideProps {
@@ -27,17 +29,26 @@ export interface SideBySideProps {
   linedUp?: LinedUp;
   /** The most that a photo's frame may take. */
   maxHeight?: number;
+  /** With less room than this, the photos stand one above the other. */
+  stackBelow?: number;
 }
 
 const GAP = space.sm;
 const NARROWEST_THIRD = 260;
 
 /** Photos in equal frames that zoom and pan together: two to a row, or more where there is room. */
-export function SideBySide({ panes, zoom, linedUp, maxHeight = Infinity }: SideBySideProps): ReactElement {
+export function SideBySide({
+  panes,
+  zoom,
+  linedUp,
+  maxHeight = Infinity,
+  stackBelow = 0,
+}: SideBySideProps): ReactElement {
   const { colors } = useTheme();
   const ownZoom = useZoom();
   const [room, setRoom] = useState(0);
-  const columns = Math.min(panes.length, Math.max(2, Math.floor(room / NARROWEST_THIRD)));
+  const columns =
+    room < stackBelow ? 1 : Math.min(panes.length, Math.max(2, Math.floor(room / NARROWEST_THIRD)));
   const width = Math.floor((room - GAP * (columns - 1)) / columns);
   const shapes = panes.flatMap(({ photo }) =>
     photo?.width && photo.height ? photo.width / photo.height : [],
@@ -47,7 +58,7 @@ export function SideBySide({ panes, zoom, linedUp, maxHeight = Infinity }: SideB
   return (
     <View style={styles.panes} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}>
       {room > 0 &&
-        panes.map(({ key, photo, label, missing = i18n.t('No photo'), footer, tracings }) => (
+        panes.map(({ key, photo, label, missing = i18n.t('No photo'), footer, tracings, marks }) => (
           <Stack key={key} gap="xs" testID="pane" style={{ width }}>
             {photo ? (
               <ZoomablePhoto
@@ -55,7 +66,9 @@ export function SideBySide({ panes, zoom, linedUp, maxHeight = Infinity }: SideB
                 pose={linedUp?.poseOf(photo)}
                 zoom={zoom ?? ownZoom}
                 style={{ height }}
-              />
+              >
+                {marks}
+              </ZoomablePhoto>
             ) : (
               <View style={[styles.empty, { height, borderColor: colors.outline }]}>
                 <Placeholder icon="image-outline" message={missing} />

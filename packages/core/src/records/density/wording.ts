@@ -1,4 +1,4 @@
-import { tallyOf, type HairCount } from '../../imaging/counting';
+import { tallyOf, type Density, type HairCount } from '../../imaging/counting';
 import { countOf, factLine } from '../../values/wording';
 import type { DensityEntry } from './schema';
 
@@ -12,7 +12,12 @@ export function countLine(count: HairCount): string {
 }
 
 /** "92 hairs/cm² · 51 FU/cm² · 8% thin". A count with no calibration gives its tally in place of densities. */
-export function densityLine({ hairs_per_cm2, fu_per_cm2, thin_pct, count }: DensityEntry): string {
+export function densityLine({
+  hairs_per_cm2,
+  fu_per_cm2,
+  thin_pct,
+  count,
+}: Density & Pick<DensityEntry, 'count'>): string {
   const values = factLine([
     hairs_per_cm2 !== null && `${hairs_per_cm2} hairs/cm²`,
     fu_per_cm2 !== null && `${fu_per_cm2} FU/cm²`,

@@ -1,32 +1,59 @@
-import { ANGLE_CODES, ANGLES } from '../../values/angles';
-import { sortedBy } from '../../values/lists';
+import { formatDuration } from 'date-fns/formatDuration';
+import { intervalToDuration } from 'date-fns/intervalToDuration';
+import { parseISO } from 'date-fns/parseISO';
 import type { Site } from '../../records/site/schema';
-import { closeUpIn, type Visit, type VisitCloseUp, type VisitPhoto } from '../visits/visits';
+import { ANGLES } from '../../values/angles';
+import { formatDate } from '../../values/dates';
+import { sortedBy } from '../../values/lists';
+import { slotKey, slotName, slotOrder } from '../../values/slots';
+import { closeUpIn, type ExtraPhoto, type Visit, type VisitCloseUp, type VisitPhoto } from '../visits/visits';
 
-/** Something that can be compared across visits. Its key is an angle's code or a site's id. */
+/** Something that can be compared across visits. Its key is a slot's key or a site's id. */
 export interface Subject {
   key: string;
   label: string;
-  kind: 'angle' | 'site';
+  kind: 'angle' | 'extra' | 'site';
 }
 
-export function imageOf(visit: Visit, subjectKey: string): VisitPhoto | VisitCloseUp | undefined {
-  return visit.photos.find((photo) => photo.angle_code === subjectKey) ?? closeUpIn(visit, subjectKey);
+const globalPhotosOf = ({ photos, extra_photos }: Visit): (VisitPhoto | ExtraPhoto)[] => [
+  ...photos,
+  ...extra_photos,
+];
+
+export function imageOf(
+  visit: Visit,
+  subjectKey: string,
+): VisitPhoto | ExtraPhoto | VisitCloseUp | undefined {
+  return globalPhotosOf(visit).find((photo) => slotKey(photo) === subjectKey) ?? closeUpIn(visit, subjectKey);
 }
 
-/** The angles, then the sites, that at least one of the visits has an image of. */
+/** The angles, then the extra photos, then the sites, that at least one of the visits has an image of. */
 export function subjectsOf(visits: readonly Visit[], sites: readonly Site[]): Subject[] {
-  const all: Subject[] = [
-    ...ANGLE_CODES.map((key) => ({ key, label: ANGLES[key].label, kind: 'angle' as const })),
-    ...sortedBy(sites, (site) => `${ANGLES[site.angle_code].sort}${site.created_at}`).map(
-      ({ id, label }) => ({
-        key: id,
-        label,
-        kind: 'site' as const,
-      }),
+  const slots = new Map(visits.flatMap(globalPhotosOf).map((photo) => [slotKey(photo), photo]));
+  const pictured = sites.filter(({ id }) => visits.some((visit) => closeUpIn(visit, id)));
+  return [
+    ...sortedBy([...slots], ([, slot]) => slotOrder(slot)).map(([key, slot]): Subject => ({
+      key,
+      label: slotName(slot),
+      kind: slot.angle_code ? 'angle' : 'extra',
+    })),
+    ...sortedBy(pictured, (site) => `${ANGLES[site.angle_code].sort}${site.created_at}`).map(
+      ({ id, label }): Subject => ({ key: id, label, kind: 'site' }),
     ),
   ];
-  return all.filter(({ key }) => visits.some((visit) => imageOf(visit, key)));
+}
+
+/** A visit's date and, where that day has several, which of them it is: "6 Jan 2027, 2 of 2". */
+export function visitName(visits: readonly Visit[], { id, date }: Visit): string {
+  const sameDay = visits.filter((visit) => visit.date === date);
+  const place = sameDay.findIndex((visit) => visit.id === id) + 1;
+  return sameDay.length > 1 ? `${formatDate(date)}, ${place} of ${sameDay.length}` : formatDate(date);
+}
+
+/** The time between two dates, never rounded up: "1 year 6 months", "2 months 3 days". Empty for one day. */
+export function timeBetween(earlier: string, later: string): string {
+  const span = intervalToDuration({ start: parseISO(earlier), end: parseISO(later) });
+  return formatDuration(span, { format: span.years ? ['years', 'months'] : ['months', 'days'] });
 }
 
 /** The subject that the most visits have an image of; among equals the vertex, or else the first. */

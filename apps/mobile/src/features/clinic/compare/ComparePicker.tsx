@@ -1,4 +1,4 @@
-import { formatDate, imageOf, type Subject, type Visit } from '@dermomap/core';
+import { imageOf, visitName, type Subject, type Visit } from '@dermomap/core';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, FieldFrame, Inline, SelectField } from '@/components/ui';
@@ -12,7 +12,9 @@ interface ComparePickerProps {
   onChoose: (ids: string[]) => void;
 }
 
-/** Picks an angle or a site, and the encounters to show it in. */
+const KINDS: Record<Subject['kind'], string> = { angle: 'Angle', extra: 'Extra photo', site: 'Site' };
+
+/** Picks an angle, an extra photo or a site, and the encounters to show it in. */
 export function ComparePicker({
   subjects,
   subject,
@@ -29,7 +31,7 @@ export function ComparePicker({
           label="Angle or site"
           options={subjects.map(({ key, label, kind }) => ({
             value: key,
-            label: `${kind === 'site' ? 'Site' : 'Angle'}: ${label}`,
+            label: `${KINDS[kind]}: ${label}`,
           }))}
           value={subject.key}
           onChange={onSubject}
@@ -51,7 +53,7 @@ export function ComparePicker({
               return (
                 <Chip
                   key={visit.id}
-                  label={formatDate(visit.date)}
+                  label={visitName(visits, visit)}
                   detail={lacking ? 'No image' : visit.source === 'patient' ? 'Home' : undefined}
                   selected={selected}
                   onPress={() =>

@@ -25,7 +25,7 @@ export function VisitFigures({ chart, visit, subjectKey, definitions }: VisitFig
   const notes = [
     visit.source === 'patient' ? 'Home photos' : visit.state === 'draft' && 'Draft',
     power && `${power}×`,
-    density && `${density.hairs_per_cm2} hairs/cm²`,
+    density?.hairs_per_cm2 != null && `${density.hairs_per_cm2} hairs/cm²`,
   ].filter(Boolean);
   return (
     <Stack gap={2}>

@@ -1,10 +1,9 @@
-import { ANGLES, countOf, factLine, formatDate, type Chart } from '@dermomap/core';
+import { ANGLES, countOf, factLine, formatDate, siteHistories, twinOf, type Chart } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { Badge, IconDisc, Row, RowGroup, Section, ShowMore, Text } from '@/components/ui';
 import { routes } from '@/constants';
 import { Photo } from '@/components/photo';
-import { siteHistories, twinOf } from './histories';
 
 export function SiteList({ chart }: { chart: Chart }): ReactElement {
   const histories = useMemo(() => siteHistories(chart), [chart]);

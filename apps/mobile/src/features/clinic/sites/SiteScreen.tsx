@@ -2,9 +2,12 @@ import {
   ANGLES,
   densityLine,
   densityOf,
+  densityOverTime,
   formatDate,
   isActiveSite,
   siteFinder,
+  siteHistories,
+  twinOf,
   type Chart,
   type Site,
 } from '@dermomap/core';
@@ -26,13 +29,13 @@ import {
   Text,
 } from '@/components/ui';
 import { routes } from '@/constants';
+import { DensityChart } from '@/features/clinic/density/DensityChart';
 import { ChartGate } from '@/features/clinic/gates/ChartGate';
 import { patientLine } from '@/components/patient/patientLine';
 import { useQuickWrite } from '@/components/forms/useQuickWrite';
 import { WriteDialog } from '@/components/forms/WriteDialog';
 import { Photo } from '@/components/photo';
 import { useCan } from '@/state';
-import { siteHistories, twinOf } from './histories';
 
 function LabelDialog({ site: { id, label }, onClose }: { site: Site; onClose: () => void }): ReactElement {
   const form = useForm({ defaultValues: { label } });
@@ -121,6 +124,7 @@ function SiteView({ chart, siteId }: { chart: Chart; siteId: string }): ReactEle
           <Button compact variant="secondary" label="Merge" onPress={() => merge(twin.id)} />
         </Notice>
       )}
+      <DensityChart entries={densityOverTime(chart, id)} />
       <Section title="Close-ups and density">
         {captures.length === 0 ? (
           <Text color="secondary">This site has no close-up that counts.</Text>
