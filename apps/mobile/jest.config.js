@@ -42,6 +42,4 @@ module.exports = {
   maxWorkers: 2,
   // With an empty cache, the first test to launch the app waits while all of it is compiled.
   testTimeout: 300_000,
-  // An app that a test has launched leaves timers running.
-  forceExit: true,
 };

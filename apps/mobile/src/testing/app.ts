@@ -22,9 +22,10 @@ export function serverForFile() {
     await device.signOut();
   });
   afterAll(async () => {
-    child.disconnect();
     await device.stop();
     queryClient.clear();
+    child.disconnect();
+    await once(child, 'exit');
   });
   return clinic;
 }

@@ -28,7 +28,10 @@ const emails = Object.fromEntries(
   Object.entries({ admin, clinician, staff, companion }).map(([role, client]) => [role, client.user.email]),
 );
 
-process.once('disconnect', () => void server.close());
+process.once('disconnect', () => {
+  void server.close();
+  server.app.server.closeAllConnections();
+});
 process.send({
   origin: await server.app.listen({ host: '127.0.0.1', port: 0 }),
   password,
