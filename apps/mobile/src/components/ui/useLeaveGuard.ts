@@ -6,9 +6,9 @@ import { useUnsavedInput } from './useUnsavedInput';
  * Asks before leaving a screen that has unsaved input.
  * After saving, call the returned function and then navigate: it lets the screen go without a question.
  */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
-  const { mayLeave, release } = useUnsavedInput(unsaved, useIsFocused());
+  const { mayLeave, release } = useUnsavedInput(unsaved, useIsFocused(), onDiscard);
   usePreventRemove(unsaved, async ({ data }) => {
     if (await mayLeave()) navigation.dispatch(data.action);
   });

@@ -18,20 +18,26 @@ interface UnsavedInput {
 }
 
 /** While `unsaved`, the browser's Back, Forward, reload and close ask first. */
-export function useUnsavedInput(unsaved: boolean, inFront = true): UnsavedInput {
+export function useUnsavedInput(unsaved: boolean, inFront = true, onDiscard?: () => void): UnsavedInput {
   const confirm = useConfirm();
   const released = useRef(false);
+  const discarded = useRef(onDiscard);
+  useEffect(() => void (discarded.current = onDiscard));
   const input = useMemo<UnsavedInput>(
     () => ({
       release: () => void (released.current = true),
-      mayLeave: async () =>
-        (released.current ||= await confirm({
+      async mayLeave() {
+        if (released.current) return true;
+        released.current = await confirm({
           title: i18n.t('Discard your changes?'),
           message: i18n.t('What you entered on this screen has not been saved.'),
           confirmLabel: i18n.t('Discard'),
           cancelLabel: i18n.t('Keep editing'),
           danger: true,
-        })),
+        });
+        if (released.current) discarded.current?.();
+        return released.current;
+      },
     }),
     [confirm],
   );
