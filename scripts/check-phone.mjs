@@ -15,6 +15,8 @@ try {
   const android = read('android/app/src/main/AndroidManifest.xml');
   assert.match(android, /android:allowBackup="false"/);
   assert.match(android, /android:scheme="dermomap"/);
+  assert.match(android, /c2dm\.permission\.RECEIVE" tools:node="remove"/);
+  assert.doesNotMatch(read('ios/Dermomap/Dermomap.entitlements'), /aps-environment/);
 
   const ios = read('ios/Dermomap/Info.plist');
   assert.match(ios, /<string>dermomap<\/string>/);

@@ -1,10 +1,15 @@
+import { readdirSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { firebaseFiles } from './firebase-files';
 import { version } from './package.json';
 
 const appId = process.env.DERMOMAP_APP_ID ?? 'org.dermomap.app';
 const cameraPermission = 'Dermomap uses the camera to photograph the scalp for the clinical record.';
 const faceIDPermission = 'Dermomap uses Face ID to unlock the app.';
+
+const catalogues = readdirSync(`${__dirname}/../../packages/core/src/locales`);
+const languages = ['en', ...catalogues.flatMap((file) => file.match(/.+(?=\.json$)/) ?? [])];
 
 const firebasePlugins: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
@@ -30,9 +35,12 @@ const config: ExpoConfig = {
       backgroundColor: '#75644D',
     },
     // Libraries ask for these for features that the app does not use.
-    blockedPermissions: ['RECORD_AUDIO', 'ACTIVITY_RECOGNITION', 'READ_MEDIA_IMAGES'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      ...['RECORD_AUDIO', 'ACTIVITY_RECOGNITION', 'READ_MEDIA_IMAGES'].map(
+        (name) => `android.permission.${name}`,
+      ),
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     googleServicesFile: firebaseFiles?.android,
   },
   web: { output: 'single', bundler: 'metro', favicon: './assets/mark.png' },
@@ -70,6 +78,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // iOS reports only the languages that the build says it has.
+    ['expo-localization', { supportedLocales: { ios: languages } }],
     ['expo-sensors', { motionPermission: 'Dermomap uses motion to show when the camera is level.' }],
     ['expo-local-authentication', { faceIDPermission }],
     ['expo-secure-store', { faceIDPermission }],
@@ -78,4 +88,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Reminders are scheduled on the phone, but expo-notifications asks for push whatever it is used for.
+export default withEntitlementsPlist(config, (ios) => {
+  delete ios.modResults['aps-environment'];
+  return ios;
+});
