@@ -16,7 +16,7 @@ cpSync(exported, target, { recursive: true });
 // The worker caches the app's own files, so that it reloads offline. It has no rule for the API or photos.
 await generateSW({
   globDirectory: fileURLToPath(target),
-  globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico,wav,mp3}'],
+  globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico,wav,mp3}', 'manifest.json'],
   // Fonts are exported under assets/node_modules, which the default would leave out.
   globIgnores: [],
   swDest: fileURLToPath(new URL('sw.js', target)),

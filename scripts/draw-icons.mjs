@@ -1,4 +1,4 @@
-// Draws the app's icons into apps/mobile/assets: a crown's whorl of hair, with a pin at its centre.
+// Draws the app's icons into apps/mobile: a crown's whorl of hair, with a pin at its centre.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
@@ -31,16 +31,19 @@ const ground = (corner) => `<linearGradient id="taupe" x2="1" y2="1">
   <rect x="-50" y="-50" width="100" height="100" rx="${corner}" fill="url(#taupe)"/>`;
 
 const pictures = [
-  ['icon.png', 1024, ground(0) + whorl(0.85)],
+  ['assets/icon.png', 1024, ground(0) + whorl(0.85)],
   // Android crops an adaptive icon to its middle two thirds.
-  ['adaptive-icon.png', 1024, whorl(0.62)],
-  ['notification-icon.png', 96, whorl(1.1, IVORY)],
-  ['splash.png', 512, ground(28) + whorl(0.85)],
-  ['mark.png', 216, ground(28) + whorl(0.85)],
+  ['assets/adaptive-icon.png', 1024, whorl(0.62)],
+  ['assets/notification-icon.png', 96, whorl(1.1, IVORY)],
+  ['assets/splash.png', 512, ground(28) + whorl(0.85)],
+  ['assets/mark.png', 216, ground(28) + whorl(0.85)],
+  // For a browser's home screen.
+  ['public/icon-192.png', 192, ground(0) + whorl(0.85)],
+  ['public/icon-512.png', 512, ground(0) + whorl(0.85)],
 ];
 
 for (const [name, side, drawing] of pictures) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}" viewBox="-50 -50 100 100">${drawing}</svg>`;
-  const file = fileURLToPath(new URL(`../apps/mobile/assets/${name}`, import.meta.url));
+  const file = fileURLToPath(new URL(`../apps/mobile/${name}`, import.meta.url));
   await sharp(Buffer.from(svg)).png({ compressionLevel: 9 }).toFile(file);
 }
