@@ -1,8 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { findBrowser } from './testing/browser';
 import { CAMERA_FEED } from './testing/camera';
-
-const chromium = process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 /** The tests drive the app in dist/web, so run `npm run build:web` first. */
 export default defineConfig({
@@ -20,7 +18,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     launchOptions: {
-      executablePath: chromium,
+      executablePath: findBrowser(),
       args: [
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
