@@ -1,5 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { auditEntriesFor, dependsOn, replayPending, signingDigest, visitsOf } from '..';
+import {
+  auditEntriesFor,
+  dependsOn,
+  replacedNotesOf,
+  replayPending,
+  signingDigest,
+  signingTimes,
+  visitsOf,
+} from '..';
 import { clinic, CLINICIAN, INSTRUMENTS, refusalOf, SALT_INPUTS } from '../testing/clinic';
 
 function fullVisit() {
@@ -13,10 +21,19 @@ function fullVisit() {
     evidence_by_item: { vertex: [photo.id] },
     evidence_ids: [closeUp.id],
   });
-  return { at, encounter, photo, site, closeUp, density, score };
+  return {
+    at,
+    encounter,
+    photo,
+    site,
+    closeUp,
+    density,
+    score,
+    elsewhere: at.encounter('2027-01-06', at.addPatient()),
+  };
 }
 
-function editsOf({ at, encounter, photo, site, closeUp, density, score }) {
+function editsOf({ at, encounter, photo, site, closeUp, density, score, elsewhere }) {
   const pin = { encounter_id: encounter.id, global_photo_id: photo.id, site_id: site.id, x: 0.1, y: 0.1 };
   return {
     notes: ['encounter.update', encounter.id, { notes: 'Later' }],
@@ -27,6 +44,8 @@ function editsOf({ at, encounter, photo, site, closeUp, density, score }) {
       { encounter_id: encounter.id, angle_code: 'left', ...at.file() },
     ],
     'a refile': ['global_photo.refile', photo.id, { angle_code: 'left' }],
+    'a refiled close-up': ['close_up.refile', closeUp.id, { encounter_id: elsewhere.id }],
+    'a refiled draft': ['encounter.refile', encounter.id, { patient_id: elsewhere.patient_id }],
     'a deleted photo': ['global_photo.delete', photo.id],
     'a new close-up': ['close_up.create', at.newId(), { ...pin, ...at.file() }],
     'a moved pin': ['close_up.update', closeUp.id, { x: 0.2 }],
@@ -79,6 +98,20 @@ describe('signing', () => {
     expect(visitsOf(at.chart())[0].close_ups[0].site_label).toBe('Vertex 1');
   });
 
+  it("keeps the device's time beside the server's, and gives both when the days differ", () => {
+    const { at, encounter } = fullVisit();
+    at.write('encounter.sign', encounter.id, { device_time: '2026-12-06T11:00:00+01:00' });
+    const [signed] = at.chart().encounters;
+    const dayOf = (instant) => instant.slice(0, 10);
+    expect(signingTimes(signed, dayOf)).toEqual({
+      signed: '2026-12-06T10:00:00.000Z',
+      received: signed.signed_at,
+    });
+    expect(signingTimes({ ...signed, signed_device_at: '2027-01-06T01:00:00.000Z' }, dayOf)).toEqual({
+      signed: signed.signed_at,
+    });
+  });
+
   it('is for clinicians only', () => {
     const { at, encounter } = fullVisit();
     const staff = { ...CLINICIAN, roles: ['staff'] };
@@ -106,16 +139,68 @@ describe('a repeated PUT', () => {
   });
 });
 
-describe('notes from two devices', () => {
-  it('take the later text and keep the one that it replaced unseen', () => {
+describe('notes from two people', () => {
+  const NURSE = { ...CLINICIAN, user_id: 'nurse', name: 'Test Nurse', roles: ['staff'] };
+  const ALLERGY = 'Allergic to minoxidil';
+
+  function nursesNote() {
     const { at, encounter } = fullVisit();
-    at.write('encounter.update', encounter.id, { notes: 'Nurse', seen_notes: '' });
-    at.write('encounter.update', encounter.id, { notes: 'Doctor', seen_notes: '' });
-    at.write('encounter.update', encounter.id, { notes: 'Doctor, more', seen_notes: 'Doctor' });
-    expect(at.chart().encounters[0]).toMatchObject({
-      notes: 'Doctor, more',
-      overwritten_notes: [{ text: 'Nurse' }],
-    });
+    at.write('encounter.update', encounter.id, { notes: ALLERGY, seen_notes: '' }, NURSE);
+    const type = (body, actor?) => at.write('encounter.update', encounter.id, body, actor);
+    return { at, encounter, type, replaced: () => replacedNotesOf(at.chart().encounters[0]) };
+  }
+
+  it.each([
+    ['unseen', { notes: 'Patchy', seen_notes: '' }],
+    ['typed over', { notes: 'Patchy', seen_notes: ALLERGY }],
+    ['through the API', { notes: 'Patchy' }],
+  ])('keep the text replaced %s, with its author', (_, body) => {
+    const { type, replaced } = nursesNote();
+    type(body);
+    type({ notes: 'Patch', seen_notes: 'Patchy' });
+    expect(replaced()).toEqual([{ text: ALLERGY, author_id: 'nurse', author_name: 'Test Nurse' }]);
+  });
+
+  it('keep nothing when a colleague only adds words, or the author edits their own', () => {
+    const { type, replaced } = nursesNote();
+    type({ notes: 'Allergic to latex', seen_notes: ALLERGY }, NURSE);
+    type({ notes: 'Allergic to natural latex. Patchy.', seen_notes: 'Allergic to latex' });
+    expect(replaced()).toEqual([]);
+  });
+
+  it('put replaced text under the signature, and leave its removal to its author', () => {
+    const { at, encounter, type, replaced } = nursesNote();
+    type({ notes: 'Patchy', seen_notes: '' });
+    const digest = signingDigest(at.chart(), encounter.id);
+    expect(refusalOf(() => at.write('encounter.drop_note', encounter.id, { text: ALLERGY })).status).toBe(
+      403,
+    );
+    at.write('encounter.drop_note', encounter.id, { text: ALLERGY }, NURSE);
+    expect(replaced()).toEqual([]);
+    expect(signingDigest(at.chart(), encounter.id)).not.toBe(digest);
+  });
+});
+
+describe("an encounter's date", () => {
+  it.each([
+    ['2027-01-08', 'Date cannot be in the future.'],
+    ['1988-03-12', "Date cannot be before the patient's date of birth."],
+  ])('cannot be %s, when it is made or changed', (date, message) => {
+    const { at, encounter } = fullVisit();
+    for (const write of [
+      () => at.encounter(date),
+      () => at.write('encounter.update', encounter.id, { date }),
+    ]) {
+      expect(refusalOf(write).errors).toEqual([{ field: 'date', message }]);
+    }
+  });
+
+  it("has a day's grace at each end", () => {
+    const at = clinic();
+    expect(['2027-01-07', '1988-03-13'].map((date) => at.encounter(date).date)).toEqual([
+      '2027-01-07',
+      '1988-03-13',
+    ]);
   });
 });
 
@@ -172,6 +257,26 @@ describe('sites', () => {
     expect(refusalOf(() => at.write('site.update', sites[0].id, { archived: false })).code).toBe(
       'site_limit',
     );
+  });
+
+  it('never share a label on an angle, and a repeat of the renamed one is no conflict', () => {
+    const at = clinic();
+    const sites = ['Vertex 1', 'Vertex 1', 'Scar', 'scar'].map((label) => at.site(label));
+    expect(sites.map(({ label }) => label)).toEqual(['Vertex 1', 'Vertex 2', 'Scar', 'scar (2)']);
+    expect(at.write('site.create', sites[1].id, { ...sites[1], label: 'Vertex 1' })).toEqual([]);
+    expect(refusalOf(() => at.write('site.update', sites[0].id, { label: 'SCAR' })).errors).toMatchObject([
+      { field: 'label' },
+    ]);
+  });
+
+  it('are made with their first close-up, or not at all', () => {
+    const { at, encounter, photo } = fullVisit();
+    const pin = { encounter_id: encounter.id, global_photo_id: photo.id, x: 0.1, y: 0.1, ...at.file() };
+    const add = (angle_code) =>
+      at.create('close_up.create', { ...pin, site_id: at.newId(), new_site: { label: 'Mole', angle_code } });
+    refusalOf(() => add('left'));
+    add('vertex');
+    expect(at.chart().sites.map(({ label }) => label)).toEqual(['Vertex 1', 'Mole']);
   });
 
   it('merge without changing a close-up', () => {

@@ -14,10 +14,17 @@ export interface Angle {
 
 /** Left and right are the patient's own. */
 export const ANGLES: Record<AngleCode, Angle> = {
-  frontal: { code: 'frontal', label: 'Frontal', everyday: 'Hairline', sort: 1 },
-  vertex: { code: 'vertex', label: 'Vertex', everyday: 'Top of the head', sort: 2 },
-  left: { code: 'left', label: 'Left', everyday: 'Your left side', sort: 3 },
-  right: { code: 'right', label: 'Right', everyday: 'Your right side', sort: 4 },
-  posterior: { code: 'posterior', label: 'Posterior', everyday: 'Back of the head', sort: 5 },
-  midline_part: { code: 'midline_part', label: 'Midline part', everyday: 'Middle parting', sort: 6 },
+  frontal: { code: 'frontal', label: 'Frontal', everyday: /* i18n */ 'Hairline', sort: 1 },
+  vertex: { code: 'vertex', label: 'Vertex', everyday: /* i18n */ 'Top of the head', sort: 2 },
+  left: { code: 'left', label: 'Left', everyday: /* i18n */ 'Your left side', sort: 3 },
+  right: { code: 'right', label: 'Right', everyday: /* i18n */ 'Your right side', sort: 4 },
+  posterior: { code: 'posterior', label: 'Posterior', everyday: /* i18n */ 'Back of the head', sort: 5 },
+  midline_part: {
+    code: 'midline_part',
+    label: 'Midline part',
+    everyday: /* i18n */ 'Middle parting',
+    sort: 6,
+  },
 };
+
+export const OTHER_SIDE: Partial<Record<AngleCode, AngleCode>> = { left: 'right', right: 'left' };

@@ -9,7 +9,13 @@ export interface Slot {
   label?: string | null;
 }
 
-export const EXTRA_LABELS = ['Eyebrows', 'Eyelashes', 'Left temple', 'Right temple', 'Nails'] as const;
+export const EXTRA_LABELS = [
+  /* i18n */ 'Eyebrows',
+  /* i18n */ 'Eyelashes',
+  /* i18n */ 'Left temple',
+  /* i18n */ 'Right temple',
+  /* i18n */ 'Nails',
+] as const;
 
 const sameWords = (one: string, other: string): boolean => foldText(one) === foldText(other);
 

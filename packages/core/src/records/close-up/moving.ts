@@ -1,22 +1,40 @@
-import type { Site } from '../site/schema';
+import type { AngleCode } from '../../values/angles';
+import type { Chart, Rows } from '../ledger/rows';
+import { whereabouts } from '../photo/shots';
+import { siteIdAfterMove } from '../site/move';
 import type { CloseUp } from './schema';
 
 /**
  * The close-ups that move with some of an angle's shots: each site whose current close-up is pinned to one of them,
- * with its earlier shots. When no shot stays, the unplaced ones go too.
+ * with its earlier shots. Unplaced ones go when no shot stays or, on a move back, if they came with it.
  */
 export function closeUpsMovingWith(
-  chart: { close_ups: readonly CloseUp[]; sites: readonly Site[] },
-  going: readonly { id: string; encounter_id: string; angle_code: string | null }[],
-  whole: boolean,
+  chart: Pick<Chart, 'global_photos' | 'close_ups' | 'sites'>,
+  going: readonly Rows['global_photos'][],
+  target: Pick<Rows['encounters'], 'id' | 'patient_id'>,
+  angle: AngleCode | null,
 ): CloseUp[] {
-  const [first] = going;
-  const onAngle = new Set(
-    chart.sites.filter((site) => site.angle_code === first?.angle_code).map(({ id }) => id),
+  const { encounter_id, angle_code } = going[0] ?? {};
+  // An extra photo takes no pins.
+  if (!angle) return [];
+  const shots = chart.global_photos.filter(
+    (row) => row.encounter_id === encounter_id && row.angle_code === angle_code,
   );
-  const here = chart.close_ups.filter(
-    (row) => row.encounter_id === first?.encounter_id && onAngle.has(row.site_id),
-  );
-  const leading = here.filter((row) => !row.superseded && going.some(({ id }) => id === row.global_photo_id));
-  return whole ? here : here.filter((row) => leading.some(({ site_id }) => site_id === row.site_id));
+  const back = going.some((photo) => photo.moved_from === whereabouts(target.id, angle));
+  return chart.sites
+    .filter((site) => site.angle_code === angle_code)
+    .flatMap((site) => {
+      const closeUps = chart.close_ups.filter(
+        (row) => row.encounter_id === encounter_id && row.site_id === site.id,
+      );
+      const current = closeUps.find((row) => !row.superseded);
+      const pinned = current?.global_photo_id;
+      const came = current?.moved_from === whereabouts(target.id, siteIdAfterMove(site, target, angle));
+      const goes = pinned
+        ? going.some(({ id }) => id === pinned)
+        : back
+          ? came
+          : going.length === shots.length;
+      return goes ? closeUps : [];
+    });
 }

@@ -11,6 +11,7 @@ import type { Ledger } from '../ledger/ledger';
 import { awaitingBytes, photoFileInput } from '../photo/file';
 import { draft, newInEncounter, noBody, routesOf, rule, type Ref } from '../ledger/rule';
 import { addSite, removeSiteIfUnused, siteLabelInput } from '../site/writes';
+import { dropChangedScale } from '../density/scale';
 import { moving, refile, removeFromDraft } from '../ledger/refile';
 import { insertCurrent, makingCurrent, settle } from '../ledger/rivals';
 
@@ -128,6 +129,7 @@ export const closeUpWrites = {
       ledger.update('close_ups', closeUp, body);
       settle(ledger, 'close_ups', encounter.id);
       removeSiteIfUnused(ledger, closeUp.site_id);
+      dropChangedScale(ledger, closeUp);
     },
   }),
 

@@ -124,7 +124,7 @@ export const encounterWrites = {
     ...routes.remove,
     permission: 'curate',
     body: noBody,
-    apply: ({ ledger, id }) => removeDraft(ledger, id),
+    apply: ({ ledger, id, now }) => removeDraft(ledger, id, now),
   }),
 
   'encounter.sign': rule({

@@ -34,11 +34,12 @@ function shotsBeside(ledger: Ledger, photo: GlobalPhoto): GlobalPhoto[] {
   );
 }
 
-/** Shots of one slot, and their close-ups. An extra photo takes no pins, so those then stay, unplaced. */
+/** Shots of one slot, and their close-ups. */
 function withCloseUps(ledger: Ledger, photo: GlobalPhoto, going: GlobalPhoto[], move: Move): Moving[] {
   const chart = ledger.chart(photo.patient_id);
-  const whole = going.length === shotsBeside(ledger, photo).length;
-  const closeUps = chart && (move.slot ?? photo).angle_code ? closeUpsMovingWith(chart, going, whole) : [];
+  const closeUps = chart
+    ? closeUpsMovingWith(chart, going, move.target, (move.slot ?? photo).angle_code)
+    : [];
   return [...moving('global_photos', going, move), ...moving('close_ups', closeUps, move)];
 }
 

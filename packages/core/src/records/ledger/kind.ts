@@ -29,8 +29,8 @@ export interface Move {
   now: string;
 }
 
-/** A row, as it was before it was refiled or, with no `move`, deleted. */
-export type Departure = { [T in Table]: { table: T; row: Rows[T]; move?: Move } }[Table];
+/** A row, as it was before it was refiled or, with no `move`, deleted. `now` is set when a draft is discarded. */
+export type Departure = { [T in Table]: { table: T; row: Rows[T]; move?: Move; now?: string } }[Table];
 
 export interface Refiling<Row> {
   /** The id of the record that this one goes with, wherever that is refiled. */

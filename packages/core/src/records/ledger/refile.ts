@@ -92,12 +92,12 @@ export function removeFromDraft(ledger: Ledger, table: EncounterTable, id: strin
 }
 
 /** Deletes a draft with all that is in it. */
-export function removeDraft(ledger: Ledger, id: string): void {
+export function removeDraft(ledger: Ledger, id: string, now?: string): void {
   const row = draft(ledger, id);
   for (const table of encounterTables(ledger)) {
     for (const inside of ledger.where(table, (one) => one.encounter_id === id))
       removeFromDraft(ledger, table, inside.id);
   }
   ledger.remove('encounters', id);
-  mendAfter(ledger, { table: 'encounters', row });
+  mendAfter(ledger, { table: 'encounters', row, now });
 }

@@ -39,15 +39,9 @@ export function labelStem(site: Omit<Named, 'id'>): string {
 }
 
 /** A typed label stays as it is. A suggested one names a region, so it changes with the angle. */
-export function labelOnAngle(
-  site: Named,
-  angle: AngleCode,
-  { y }: { y: number },
-): { label: string; typed: boolean } {
+export function labelOnAngle(site: Named, angle: AngleCode, { y }: { y: number }): string {
   const region = suggestedRegion(site);
-  const label =
-    region && angle !== site.angle_code ? site.label.replace(region, regionAt(angle, y)) : site.label;
-  return { label, typed: !region };
+  return region && angle !== site.angle_code ? site.label.replace(region, regionAt(angle, y)) : site.label;
 }
 
 /** What to tell the user when another of the patient's sites on that angle has the label. */

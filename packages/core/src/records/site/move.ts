@@ -3,7 +3,7 @@ import { derivedId } from '../../values/hash';
 import { sortedBy } from '../../values/lists';
 import type { Move } from '../ledger/kind';
 import type { Ledger } from '../ledger/ledger';
-import { freeLabel, labelOnAngle, labelStem } from './labels';
+import { freeLabel, labelOnAngle } from './labels';
 import type { Site } from './schema';
 import { refuseIfAngleFull, sitesOf } from './writes';
 
@@ -28,27 +28,29 @@ export function siteAfterMove(ledger: Ledger, closeUp: { site_id: string; y: num
   const site = ledger.get('sites', closeUp.site_id);
   const angle_code = move.slot?.angle_code ?? site.angle_code;
   const id = siteIdAfterMove(site, move.target, angle_code);
-  if (ledger.find('sites', id)) return id;
+  if (id === site.id) return id;
+  const { label, merged_into } = site;
+  const left = { home: homeOf(site.patient_id, site.angle_code), id: site.id, label, merged_into };
+  const remembering = ({ former_sites }: Site): Site['former_sites'] => [
+    ...former_sites.filter((one) => one.id !== id && one.home !== left.home),
+    left,
+  ];
+  const rejoined = ledger.find('sites', id);
+  if (rejoined) {
+    ledger.update('sites', rejoined, { former_sites: remembering(rejoined) });
+    return id;
+  }
 
   const former = site.former_sites.find((one) => one.id === id);
-  const carried = labelOnAngle(ledger.get('sites', site.merged_into ?? site.id), angle_code, closeUp);
-  const relabelled =
-    former && labelStem({ ...former, angle_code }) !== labelStem({ label: carried.label, angle_code });
-  const left = {
-    home: homeOf(site.patient_id, site.angle_code),
-    id: site.id,
-    label: site.label,
-    merged_into: site.merged_into,
-  };
   ledger.insert('sites', {
     ...site,
     id,
     patient_id: move.target.patient_id,
     angle_code,
-    label: former && !(relabelled && carried.typed) ? former.label : carried.label,
+    label: former?.label ?? labelOnAngle(ledger.get('sites', merged_into ?? site.id), angle_code, closeUp),
     archived: false,
     merged_into: former?.merged_into ?? null,
-    former_sites: [...site.former_sites.filter((one) => one !== former), left],
+    former_sites: remembering(site),
   });
   return id;
 }

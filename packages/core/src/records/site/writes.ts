@@ -80,7 +80,12 @@ export const siteWrites = {
       const taken =
         body.label && body.label !== site.label && whyLabelIsTaken(sites, { ...site, label: body.label });
       if (taken) throw invalid({ field: 'label', message: taken });
-      ledger.update('sites', site, body);
+      // A label typed after a refile also holds after a move back.
+      const former_sites = site.former_sites.map((former) => ({
+        ...former,
+        label: body.label ?? former.label,
+      }));
+      ledger.update('sites', site, { ...body, former_sites });
     },
   }),
 

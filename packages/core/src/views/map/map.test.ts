@@ -4,6 +4,7 @@ import {
   defaultSubject,
   defaultVisits,
   imageOf,
+  nextDuePin,
   nextEmptyAngle,
   restingOn,
   shotsOf,
@@ -69,18 +70,42 @@ test('a close-up whose file was refused is set aside, and its site is due again'
 test('same-site candidates come nearest first, from where their pins are shown', () => {
   const { c, second } = followUp();
   const { pins } = angleMapOf(c.chart(), second.id, 'vertex');
-  const near = (shown, x) => sitesNear(c.chart(), 'vertex', shown, { x, y: 0.5 }).map(({ label }) => label);
+  const near = (shown, x) => sitesNear(c.chart(), shown, { x, y: 0.5 }).map(({ label }) => label);
   expect(near(pins, 0.245)).toEqual(['C', 'B']);
   const dragged = pins.map((pin) => (pin.label === 'C' ? { ...pin, x: 0.8 } : pin));
   expect([near(dragged, 0.245), near(dragged, 0.8)]).toEqual([['B'], ['C']]);
 });
 
-test('a back-dated encounter is offered the sites of later ones, but never an archived site', () => {
+test("a back-dated encounter draws the patient's later sites, which are not due, but never an archived one", () => {
   const { c, sites } = followUp();
-  const { pins } = angleMapOf(c.chart(), c.encounter('2020-01-01').id, 'vertex');
   c.write('site.update', sites[1].id, { archived: true });
-  expect(pins).toEqual([]);
-  expect(sitesNear(c.chart(), 'vertex', pins, { x: 0.2, y: 0.5 })).toMatchObject([{ label: 'A' }]);
+  const { id } = c.encounter('2020-01-01');
+  const { pins, due } = angleMapOf(c.chart(), id, 'vertex');
+  expect([due, pins.map(({ label, state }) => `${label} ${state}`)]).toEqual([0, ['A later', 'C later']]);
+  expect(sitesNear(c.chart(), pins, { x: 0.2, y: 0.5 })).toMatchObject([{ label: 'A', date: '2026-01-06' }]);
+});
+
+test('hollow pins, and the same-site question, follow the alignment; the stored pin stays', () => {
+  const { c, first, second, photo } = followUp();
+  const alignment = { from_aspect: 1, to_aspect: 1, scale: 1, turn: 0, x: 0.1, y: 0 };
+  const pair = { from_photo_id: shotsOf(c.chart(), first.id, 'vertex')[0].id, to_photo_id: photo.id };
+  c.create('alignment.create', { photos: 'global_photos', ...pair, alignment, by_hand: false });
+  const { pins } = angleMapOf(c.chart(), second.id, 'vertex');
+  expect(pins[0]).toMatchObject({ x: expect.closeTo(0.3), y: 0.5, close_up: { x: 0.2 } });
+  expect(sitesNear(c.chart(), pins, { x: 0.28, y: 0.5 })).toMatchObject([{ label: 'A' }]);
+  expect(sitesNear(c.chart(), pins, { x: 0.2, y: 0.5 })).toEqual([]);
+});
+
+test('the next due site follows on its angle, then goes round, and skips an angle with no photo', () => {
+  const { c, first, second, sites, photo } = followUp();
+  c.closeUp(c.photo(first, 'left'), c.site('L', 'left'));
+  c.ledger.update('global_photos', photo, { width: 4, height: 3 });
+  const after = (site) => nextDuePin(c.chart(), second.id, 'vertex', site.id)?.label;
+  expect(sites.map(after)).toEqual(['B', 'C', 'A']);
+  for (const site of sites.slice(0, 2)) c.closeUp(photo, site);
+  expect(after(sites[2])).toBeUndefined();
+  c.ledger.update('global_photos', c.photo(second, 'left'), { width: 4, height: 3 });
+  expect(after(sites[2])).toBe('L');
 });
 
 test('the next empty angle goes round, and there is none once the others are taken', () => {
@@ -94,11 +119,12 @@ test('the next empty angle goes round, and there is none once the others are tak
   expect(shotsOf(c.chart(), second.id, 'vertex').map(({ id }) => id)).toEqual([retake.id, photo.id]);
 });
 
-test("a score on a pinned close-up rests on the global photo only when the pins' scores are asked for", () => {
+test('pins rest on their global photo, and a score on the images that it cites', () => {
   const { c, second, sites, photo } = followUp();
-  const score = c.salt(second, SALT_INPUTS, { evidence_ids: [c.closeUp(photo, sites[0]).id] });
-  expect(restingOn(c.chart(), photo.id)).toEqual({ pins: ['A'], scores: [] });
-  expect(restingOn(c.chart(), photo.id, true).scores).toMatchObject([{ id: score.id }]);
+  const closeUp = c.closeUp(photo, sites[0]);
+  const score = c.salt(second, SALT_INPUTS, { evidence_ids: [closeUp.id] });
+  expect(restingOn(c.chart(), [photo.id])).toEqual({ pins: ['A'], scores: [] });
+  expect(restingOn(c.chart(), [photo.id, closeUp.id]).scores).toMatchObject([{ id: score.id }]);
 });
 
 test('Compare starts with the first and last visits that have the image, and keeps those asked for', () => {

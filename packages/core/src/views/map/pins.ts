@@ -1,8 +1,10 @@
-import { slotKey } from '../../values/slots';
-import type { AngleCode } from '../../values/angles';
+import { carriedPin } from '../../records/alignment';
+import type { GlobalPhoto } from '../../records/global-photo/schema';
 import type { Chart } from '../../records/ledger/rows';
-import type { Site } from '../../records/site/schema';
 import { isActiveSite, type Point } from '../../records/site/sites';
+import type { AngleCode } from '../../values/angles';
+import { sortedBy } from '../../values/lists';
+import { slotKey } from '../../values/slots';
 import {
   closeUpIn,
   inDateOrder,
@@ -12,6 +14,12 @@ import {
   type VisitCloseUp,
   type VisitPhoto,
 } from '../visits/visits';
+
+/** An encounter's photos of one slot, named by its key: the current one, then those that it replaced, latest first. */
+export function shotsOf(chart: Chart, encounterId: string, key: string): GlobalPhoto[] {
+  const shots = chart.global_photos.filter((row) => row.encounter_id === encounterId && slotKey(row) === key);
+  return sortedBy(shots, ({ seq }) => -seq);
+}
 
 /** The clinic visits before an encounter, latest first. Home sets give no outline, ghost or hollow pin. */
 export function earlierClinicVisits(chart: Chart, encounterId: string): Visit[] {
@@ -32,64 +40,94 @@ export function firstPhotoOf(
   visits: readonly Visit[],
   key: string,
 ): Dated<VisitPhoto | ExtraPhoto> | undefined {
-  return visits.flatMap(({ date, photos, extra_photos }) =>
-    [...photos, ...extra_photos].filter((photo) => slotKey(photo) === key).map((photo) => ({ date, photo })),
-  )[0];
+  for (const { date, photos, extra_photos } of visits) {
+    const photo = [...photos, ...extra_photos].find((one) => slotKey(one) === key);
+    if (photo) return { date, photo };
+  }
+  return undefined;
 }
 
-/** The first close-up of a site among the visits given. With `earlierClinicVisits`, that is the ghost. */
+/** The first close-up of a site among the visits given. */
 export function firstCloseUpOf(visits: readonly Visit[], siteId: string): Dated<VisitCloseUp> | undefined {
-  return visits.flatMap((visit) => {
+  for (const visit of visits) {
     const photo = closeUpIn(visit, siteId);
-    return photo ? { date: visit.date, photo } : [];
-  })[0];
+    if (photo) return { date: visit.date, photo };
+  }
+  return undefined;
+}
+
+/** The ghost for a site: its last close-up before an encounter or, with none, its first after it. */
+export function lastCaptureOf(
+  chart: Chart,
+  encounterId: string,
+  siteId: string,
+): Dated<VisitCloseUp> | undefined {
+  const others = visitsOf(chart).filter(({ id }) => id !== encounterId);
+  return firstCloseUpOf([...earlierClinicVisits(chart, encounterId), ...others], siteId);
 }
 
 export interface Pin extends Point {
   /** Its close-up's. Two merged sites can both have one in an encounter, so a site's id does not tell pins apart. */
   id: string;
   /**
-   * `filled`: captured in this encounter. `hollow`: due, and shown where it was last captured.
-   * `unplaced`: captured, but on a photo that has since been retaken or deleted.
+   * `filled`: captured in this encounter. `unplaced`: captured, but on a photo that has since been replaced or moved.
+   * `hollow`: due. `later`: not due, since the site was first captured after this encounter, or in a home set.
    */
-  state: 'filled' | 'hollow' | 'unplaced';
+  state: 'filled' | 'unplaced' | 'hollow' | 'later';
   site_id: string;
   angle_code: AngleCode;
   label: string;
-  /** This encounter's close-up or, for a hollow pin, the last one. */
+  /** This encounter's close-up or, if it has none, the nearest in time. */
   close_up: VisitCloseUp;
   /** The date of that close-up's encounter. */
   date: string;
+}
+
+export function isCaptured({ state }: Pick<Pin, 'state'>): boolean {
+  return state === 'filled' || state === 'unplaced';
 }
 
 export function countSites(pins: readonly Pin[]): number {
   return new Set(pins.map((pin) => pin.site_id)).size;
 }
 
-/** Every pin of an encounter, on all angles. Only a clinic draft has hollow ones. */
+/**
+ * Every pin of an encounter, on all angles, in the order that their sites were made. A draft also shows the patient's
+ * other active sites. A pin set on another photo is carried to this one by their alignment; no stored pin changes.
+ */
 export function pinsOf(chart: Chart, encounterId: string): Pin[] {
   const encounter = chart.encounters.find(({ id }) => id === encounterId);
   if (!encounter) return [];
-  const captured = visitsOf(chart).find(({ id }) => id === encounterId)?.close_ups ?? [];
-  const pin = ({ photo: close_up, date }: Dated<VisitCloseUp>, state: Pin['state'], label: string): Pin => {
-    const { id, x, y, site_id, angle_code } = close_up;
-    return { id, state, x, y, site_id, angle_code, label, close_up, date };
-  };
-  const pins = captured.map((closeUp) =>
-    pin(
-      { photo: closeUp, date: encounter.date },
-      closeUp.global_photo_id ? 'filled' : 'unplaced',
-      closeUp.site_label,
-    ),
-  );
-  if (encounter.state !== 'draft' || encounter.source !== 'clinic') return pins;
+  const visits = visitsOf(chart);
+  const captured = visits.find(({ id }) => id === encounterId)?.close_ups ?? [];
+  const current = chart.global_photos.filter((row) => row.encounter_id === encounterId && !row.superseded);
+  const pinnedTo = new Map(chart.close_ups.map((row) => [row.id, row.global_photo_id]));
 
-  const earlier = earlierClinicVisits(chart, encounterId);
-  const due = (site: Site): boolean =>
-    isActiveSite(site) && !captured.some(({ site_id }) => site_id === site.id);
-  const hollow = chart.sites.filter(due).flatMap((site) => {
+  function pin({ photo: close_up, date }: Dated<VisitCloseUp>, elsewhere: Pin['state'], label: string): Pin {
+    const { id, site_id, angle_code } = close_up;
+    const [from = null, to] = [pinnedTo.get(id), current.find((row) => row.angle_code === angle_code)?.id];
+    const { x, y } = from === to ? close_up : carriedPin(chart.alignments, from, to, close_up);
+    return {
+      id,
+      state: from === to ? 'filled' : elsewhere,
+      x,
+      y,
+      site_id,
+      angle_code,
+      label,
+      close_up,
+      date,
+    };
+  }
+
+  const earlier = encounter.source === 'clinic' ? earlierClinicVisits(chart, encounterId) : [];
+  return sortedBy(chart.sites, ({ created_at, id }) => created_at + id).flatMap((site) => {
+    const own = captured.filter(({ site_id }) => site_id === site.id);
+    if (own.length > 0 || encounter.state !== 'draft' || !isActiveSite(site)) {
+      return own.map((photo) => pin({ photo, date: encounter.date }, 'unplaced', photo.site_label));
+    }
     const last = firstCloseUpOf(earlier, site.id);
-    return last ? [pin(last, 'hollow', site.label)] : [];
+    const nearest = last ?? firstCloseUpOf(visits, site.id);
+    return nearest ? pin(nearest, last ? 'hollow' : 'later', site.label) : [];
   });
-  return [...pins, ...hollow];
 }

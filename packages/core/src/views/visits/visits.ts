@@ -84,11 +84,20 @@ export function inDateOrder(encounters: readonly Encounter[]): Encounter[] {
   return sortedBy(encounters, ({ date, created_at, id }) => date + created_at + id);
 }
 
+/** A chart never changes, and one screen asks for its visits many times. */
+const workedOut = new WeakMap<Chart, Visit[]>();
+
 /**
  * The patient's visits, oldest first, with their current photos and scores. Left out: empty drafts, and whatever is
  * superseded, entered in error or has a refused file. A superseded photo still shows as a score's evidence.
  */
 export function visitsOf(chart: Chart): Visit[] {
+  const visits = workedOut.get(chart) ?? workOutVisits(chart);
+  workedOut.set(chart, visits);
+  return [...visits];
+}
+
+function workOutVisits(chart: Chart): Visit[] {
   const inError = idsInError(chart);
   const siteOf = siteFinder(chart.sites);
   const sound = (photo: Photo): boolean => !inError.has(photo.id) && photo.upload_state !== 'failed';
@@ -150,7 +159,11 @@ export function visitsOf(chart: Chart): Visit[] {
     const close_ups = closeUpsIn(id).flatMap((row) => (row.superseded ? [] : closeUpOf(row, photos)));
     const entries = scoresIn(id);
     const held = [notes.trim(), overwritten_notes, photosIn(id), closeUpsIn(id), entries];
-    if ((state === 'draft' && held.every(({ length }) => length === 0)) || inError.has(id)) return [];
+    if (
+      (state === 'draft' && encounter.source === 'clinic' && held.every(({ length }) => length === 0)) ||
+      inError.has(id)
+    )
+      return [];
     const images = citedIn(id, new Set(entries.flatMap((entry) => entry.evidence_ids)));
     return {
       ...sharedPart(sharedEncounterSchema, encounter),

@@ -6,29 +6,28 @@ import { openSettings, type CameraStatus, type Facing } from '@/services/camera'
 import { LibraryDenied } from '@/services/import';
 import { CameraStage, type CameraHandle, type CameraStageProps } from '@/components/camera/CameraStage';
 import { ShutterRow } from '@/components/camera/ShutterRow';
+import { DropZone } from '@/components/files';
+import { readDropped } from './dropped';
 import type { Shot } from './useShot';
 
 interface ShootingProps extends Pick<CameraStageProps, 'outline' | 'subject'> {
   shot: Shot;
   /** One sentence on how to frame it. */
   hint: string;
-  /** Shown in place of the camera once there is a photo. */
-  review: ReactNode;
   /** Beneath the shutter. */
   children?: ReactNode;
 }
 
-/** The clinic's camera with its shutter and imports, and then the review. */
-export function Shooting({ shot, hint, review, children, ...stage }: ShootingProps): ReactElement {
+/** The clinic's camera with its shutter and imports. In a browser, a file can be dropped on it. */
+export function Shooting({ shot, hint, children, ...stage }: ShootingProps): ReactElement {
   const camera = useRef<CameraHandle>(null);
   const [facing, setFacing] = useState<Facing>('back');
   const [status, setStatus] = useState<CameraStatus>('starting');
   const { bottom } = useSafeAreaInsets();
-  if (shot.photo) return <>{review}</>;
 
   const panel = { width: '100%', maxWidth: size.formWidth, alignSelf: 'center' } as const;
   return (
-    <>
+    <DropZone style={{ flex: 1, gap: space.md }} onFiles={(files) => shot.take(() => readDropped(files))}>
       <CameraStage {...stage} ref={camera} facing={facing} onStatus={setStatus} onImport={shot.importFrom} />
       <Stack style={[panel, { paddingHorizontal: space.edge, paddingBottom: bottom + space.lg }]}>
         {shot.problem !== undefined && (
@@ -58,6 +57,6 @@ export function Shooting({ shot, hint, review, children, ...stage }: ShootingPro
         )}
         {children}
       </Stack>
-    </>
+    </DropZone>
   );
 }

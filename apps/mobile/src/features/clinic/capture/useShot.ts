@@ -7,32 +7,30 @@ import {
   type PreparedPhoto,
 } from '@/services/import';
 
+type GetFile = () => Promise<PickedFile | null> | undefined;
+
 export interface Shot {
-  /** Taken or imported, and waiting for review. */
-  photo: PreparedPhoto | undefined;
   busy: boolean;
   /** Why the last try gave no photo. */
   problem: unknown;
-  take: (get: () => Promise<PickedFile | null> | undefined) => void;
+  take: (get: GetFile) => void;
   importFrom: (source: ImportSource) => void;
-  clear: () => void;
 }
 
 /** One photo on its way from the camera or a picker to its review. */
-export function useShot(): Shot {
-  const [photo, setPhoto] = useState<PreparedPhoto>();
+export function useShot(onPhoto: (photo: PreparedPhoto) => void): Shot {
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<unknown>();
   const latest = useRef(0);
 
-  const take = async (get: () => Promise<PickedFile | null> | undefined): Promise<void> => {
+  const take = async (get: GetFile): Promise<void> => {
     const attempt = ++latest.current;
     setProblem(undefined);
     setBusy(true);
     try {
       const file = await get();
-      const prepared = file ? await preparePhoto(file) : undefined;
-      if (attempt === latest.current) setPhoto(prepared);
+      const prepared = file && (await preparePhoto(file));
+      if (prepared && attempt === latest.current) onPhoto(prepared);
     } catch (error) {
       if (attempt === latest.current) setProblem(error);
     } finally {
@@ -41,11 +39,9 @@ export function useShot(): Shot {
   };
 
   return {
-    photo,
     busy,
     problem,
     take: (get) => void take(get),
     importFrom: (source) => void take(() => pickFile(source)),
-    clear: () => setPhoto(undefined),
   };
 }

@@ -6,6 +6,7 @@ import { routes } from '@/constants';
 import { useRestingWords } from '@/features/clinic/capture/resting';
 import type { OpenEncounter } from '@/features/clinic/gates/EncounterGate';
 import { useQuickWrite } from '@/components/forms/useQuickWrite';
+import { RefileCloseUpToPatient, RefileToSite } from '@/features/clinic/refile/RefileCloseUp';
 import { useCan } from '@/state';
 import { EditDetailsDialog } from './EditDetailsDialog';
 
@@ -17,16 +18,18 @@ export function CloseUpActions({
   closeUp,
   site,
 }: OpenEncounter & { closeUp: CloseUp; site: Site }): ReactElement {
-  const [editing, setEditing] = useState(false);
+  const [dialog, setDialog] = useState<'details' | 'site' | 'patient'>();
   const write = useQuickWrite();
   const confirm = useConfirm();
   const toast = useToast();
   const mayDelete = useCan('curate');
-  const resting = useRestingWords(chart).describe(closeUp.id);
+  const resting = useRestingWords(chart).describe([closeUp.id]);
   const patientId = chart.patient.id;
   const angle = site.angle_code;
   const hasPhoto = shotsOf(chart, encounter.id, angle).length > 0;
   const pinnable = editable && hasPhoto && !closeUp.superseded;
+
+  const subject = { chart, encounter, closeUp, site, onClose: () => setDialog(undefined) };
 
   const retake = async (): Promise<void> => {
     const density = densityOf(chart, closeUp.id) ? ', with its density' : '';
@@ -75,12 +78,38 @@ export function CloseUpActions({
           title="Relabel site"
           subtitle="And the magnification and device note"
           disabled={!editable}
-          onPress={() => setEditing(true)}
+          onPress={() => setDialog('details')}
         />
         {pinnable && <Row icon="camera-outline" title="Retake" onPress={retake} />}
+        {editable && closeUp.superseded && (
+          <Row
+            icon="arrow-undo-outline"
+            title="Make current"
+            subtitle="The current one is kept as an earlier shot"
+            onPress={() => write({ kind: 'close_up.make_current', id: closeUp.id, body: {} })}
+          />
+        )}
+        {editable && (
+          <Row icon="swap-horizontal" title="Refile to another site" onPress={() => setDialog('site')} />
+        )}
+        {editable && (
+          <Row icon="person-outline" title="Refile to another patient" onPress={() => setDialog('patient')} />
+        )}
         {editable && mayDelete && <Row danger icon="trash-outline" title="Delete" onPress={remove} />}
       </RowGroup>
-      {editing && <EditDetailsDialog closeUp={closeUp} site={site} onClose={() => setEditing(false)} />}
+      {dialog === 'details' && <EditDetailsDialog {...subject} />}
+      {dialog === 'site' && (
+        <RefileToSite
+          {...subject}
+          onMoved={(to) => router.push(routes.map(patientId, encounter.id, to, { move: closeUp.id }))}
+        />
+      )}
+      {dialog === 'patient' && (
+        <RefileCloseUpToPatient
+          {...subject}
+          onMoved={() => goBack(routes.map(patientId, encounter.id, angle))}
+        />
+      )}
     </>
   );
 }

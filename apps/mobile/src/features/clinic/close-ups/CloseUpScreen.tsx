@@ -6,6 +6,7 @@ import {
   restingOn,
   siteFinder,
   sortedBy,
+  takenLine,
   type CloseUp,
   type Site,
 } from '@dermomap/core';
@@ -49,7 +50,7 @@ function CloseUpDetail(props: OpenEncounter & { closeUp: CloseUp; site: Site }):
   const { scoreName } = useRestingWords(chart);
   const label = labelOf(chart, closeUp);
   const inError = idsInError(chart);
-  const { scores } = restingOn(chart, closeUp.id);
+  const { scores } = restingOn(chart, [closeUp.id]);
   const siteOf = siteFinder(chart.sites);
   const otherShots = chart.close_ups.filter(
     (row) => row.encounter_id === encounter.id && row.id !== closeUp.id && siteOf(row.site_id) === site,
@@ -95,7 +96,10 @@ function CloseUpDetail(props: OpenEncounter & { closeUp: CloseUp; site: Site }):
       )}
       <Card>
         <Inline align="flex-start" wrap>
-          <Fact name="Captured" value={formatInstant(closeUp.captured_at)} />
+          <Fact
+            name={closeUp.undated ? 'Added; the file has no date' : 'Captured'}
+            value={formatInstant(closeUp.captured_at)}
+          />
           <Fact name="Angle" value={ANGLES[site.angle_code].label} />
           <Fact
             name="Magnification"
@@ -114,7 +118,7 @@ function CloseUpDetail(props: OpenEncounter & { closeUp: CloseUp; site: Site }):
               <Row
                 key={shot.id}
                 title={shot.superseded ? 'Earlier shot' : 'Current shot'}
-                subtitle={formatInstant(shot.captured_at)}
+                subtitle={takenLine(shot)}
                 leading={<Photo photo={shot} side={48} fit="cover" />}
                 onPress={() => router.replace(routes.closeUp(chart.patient.id, encounter.id, shot.id))}
               />

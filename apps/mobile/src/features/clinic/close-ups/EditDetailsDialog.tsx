@@ -1,15 +1,17 @@
-import type { CloseUp, Site, Write } from '@dermomap/core';
+import { densityOf, type Chart, type CloseUp, type Site, type Write } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { WriteDialog } from '@/components/forms/WriteDialog';
+import { sentences } from '@/features/clinic/capture/resting';
 import { DetailFields, useDetailsForm, type Details } from './DetailFields';
 
 interface EditDetailsDialogProps {
+  chart: Chart;
   closeUp: CloseUp;
   site: Site;
   onClose: () => void;
 }
 
-export function EditDetailsDialog({ closeUp, site, onClose }: EditDetailsDialogProps): ReactElement {
+export function EditDetailsDialog({ chart, closeUp, site, onClose }: EditDetailsDialogProps): ReactElement {
   const form = useDetailsForm({
     label: site.label,
     magnification: closeUp.magnification,
@@ -31,7 +33,11 @@ export function EditDetailsDialog({ closeUp, site, onClose }: EditDetailsDialogP
   return (
     <WriteDialog
       title="Label and device"
-      message="A new label names the site from now on. Signed encounters keep the one they were signed with."
+      message={sentences(
+        'A new label names the site from now on. Signed encounters keep the one they were signed with.',
+        densityOf(chart, closeUp.id)?.count?.field_mm != null &&
+          'Changing the device or magnification removes its counted density until you save the count again.',
+      )}
       onClose={onClose}
       form={form}
       writeFor={writesFor}

@@ -1,10 +1,11 @@
 import {
-  blankItems,
   countOf,
   entrySummary,
   findVersion,
   formatDate,
-  pinsOf,
+  keptIn,
+  openItemsOf,
+  type OpenItem,
   signingDigest,
   visitsOf,
 } from '@dermomap/core';
@@ -29,9 +30,13 @@ import { patientLine } from '@/components/patient/patientLine';
 import { useUnsavedScores } from '@/features/clinic/score-form/useUnsavedScores';
 import { useCan, useInstruments, useWrite } from '@/state';
 import { EncounterGate, type OpenEncounter } from '@/features/clinic/gates/EncounterGate';
+import { KeptList } from '@/features/clinic/map/KeptList';
+import { ReplacedNotes } from './ReplacedNotes';
 import { SignedPhotos } from './SignedPhotos';
+import { useWaitingInput } from './useWaitingInput';
 
-function SignReview({ chart, encounter: { id, date, notes, state } }: OpenEncounter): ReactElement {
+function SignReview({ chart, encounter }: OpenEncounter): ReactElement {
+  const { id, date, notes, patient_note, state } = encounter;
   const patientId = chart.patient.id;
   const { submit } = useWrite();
   const { instruments } = useInstruments();
@@ -45,34 +50,26 @@ function SignReview({ chart, encounter: { id, date, notes, state } }: OpenEncoun
     const definition = findVersion(instruments, score.instrument_code, score.instrument_version);
     return definition ? { ...score, definition } : [];
   });
-  const pins = pinsOf(chart, id);
-  const files = [...chart.global_photos, ...chart.close_ups].filter((row) => row.encounter_id === id);
-  const filesIn = (upload: string): number => files.filter((row) => row.upload_state === upload).length;
-  const [waiting, refused] = [files.length - filesIn('stored') - filesIn('failed'), filesIn('failed')];
-  const toScore = (code: string, title: string): { title: string; route: string } => ({
-    title,
-    route: routes.score(patientId, id, code),
-  });
-  const open: { title: string; route?: string }[] = [
-    ...useUnsavedScores(id).map(({ code, name }) => toScore(code, `${name} has answers that are not saved`)),
-    ...scores
-      .filter(({ definition, inputs }) => blankItems(definition, inputs).length > 0)
-      .map(({ definition }) => toScore(definition.code, `${definition.name} is incomplete`)),
-    ...scores
-      .filter(({ evidence }) => evidence.length === 0)
-      .map(({ definition }) => toScore(definition.code, `${definition.name} has no supporting photo`)),
-    ...pins
-      .filter((pin) => pin.state !== 'filled')
-      .map((pin) => ({
-        title: `${pin.label} ${pin.state === 'hollow' ? 'is still due' : 'has no pin on the current photo'}`,
-        route: routes.map(patientId, id, pin.angle_code),
-      })),
-    ...(waiting > 0 ? [{ title: `${countOf(waiting, 'upload')} pending`, route: routes.sync() }] : []),
-    ...(refused > 0 ? [{ title: `${countOf(refused, 'photo file')} refused` }] : []),
+  function routeTo(at: OpenItem['at']): string | undefined {
+    if (at.screen === 'score') return routes.score(patientId, id, at.code);
+    if (at.screen === 'map') return routes.map(patientId, id, at.key);
+    return at.screen === 'uploads' ? routes.sync() : undefined;
+  }
+  const open = [
+    ...useUnsavedScores(id).map(({ code, name }) => ({
+      title: `${name} has answers that are not saved`,
+      route: routes.score(patientId, id, code),
+    })),
+    ...useWaitingInput(patientId, id).map(({ title, route }) => ({ title: `${title} is not saved`, route })),
+    ...openItemsOf(chart, id, instruments).map(({ title, at }) => ({ title, route: routeTo(at) })),
   ];
 
   function sign(): void {
-    submit({ kind: 'encounter.sign', id, body: { digest: reviewed } }).then(
+    submit({
+      kind: 'encounter.sign',
+      id,
+      body: { digest: reviewed, device_time: new Date().toISOString() },
+    }).then(
       () => goBack(routes.encounter(patientId, id)),
       (failure) => setError(messageOf(failure)),
     );
@@ -140,7 +137,14 @@ function SignReview({ chart, encounter: { id, date, notes, state } }: OpenEncoun
         <Card overline="Notes">
           <Text>{notes || 'No notes.'}</Text>
         </Card>
+        <ReplacedNotes encounter={encounter} />
+        {patient_note !== '' && (
+          <Card overline="The patient's note">
+            <Text>{patient_note}</Text>
+          </Card>
+        )}
       </Section>
+      <KeptList chart={chart} encounter={encounter} kept={keptIn(chart, id, instruments)} />
       <DocumentationNote />
     </Screen>
   );

@@ -1,11 +1,12 @@
 import {
-  ANGLES,
+  factLine,
+  slotName,
   countOf,
   densityLine,
   densityOf,
   type Chart,
   type Visit,
-  type VisitPhoto,
+  type Photo as PhotoRecord,
 } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { Card, Inline, Row, RowGroup, Stack, Text, useFontScale } from '@/components/ui';
@@ -14,14 +15,20 @@ import { Photo, PhotoDialog } from '@/components/photo';
 
 /** The images that a signature covers, each under its name, so that a misfiled one is caught first. */
 export function SignedPhotos({ chart, visit }: { chart: Chart; visit: Visit }): ReactElement {
-  const [enlarged, setEnlarged] = useState<{ photo: VisitPhoto; title: string }>();
+  const [enlarged, setEnlarged] = useState<{ photo: PhotoRecord; title: string }>();
   const side = 92 * useFontScale();
   return (
     <>
-      <Card overline="Photos" aside={countOf(visit.photos.length, 'angle')}>
+      <Card
+        overline="Photos"
+        aside={factLine([
+          countOf(visit.photos.length, 'angle'),
+          visit.extra_photos.length > 0 && `${visit.extra_photos.length} extra`,
+        ])}
+      >
         <Inline gap="sm" align="flex-start" wrap>
-          {visit.photos.map((photo) => {
-            const title = ANGLES[photo.angle_code].label;
+          {[...visit.photos, ...visit.extra_photos].map((photo) => {
+            const title = slotName(photo);
             return (
               <Stack key={photo.id} gap="xs" style={{ width: side }}>
                 <Photo

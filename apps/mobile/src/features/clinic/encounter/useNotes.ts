@@ -1,6 +1,7 @@
 import type { Encounter } from '@dermomap/core';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { messageOf } from '@/components/ui';
+import { routes } from '@/constants';
 import { useLocalDraft, useWrite } from '@/state';
 
 const PAUSE_MS = 800;
@@ -13,19 +14,21 @@ interface Typed {
 
 export interface Notes {
   text: string;
-  /** Typed here and not in the record. */
-  unsaved: boolean;
   error?: string;
   type(text: string): void;
   drop(): void;
-  /** Resolves to whether the record now has what was typed. */
+  /** Resolves to whether what was typed is now stored. */
   flush(): Promise<boolean>;
 }
 
-/** Each keystroke is kept on the device; a pause in typing writes the notes to the record. */
-export function useNotes({ id, notes, state }: Encounter): Notes {
-  const { submit } = useWrite();
-  const { draft, save, clear } = useLocalDraft<Typed>(`notes ${id}`, { work: true });
+/**
+ * Each keystroke is kept on the device; a pause in typing writes the notes to the record. If the encounter has been
+ * signed or discarded meanwhile, they go to held work.
+ */
+export function useNotes({ id, patient_id, notes }: Encounter): Notes {
+  const { submitOrHold } = useWrite();
+  const work = { title: 'Encounter notes', patient_id, route: routes.encounter(patient_id, id) };
+  const { draft, save, clear } = useLocalDraft<Typed>(`notes ${id}`, { work });
   const [own, setOwn] = useState<Typed | null>();
   const [error, setError] = useState<string>();
   const typed = own === undefined ? draft : own;
@@ -45,7 +48,11 @@ export function useNotes({ id, notes, state }: Encounter): Notes {
     const sent = latest.current;
     if (!sent) return true;
     try {
-      await submit({ kind: 'encounter.update', id, body: { notes: sent.text, seen_notes: sent.seen } });
+      await submitOrHold(
+        { kind: 'encounter.update', id, body: { notes: sent.text, seen_notes: sent.seen } },
+        [],
+        patient_id,
+      );
       const now = latest.current;
       keep(now && now.text !== sent.text ? { text: now.text, seen: sent.text } : null);
       setError(undefined);
@@ -54,18 +61,17 @@ export function useNotes({ id, notes, state }: Encounter): Notes {
       setError(messageOf(failure));
       return false;
     }
-  }, [submit, id, keep]);
+  }, [submitOrHold, id, patient_id, keep]);
 
   useEffect(() => {
-    if (!typed || state !== 'draft') return;
+    if (!typed) return;
     const timer = setTimeout(() => void flush(), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typed, state, flush]);
+  }, [typed, flush]);
   useEffect(() => () => void flush(), [flush]);
 
   return {
     text: typed?.text ?? notes,
-    unsaved: Boolean(typed && typed.text !== notes),
     error,
     type: (text) => keep({ text, seen: latest.current?.seen ?? notes }),
     drop: () => keep(null),

@@ -2,6 +2,7 @@ import type { Chart, Encounter } from '@dermomap/core';
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { routes } from '@/constants';
+import { useAutoAlignment } from '@/features/clinic/line-up/useAutoAlignment';
 import { ChartGate } from './ChartGate';
 import { DeadEnd } from './DeadEnd';
 
@@ -12,6 +13,22 @@ export interface OpenEncounter {
   editable: boolean;
   pendingIds: ReadonlySet<string>;
   partial: boolean;
+}
+
+export function EncounterNotFound({ patientId }: { patientId: string }): ReactElement {
+  return (
+    <DeadEnd
+      icon="calendar-outline"
+      title="Encounter not found"
+      message="It may have been discarded, or refiled to another patient."
+      back={routes.patient(patientId)}
+    />
+  );
+}
+
+function LiningUp({ chart, encounterId }: { chart: Chart; encounterId: string }): null {
+  useAutoAlignment(chart, encounterId);
+  return null;
 }
 
 /** Shows a screen of the encounter that the route names. */
@@ -25,19 +42,11 @@ export function EncounterGate({
     <ChartGate patientId={patientId}>
       {(chart, { pendingIds, partial }) => {
         const encounter = chart.encounters.find(({ id }) => id === encounterId);
-        if (!encounter) {
-          return (
-            <DeadEnd
-              icon="calendar-outline"
-              title="Encounter not found"
-              message="It may have been discarded."
-              back={routes.patient(patientId)}
-            />
-          );
-        }
+        if (!encounter) return <EncounterNotFound patientId={patientId} />;
         const editable = encounter.state === 'draft';
         return (
           <Fragment key={encounterId}>
+            <LiningUp chart={chart} encounterId={encounterId} />
             {children({ chart, encounter, editable, pendingIds, partial })}
           </Fragment>
         );

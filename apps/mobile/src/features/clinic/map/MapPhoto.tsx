@@ -22,7 +22,11 @@ export function MapPhoto({ photo, date, pinning, zoom, pinnable }: MapPhotoProps
   const { height } = useWindowDimensions();
   const { placing, pins } = pinning;
   const crossHair = placing && { x: placing.x, y: placing.y, state: 'placing' as const, mark: undefined };
-  const shown: PhotoPin[] = pins.map((pin) => (pin.id === placing?.pinId ? { ...pin, ...crossHair } : pin));
+  const shown: PhotoPin[] = pins.map(({ state, ...pin }) => ({
+    ...pin,
+    ...(state === 'later' ? { state: 'hollow', note: 'from another visit' } : { state }),
+    ...(pin.id === placing?.pinId && crossHair),
+  }));
   if (crossHair && !placing.pinId) shown.push({ ...crossHair, id: NEW_PIN, label: 'New pin' });
 
   return (

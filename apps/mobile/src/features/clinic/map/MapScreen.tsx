@@ -1,9 +1,25 @@
-import { ANGLES, countOf, formatDate, idsInError, shotsOf, unbroken } from '@dermomap/core';
+import {
+  countOf,
+  factLine,
+  formatDate,
+  isCaptured,
+  keptIn,
+  shotsOf,
+  slotKey,
+  slotName,
+  slotOf,
+  takesPins,
+  type GlobalPhoto,
+  type Slot,
+} from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
-import { Badge, Button, EmptyState, goBack, IconButton, Inline, Notice, Stack, Text } from '@/components/ui';
+import { Badge, Button, EmptyState, goBack, IconButton, Inline, Stack, Text } from '@/components/ui';
 import { routes } from '@/constants';
-import { AngleGate, type AtAngle } from '@/features/clinic/capture/AngleGate';
+import { DeadEnd } from '@/features/clinic/gates/DeadEnd';
+import { EncounterGate, type OpenEncounter } from '@/features/clinic/gates/EncounterGate';
+import { KeptList } from './KeptList';
+import { MapNotices } from './MapNotices';
 import { patientLine } from '@/components/patient/patientLine';
 import { PhotoAndPanel, useZoom, ZoomButtons } from '@/components/photo';
 import { MapPhoto } from './MapPhoto';
@@ -13,21 +29,26 @@ import { SameSiteDialog } from './SameSiteDialog';
 import { usePinning } from './usePinning';
 
 /** Memoised: every navigation renders the route again, and 40 rows would hold up the close-up that opens. */
-const AngleMapView = memo(function AngleMapView({ move, ...place }: AtAngle & { move: string | undefined }) {
-  const { chart, encounter, angle, editable } = place;
+const SlotMap = memo(function SlotMap({
+  move,
+  angle_code,
+  label,
+  ...open
+}: OpenEncounter & Slot & { move: string | undefined }) {
+  const { chart, encounter, editable } = open;
+  const slot = { angle_code, label };
+  const key = slotKey(slot);
   const zoom = useZoom();
-  const [menuOpen, setMenuOpen] = useState(false);
-  const [photo] = shotsOf(chart, encounter.id, angle);
-  const pinning = usePinning(place, photo, move);
+  const [menuFor, setMenuFor] = useState<GlobalPhoto>();
+  const [photo, ...earlier] = shotsOf(chart, encounter.id, key);
+  const pinning = usePinning(open, slot, photo, move);
   const { pins, placing, offered, due, recaptured } = pinning;
 
   const patientId = chart.patient.id;
-  const { label } = ANGLES[angle];
-  const inError = idsInError(chart);
-  const failed = photo?.upload_state === 'failed';
-  const pinnable = editable && photo?.width != null && !failed;
-  const unplaced = pins.filter((pin) => pin.state === 'unplaced').length;
-  const takePhoto = (): void => router.push(routes.capture(patientId, encounter.id, angle));
+  const pinnable = editable && angle_code !== null && takesPins(photo);
+  const listed = pinnable ? pins : pins.filter(isCaptured);
+  const kept = keptIn(chart, encounter.id, []).filter(({ id }) => earlier.some((shot) => shot.id === id));
+  const takePhoto = (): void => router.push(routes.capture(patientId, encounter.id, key));
   const endPlacing = (): void =>
     move ? goBack(routes.closeUp(patientId, encounter.id, move)) : pinning.setPlacing(undefined);
 
@@ -51,12 +72,12 @@ const AngleMapView = memo(function AngleMapView({ move, ...place }: AtAngle & { 
 
   return (
     <PhotoAndPanel
-      title={`${label} · ${unbroken(formatDate(encounter.date))}`}
+      title={factLine([slotName(slot), formatDate(encounter.date)])}
       subtitle={patientLine(chart.patient)}
       back={routes.encounter(patientId, encounter.id)}
       action={
         photo && (
-          <IconButton icon="ellipsis-horizontal" label="Photo options" onPress={() => setMenuOpen(true)} />
+          <IconButton icon="ellipsis-horizontal" label="Photo options" onPress={() => setMenuFor(photo)} />
         )
       }
       footer={placingControls}
@@ -83,50 +104,19 @@ const AngleMapView = memo(function AngleMapView({ move, ...place }: AtAngle & { 
         ) : (
           <EmptyState
             icon="camera-outline"
-            title={`No ${label.toLowerCase()} photo`}
+            title={`No ${slotName(slot).toLowerCase()} photo`}
             message={
-              editable ? 'Take one to pin close-ups on it.' : 'This encounter has no photo from this angle.'
+              editable && angle_code
+                ? 'Take one to pin close-ups on it.'
+                : 'This encounter has no such photo.'
             }
             action={editable ? { label: 'Take photo', icon: 'camera', onPress: takePhoto } : undefined}
           />
         )
       }
     >
-      {pinning.problem && <Notice tone="error" message={pinning.problem} />}
-      {failed && (
-        <Notice
-          tone="error"
-          title="The server refused this photo's file"
-          message="It takes no pins and supports no score."
-        >
-          {editable && <Button compact variant="secondary" label="Retake" onPress={takePhoto} />}
-        </Notice>
-      )}
-      {(inError.has(encounter.id) || (photo && inError.has(photo.id))) && (
-        <Notice
-          tone="waiting"
-          title="Entered in error"
-          message="An addendum took this photo out of the record."
-        />
-      )}
-      {editable && photo?.width === null && !failed && (
-        <Notice tone="waiting" message="Pins can be placed once this photo has uploaded." />
-      )}
-      {pinnable && unplaced > 0 && !placing && (
-        <Notice
-          tone="waiting"
-          title={`${countOf(unplaced, 'pin')} to place`}
-          message="Dashed pins were set on an earlier shot. Drag each to its spot on this one."
-        >
-          <Button
-            compact
-            variant="secondary"
-            label="They are in the right place"
-            onPress={pinning.keepPlaces}
-          />
-        </Notice>
-      )}
-      {pins.length > 0 && (
+      <MapNotices {...open} photo={photo} pinning={pinning} onRetake={takePhoto} />
+      {listed.length > 0 && (
         <Inline justify="space-between" wrap gap="sm">
           <Text variant="heading" level={2}>
             Sites
@@ -134,41 +124,64 @@ const AngleMapView = memo(function AngleMapView({ move, ...place }: AtAngle & { 
           <Text variant="caption" tabular>
             {due + recaptured > 0
               ? `${recaptured} recaptured · ${due} due`
-              : countOf(pins.length, 'close-up')}
+              : countOf(pins.filter(isCaptured).length, 'close-up')}
           </Text>
         </Inline>
       )}
       {pinnable && (
         <Text variant="caption">
           Press and hold the photo to pin a close-up.
-          {due > 0 && ' Drag a hollow pin onto its spot, then tap it to recapture.'}
+          {!pins.every(isCaptured) && ' Drag a hollow pin onto its spot, then tap it to recapture.'}
         </Text>
       )}
-      {photo && !editable && pins.length + pinning.setAside.length === 0 && (
+      {photo?.angle_code && !editable && pins.length + pinning.setAside.length === 0 && (
         <Text variant="caption">No close-ups were pinned to this photo.</Text>
       )}
       <PinList
         chart={chart}
-        pins={pinnable ? pins : pins.filter((pin) => pin.state !== 'hollow')}
+        pins={listed}
         setAside={pinning.setAside}
         onPin={pinning.open}
         onCloseUp={(id) => router.push(routes.closeUp(patientId, encounter.id, id))}
       />
+      {!angle_code && <Text variant="caption">An extra photo takes no pins.</Text>}
+      <KeptList chart={chart} encounter={encounter} kept={kept} />
       {offered[0] && (
         <SameSiteDialog
-          site={offered[0]}
-          pin={pins.find((pin) => pin.site_id === offered[0]?.site_id)}
+          pin={offered[0]}
           more={offered.length > 1}
           onAnswer={pinning.answer}
           onClose={pinning.dismiss}
         />
       )}
-      {photo && menuOpen && <PhotoMenu {...place} photo={photo} onClose={() => setMenuOpen(false)} />}
+      {menuFor && (
+        <PhotoMenu
+          {...open}
+          photo={menuFor}
+          onMoved={(to) => router.replace(routes.map(patientId, encounter.id, to))}
+          onClose={() => setMenuFor(undefined)}
+        />
+      )}
     </PhotoAndPanel>
   );
 });
 
+function AtRouteSlot({
+  slotKey: key,
+  ...open
+}: OpenEncounter & { slotKey: string; move: string | undefined }): ReactElement {
+  // Kept, since a typed label is known only while a photo has it.
+  const [slot] = useState(() => slotOf(key, open.chart.global_photos));
+  if (slot) return <SlotMap {...open} {...slot} />;
+  const back = routes.encounter(open.chart.patient.id, open.encounter.id);
+  return <DeadEnd title="Angle not found" message="Choose one in the encounter." back={back} />;
+}
+
 export function MapScreen(): ReactElement {
-  const { move } = useLocalSearchParams<{ move?: string }>();
-  return <AngleGate>{(place) => <AngleMapView key={place.angle} {...place} move={move} />}</AngleGate>;
+  const { angle, move } = useLocalSearchParams<{ angle: string; move?: string }>();
+  return (
+    <EncounterGate>
+      {(open) => <AtRouteSlot key={angle} {...open} slotKey={angle} move={move} />}
+    </EncounterGate>
+  );
 }

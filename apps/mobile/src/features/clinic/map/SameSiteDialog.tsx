@@ -1,24 +1,22 @@
-import type { Pin, PlacedSite } from '@dermomap/core';
+import { formatDate, isCaptured, isolated, type Pin } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { Button, Dialog } from '@/components/ui';
 import { Photo } from '@/components/photo';
+import { Button, Dialog, Stack, Text } from '@/components/ui';
 
 interface SameSiteDialogProps {
-  site: PlacedSite;
-  pin: Pin | undefined;
+  pin: Pin;
   /** Another site is near too, and is offered after a no. */
   more: boolean;
   onAnswer: (same: boolean) => void;
   onClose: () => void;
 }
 
-export function SameSiteDialog({ site, pin, more, onAnswer, onClose }: SameSiteDialogProps): ReactElement {
-  const captured = pin && pin.state !== 'hollow';
+export function SameSiteDialog({ pin, more, onAnswer, onClose }: SameSiteDialogProps): ReactElement {
   return (
     <Dialog
-      title={`Same site as '${site.label}'?`}
+      title={`Same site as '${isolated(pin.label)}'?`}
       message={
-        captured
+        isCaptured(pin)
           ? 'It already has a close-up in this encounter. The new one takes its place, and the earlier shot is kept.'
           : "The new close-up then joins that site's history."
       }
@@ -34,14 +32,17 @@ export function SameSiteDialog({ site, pin, more, onAnswer, onClose }: SameSiteD
         </>
       }
     >
-      {pin && (
+      <Stack gap="xs">
         <Photo
           photo={pin.close_up}
           size="preview"
-          label={`Last close-up of ${site.label}`}
+          label={`Close-up of ${pin.label}`}
           style={{ height: 160 }}
         />
-      )}
+        <Text variant="caption" align="center">
+          {formatDate(pin.date)}
+        </Text>
+      </Stack>
     </Dialog>
   );
 }

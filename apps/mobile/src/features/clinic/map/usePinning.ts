@@ -1,18 +1,21 @@
 import {
   angleMapOf,
+  isCaptured,
+  slotKey,
+  type Slot,
   sitesNear,
   whyAngleIsFull,
   type AngleMap,
   type GlobalPhoto,
   type Pin,
-  type PlacedSite,
   type Point,
 } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { messageOf } from '@/components/ui';
 import { routes } from '@/constants';
-import type { AtAngle } from '@/features/clinic/capture/AngleGate';
+import { useDraggedPins } from '@/features/clinic/capture/draggedPins';
+import type { OpenEncounter } from '@/features/clinic/gates/EncounterGate';
 import { useWrite } from '@/state';
 
 /** A cross-hair that waits to be confirmed: for a new pin, or for the pin `pinId`. */
@@ -25,7 +28,7 @@ export interface Pinning extends Omit<AngleMap, 'pins'> {
   pins: (Pin & { mark: string })[];
   placing: Placing | undefined;
   /** The sites still to be offered as the same site, nearest first. */
-  offered: PlacedSite[];
+  offered: Pin[];
   problem: string | undefined;
   setPlacing: (placing: Placing | undefined) => void;
   /** True once the cross-hair has been dealt with. */
@@ -43,35 +46,37 @@ const rounded = ({ x, y }: Point): Point => ({ x: Number(x.toFixed(5)), y: Numbe
 
 /** All that can be done with an angle's pins. With `moveId`, it starts by moving that close-up's pin. */
 export function usePinning(
-  { chart, encounter, angle, editable }: AtAngle,
+  { chart, encounter, editable }: OpenEncounter,
+  slot: Slot,
   photo: GlobalPhoto | undefined,
   moveId?: string,
 ): Pinning {
   const { submit } = useWrite();
+  const angle = slotKey(slot);
   const map = useMemo(() => angleMapOf(chart, encounter.id, angle), [chart, encounter.id, angle]);
-  const [draggedTo, setDraggedTo] = useState<Record<string, Point>>({});
+  const dragged = useDraggedPins();
   const [placing, setPlacing] = useState<Placing | undefined>(() => {
     const pin = map.pins.find(({ id }) => id === moveId);
-    return pin && { pinId: pin.id, x: pin.x, y: pin.y };
+    return pin && photo && { pinId: pin.id, x: pin.x, y: pin.y };
   });
-  const [question, setQuestion] = useState<{ point: Point; sites: PlacedSite[] }>();
+  const [question, setQuestion] = useState<{ point: Point; sites: Pin[] }>();
   const [problem, setProblem] = useState<string>();
   const pins = map.pins.map((pin, index) => ({
-    ...pin,
-    ...(pin.state === 'hollow' && draggedTo[pin.id]),
+    ...dragged.placed(photo?.id, pin),
     mark: String(index + 1),
   }));
 
   const capture = (point: Point, site?: string): void =>
     router.push(routes.newCloseUp(chart.patient.id, encounter.id, { angle, site, ...rounded(point) }));
 
-  const offer = (point: Point, sites: PlacedSite[]): void => {
+  const offer = (point: Point, sites: Pin[]): void => {
     setQuestion(sites.length > 0 ? { point, sites } : undefined);
-    const full = sites.length > 0 ? undefined : whyAngleIsFull(chart.sites, angle);
+    const full =
+      sites.length === 0 && slot.angle_code ? whyAngleIsFull(chart.sites, slot.angle_code) : undefined;
     setProblem(full);
     if (sites.length === 0 && !full) capture(point);
   };
-  const drop = (point: Point): void => offer(point, sitesNear(chart, angle, pins, point));
+  const drop = (point: Point): void => offer(point, sitesNear(chart, pins, point));
 
   const place = async (moved: Pin[]): Promise<boolean> => {
     try {
@@ -116,11 +121,11 @@ export function usePinning(
     dismiss: () => setQuestion(undefined),
     drag(pinId, point) {
       const pin = pins.find(({ id }) => id === pinId);
-      if (pin?.state === 'hollow') setDraggedTo((before) => ({ ...before, [pinId]: point }));
+      if (pin && !isCaptured(pin)) dragged.drag(photo?.id, pin, point);
       else setPlacing({ ...point, pinId: pin?.id });
     },
     open(pin) {
-      if (pin.state === 'hollow') capture(pin, pin.site_id);
+      if (!isCaptured(pin)) capture(pin, pin.site_id);
       else router.push(routes.closeUp(chart.patient.id, encounter.id, pin.id));
     },
   };

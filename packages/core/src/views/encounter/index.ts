@@ -1,0 +1,3 @@
+export * from './contents';
+export * from './review';
+export * from './slots';
