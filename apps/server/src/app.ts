@@ -12,6 +12,7 @@ import { webAppRoutes } from './platform/http/webApp';
 import type { Services } from './platform/store/services';
 import { ACCOUNTS } from './resources/accounts';
 import { AUDIT } from './resources/audit';
+import { CALIBRATIONS } from './resources/calibrations';
 import { CHARTS } from './resources/charts';
 import { COMPANION } from './resources/companion';
 import { EXPORTS } from './resources/exports';
@@ -27,6 +28,7 @@ import { PRACTICES } from './resources/practices';
 const ROUTES: Routes[] = [
   ...ACCOUNTS,
   ...AUDIT,
+  ...CALIBRATIONS,
   ...CHARTS,
   ...COMPANION,
   ...EXPORTS,

@@ -28,6 +28,7 @@ export const routes = {
   review: (): string => '/review',
   admin: (): string => '/admin',
   audit: (query?: Query): string => link('/admin/audit', query),
+  restore: (): string => '/admin/restore',
   deletedPatients: (): string => '/admin/deleted',
   settings: (): string => '/settings',
   instruments: (): string => '/instruments',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TabBar, useWide } from '@/components/ui';
 import { InvitationSender } from '@/features/clinic/companion-links/InvitationSender';
+import { useCalibrations } from '@/state/calibrations';
 import { useClinicTabs } from './ClinicTabs';
 import { WorkspaceStack } from './WorkspaceStack';
 
@@ -15,6 +16,8 @@ function Rail({ section }: { section: string | undefined }): ReactElement {
 }
 
 export function ClinicLayout(): ReactElement {
+  // So that the device has them before it goes offline.
+  useCalibrations();
   const wide = useWide();
   const [, section]: string[] = useSegments();
   return (

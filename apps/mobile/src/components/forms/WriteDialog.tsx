@@ -11,6 +11,7 @@ interface WriteDialogProps<Values extends FieldValues, Parsed> {
   message: string;
   form: UseFormReturn<Values, unknown, Parsed>;
   writeFor: (values: Parsed) => Write | Write[];
+  saveLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
@@ -19,6 +20,7 @@ interface WriteDialogProps<Values extends FieldValues, Parsed> {
 export function WriteDialog<Values extends FieldValues, Parsed = Values>({
   form,
   writeFor,
+  saveLabel = i18n.t('Save'),
   onClose,
   children,
   ...dialog
@@ -41,7 +43,7 @@ export function WriteDialog<Values extends FieldValues, Parsed = Values>({
     <Dialog
       {...dialog}
       onClose={close}
-      actions={<Button label={i18n.t('Save')} busy={isSubmitting} onPress={() => void save()} />}
+      actions={<Button label={saveLabel} busy={isSubmitting} onPress={() => void save()} />}
     >
       {children}
       {errors.root && <Notice tone="error" message={errors.root.message} />}
