@@ -3,7 +3,7 @@ import { buildApp } from './app';
 import { SetupError } from './platform/settings/config';
 import { codeOf } from './platform/db/errors';
 import type { App } from './platform/http/types';
-import { scheduleHousekeeping } from './jobs/housekeeping';
+import { scheduleJobs } from './jobs';
 import type { Services } from './platform/store/services';
 
 const GRACE_MS = 20_000;
@@ -18,7 +18,7 @@ export interface RunningServer {
 export async function startServer(services: Services): Promise<RunningServer> {
   const { config, db } = services;
   const app = await buildApp(services);
-  scheduleHousekeeping(app, services);
+  await scheduleJobs(app, services);
 
   let stopped: Promise<void> | undefined;
   async function drain(): Promise<void> {
@@ -28,6 +28,7 @@ export async function startServer(services: Services): Promise<RunningServer> {
     await app.close();
     clearInterval(idle);
     clearTimeout(deadline);
+    await services.photos.settled();
     await db.destroy();
   }
   const stop = (): Promise<void> => (stopped ??= drain());

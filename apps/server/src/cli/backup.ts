@@ -46,11 +46,12 @@ export function addBackupCommands(program: Command): void {
   program
     .command('restore')
     .description('fill an empty server from a backup, using the key of the server that made it')
-    .argument('<file>', 'the backup')
-    .action(async (file: string) => {
+    .argument('<path>', 'a backup file, or the folder of nightly backups for its newest')
+    .action(async (path: string) => {
       const { restore } = await import('../jobs/backup/restore');
-      const summary = await restore(readConfig(), file, showProgress());
-      console.log(`Restored and verified ${contentsOf(summary)}.`);
+      const summary = await restore(readConfig(), path, showProgress());
+      console.log(`Restored and verified ${contentsOf(summary)}, as of ${summary.taken_at}.`);
+      console.log('Start the server. Devices send newer work again, and each admin sees what is left to do.');
       warnOfLost(summary);
     });
 }

@@ -12,6 +12,10 @@ Settings are environment variables:
   PUBLIC_URL           the address that users open; links are built from it
   DERMOMAP_DATA        the data folder (~/.dermomap/data)
   DERMOMAP_KEY_FILE    the key to all of it (beside the data folder)
+  TLS_CERT_FILE, TLS_KEY_FILE
+                       a certificate and its key, to serve HTTPS
+  BACKUP_DIR           where to back up each night
+  BACKUP_DAYS          how many days of those to keep (30)
   SMTP_URL, MAIL_FROM  the mail server, and the sender
   DATABASE_URL, S3_*   PostgreSQL and S3, for several servers
   TRUST_PROXY          reverse proxies on other machines`;

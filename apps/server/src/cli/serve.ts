@@ -1,13 +1,26 @@
-import type { Config } from '../platform/settings/config';
+import { access, constants, mkdir } from 'node:fs/promises';
+import { countOf } from '@dermomap/core';
+import { blame, type Config } from '../platform/settings/config';
 import { issueSetupLink } from '../resources/practices/setup';
 import { needsSetup } from '../resources/accounts/firstStart';
 import { startServer } from '../server';
 import { openServices } from '../platform/store/services';
 
+async function checkFolder(folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await access(folder, constants.R_OK | constants.W_OK);
+}
+
 export async function serve(config: Config): Promise<void> {
+  if (config.backups) await checkFolder(config.backups.folder).catch(blame('The folder at BACKUP_DIR'));
   const services = await openServices(config);
   await startServer(services);
   const lines = [`Dermomap is running at ${config.publicUrl}/app`];
+  lines.push(
+    config.backups
+      ? `Backups are made each night in ${config.backups.folder}, and kept for ${countOf(config.backups.days, 'day')}.`
+      : 'BACKUP_DIR is not set: the server makes no backups.',
+  );
   if (!services.mailer)
     lines.push('SMTP_URL is not set: no mail is sent, and invitations are handed over as links.');
   if (await needsSetup(services)) {

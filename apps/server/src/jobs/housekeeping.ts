@@ -1,41 +1,37 @@
-import type { App } from '../platform/http/types';
+import { removeSafetyCopies } from '../platform/db/safetyCopy';
 import type { Services } from '../platform/store/services';
 import { Store } from '../platform/store/store';
 import { removeDiscardedFiles } from '../resources/charts/discardedFiles';
-import { daysAgo, purgeDuePatients } from './purge';
+import { purgeDuePatients } from './purge';
+import type { JobContext } from './scheduling/schedule';
+import { daysBefore, type TrustedTime } from './scheduling/trustedTime';
 
-const EVERY_MS = 3_600_000;
 /** How long a device may stay offline after a lost reply and still have its replay recognised. */
 const IDEMPOTENCY_DAYS = 180;
+const SAFETY_COPY_DAYS = 30;
 
-/** Purges what is due in every practice. A failure in one is reported, and does not hold up the others. */
-export async function keepHouse(services: Services, report: (error: unknown) => void): Promise<void> {
-  for (const { id } of await services.db.selectFrom('practices').select('id').execute()) {
+/** Removes what has had its time. A failure in one practice is logged, and does not hold up the others. */
+export async function keepHouse(
+  services: Services,
+  time: TrustedTime,
+  log: JobContext['log'],
+): Promise<void> {
+  const { db, config } = services;
+  const report = (err: unknown): void => log.error({ err }, 'A purge failed. It runs again in an hour.');
+  for (const { id } of await db.selectFrom('practices').select('id').execute()) {
     const store = Store.forServer(services, id);
-    await purgeDuePatients(store).catch(report);
+    await purgeDuePatients(store, time, log).catch(report);
     await removeDiscardedFiles(store).catch(report);
-    await store
-      .delete('idempotency_keys')
-      .where('created_at', '<', daysAgo(store, IDEMPOTENCY_DAYS))
-      .execute();
   }
-}
 
-/** Runs once the server listens and then hourly, on every server. Closing waits for a round that is under way. */
-export function scheduleHousekeeping(app: App, services: Services): void {
-  const report = (err: unknown): void =>
-    app.log.error({ err }, 'Housekeeping failed. It runs again in an hour.');
-  let round = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
-  function run(): void {
-    round = round.then(() => keepHouse(services, report)).catch(report);
+  const now = time.earliest();
+  await db
+    .deleteFrom('idempotency_keys')
+    .where('created_at', '<', daysBefore(now, IDEMPOTENCY_DAYS))
+    .execute();
+  for (const table of ['sessions', 'passes', 'rate_limits'] as const) {
+    await db.deleteFrom(table).where('expires_at', '<=', now.toISOString()).execute();
   }
-  app.addHook('onListen', async () => {
-    run();
-    timer = setInterval(run, EVERY_MS).unref();
-  });
-  app.addHook('onClose', async () => {
-    clearInterval(timer);
-    await round;
-  });
+  if (!config.databaseUrl) await removeSafetyCopies(config.dataDir, daysBefore(now, SAFETY_COPY_DAYS));
+  await time.note();
 }

@@ -1,18 +1,49 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@dermomap/core';
+import { sql } from 'kysely';
 import { lockCharts } from '../resources/charts/save';
 import { foreignKeysOf, TABLE_NAMES, type Db } from '../platform/db/schema';
 import type { Store } from '../platform/store/store';
 import { discardFiles } from '../resources/charts/discardedFiles';
+import type { JobContext } from './scheduling/schedule';
+import { daysBefore, type TrustedTime } from './scheduling/trustedTime';
 
-export function daysAgo(store: Store, days: number): string {
-  return new Date(Date.parse(store.now()) - days * DAY_MS).toISOString();
+/** Notes when each deletion was first seen, and forgets those that were undone. */
+async function noteDeletions(store: Store, time: TrustedTime): Promise<void> {
+  const seen_at = time.latest().toISOString();
+  const deleted = store.select('patients').where('deleted_at', 'is not', null);
+  const same = deleted
+    .select('id')
+    .where('id', '=', sql.ref<string>('deletions_seen.patient_id'))
+    .where('deleted_at', '=', sql.ref<string>('deletions_seen.deleted_at'));
+  await store
+    .delete('deletions_seen')
+    .where(({ not, exists }) => not(exists(same)))
+    .execute();
+  // What was seen under a clock that ran ahead would otherwise wait for that date.
+  await store.update('deletions_seen').set({ seen_at }).where('seen_at', '>', seen_at).execute();
+
+  const seen = store.select('deletions_seen').select('patient_id');
+  const unseen = deleted.select(['id', 'deleted_at']).$narrowType<{ deleted_at: string }>();
+  for (const { id, deleted_at } of await unseen.where('id', 'not in', seen).execute()) {
+    await store
+      .insert('deletions_seen', { patient_id: id, deleted_at, seen_at })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
 }
 
-/** Patients deleted at or before this are due. Undefined when the practice never purges. */
-async function cutOff(store: Store): Promise<string | undefined> {
+/** The patients whose retention period has passed since their deletion was first seen. */
+async function duePatients(store: Store, time: TrustedTime): Promise<string[]> {
   const { retention_days } = await store.practice();
-  return retention_days === null ? undefined : daysAgo(store, retention_days);
+  if (retention_days === null) return [];
+  const due = await store
+    .select('deletions_seen')
+    .innerJoin('patients', 'patients.id', 'deletions_seen.patient_id')
+    .select('patients.id')
+    .whereRef('patients.deleted_at', '=', 'deletions_seen.deleted_at')
+    .where('seen_at', '<=', daysBefore(time.earliest(), retention_days))
+    .execute();
+  return due.map(({ id }) => id);
 }
 
 /** A companion's account holds the patient's name and address, so it goes too unless something else needs it. */
@@ -32,12 +63,11 @@ async function removeIfUnused(db: Db, userId: string): Promise<void> {
   await db.deleteFrom('users').where('id', '=', userId).execute();
 }
 
-function purgePatient(outer: Store, id: string): Promise<void> {
+function purgePatient(outer: Store, id: string, time: TrustedTime): Promise<boolean> {
   return outer.transaction(async (store, db) => {
     // Under the lock, since another server may have purged or restored the patient meanwhile.
     const [chart] = await lockCharts(store, [id]);
-    const due = await cutOff(store);
-    if (!due || !chart?.patient.deleted_at || chart.patient.deleted_at > due) return;
+    if (!chart || !(await duePatients(store, time)).includes(id)) return false;
 
     const links = await store
       .select('companion_links')
@@ -51,14 +81,20 @@ function purgePatient(outer: Store, id: string): Promise<void> {
     await store.update('rosters').set({ epoch: randomUUID() }).execute();
     for (const { user_id } of links) if (user_id) await removeIfUnused(db, user_id);
     await store.audit({ action: 'purge', entity: 'patient', entity_id: id, detail: { patient_id: id } });
+    return true;
   });
 }
 
 /** Removes for good the patients whose retention period has passed. Their audit events stay. */
-export async function purgeDuePatients(store: Store): Promise<void> {
-  const due = await cutOff(store);
-  if (!due) return;
-  for (const { id } of await store.select('patients').select('id').where('deleted_at', '<=', due).execute()) {
-    await purgePatient(store, id);
+export async function purgeDuePatients(
+  store: Store,
+  time: TrustedTime,
+  log: JobContext['log'],
+): Promise<void> {
+  await noteDeletions(store, time);
+  for (const id of await duePatients(store, time)) {
+    const ids = { practice_id: store.actor.practice_id, patient_id: id };
+    // At a level that shows by default.
+    if (await purgePatient(store, id, time)) log.warn(ids, 'A deleted patient was purged.');
   }
 }

@@ -53,6 +53,18 @@ test('an oversized body is refused before it is sent', async () => {
   expect(status).toBe(413);
 });
 
+test('an error stays short, however much of the request is wrong', async () => {
+  const { clinician } = await server.newPractice();
+  const encounter = await clinician.addEncounter(await clinician.addPatient());
+  const unknown = Object.fromEntries(Array.from({ length: 20_000 }, (_, at) => [`k${at}`, 1]));
+  for (const inputs of [unknown, { ['k'.repeat(200_000)]: 1 }, { ['k'.repeat(200_000)]: 'x' }]) {
+    const body = { encounter_id: encounter.id, instrument_code: 'SALT', inputs };
+    const { status, bytes } = await clinician.put(`/score-entries/${randomUUID()}`, body);
+    expect(status).toBe(422);
+    expect(bytes.length).toBeLessThan(4000);
+  }
+});
+
 test('the logs hold no address, query or message of an error', async () => {
   const lines: string[] = [];
   const app = await buildApp(services, { write: (line) => lines.push(line) });

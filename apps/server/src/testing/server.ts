@@ -74,6 +74,7 @@ export async function startTestServer({ env, storage: given, ...replacements }: 
     advance: (milliseconds: number) => void (ahead += milliseconds),
     async close() {
       await app.close();
+      await services.photos.settled();
       await services.db.destroy();
       if (!given) await storage.remove();
     },

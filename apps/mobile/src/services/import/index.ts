@@ -1,4 +1,5 @@
-export { FileRefused } from './header';
-export { IMPORT_SOURCES, pickFile } from './pick';
+export { pickFile, readChosenFile } from './pick';
 export * from './prepare';
+export { FileRefused, refuseIfTooLarge } from './refused';
+export { IMPORT_SOURCES } from './sources';
 export { LibraryDenied, type Bytes, type ImportSource, type PickedFile } from './types';

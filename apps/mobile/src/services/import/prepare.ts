@@ -1,26 +1,20 @@
-import { PHOTO_SIDES, type Pixels } from '@dermomap/core';
+import { DAMAGED_FILE, mayNeedServerDecoder, PHOTO_SIDES, type Pixels } from '@dermomap/core';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { decode } from './codec';
-import { checkFile, DAMAGED, FileRefused } from './header';
+import { FileRefused, refuseIfFaulty } from './refused';
 import { takenAt } from './takenAt';
 import type { Bytes, Decoded, PickedFile } from './types';
-import type { Format } from './wholeness';
 
 /** A checked file, ready to queue. Its sizes are null when only the server can decode it. */
 export interface PreparedPhoto extends PickedFile {
   sha256: string;
-  /** The file's own time or, if it has none, now. It is only shown, and orders nothing. */
-  captured_at: string;
   /** Upright. */
   width: number | null;
   height: number | null;
   thumb: Bytes | null;
   preview: Bytes | null;
 }
-
-/** Android and most browsers have no decoder for these, so failing to decode one says nothing about the file. */
-const SERVER_DECODES: Format[] = ['heic', 'tiff'];
 
 function within({ width, height }: Decoded, side: number): { width: number; height: number } {
   const scale = Math.min(1, side / Math.max(width, height));
@@ -38,17 +32,17 @@ async function withDecoded<Result>(
 }
 
 /** Checks and decodes a file, and makes its small sizes. The bytes stay as they are. Throws `FileRefused`. */
-export async function preparePhoto({ name, bytes }: PickedFile): Promise<PreparedPhoto> {
-  const format = checkFile(name, bytes);
+export async function preparePhoto({ name, bytes, captured_at }: PickedFile): Promise<PreparedPhoto> {
+  refuseIfFaulty(name, bytes);
   const [hash, image] = await Promise.all([digest(CryptoDigestAlgorithm.SHA256, bytes), decode(bytes)]);
   const file = {
     name,
     bytes,
     sha256: bytesToHex(new Uint8Array(hash)),
-    captured_at: takenAt(bytes) ?? new Date().toISOString(),
+    captured_at: takenAt(bytes) ?? captured_at,
   };
   if (!image) {
-    if (!SERVER_DECODES.includes(format)) throw new FileRefused(name, DAMAGED);
+    if (!mayNeedServerDecoder(bytes)) throw new FileRefused(name, DAMAGED_FILE.reason);
     return { ...file, width: null, height: null, thumb: null, preview: null };
   }
   try {
@@ -65,15 +59,14 @@ export async function preparePhoto({ name, bytes }: PickedFile): Promise<Prepare
  * `flip`, and scaled down to `maxSide`. Throws `FileRefused` when this device cannot decode the file.
  */
 export async function reencodePhoto(
-  file: PickedFile & { captured_at?: string },
+  file: PickedFile,
   { flip = false, maxSide = Infinity }: { flip?: boolean; maxSide?: number } = {},
 ): Promise<PreparedPhoto> {
-  checkFile(file.name, file.bytes);
+  refuseIfFaulty(file.name, file.bytes);
   const bytes = await withDecoded(file, (image) =>
     image.toJpeg({ ...within(image, maxSide), quality: 0.94, flip }),
   );
-  const photo = await preparePhoto({ name: file.name, bytes });
-  return { ...photo, captured_at: file.captured_at ?? takenAt(file.bytes) ?? photo.captured_at };
+  return preparePhoto({ name: file.name, bytes, captured_at: file.captured_at ?? takenAt(file.bytes) });
 }
 
 /** The photo's RGBA pixels, scaled to a width. */

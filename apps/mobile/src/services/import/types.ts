@@ -6,6 +6,8 @@ export interface PickedFile {
   /** For messages only. It is never stored or sent. */
   name: string;
   bytes: Bytes;
+  /** Set by the camera. A file's own time comes first. It is only shown, and orders nothing. */
+  captured_at?: string;
 }
 
 export type ImportSource = 'library' | 'files';

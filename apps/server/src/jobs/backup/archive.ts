@@ -5,7 +5,8 @@ import { open, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { SetupError } from '../../platform/settings/config';
 import { BlobDamaged, seal, unseal } from '../../platform/blobs/encrypted';
-import { syncFolder } from '../../platform/blobs/files';
+import { demandRoom } from '../../platform/blobs/disk';
+import { syncFolder, UNFINISHED } from '../../platform/blobs/files';
 
 export interface Entry {
   name: string;
@@ -22,7 +23,7 @@ const LARGEST_ENTRY = 2 ** 29;
 
 const keyOfFile = (key: Buffer, salt: Buffer): Buffer => createHmac('sha256', key).update(salt).digest();
 
-/** The file appears under its name only once it is whole and durable. */
+/** The file appears under its name only once it is durable, and has been read back whole. */
 export async function writeArchive<Result>(
   file: string,
   backupKey: Buffer,
@@ -30,7 +31,7 @@ export async function writeArchive<Result>(
 ): Promise<Result> {
   const salt = randomBytes(SALT_BYTES);
   const key = keyOfFile(backupKey, salt);
-  const unfinished = `${file}.unfinished`;
+  const unfinished = file + UNFINISHED;
   const handle = await open(unfinished, 'w', 0o600);
   try {
     await handle.appendFile(salt);
@@ -39,10 +40,12 @@ export async function writeArchive<Result>(
       const sealed = seal(key, String(place++), Buffer.concat([Buffer.from(`${name}\n`), bytes]));
       const length = Buffer.alloc(LENGTH_BYTES);
       length.writeUInt32BE(sealed.length);
+      await demandRoom(dirname(file), sealed.length);
       await handle.appendFile(length);
       await handle.appendFile(sealed);
     });
     await handle.sync();
+    if ((await countEntries(unfinished, backupKey)) !== place) throw damaged(file);
     await rename(unfinished, file);
     await syncFolder(dirname(file));
     return result;
@@ -52,8 +55,15 @@ export async function writeArchive<Result>(
   }
 }
 
+async function countEntries(file: string, backupKey: Buffer): Promise<number> {
+  const entries = readArchive(file, backupKey);
+  let count = 0;
+  while (!(await entries.next()).done) count++;
+  return count;
+}
+
 export function damaged(file: string): SetupError {
-  return new SetupError(`${file} is damaged or cut short. Nothing was restored.`);
+  return new SetupError(`${file} is damaged or cut short. It cannot be restored.`);
 }
 
 /** Yields the entries in order. A file cut exactly between two entries just ends, so look for the last one. */

@@ -13,7 +13,10 @@ import {
   serverForFile,
   startTestServer,
 } from '../../testing';
+import { lastRestore } from '../../platform/db/restores';
+import { writeArchive } from './archive';
 import { backUp } from './backup';
+import { FORMAT, jsonEntry } from './format';
 import { restore } from './restore';
 
 // Under `npm run test:scaled` the source stays embedded, and each target is on PostgreSQL and S3.
@@ -48,9 +51,10 @@ test('a backup taken from a running server restores to the same records, photos 
   expect(await restore(target.config, file)).toEqual(summary);
 
   const restored = await target.start();
-  const { rosters, server_facts, ...rows } = await allRows(source.services);
+  const { rosters, server_facts, job_runs, restores, ...rows } = await allRows(source.services);
   expect(await allRows(restored.services)).toMatchObject(rows);
   expect(await allBlobs(restored.services)).toEqual(await allBlobs(source.services));
+  expect(await lastRestore(restored.services.db)).toMatchObject({ backup_at: summary.taken_at });
   const url = `/media/${record.draft.closeUp.media_key}`;
   const staff = new Client(restored.transport, practice.staff.user);
   expect((await staff.get(url)).bytes).toEqual((await practice.staff.get(url)).bytes);
@@ -134,6 +138,15 @@ test('a restore without the right key says so, and makes no key and no data', as
   expect(existsSync(target.config.dataDir)).toBe(false);
 });
 
+test('a backup from a newer version is refused by name', async () => {
+  const file = newFile();
+  await writeArchive(file, source.services.keys.backups, async (add) => {
+    await add('format', Buffer.from(FORMAT));
+    await add('about', jsonEntry({ version: '9.1.0', level: '999-later' }));
+  });
+  await expect(restore((await emptyTarget()).config, file)).rejects.toThrow('comes from Dermomap 9.1.0');
+});
+
 test('neither overwrites what is there', async () => {
   const file = newFile();
   await backUp(config, file);
@@ -150,5 +163,12 @@ test('a photo whose file is damaged is named, and the rest is still backed up', 
   await fileStore(join(config.dataDir, 'photos')).put(`${photo.media_key}.original`, Buffer.from('rot'));
   const file = newFile();
   expect(await backUp(config, file)).toMatchObject({ photos: 14, lost: [photo.id] });
-  expect((await restore((await emptyTarget()).config, file)).lost).toEqual([photo.id]);
+  const target = await emptyTarget();
+  expect((await restore(target.config, file)).lost).toEqual([photo.id]);
+
+  // Its record waits for the file again, which a device may still have.
+  const restored = new Client((await target.start()).transport, clinician.user);
+  expect(ok(await restored.get(`/global-photos/${photo.id}`)).upload_state).toBe('queued');
+  ok(await restored.upload(photo.id, photo.bytes));
+  expect((await restored.get(`/media/${photo.media_key}`)).status).toBe(200);
 });

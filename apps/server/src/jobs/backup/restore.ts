@@ -1,102 +1,154 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { statSync } from 'node:fs';
-import { SetupError, type Config } from '../../platform/settings/config';
+import { randomUUID } from 'node:crypto';
+import { existsSync, statSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { isStorageFull } from '../../platform/db/errors';
-import type { Db, TableName, Tables } from '../../platform/db/schema';
+import { writeFact } from '../../platform/db/facts';
+import { changingSchema, dropTables, fromNewerVersion, LEVELS, migrateTo } from '../../platform/db/migrate';
+import { checkedKeys, dialectOf } from '../../platform/db/open';
+import { TABLE_NAMES, type Db, type TableName } from '../../platform/db/schema';
+import { SetupError, type Config } from '../../platform/settings/config';
 import { loadKeys } from '../../platform/settings/keys';
-import type { BlobStore } from '../../platform/blobs';
-import { blobNamesOf } from '../../platform/images/library';
 import { openServices, type Services } from '../../platform/store/services';
+import { accessTakenSince } from './accessJournal';
 import { damaged, readArchive, type Entry } from './archive';
-import { BACKED_UP_TABLES, FORMAT, PHOTO_TABLES, type Progress, type Summary } from './format';
+import {
+  ABOUT_FIRST_FORMAT,
+  FIRST_FORMAT,
+  FORMAT,
+  photoFolderBeside,
+  photosBeside,
+  type About,
+  type Progress,
+  type Summary,
+} from './format';
+import { newestNightly } from './nightlyFolder';
+import { RestoredPhotos } from './restoredPhotos';
+import { copyPhoto } from './snapshot';
 
-/** Gives the archive's entries one at a time. */
-type Next = () => Promise<Entry>;
-
-/** The SHA-256 of each blob as it reads back from its new place. */
-type Digests = Map<string, string | null>;
-
-async function restoreBlob(blobs: BlobStore, { name, bytes }: Entry, digests: Digests): Promise<void> {
-  const blob = name.slice('photos/'.length);
-  digests.set(blob, null);
-  await blobs.put(blob, bytes);
-  const stored = await blobs.get(blob);
-  digests.set(blob, stored && createHash('sha256').update(stored).digest('hex'));
+interface Source {
+  file: string;
+  level: string;
+  /** Gives the archive's entries one at a time. */
+  next(): Promise<Entry>;
+  progress: Progress;
 }
 
-/** The names of the blobs that the restored records need, once each original is found to match its record. */
-async function verifiedBlobs(db: Db, digests: Digests, { lost }: Summary): Promise<Set<string>> {
-  const needed = new Set<string>();
-  for (const table of PHOTO_TABLES) {
-    for (const { id, media_key, sha256 } of await db
-      .selectFrom(table)
-      .select(['id', 'media_key', 'sha256'])
-      .execute()) {
-      if (!media_key) continue;
-      const names = blobNamesOf(media_key);
-      if (digests.get(names[0]) !== sha256 && !lost.includes(id)) {
-        throw new SetupError(`Photo ${id} does not match its record. Nothing was restored.`);
-      }
-      for (const name of names) needed.add(name);
-    }
+const parsed = ({ bytes }: Entry) => JSON.parse(bytes.toString());
+
+/** Returns the first entry after the photos. */
+async function restorePhotos({ keys }: Services, photos: RestoredPhotos, source: Source): Promise<Entry> {
+  const { file, next, progress } = source;
+  let entry = await next();
+  for (let count = 0; entry.name.startsWith('photos/'); entry = await next()) {
+    await photos.put(entry.name.slice('photos/'.length), entry.bytes);
+    if (entry.name.endsWith('.original')) progress('photos', ++count);
   }
-  return needed;
+  if (entry.name !== 'photos-beside') return entry;
+
+  const mediaKeys: string[] = parsed(entry);
+  if (mediaKeys.length > 0 && !existsSync(photoFolderBeside(file))) {
+    throw new SetupError(
+      `A nightly backup needs the folder ${photoFolderBeside(file)}. Nothing was restored.`,
+    );
+  }
+  const copies = photosBeside(file, keys.backups);
+  for (const [at, key] of mediaKeys.entries()) {
+    await copyPhoto(copies, key, (name, bytes) => photos.put(name, bytes));
+    progress('photos', at + 1, mediaKeys.length);
+  }
+  return next();
 }
 
-async function restoreRows(db: Db, first: Entry, next: Next, progress: Progress): Promise<Summary> {
-  // A server that was started but never set up has rows of its own, such as its set-up link.
-  for (const table of BACKED_UP_TABLES) if (table !== 'audit_events') await db.deleteFrom(table).execute();
+/** Loads the rows at the backup's own level, and migrates them as the server that made it would have. */
+async function restoreRows(db: Db, config: Config, first: Entry, source: Source): Promise<Summary> {
+  const dialect = dialectOf(config);
+  await dropTables(db, dialect, TABLE_NAMES);
+  await migrateTo(db, dialect, source.level);
   let count = 0;
   let entry = first;
-  for (; entry.name !== 'summary'; entry = await next()) {
-    const rows: Tables[TableName][] = JSON.parse(entry.bytes.toString());
+  for (; entry.name !== 'summary'; entry = await source.next()) {
+    const rows = parsed(entry);
     await db
       .insertInto(entry.name.split('/')[1] as TableName)
       .values(rows)
       .execute();
-    progress('rows', (count += rows.length));
+    source.progress('rows', (count += rows.length));
   }
+  const newest = db.selectFrom('audit_events').select((event) => event.fn.max('at').as('at'));
+  const summary: Summary = parsed(entry);
+  summary.taken_at ??= (await newest.executeTakeFirstOrThrow()).at ?? new Date(0).toISOString();
+  await migrateTo(db, dialect);
+  if (dialect === 'postgres') await checkedKeys(db, config.keyFile);
+  return summary;
+}
+
+/** Leaves what devices, admins and the purge need to know. */
+async function markRestored(db: Db, { config, keys, clock }: Services, file: string, backup_at: string) {
+  const folders = [dirname(file), ...(config.backups ? [config.backups.folder] : [])];
+  const undone = await accessTakenSince(backup_at, folders, keys.backups);
+  await db
+    .insertInto('restores')
+    .values({ id: randomUUID(), backup_at, restored_at: clock().toISOString(), undone })
+    .execute();
   // Devices may hold patients that the backup does not.
   await db.updateTable('rosters').set({ epoch: randomUUID() }).execute();
-  return JSON.parse(entry.bytes.toString());
+  await writeFact(db, 'clock', backup_at);
+}
+
+async function refuseUnlessEmpty(db: Db): Promise<void> {
+  if (!(await db.selectFrom('practices').select('id').executeTakeFirst())) return;
+  throw new SetupError(
+    'This server already has data. Restore into an empty DERMOMAP_DATA folder or an empty database.',
+  );
 }
 
 /** The rows commit last, and only once the whole archive has been read and checked. */
-async function restoreAll({ db, blobs }: Services, next: Next, progress: Progress): Promise<Summary> {
-  if (await db.selectFrom('practices').select('id').executeTakeFirst()) {
-    throw new SetupError(
-      'This server already has data. Restore into an empty DERMOMAP_DATA folder or an empty database.',
-    );
-  }
-  const digests: Digests = new Map();
-  // A folder or bucket that has outlived its database may hold the only good copy of a photo.
-  const existing = new Set<string>();
-  for await (const name of blobs.list()) existing.add(name);
+async function restoreAll(services: Services, source: Source): Promise<Summary> {
+  const { db, config } = services;
+  await refuseUnlessEmpty(db);
+  const photos = await RestoredPhotos.into(services.blobs);
   let needed = new Set<string>();
   try {
-    let entry = await next();
-    for (let photos = 0; entry.name.startsWith('photos/'); entry = await next()) {
-      await restoreBlob(blobs, entry, digests);
-      if (entry.name.endsWith('.original')) progress('photos', ++photos);
-    }
-    const restored = await db.transaction().execute(async (transaction) => {
-      const summary = await restoreRows(transaction, entry, next, progress);
-      return { summary, needed: await verifiedBlobs(transaction, digests, summary) };
+    const first = await restorePhotos(services, photos, source);
+    const restored = await changingSchema(db, dialectOf(config), async (transaction) => {
+      await refuseUnlessEmpty(transaction);
+      const summary = await restoreRows(transaction, config, first, source);
+      await markRestored(transaction, services, source.file, summary.taken_at);
+      return { summary, matched: await photos.matchRecords(transaction) };
     });
-    needed = restored.needed;
-    return restored.summary;
+    const { lost, photos: count } = restored.matched;
+    needed = restored.matched.needed;
+    return { ...restored.summary, photos: count, lost };
   } finally {
-    for (const name of digests.keys()) if (!needed.has(name) && !existing.has(name)) await blobs.delete(name);
+    await photos.removeAllBut(needed);
   }
 }
 
-/** Fills an empty server, embedded or on PostgreSQL and S3, from a backup made under the same key. All or nothing. */
+async function levelOf(file: string, next: Source['next']): Promise<string> {
+  const format = (await next()).bytes.toString();
+  // A later format still has its `about` second, so that it can be refused by name.
+  const { version, level }: About = format === FIRST_FORMAT ? ABOUT_FIRST_FORMAT : parsed(await next());
+  if ([FIRST_FORMAT, FORMAT].includes(format) && LEVELS.includes(level)) return level;
+  throw fromNewerVersion(file, version, level);
+}
+
+async function backupAt(path: string): Promise<string> {
+  const found = statSync(path, { throwIfNoEntry: false });
+  const file = found?.isDirectory() ? await newestNightly(path) : found && path;
+  if (!file) throw new SetupError(`There is no backup at ${path}.`);
+  return file;
+}
+
+/**
+ * Fills an empty server, embedded or on PostgreSQL and S3, from a backup made under the same key. All or nothing.
+ * Of a folder of nightly backups it takes the newest.
+ */
 export async function restore(
   config: Config,
-  file: string,
+  path: string,
   progress: Progress = () => undefined,
 ): Promise<Summary> {
-  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new SetupError(`There is no file ${file}.`);
+  const file = await backupAt(path);
   const keys = await loadKeys(config.keyFile, { hasData: true });
   const entries = readArchive(file, keys.backups);
   async function next(): Promise<Entry> {
@@ -107,11 +159,9 @@ export async function restore(
   }
 
   try {
-    if ((await next()).bytes.toString() !== FORMAT) {
-      throw new SetupError(`${file} was made by another version of Dermomap. Restore it with that version.`);
-    }
+    const level = await levelOf(file, next);
     const services = await openServices(config);
-    return await restoreAll(services, next, progress).finally(() => services.db.destroy());
+    return await restoreAll(services, { file, level, next, progress }).finally(() => services.db.destroy());
   } catch (error) {
     throw isStorageFull(error) ? new SetupError('The disk is full. Nothing was restored.') : error;
   } finally {

@@ -1,5 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -85,4 +88,26 @@ test('the in-memory fake fails, waits and succeeds as it is told', async () => {
   expect(done).not.toHaveBeenCalled();
   await slow;
   expect(await store.get('aa.one')).toEqual(BYTES);
+});
+
+test('S3 is sent no checksum that it did not ask for', async () => {
+  const headers: string[] = [];
+  const s3 = createServer((request, response) => {
+    headers.push(...Object.keys(request.headers));
+    request.resume().on('end', () => response.end());
+  });
+  await once(s3.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void s3.close());
+  const endpoint = `http://127.0.0.1:${(s3.address() as AddressInfo).port}`;
+  const store = s3Store({
+    endpoint,
+    bucket: 'photos',
+    region: 'test',
+    accessKeyId: 'a',
+    secretAccessKey: 'b',
+  });
+  await store.put('aa.one', BYTES);
+  await store.get('aa.one');
+  expect(headers).toContain('x-amz-content-sha256');
+  expect(headers.filter((name) => name.includes('checksum'))).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { demandRoom } from './disk';
 import type { BlobStore } from './store';
 
 export const UNFINISHED = '.unfinished';
@@ -39,6 +40,7 @@ export function fileStore(root: string): BlobStore {
     async put(name, bytes) {
       const unfinished = `${pathOf(name)}.${randomUUID()}${UNFINISHED}`;
       await makeFolder(folderOf(name));
+      await demandRoom(root, bytes.length);
       try {
         await writeFile(unfinished, bytes, { mode: 0o600, flush: true });
         await rename(unfinished, pathOf(name));

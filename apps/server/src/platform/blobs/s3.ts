@@ -16,6 +16,9 @@ async function connect({ region, endpoint, accessKeyId, secretAccessKey }: S3Set
     endpoint,
     forcePathStyle: endpoint !== undefined,
     credentials: { accessKeyId, secretAccessKey },
+    // Several S3 stores refuse the checksums that the SDK adds by default. Every blob has its own, in its seal.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
     requestHandler: { connectionTimeout: 5_000, socketTimeout: 30_000 },
   });
   return { sdk, client };

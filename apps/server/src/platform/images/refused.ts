@@ -1,4 +1,4 @@
-import { LIMITS } from '@dermomap/core';
+import { DAMAGED_FILE, tooLargeFile, type FileFault } from '@dermomap/core';
 import { HttpProblem } from '../problems/problems';
 
 /** The file itself is at fault, so sending it again cannot help. The message is for the user. */
@@ -10,30 +10,27 @@ export class ImageRefused extends HttpProblem {
   }
 }
 
-export const unsupported = (): ImageRefused =>
-  new ImageRefused(415, 'unsupported_image', 'The file is not a JPEG, HEIC, PNG, WebP, TIFF or BMP image.');
+const STATUSES = {
+  file_too_large: 413,
+  too_many_pixels: 413,
+  unsupported_image: 415,
+  raw_image: 415,
+  damaged_image: 422,
+} as const;
 
-export const damaged = (): ImageRefused =>
-  new ImageRefused(422, 'damaged_image', 'The file is cut off or damaged, so it cannot be read as an image.');
+export const refusalFor = ({ code, reason }: FileFault): ImageRefused =>
+  new ImageRefused(STATUSES[code], code, `The file ${reason}`);
+
+export function refuseFor(fault: FileFault | undefined): void {
+  if (fault) throw refusalFor(fault);
+}
+
+export const damaged = (): ImageRefused => refusalFor(DAMAGED_FILE);
 
 export const mismatched = (): ImageRefused =>
   new ImageRefused(422, 'sha256_mismatch', "The file does not match the SHA-256 in the photo's record.");
 
-export const tooManyBytes = (limit: number): ImageRefused =>
-  new ImageRefused(413, 'file_too_large', `The file is larger than ${limit / 2 ** 20} MB, the most allowed.`);
-
-/** The longest side that a JPEG can have, and every size is returned as one. */
-const LONGEST_SIDE = 65_500;
-
-export function refuseIfOversized({ width, height }: { width: number; height: number }): void {
-  if (width * height <= LIMITS.photoPixels && Math.max(width, height) <= LONGEST_SIDE) return;
-  const limit = `${LIMITS.photoPixels / 1e6} megapixels, and ${LONGEST_SIDE} pixels a side`;
-  throw new ImageRefused(
-    413,
-    'too_many_pixels',
-    `The image is ${width} by ${height} pixels. The most allowed is ${limit}.`,
-  );
-}
+export const tooManyBytes = (limit: number): ImageRefused => refusalFor(tooLargeFile(limit));
 
 /** sharp's errors have no codes. A server that ran short is worth another try; a bad file is not. */
 export function blameTheFile(error: unknown): never {

@@ -47,20 +47,21 @@ const within = (side: number) =>
 export const isOwnPreview = ({ plain, width, height, bytes }: Image): boolean =>
   plain && Math.max(width, height) <= PHOTO_SIDES.preview && bytes.length <= LARGEST_UNCHANGED_PREVIEW_BYTES;
 
-/** Both small sizes from one decoding of the file, which also proves that all of it can be read. */
-export async function renderSmall(image: Image): Promise<{ thumb: Buffer; preview: Buffer }> {
-  const toThumb = (pipeline: Pipeline) =>
-    pipeline.resize(within(PHOTO_SIDES.thumb)).jpeg({ quality: 80 }).toBuffer();
-  if (isOwnPreview(image)) return { thumb: await decoded(image, toThumb), preview: stripJpeg(image.bytes) };
+/** Decoding a file to any size also proves that all of it can be read. */
+export function renderThumb(image: Image): Promise<Buffer> {
+  return decoded(image, (pipeline) =>
+    pipeline.resize(within(PHOTO_SIDES.thumb)).jpeg({ quality: 80 }).toBuffer(),
+  );
+}
 
-  const preview = await decoded(image, (pipeline) =>
+export async function renderPreview(image: Image): Promise<Buffer> {
+  if (isOwnPreview(image)) return stripJpeg(image.bytes);
+  return decoded(image, (pipeline) =>
     pipeline
       .resize({ ...within(PHOTO_SIDES.preview), kernel: 'cubic' })
       .jpeg({ quality: 82, optimiseCoding: false })
       .toBuffer(),
   );
-  const sharp = await loadSharp();
-  return { thumb: await toThumb(sharp(preview)), preview };
 }
 
 export async function renderFull(image: Image): Promise<Buffer> {

@@ -1,3 +1,5 @@
+import { isJpegMetadata, JPEG_END, jpegSegments, pngChunks } from '@dermomap/core';
+
 type Range = [from: number, to: number];
 
 /** The bytes without these ranges, which are in order and may number millions. It copies only if there are any. */
@@ -11,28 +13,15 @@ function without(bytes: Buffer, ranges: Iterable<Range>): Buffer {
   return copy ? copy.subarray(0, length + bytes.copy(copy, length, keepFrom)) : bytes;
 }
 
-const MARK = 0xff;
-const [APP0, APP14, APP15, COMMENT, END_OF_IMAGE] = [0xe0, 0xee, 0xef, 0xfe, 0xd9];
-/** The lengths of a JFIF segment with no thumbnail and of an Adobe segment; both say how colour is coded. */
-const COLOUR_CODING: Record<number, number> = { [APP0]: 16, [APP14]: 14 };
+const [JFIF, ADOBE] = [0xe0, 0xee];
+/** The sizes of a JFIF segment with no thumbnail and of an Adobe segment; both say how colour is coded. */
+const COLOUR_CODING: Record<number, number> = { [JFIF]: 18, [ADOBE]: 16 };
 
-/** Markers with no length after them: an escaped 0xff in the image data, restarts, and the start. */
-const standsAlone = (code: number) => code <= 0x01 || (code >= 0xd0 && code <= 0xd8);
-
-export function* jpegMetadata(jpeg: Buffer): Generator<Range> {
-  let at = jpeg.indexOf(MARK);
-  while (at !== -1 && at + 4 <= jpeg.length && jpeg[at + 1] !== END_OF_IMAGE) {
-    const code = jpeg.readUInt8(at + 1);
-    let next = at + 1;
-    if (code !== MARK && !standsAlone(code)) {
-      const length = jpeg.readUInt16BE(at + 2);
-      next = at + 2 + length;
-      if ((code === COMMENT || (code >= APP0 && code <= APP15)) && COLOUR_CODING[code] !== length)
-        yield [at, next];
-    }
-    at = jpeg.indexOf(MARK, next);
+function* jpegMetadata(jpeg: Buffer): Generator<Range> {
+  for (const { type, from, to } of jpegSegments(jpeg)) {
+    if (isJpegMetadata(type) && COLOUR_CODING[type] !== to - from) yield [from, to];
+    if (type === JPEG_END && to < jpeg.length) yield [to, jpeg.length];
   }
-  if (at !== -1 && at + 2 < jpeg.length) yield [at + 2, jpeg.length];
 }
 
 /**
@@ -41,17 +30,8 @@ export function* jpegMetadata(jpeg: Buffer): Generator<Range> {
  */
 export const stripJpeg = (jpeg: Buffer): Buffer => without(jpeg, jpegMetadata(jpeg));
 
-const PNG_SIGNATURE_BYTES = 8;
-/** A chunk's length, type and checksum. */
-const PNG_FRAME_BYTES = 12;
-const PNG_PACKED_TEXT = new Set(['zTXt', 'iTXt'].map((type) => Buffer.from(type).readUInt32BE()));
-
 function* pngText(png: Buffer): Generator<Range> {
-  for (let at = PNG_SIGNATURE_BYTES; at + PNG_FRAME_BYTES <= png.length;) {
-    const next = at + PNG_FRAME_BYTES + png.readUInt32BE(at);
-    if (PNG_PACKED_TEXT.has(png.readUInt32BE(at + 4))) yield [at, next];
-    at = next;
-  }
+  for (const { type, from, to } of pngChunks(png)) if (type === 'zTXt' || type === 'iTXt') yield [from, to];
 }
 
 /** The same PNG without its compressed text, of which a megabyte would unpack to a gigabyte as the header is read. */

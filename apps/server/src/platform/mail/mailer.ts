@@ -24,7 +24,17 @@ export function senderOf({ mailFrom, publicUrl }: Config): string {
 
 const headers = { 'Auto-Submitted': 'auto-generated' };
 
-export function smtpMailer(url: string, from: string): Mailer {
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+/** Mail holds sign-in links, so it leaves this machine only over TLS, whatever the address asks for. */
+export function withTlsRequired(address: string): string {
+  const url = new URL(address);
+  if (!LOOPBACK.test(url.hostname)) url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
+export function smtpMailer(address: string, from: string): Mailer {
+  const url = withTlsRequired(address);
   const transport = createTransport(
     { url, connectionTimeout: 5_000, greetingTimeout: 5_000, socketTimeout: 10_000, dnsTimeout: 5_000 },
     { from, headers },

@@ -56,7 +56,7 @@ function explain(error: FastifyError): Refusal | HttpProblem {
   if (!hasZodFastifySchemaValidationErrors(error)) {
     return plainProblem(statusCode >= 400 && statusCode < 500 ? statusCode : 500);
   }
-  const faults = error.validation.slice(0, 20).map(({ instancePath, message = '' }) => ({
+  const faults = error.validation.slice(0, MOST_ERRORS).map(({ instancePath, message = '' }) => ({
     field: instancePath.slice(1).replaceAll('/', '.') || validationContext,
     message,
   }));
@@ -68,10 +68,18 @@ function explain(error: FastifyError): Refusal | HttpProblem {
   return invalid(...faults.map((fault) => ({ ...fault, message: named(fault) })));
 }
 
+const MOST_ERRORS = 20;
+/** A message can quote what was sent, such as each of thousands of unknown keys. */
+const cut = (text: string, most: number): string => (text.length > most ? `${text.slice(0, most)}…` : text);
+
 /** Answers any error as an RFC 9457 problem document. */
 export function sendProblem(error: Error, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const known = explain(error as FastifyError);
-  const { status, code, message: detail, errors } = known;
+  const { status, code } = known;
+  const detail = cut(known.message, 1000);
+  const errors = known.errors
+    .slice(0, MOST_ERRORS)
+    .map(({ field, message }) => ({ field: cut(field, 100), message: cut(message, 300) }));
   if (status >= 500) request.log.error({ err: error, req: request }, detail);
   const problem: Problem = { type: 'about:blank', title: STATUS_CODES[status] ?? '', status, code, detail };
   return reply

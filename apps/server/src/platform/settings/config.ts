@@ -16,6 +16,12 @@ export function blame(subject: string): (error: NodeJS.ErrnoException) => never 
   };
 }
 
+export interface BackupSettings {
+  folder: string;
+  /** How long a nightly backup is kept. */
+  days: number;
+}
+
 export interface Config {
   port: number;
   host: string;
@@ -23,6 +29,8 @@ export interface Config {
   publicUrl: string;
   dataDir: string;
   keyFile: string;
+  tls?: { certFile: string; keyFile: string };
+  backups?: BackupSettings;
   databaseUrl?: string;
   s3?: S3Settings;
   smtpUrl?: string;
@@ -37,6 +45,7 @@ export interface Config {
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` }).optional();
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+const DAYS_RULE = 'must be a whole number from 1 to 3650';
 
 const settingsSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(4300),
@@ -48,6 +57,10 @@ const settingsSchema = z.object({
   ),
   DERMOMAP_DATA: z.string().default(join(homedir(), '.dermomap', 'data')),
   DERMOMAP_KEY_FILE: z.string().optional(),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  BACKUP_DIR: z.string().optional(),
+  BACKUP_DAYS: z.coerce.number(DAYS_RULE).int(DAYS_RULE).min(1, DAYS_RULE).max(3650, DAYS_RULE).default(30),
   DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
   S3_BUCKET: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
@@ -89,6 +102,26 @@ function isInside(folder: string, path: string): boolean {
   return way.split(sep)[0] !== '..' && !isAbsolute(way);
 }
 
+function tlsOf({ TLS_CERT_FILE: certFile, TLS_KEY_FILE: keyFile }: Settings): Config['tls'] {
+  if (certFile && keyFile) return { certFile: resolve(certFile), keyFile: resolve(keyFile) };
+  if (!certFile && !keyFile) return undefined;
+  throw new SetupError(`To serve HTTPS, also set ${certFile ? 'TLS_KEY_FILE' : 'TLS_CERT_FILE'}.`);
+}
+
+function backupsOf(settings: Settings, dataDir: string, keyFile: string): BackupSettings | undefined {
+  if (!settings.BACKUP_DIR) return undefined;
+  const folder = resolve(settings.BACKUP_DIR);
+  if (isInside(dataDir, folder)) {
+    throw new SetupError('BACKUP_DIR must be outside DERMOMAP_DATA, or both are lost together.');
+  }
+  if (isInside(folder, keyFile)) {
+    throw new SetupError(
+      'DERMOMAP_KEY_FILE must be outside BACKUP_DIR, or a copy of the backups has their key.',
+    );
+  }
+  return { folder, days: settings.BACKUP_DAYS };
+}
+
 /** The bundle lies in dist/, beside the web app. */
 const WEB_ROOT = import.meta.url.endsWith('.ts') ? '../../../../../dist/web' : './web';
 
@@ -109,13 +142,16 @@ export function readConfig(environment: Record<string, string | undefined> = pro
     );
   }
   const host = ['0.0.0.0', '::', '::1'].includes(settings.HOST) ? 'localhost' : settings.HOST;
-  const ownUrl = `http://${host.includes(':') ? `[${host}]` : host}:${settings.PORT}`;
+  const tls = tlsOf(settings);
+  const ownUrl = `${tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${settings.PORT}`;
   return {
     port: settings.PORT,
     host: settings.HOST,
     publicUrl: new URL(settings.PUBLIC_URL ?? ownUrl).origin,
     dataDir,
     keyFile,
+    tls,
+    backups: backupsOf(settings, dataDir, keyFile),
     databaseUrl: settings.DATABASE_URL,
     s3: s3Of(settings),
     smtpUrl: settings.SMTP_URL,

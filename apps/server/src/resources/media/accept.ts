@@ -22,6 +22,7 @@ async function settle(
   outer: Store,
   photoId: string,
   outcome: Outcome,
+  action: 'upload' | 'upload_refused' | 'mark_lost',
 ): Promise<Photo['upload_state'] | undefined> {
   const photo = await findPhoto(outer, photoId);
   if (!photo) return undefined;
@@ -34,14 +35,13 @@ async function settle(
       current = ledger.find(table, photoId);
     });
     if (changes.length > 0) {
-      const action = outcome.upload_state === 'stored' ? 'upload' : 'upload_refused';
       const detail = { patient_id: row.patient_id };
       await store.audit({ action, entity: KINDS[table].entity, entity_id: photoId, detail });
     }
     return current?.upload_state;
   });
   // Between the lookup and the lock, it was deleted or refiled to another patient.
-  return state ?? settle(outer, photoId, outcome);
+  return state ?? settle(outer, photoId, outcome, action);
 }
 
 async function keep(store: Store, { row }: PhotoRecord, file: Upload['file']): Promise<StoredPhoto> {
@@ -53,7 +53,7 @@ async function keep(store: Store, { row }: PhotoRecord, file: Upload['file']): P
   const { photos } = store.services;
   const key = mediaKeyOf(row);
   const stored = { media_key: key, ...(await photos.add(key, file.bytes).catch(explainStorageFailure)) };
-  if (await settle(store, row.id, { ...stored, upload_state: 'stored' })) return stored;
+  if (await settle(store, row.id, { ...stored, upload_state: 'stored' }, 'upload')) return stored;
 
   // A deleted patient's photo is only hidden, and its files go with the purge.
   const hidden = store
@@ -79,7 +79,14 @@ export async function acceptUpload(
   try {
     return await keep(store, photo, file);
   } catch (error) {
-    if (error instanceof ImageRefused) await settle(store, photoId, { upload_state: 'failed' });
+    if (error instanceof ImageRefused)
+      await settle(store, photoId, { upload_state: 'failed' }, 'upload_refused');
     throw error;
   }
+}
+
+/** Stops waiting for a file that nobody has, so that its visit can be released. A stored photo stays as it is. */
+export async function markLost(store: Store, photoId: string): Promise<void> {
+  if (!(await settle(store, photoId, { upload_state: 'failed' }, 'mark_lost')))
+    throw new Missing('photo', photoId);
 }

@@ -36,11 +36,11 @@ export const mediaRoutes: Routes = async (app) => {
       const { store, params } = request;
       if (!store.actor.companion_of.includes(params.patient_id))
         throw new Missing('patient', params.patient_id);
+      // The clinic may have refiled the photo to a sibling since the set was sent.
       const isOwn = ({ table, row }: PhotoRecord) =>
         table === 'global_photos' &&
         row.origin === 'patient' &&
-        row.patient_id === params.patient_id &&
-        row.encounter_id === params.id;
+        store.actor.companion_of.includes(row.patient_id);
       return withUpload(request, LIMITS.homePhotoBytes, (upload) => acceptUpload(store, upload, isOwn));
     },
   );

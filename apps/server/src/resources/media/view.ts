@@ -1,6 +1,6 @@
-import { can, companionPhotoIds, KINDS, idSchema, mediaSizeSchema } from '@dermomap/core';
+import { can, KINDS, idSchema, mediaSizeSchema } from '@dermomap/core';
 import { z } from 'zod';
-import { readLinkedChart } from '../charts/load';
+import { linkedPhotoIds } from '../charts/recent';
 import { Missing, plainProblem } from '../../platform/problems/problems';
 import type { Store } from '../../platform/store/store';
 import { photoIdOf } from '../../platform/images/library';
@@ -18,9 +18,7 @@ export const viewSchema = z.object({
 });
 
 async function maySee(store: Store, { row }: PhotoRecord): Promise<boolean> {
-  if (can(store.actor, 'view_record')) return true;
-  if (!store.actor.companion_of.includes(row.patient_id)) return false;
-  return companionPhotoIds(await readLinkedChart(store, row.patient_id)).has(row.id);
+  return can(store.actor, 'view_record') || (await linkedPhotoIds(store, row.patient_id)).has(row.id);
 }
 
 /** A photo at any size, for a caller who may see it. No byte leaves before the view is in the audit log. */

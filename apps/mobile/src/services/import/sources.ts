@@ -1,0 +1,3 @@
+import type { ImportSource } from './types';
+
+export const IMPORT_SOURCES: ImportSource[] = ['library', 'files'];
