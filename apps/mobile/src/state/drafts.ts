@@ -1,6 +1,8 @@
+import { hashOf } from '@dermomap/core';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { DraftLabel } from '@/services/vault/drafts';
+import { useStore } from 'zustand';
+import type { DraftLabel, Unsaved } from '@/services/vault/drafts';
 import { useEngine } from './engine';
 import { queryClient } from './queryClient';
 
@@ -43,4 +45,19 @@ export function useLocalDraft<Value>(
     [scope, drafts, key, title, patient_id, route],
   );
   return { draft: data?.value, loaded: !isPending, save, clear: useCallback(() => save(), [save]) };
+}
+
+/** All the unsaved input in the open workspace, and a way to delete one. */
+export function useUnsaved(): { unsaved: readonly Unsaved[]; discard(one: Unsaved): Promise<void> } {
+  const { scope, drafts } = useEngine();
+  return {
+    unsaved: useStore(drafts.unsaved),
+    async discard(one) {
+      await drafts.discard(one);
+      queryClient.setQueriesData(
+        { queryKey: [scope, 'draft'], predicate: ({ queryKey }) => hashOf(queryKey[2]) === one.row },
+        {},
+      );
+    },
+  };
 }

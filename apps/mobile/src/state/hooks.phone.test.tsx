@@ -35,7 +35,9 @@ beforeEach(async () => {
   jest.spyOn(globalThis, 'fetch').mockImplementation(async (url) => {
     const answer = answers[new URL(String(url)).pathname];
     if (!answer) throw new TypeError('Network request failed');
-    return answer();
+    const response = await answer();
+    response.headers.set(HEADERS.protocol, String(PROTOCOL));
+    return response;
   });
   await device.start();
   await device.setServer('https://clinic.test');

@@ -1,4 +1,4 @@
-import type { Claim } from './shared';
+import { lastingStorage, type Claim } from './shared';
 import { keepAppCurrent } from './webUpdates';
 
 const LOCK = 'dermomap';
@@ -38,5 +38,5 @@ export function reclaimPage(): void {
 
 /** Asks the browser not to clear unsent work when the disk runs low. It may say no. */
 export function keepStorage(): void {
-  void navigator.storage.persist();
+  void navigator.storage.persist().then((granted) => lastingStorage.setState(granted));
 }

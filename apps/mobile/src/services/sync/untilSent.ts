@@ -1,6 +1,6 @@
 import { countOf } from '@dermomap/core';
 import type { Engine } from './engine';
-import { withoutEarlierNotes } from './outbox/notices';
+import { workIn } from './outbox/notices';
 import { shownItems, type Item } from './queue/items';
 
 /**
@@ -11,7 +11,7 @@ export async function untilSent({ store, outbox }: Engine, patientId?: string): 
   function unsent(): Item[] {
     const items = store.held.items.filter((item) => !patientId || item.patient_ids.includes(patientId));
     const shown = shownItems(items);
-    return withoutEarlierNotes(items.filter((item) => !item.hold || shown.includes(item)));
+    return workIn(items.filter((item) => !item.hold || shown.includes(item)));
   }
   const waitedFor = unsent().map(({ key }) => key);
   if (waitedFor.length === 0) return;

@@ -1,4 +1,4 @@
-import { formatInstant } from '@dermomap/core';
+import { factLine, formatInstant } from '@dermomap/core';
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { IconDisc, Inline, Stack, Text, themedStyles } from '@/components/ui';
@@ -10,6 +10,48 @@ import { useHeld } from '@/state/engine';
 
 const SIDE = 48;
 
+export interface WorkRowProps {
+  title: string;
+  detail?: string;
+  /** The detail is a caption, and not something that the user entered. */
+  quiet?: boolean;
+  /** A photo that is on this device. */
+  photoId?: string;
+  children?: ReactNode;
+}
+
+const ON_DEVICE = {
+  media_key: null,
+  width: null,
+  height: null,
+  captured_at: '',
+  upload_state: 'queued',
+} as const;
+
+/** Something that only this device has. */
+export function WorkRow({ title, detail, quiet = false, photoId: id, children }: WorkRowProps): ReactElement {
+  const styles = useStyles();
+  const { uri } = usePhotoUri(id ? { id, ...ON_DEVICE } : undefined, 'thumb');
+  return (
+    <Inline align="flex-start">
+      {uri ? (
+        <Image source={{ uri }} cachePolicy="memory" accessibilityLabel={title} style={styles.photo} />
+      ) : (
+        <IconDisc name={id ? 'image-outline' : 'document-text-outline'} size={SIDE} />
+      )}
+      <Stack gap={2} grow justify="center" style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant={quiet ? 'caption' : 'body'} selectable>
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </Stack>
+    </Inline>
+  );
+}
+
 export interface ItemRowProps {
   item: Item;
   /** Whether to name the patient, and the time that it was saved. */
@@ -19,42 +61,14 @@ export interface ItemRowProps {
 
 /** One unsent change: what it is, its photo, and what was entered. */
 export function ItemRow({ item, inList = false, children }: ItemRowProps): ReactElement {
-  const styles = useStyles();
-  const [id] = item.photo_ids;
-  const unsent = {
-    media_key: null,
-    width: null,
-    height: null,
-    captured_at: item.queued_at,
-    upload_state: 'queued',
-  } as const;
-  const { uri } = usePhotoUri(id ? { id, ...unsent } : undefined, 'thumb');
   const instruments = useHeld((held) => held.instruments);
   const detail = inList
-    ? `${item.subject.patient_name} · ${formatInstant(item.queued_at)}`
+    ? factLine([item.subject.patient_name, formatInstant(item.queued_at)])
     : contentOf(item, instruments ?? []);
   return (
-    <Inline align="flex-start">
-      {uri ? (
-        <Image
-          source={{ uri }}
-          cachePolicy="memory"
-          accessibilityLabel={titleOf(item)}
-          style={styles.photo}
-        />
-      ) : (
-        <IconDisc name={id ? 'image-outline' : 'document-text-outline'} size={SIDE} />
-      )}
-      <Stack gap={2} grow justify="center" style={styles.words}>
-        <Text variant="strong">{titleOf(item)}</Text>
-        {detail ? (
-          <Text variant={inList ? 'caption' : 'body'} selectable>
-            {detail}
-          </Text>
-        ) : null}
-        {children}
-      </Stack>
-    </Inline>
+    <WorkRow title={titleOf(item)} detail={detail} quiet={inList} photoId={item.photo_ids[0]}>
+      {children}
+    </WorkRow>
   );
 }
 

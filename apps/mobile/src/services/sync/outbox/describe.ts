@@ -8,13 +8,36 @@ import {
 } from '@dermomap/core';
 import type { Item } from '../queue/items';
 
-/** The item's row as it stood when it was queued, if it is of this table. */
-export function rowOf<T extends Table>({ write, subject }: Item, table: T): Rows[T] | undefined {
-  return ruleOf(write.kind).table === table ? (subject.row as Rows[T] | undefined) : undefined;
+/** A write that the device's own chart refused has no row, so its body speaks for it. */
+function described({ write, subject }: Item, definitions: readonly Definition[]): Description {
+  const site = write.kind === 'close_up.create' ? write.body.new_site : undefined;
+  const lookups = { definitions, siteLabel: () => (subject.site ?? site)?.label };
+  const photo = write.kind === 'close_up.create' || write.kind === 'global_photo.create';
+  const words = describeWrite(
+    write,
+    subject.row ?? (photo ? (write.body as Rows[Table]) : undefined),
+    lookups,
+  );
+  if (write.kind === 'score.create' && !subject.row)
+    return {
+      title: `${write.body.instrument_code} score`,
+      content: answersOf(write.body.inputs, definitions),
+    };
+  if (write.kind !== 'addendum.create') return words;
+  const { text, correction } = write.body;
+  const content = correction
+    ? `${text}\nCorrected answers: ${answersOf(correction.inputs, definitions)}`
+    : text;
+  return { title: 'Addendum', content };
 }
 
-function described({ write, subject }: Item, definitions: readonly Definition[]): Description {
-  return describeWrite(write, subject.row, { definitions, siteLabel: () => subject.site?.label });
+function answersOf(inputs: Record<string, unknown>, definitions: readonly Definition[]): string {
+  const items = definitions.flatMap((definition) => definition.items);
+  return Object.entries(inputs)
+    .flatMap(([id, value]) =>
+      value === null ? [] : `${items.find((item) => item.id === id)?.label ?? id} ${value}`,
+    )
+    .join(', ');
 }
 
 export function titleOf(item: Item): string {

@@ -1,6 +1,5 @@
 import {
   applyWrite,
-  dependsOn,
   rowsNeededBy,
   Refusal,
   ruleOf,
@@ -12,7 +11,7 @@ import {
 } from '@dermomap/core';
 import type { Held } from '../replica/copies';
 import { replayFor } from '../replica/view';
-import { blockedBy, photoIdsOf, type Hold, type Item } from '../queue/items';
+import { blockedBy, photoIdsOf, restsOn, type Hold, type Item } from '../queue/items';
 
 function refsOf({ kind, id, body }: Write): Ref[] {
   return [{ table: ruleOf(kind).table, id }, ...rowsNeededBy({ kind, id, body } as Write)];
@@ -131,7 +130,7 @@ export function itemsFor(held: Held, writes: readonly Write[], now: string, newI
     const made = itemOf(ledger, write, () => (changes = applyWrite(ledger, write, contextOf(held, now))));
     // A second press of the same button.
     if (changes.length === 0 && ruleOf(write.kind).method === 'PUT') return [];
-    const blocker = neverMade.find((refused) => dependsOn(write, refused.write));
+    const blocker = neverMade.find((refused) => restsOn(write, refused.write));
     const item = { ...made, key: newId(), seq: ++seq, queued_at: now, hold: blocker && blockedBy(blocker) };
     if (blocker && ruleOf(write.kind).method === 'PUT') neverMade.push(item);
     return item;

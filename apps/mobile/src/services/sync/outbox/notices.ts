@@ -1,29 +1,47 @@
-import { groupedBy, ruleOf, type Definition, type Table } from '@dermomap/core';
-import { contentOf, titleOf } from './describe';
-import { awaitsChartNumber, type Hold, type Item } from '../queue/items';
+import { DAY_MS, groupedBy, type Write, type WriteKind } from '@dermomap/core';
+import { awaitsChartNumber, isAutomatic, refusedDates, type Hold, type Item } from '../queue/items';
 
 /** Refused work that has one cause, and so one remedy. */
 export interface HeldNotice {
   id: string;
-  kind: 'signed' | 'deleted' | 'chart_number' | 'review' | 'other';
+  kind:
+    | 'signed'
+    | 'deleted'
+    | 'photo_moved'
+    | 'not_moved'
+    | 'chart_number'
+    | 'date'
+    | 'review'
+    | 'restored'
+    | 'other';
   hold: Hold;
   first: Item;
   items: Item[];
 }
 
-const DRAFT_TABLES: Table[] = [
-  'encounters',
-  'global_photos',
-  'close_ups',
-  'density_entries',
-  'score_entries',
+/** A refused move loses nothing: what it names is still where it was. */
+const MOVES: WriteKind[] = [
+  'encounter.refile',
+  'global_photo.refile',
+  'global_photo.swap',
+  'close_up.refile',
 ];
 
+const KIND_BY_CODE: Record<string, HeldNotice['kind']> = {
+  changed_since_review: 'review',
+  not_found: 'deleted',
+  encounter_signed: 'signed',
+  restored: 'restored',
+};
+
 function kindOf(item: Item): HeldNotice['kind'] {
+  const { code = '', fields = [] } = item.hold ?? {};
   if (awaitsChartNumber(item)) return 'chart_number';
-  if (item.hold?.code === 'changed_since_review') return 'review';
-  if (item.hold?.code === 'not_found') return 'deleted';
-  return item.hold?.code === 'encounter_signed' ? 'signed' : 'other';
+  if (refusedDates(item).length > 0) return 'date';
+  if (MOVES.includes(item.write.kind) && code !== 'set_aside') return 'not_moved';
+  if (fields.some((field) => ['global_photo_id', 'site_id', 'evidence_ids'].includes(field)))
+    return 'photo_moved';
+  return KIND_BY_CODE[code] ?? 'other';
 }
 
 export function noticesOf(all: readonly Item[]): HeldNotice[] {
@@ -31,7 +49,7 @@ export function noticesOf(all: readonly Item[]): HeldNotice[] {
   const causeOf = (item: Item): string => {
     const root = held.find(({ key }) => key === item.hold?.behind) ?? item;
     const { encounter_id } = root.subject;
-    return encounter_id ? `${encounter_id} ${root.hold?.code}` : root.key;
+    return encounter_id ? `${encounter_id} ${kindOf(root)} ${root.hold?.code}` : root.key;
   };
   const itemsOf = groupedBy(held, causeOf);
   return [...new Set(held.map(causeOf))].flatMap((id) => {
@@ -48,49 +66,43 @@ export function withoutEarlierNotes(items: readonly Item[]): Item[] {
   return items.filter((item) => !isNotes(item) || last.get(item.write.id) === item);
 }
 
-/** The last held change to each row of a draft, leaving out rows that the user went on to delete. */
-export function draftWorkIn(items: readonly Item[]): Item[] {
-  const latest = new Map<string, Item>();
-  for (const item of items) {
-    const { kind, id, body } = item.write;
-    const { table, method } = ruleOf(kind);
-    if (method === 'DELETE') latest.delete(id);
-    else if (table === 'encounters' ? 'notes' in body && body.notes : DRAFT_TABLES.includes(table))
-      latest.set(id, item);
-  }
-  return [...latest.values()];
+/** The changes as their user would count them. */
+export function workIn(items: readonly Item[]): Item[] {
+  return withoutEarlierNotes(items.filter((item) => !isAutomatic(item)));
 }
 
-/** The held text, scores and measurements, as the text of an addendum. Empty once only photo work is left. */
-export function addendumOf({ items }: HeldNotice, definitions: readonly Definition[]): string {
-  if (photoWorkIn(items).length === items.length) return '';
-  const addenda = items.filter(({ write }) => write.kind === 'addendum.create');
-  return [...draftWorkIn(items), ...addenda]
-    .flatMap((item) => {
-      const content = contentOf(item, definitions);
-      return (
-        content &&
-        ('notes' in item.write.body || addenda.includes(item) ? content : `${titleOf(item)}. ${content}`)
-      );
-    })
-    .filter(Boolean)
-    .join('\n\n');
+const withBody = (item: Item, fields: object): Item => ({
+  ...item,
+  write: { ...item.write, body: { ...item.write.body, ...fields } } as Write,
+});
+
+/** The notice's items with another chart number, to be queued again. A refused write has not used up its key. */
+export function withChartNumber({ items }: HeldNotice, chart_no: string): Item[] {
+  return items.map((item) => ('chart_no' in item.write.body ? withBody(item, { chart_no }) : item));
 }
 
-/** What an addendum leaves in the notice: the photos, with the changes and measurements that belong to them. */
-export function photoWorkIn(items: readonly Item[]): Item[] {
-  const photoIds = items.flatMap((item) => item.photo_ids);
-  return items.filter(
-    ({ write }) =>
-      photoIds.some((id) => JSON.stringify(write).includes(id)) && !write.kind.startsWith('score.'),
+/** The notice's items as of today. A photo that the wrong clock timed loses its time, and shows as undated. */
+export function withToday({ first, items }: HeldNotice, today: string, now: string): Item[] {
+  const refused = Object.entries(first.write.body).flatMap(([field, date]) =>
+    refusedDates(first).includes(field) ? String(date) : [],
   );
-}
-
-/** The notice's items with another chart number, to be queued again. Changed content needs a new key. */
-export function withChartNumber({ items }: HeldNotice, chart_no: string, newId: () => string): Item[] {
+  const retimed = <File extends { captured_at?: string }>(file: File): File => {
+    const byWrongClock = refused.some(
+      (date) => Math.abs(Date.parse(file.captured_at ?? '') - Date.parse(date)) < 2 * DAY_MS,
+    );
+    return byWrongClock ? { ...file, captured_at: undefined } : file;
+  };
   return items.map((item) => {
     const { write } = item;
-    if (!('chart_no' in write.body)) return item;
-    return { ...item, key: newId(), write: { ...write, body: { ...write.body, chart_no } } as typeof write };
+    const fields = {
+      ...('captured_at' in write.body && retimed(write.body)),
+      ...(write.kind === 'home_set.send' && { photos: write.body.photos.map(retimed) }),
+      ...Object.fromEntries(refusedDates(item).map((field) => [field, today])),
+    };
+    return {
+      ...withBody(item, fields),
+      queued_at: now,
+      subject: { ...item.subject, date: item.subject.date && today },
+    };
   });
 }

@@ -9,7 +9,15 @@ import { carriedSignature } from '../migrations/signature';
 import type { SentLog } from '../queue/sent';
 import { NotSaved } from '../../vault/vault';
 import { heldItemsFor, isOvertaken, itemsFor, patientsNamedBy } from './enqueue';
-import { holdOf, holdWithDependants, nextToSend, uploadPathOf, type Hold, type Item } from '../queue/items';
+import {
+  holdOf,
+  holdWithDependants,
+  isAutomatic,
+  nextToSend,
+  uploadPathOf,
+  type Hold,
+  type Item,
+} from '../queue/items';
 import { Lane, type FailedTry } from './lane';
 import type { Schedule } from '../../schedule';
 import { fileStored, writeStored } from './settle';
@@ -162,7 +170,9 @@ export class Outbox {
         const update = await decide(held);
         const kept = new Set(update?.put?.flatMap((item) => item.photo_ids));
         released = (update?.remove ?? []).flatMap((item) => item.photo_ids).filter((id) => !kept.has(id));
-        return update;
+        const dropped = update?.put?.filter((item) => item.hold && isAutomatic(item)) ?? [];
+        const put = update?.put?.filter((item) => !dropped.includes(item));
+        return update && { ...update, put, remove: [...(update.remove ?? []), ...dropped] };
       });
     } catch (error) {
       if (

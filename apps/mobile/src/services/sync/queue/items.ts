@@ -56,15 +56,37 @@ export function uploadPathOf({ write }: Item): string {
     : '/media';
 }
 
-/** A patient whose chart number was taken stays on screen, with their visit, while the number is corrected. */
 export function awaitsChartNumber({ write, hold }: Item): boolean {
   return write.kind === 'patient.create' && hold?.code === 'chart_no_taken';
 }
 
-/** The writes that screens show over the server's copy. */
+/** The dates of a write that the server found impossible, which a wrong clock on the device explains. */
+export function refusedDates({ write, hold }: Item): string[] {
+  return (hold?.fields ?? []).filter((field) => /(?<!birth_)date$/.test(field) && field in write.body);
+}
+
+/** Made by the app and not by its user. It is never held, and losing it loses nothing. */
+export function isAutomatic({ write }: Item): boolean {
+  return write.kind === 'alignment.create' && !write.body.by_hand;
+}
+
+/** The writes that screens show over the server's copy. A visit stays while its chart number or date is corrected. */
 export function shownItems(items: readonly Item[]): Item[] {
-  const kept = new Set(items.filter(awaitsChartNumber).map((item) => item.key));
+  const correctable = (item: Item): boolean =>
+    awaitsChartNumber(item) || (item.write.kind === 'encounter.create' && refusedDates(item).length > 0);
+  const kept = new Set(items.filter(correctable).map((item) => item.key));
   return items.filter(({ lane, key, hold }) => lane === 'record' && (!hold || kept.has(hold.behind ?? key)));
+}
+
+/** Whether a later write needs what a refused one would have made, the site of a close-up included. */
+export function restsOn(later: Write, refused: Write): boolean {
+  const siteMadeBy = (write: Write): string | undefined =>
+    write.kind === 'close_up.create' && write.body.new_site ? write.body.site_id : undefined;
+  const site = siteMadeBy(refused);
+  return (
+    dependsOn(later, refused) ||
+    (site !== undefined && site !== siteMadeBy(later) && JSON.stringify(later).includes(site))
+  );
 }
 
 export function blockedBy(refused: Item): Hold {
@@ -79,7 +101,7 @@ export function holdWithDependants(items: readonly Item[], refused: Item, hold: 
   if (refused.lane === 'file') return held;
   for (const item of items) {
     if (item.seq <= refused.seq || item.hold || item.lane === 'file') continue;
-    if (held.some(({ write }) => dependsOn(item.write, write))) held.push({ ...item, hold: blockedBy(root) });
+    if (held.some(({ write }) => restsOn(item.write, write))) held.push({ ...item, hold: blockedBy(root) });
   }
   return held;
 }

@@ -33,15 +33,12 @@ export function linesOf(chart: Chart, definitions: readonly Definition[]): Line[
   return [
     { id: patient.id, table: 'patients', title: 'Patient details', content: details.join('\n') },
     ...chart.encounters.flatMap(({ id, date, notes, patient_note, signed_by_name }): Line[] => {
-      const parts = {
-        Encounter: formatDate(date),
-        Notes: notes,
-        "Patient's note": patient_note,
-        Signature: signed_by_name,
-      };
-      return Object.entries(parts).flatMap(([title, content]) =>
-        content ? { id, table: 'encounters', date, title, content } : [],
-      );
+      const line = { id, table: 'encounters', date } as const;
+      const parts = { Notes: notes, "Patient's note": patient_note, Signature: signed_by_name };
+      return [
+        { ...line, title: 'Encounter' },
+        ...Object.entries(parts).flatMap(([title, content]) => (content ? { ...line, title, content } : [])),
+      ];
     }),
     ...CHART_TABLES.filter((table) => table !== 'encounters').flatMap((table) =>
       chart[table].map((row): Line => ({
@@ -55,7 +52,8 @@ export function linesOf(chart: Chart, definitions: readonly Definition[]): Line[
 }
 
 export function linesNotIn(lines: readonly Line[], present: readonly Line[]): Line[] {
-  const keyOf = ({ id, title, content }: Line): string => JSON.stringify([id, title, content]);
+  const keyOf = ({ id, title, content, date }: Line): string =>
+    JSON.stringify([id, title, content ?? (title === 'Encounter' && date)]);
   const found = new Set(present.map(keyOf));
   return lines.filter((line) => !found.has(keyOf(line)));
 }
