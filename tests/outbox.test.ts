@@ -14,7 +14,7 @@ describe('sending', () => {
     const id = await phone.addPatient();
     const visit = await phone.add('encounter.create', { patient_id: id, date: '2026-03-02' });
     const photo = await phone.addPhoto(visit);
-    const closeUp = await phone.addCloseUp(id, visit, photo);
+    const closeUp = await phone.addCloseUp(visit, photo);
     await phone.addScore(visit, [photo, closeUp]);
     await phone.sign(id, visit);
     await phone.write('encounter.release', visit);
@@ -94,7 +94,7 @@ describe('sending', () => {
     const photo = await clinician.addPhoto(draft);
     await phone.open(patient.id);
     phone.network = offline;
-    const capture = () => phone.addCloseUp(patient.id, draft.id, photo.id);
+    const capture = () => phone.addCloseUp(draft.id, photo.id);
     const closeUps = [await capture(), await capture()];
     await phone.wait(3_600_000);
     expect([...phone.view(patient.id).pendingIds]).toEqual(expect.arrayContaining(closeUps));
@@ -193,7 +193,7 @@ describe('what a screen shows', () => {
     phone.network = (request, pass) => (isWrite(request) ? offline : online)(request, pass);
     await phone.write('patient.update', patient_id, { display_name: 'Renamed' });
     await phone.write('encounter.update', draft.id, { notes: 'Unsent' });
-    const closeUp = await phone.addCloseUp(patient_id, draft.id, await phone.addPhoto(draft.id));
+    const closeUp = await phone.addCloseUp(draft.id, await phone.addPhoto(draft.id));
     await phone.write('close_up.update', closeUp, { x: 0.1 });
     await phone.write(
       'density.update',

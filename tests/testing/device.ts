@@ -10,6 +10,8 @@ import {
 } from '@dermomap/core';
 import { Device, type Platform } from '@/services/device/device';
 import type { LocalPhoto } from '@/services/sync/photos/photoStore';
+import { asAddenda } from '@/services/sync/held/addenda';
+import { fileWork } from '@/services/sync/held/filing';
 import { noticesOf } from '@/services/sync/outbox/notices';
 import { viewOf } from '@/services/sync/replica/view';
 import type { Cipher, Disk, Keychain } from '@/services/vault/ports';
@@ -92,7 +94,7 @@ export class TestDevice {
   private timers = new Set<{ at: number; task: () => void }>();
 
   constructor(
-    private readonly server: TestServer,
+    public server: TestServer,
     private readonly options: Partial<Platform> = {},
   ) {}
 
@@ -145,6 +147,19 @@ export class TestDevice {
 
   get notices() {
     return noticesOf(this.items);
+  }
+
+  /** Files the first notice, under its own patient or another. */
+  file(patientId?: string, notice = this.notices[0]!) {
+    return fileWork(
+      { ...this.engine, now: () => new Date().toISOString(), newId: randomUUID },
+      notice,
+      patientId,
+    );
+  }
+
+  addendaFor(notice = this.notices[0]!) {
+    return asAddenda(this.engine.store.held, notice, new Date().toISOString(), randomUUID);
   }
 
   /** Leaves this many bytes free. */
@@ -206,23 +221,11 @@ export class TestDevice {
     return this.write('global_photo.create', id, body, [{ id, bytes, preview: bytes }]);
   }
 
-  async addCloseUp(
-    patient_id: string,
-    encounter_id: string,
-    global_photo_id: string,
-    angle_code: AngleCode = 'vertex',
-  ) {
+  async addCloseUp(encounter_id: string, global_photo_id: string, angle_code: AngleCode = 'vertex') {
     const [id, site_id, bytes] = [randomUUID(), randomUUID(), await tinyJpeg()];
     const body = { encounter_id, site_id, global_photo_id, x: 0.4, y: 0.6, sha256: sha256Of(bytes) };
-    const site: Write = {
-      kind: 'site.create',
-      id: site_id,
-      body: { patient_id, angle_code, label: 'Crown 1' },
-    };
-    await this.engine.outbox.submit(
-      [site, { kind: 'close_up.create', id, body }],
-      [{ id, bytes, preview: bytes }],
-    );
+    const new_site = { angle_code, label: 'Crown 1' };
+    await this.write('close_up.create', id, { ...body, new_site }, [{ id, bytes, preview: bytes }]);
     return id;
   }
 

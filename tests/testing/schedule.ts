@@ -41,7 +41,7 @@ function act(phone: TestDevice, patient_id: string, random: () => number, label:
     notes,
     notes,
     capture,
-    () => (photo ? phone.addCloseUp(patient_id, draft.id, photo.id, photo.angle_code) : capture()),
+    () => (photo ? phone.addCloseUp(draft.id, photo.id, photo.angle_code) : capture()),
     () => closeUp && phone.add('density.create', { closeup_id: closeUp.id, hairs_per_cm2: 100 }),
     () => phone.addScore(draft.id, photo && [photo.id]),
     () => phone.sign(patient_id, draft.id),

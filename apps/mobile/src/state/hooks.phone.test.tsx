@@ -1,4 +1,4 @@
-import { emptyChart, EMPTY_SUMMARY, type Patient } from '@dermomap/core';
+import { emptyChart, EMPTY_SUMMARY, HEADERS, PROTOCOL, type Patient } from '@dermomap/core';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { device } from '@/services/device';
 import { setConnected } from '@/testing/netinfo';

@@ -10,6 +10,7 @@ import { keepWorkspaces } from './clearing';
 import { EndedSignIns } from './endedSignIns';
 import type { DeviceState, PasswordProof, Platform } from './types';
 import { openEngine } from '../sync/engine';
+import { StoreTooNew, upgradeStore } from '../sync/migrations';
 import { workspacesOf } from '../sync/workspaces';
 
 export type { DeviceState, Platform };
@@ -56,6 +57,7 @@ export class Device {
       const { openDisk, keychain } = this.platform;
       try {
         this.opened = await Vault.open(await openDisk(), keychain);
+        await upgradeStore(this.opened);
         this.ended = new EndedSignIns(this.opened, this.connection.call.bind(this.connection));
         void this.ended.send();
         const [saved = {}, tokens] = await Promise.all([
@@ -70,7 +72,8 @@ export class Device {
         await this.admit(accountSchema.parse(saved.account), saved.workspace_id);
       } catch (error) {
         this.opened = this.signIn = undefined;
-        this.state.setState({ status: error instanceof KeyMissing ? 'key_missing' : 'unreadable' });
+        const unopened = error instanceof KeyMissing ? 'key_missing' : 'unreadable';
+        this.state.setState({ status: error instanceof StoreTooNew ? 'too_new' : unopened });
       }
     });
   }

@@ -18,8 +18,16 @@ export interface Platform extends ConnectionPorts {
 }
 
 export interface DeviceState {
-  /** `key_missing` and `unreadable`: the stored data cannot be opened, for good or just now. */
-  status: 'opening' | 'key_missing' | 'unreadable' | 'other_tab' | 'insecure' | 'signed_out' | 'signed_in';
+  /** `key_missing` and `unreadable`: the stored data cannot be opened, for good or just now. `too_new`: a newer app wrote it. */
+  status:
+    | 'opening'
+    | 'key_missing'
+    | 'unreadable'
+    | 'too_new'
+    | 'other_tab'
+    | 'insecure'
+    | 'signed_out'
+    | 'signed_in';
   server: string;
   account?: Account;
   /** One for each workspace. All of them send, whichever is on screen. */

@@ -38,5 +38,8 @@ export function reclaimPage(): void {
 
 /** Asks the browser not to clear unsent work when the disk runs low. It may say no. */
 export function keepStorage(): void {
-  void navigator.storage.persist().then((granted) => lastingStorage.setState(granted));
+  // WebKit lacks `persist` in some builds, and older Safari has no `storage` at all.
+  void Promise.resolve(navigator.storage?.persist?.()).then((granted = false) =>
+    lastingStorage.setState(granted),
+  );
 }

@@ -133,6 +133,16 @@ export async function openEngine(
     async resume() {
       await Promise.all([outbox.restart(), views.send()]);
       await recovery.review();
+      // Held work can become an addendum only once the copy shows the signature that it met.
+      const overtaken = store.held.items.filter(
+        ({ hold, subject, patient_ids: [id = ''] }) =>
+          hold?.code === 'encounter_signed' &&
+          store.held.copies
+            .get(id)
+            ?.chart.encounters.some((one) => one.id === subject.encounter_id && one.state === 'draft'),
+      );
+      for (const id of new Set(overtaken.flatMap((item) => item.patient_ids)))
+        await fetcher.patient(id).catch(() => undefined);
     },
     close() {
       stopWatching();

@@ -1,11 +1,4 @@
-import {
-  describeWrite,
-  ruleOf,
-  type Definition,
-  type Description,
-  type Rows,
-  type Table,
-} from '@dermomap/core';
+import { describeWrite, type Definition, type Description, type Rows, type Table } from '@dermomap/core';
 import type { Item } from '../queue/items';
 
 /** A write that the device's own chart refused has no row, so its body speaks for it. */

@@ -1,4 +1,12 @@
-import { can, changesBetween, ledgerOf, type Ledger, replayPending, type Photo } from '@dermomap/core';
+import {
+  can,
+  changesBetween,
+  ledgerOf,
+  type Ledger,
+  replayPending,
+  ruleOf,
+  type Photo,
+} from '@dermomap/core';
 import { copyOf, serverChartOf, type Copy, type Held } from '../replica/copies';
 import { withCopies } from '../replica/fetcher';
 import type { Update } from '../replica/store';
@@ -39,9 +47,12 @@ export function writeStored(held: Held, item: Item): Update {
 
   // The write may have deleted a photo whose file has yet to go, or moved it to another encounter.
   const remove = [item];
+  const deletes = ruleOf(item.write.kind).method === 'DELETE';
   for (const file of held.items.filter(({ lane }) => lane === 'file')) {
     const [was, is] = [findPhoto(before, file.key), findPhoto(ledger, file.key)];
-    if (was && !is) remove.push(file);
+    // A fetch can have brought the deletion into the copy ahead of this answer.
+    const named = deletes && [file.key, file.subject.encounter_id].includes(item.write.id);
+    if (named || (was && !is)) remove.push(file);
     else if (is && is.encounter_id !== file.subject.encounter_id) {
       const subject = {
         ...file.subject,

@@ -50,11 +50,9 @@ export class ViewLog {
   /** What cannot be sent now waits for the next view, reconnection or launch. */
   send(): Promise<void> {
     return this.turn(async () => {
-      const rows = await this.vault.entries<Views | string>('');
-      for (const [key, stored] of new Map([...rows, ...this.unsent])) {
+      const rows = await this.vault.entries<Views>('');
+      for (const [key, views] of new Map([...rows, ...this.unsent])) {
         if (key === this.gathering?.key) continue;
-        // An earlier format stored each view as the photo's id alone.
-        const views = typeof stored === 'string' ? { photo_ids: [stored] } : stored;
         await this.ports.api.post('/image-views', views, key).catch((error) => {
           if (!isRefused(error)) throw error;
         });

@@ -97,7 +97,7 @@ export class Recovery {
       if (!companion) await fetcher.roster();
       for (const id of this.outstanding()) {
         // Asking for a patient who is not there would fill the audit log.
-        if (companion || store.held.roster.has(id)) {
+        if (companion || store.held.roster.has(id) || store.held.copies.has(id)) {
           await fetcher.patient(id).catch((error: unknown) => {
             if (!isRefused(error)) throw error;
           });
