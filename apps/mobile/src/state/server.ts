@@ -97,7 +97,7 @@ export function useDownload(): Downloader {
   const { api } = useEngine();
   const { mutateAsync, isPending, error } = useMutation({
     mutationFn: async ([path, name, body]: Parameters<Downloader['download']>) =>
-      saveFile(await api.download(path, body), name),
+      saveFile(await api.stream(path, body), name),
   });
   return { download: (...request) => mutateAsync(request), busy: isPending, error };
 }

@@ -50,6 +50,15 @@ export function useActor(): Actor {
   return useHeld((held) => held.actor);
 }
 
+const ALL_IN_USE: string[] = [];
+
+/** The codes of the instruments that the open practice has switched off. */
+export function useUnusedInstruments(): string[] {
+  const { session, workspace } = useSession();
+  const held = session?.memberships.find(({ practice_id }) => practice_id === workspace?.practice_id);
+  return held?.unused_instruments ?? ALL_IN_USE;
+}
+
 export function useCan(permission: Permission): boolean {
   return can(useActor(), permission);
 }
@@ -69,7 +78,7 @@ export function useUnsentCount({ drafts = false } = {}): number {
     () => (notify: () => void) => {
       const stops = engines.flatMap((engine) => [
         engine.store.state.subscribe(notify),
-        engine.drafts.unfinished.subscribe(notify),
+        engine.drafts.unsaved.subscribe(notify),
       ]);
       return () => stops.forEach((stop) => stop());
     },
@@ -78,7 +87,7 @@ export function useUnsentCount({ drafts = false } = {}): number {
   return useSyncExternalStore(subscribe, () =>
     engines.reduce(
       (count, engine) =>
-        count + engine.store.held.items.length + (drafts ? engine.drafts.unfinished.getState() : 0),
+        count + engine.store.held.items.length + (drafts ? engine.drafts.unsaved.getState().length : 0),
       0,
     ),
   );

@@ -5,8 +5,9 @@ import {
   parseOrRefuse,
   personNameSchema,
 } from '@dermomap/core';
-import { draftUser, setPassword, userByEmail } from '../resources/accounts/accounts';
+import { draftUser, setPassword, userByEmail, type User } from '../resources/accounts/accounts';
 import { hashPassword } from '../resources/accounts/passwords';
+import { removeSecondFactor } from '../resources/accounts/secondFactor';
 import { SetupError, type Config } from '../platform/settings/config';
 import { foundPractice } from '../resources/practices/create';
 import { openServices, type Services } from '../platform/store/services';
@@ -54,12 +55,30 @@ export async function createPracticeCommand(config: Config, options: PracticeOpt
   });
 }
 
-export function resetPasswordCommand(config: Config, address: string): Promise<void> {
+function withUser(
+  config: Config,
+  address: string,
+  work: (services: Services, user: User) => Promise<void>,
+): Promise<void> {
   const email = parseOrRefuse(emailSchema, address);
   return withServices(config, async (services) => {
     const user = await userByEmail(services.db, email);
     if (!user) throw new SetupError(`No account has the e-mail ${email}. Check it, and DERMOMAP_DATA.`);
-    await setPassword(services, user.id, await hashPassword(await askPassword()), { byOperator: true });
+    await work(services, user);
+  });
+}
+
+export function resetPasswordCommand(config: Config, address: string): Promise<void> {
+  return withUser(config, address, async (services, { id, email }) => {
+    await setPassword(services, id, await hashPassword(await askPassword()), { byOperator: true });
     console.log(`The password of ${email} is changed, and its devices are signed out.`);
+  });
+}
+
+export function resetSecondFactorCommand(config: Config, address: string): Promise<void> {
+  return withUser(config, address, async (services, { id, email }) => {
+    await removeSecondFactor(services, id, { byOperator: true });
+    console.log(`${email} has no second factor now, and its devices are signed out.`);
+    console.log('If a practice requires one, the next sign-in sets up a new one.');
   });
 }

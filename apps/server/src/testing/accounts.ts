@@ -8,9 +8,23 @@ import type { Services } from '../platform/store/services';
 export async function insertPractice({ db, clock }: Services, name = 'Test Practice') {
   const id = randomUUID();
   const details = { phone: '555 0100', billing_contact: 'billing@test.example', seat_count: 3 };
+  const settings = {
+    paper: 'a4',
+    time_zone: 'UTC',
+    lock_minutes: 15,
+    second_factor_required: false,
+  } as const;
   await db
     .insertInto('practices')
-    .values({ id, name, ...details, retention_days: null, created_at: clock().toISOString() })
+    .values({
+      id,
+      name,
+      ...details,
+      ...settings,
+      unused_instruments: [],
+      retention_days: null,
+      created_at: clock().toISOString(),
+    })
     .execute();
   return id;
 }

@@ -11,3 +11,8 @@ function comingOfAge(birthDate: string): string {
 export function usualRelation(birthDate: string, today: string): Relation {
   return birthDate !== '' && today < comingOfAge(birthDate) ? 'guardian' : 'self';
 }
+
+/** Whether the patient has come of age since the day on which the clinic last decided on a guardian's access. */
+export function cameOfAgeSince(decided: string, birthDate: string, today: string): boolean {
+  return decided < comingOfAge(birthDate) && comingOfAge(birthDate) <= today;
+}

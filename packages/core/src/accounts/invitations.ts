@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema } from '../values/email';
 import { calendarDate, idSchema } from '../values/fields';
 import { roleSchema } from './permissions';
-import { passwordSchema, personNameSchema, tokenSchema } from './accounts';
+import { languageInput, passwordSchema, personNameSchema, tokenSchema } from './accounts';
 
 /*
  * Admins:
@@ -17,6 +17,8 @@ import { passwordSchema, personNameSchema, tokenSchema } from './accounts';
  *   GET    /companion-links?patient_id=                           Page<CompanionLink>
  *   POST   /companion-links              inviteCompanionInput     CompanionInvitation
  *   POST   /companion-links/{id}/resend  resendInput              CompanionInvitation
+ *   PATCH  /companion-links/{id}         relationInput            CompanionLink; also counts as a review of it
+ *   GET    /guardian-reviews                                      Page<GuardianReview>
  *   DELETE /companion-links/{id}                                  CompanionLink; revokes an invitation or access
  * Patients and guardians:
  *   POST   /companion/patients/{id}/leave                         204
@@ -60,8 +62,19 @@ export const companionLinkSchema = z.object({
   relation: relationSchema,
   status: z.enum(['invited', 'active', 'revoked', 'left']),
   consented_at: z.string().nullable(),
+  /** Mail goes only to an address that its owner has confirmed. Null until the invitation is accepted. */
+  email_verified: z.boolean().nullable(),
+  /** A guardian's access dates from when the patient was a child, and the patient now is an adult. */
+  needs_review: z.boolean(),
 });
 export type CompanionLink = z.infer<typeof companionLinkSchema>;
+
+export const guardianReviewSchema = z.object({
+  patient_id: z.string(),
+  patient_name: z.string(),
+  guardians: z.array(z.string()),
+});
+export type GuardianReview = z.infer<typeof guardianReviewSchema>;
 
 /**
  * How an invitation went out. A mailed link is never shown to the sender, which is what proves the address.
@@ -85,19 +98,26 @@ export type CompanionInvitation = z.infer<typeof companionInvitationSchema>;
 
 /** `in_person` asks for a link to hand over, and sends no mail. */
 export const resendInput = z.object({ in_person: z.boolean().optional() });
-export const inviteMemberInput = resendInput.extend({ email: emailSchema, role: roleSchema });
+/** Without an address, the link is handed over in person. */
+export const inviteMemberInput = resendInput.extend({ email: emailSchema.optional(), role: roleSchema });
 export const addRoleInput = z.object({ role: roleSchema });
 export const membershipChangeInput = z.object({ role: roleSchema, clinical_lead: z.boolean() }).partial();
 
-/** Without an address, the link is handed over in person. */
+export const relationInput = z.object({ relation: relationSchema });
+
+/** Without an address, the link is handed over in person. Without a relation, the patient's age decides. */
 export const inviteCompanionInput = z.object({
   patient_id: idSchema,
-  relation: relationSchema.default('self'),
+  relation: relationSchema.optional(),
   email: emailSchema.optional(),
 });
 
 export const birthDateSchema = calendarDate('Date of birth');
-export const openInvitationInput = z.object({ token: tokenSchema, birth_date: birthDateSchema.optional() });
+export const openInvitationInput = z.object({
+  token: tokenSchema,
+  birth_date: birthDateSchema.optional(),
+  ...languageInput.partial().shape,
+});
 
 /** A companion invitation needs the patient's `birth_date`, and `consent` to be true. */
 export const attachInvitationInput = openInvitationInput.extend({ consent: z.boolean().optional() });
@@ -109,7 +129,12 @@ export const acceptInvitationInput = attachInvitationInput.extend({
   name: personNameSchema.optional(),
 });
 
-const offered = { practice_name: z.string(), email: z.string().nullable() };
+/** `invited_by` lets the app warn the sender, who would use the link up. */
+const offered = {
+  practice_name: z.string(),
+  email: z.string().nullable(),
+  invited_by: z.string().nullable(),
+};
 
 /** A companion invitation says nothing but `needs_birth_date` until it is given the right date. */
 export const openedInvitationSchema = z.discriminatedUnion('kind', [
@@ -123,10 +148,10 @@ export type OpenedInvitation = z.infer<typeof openedInvitationSchema>;
 export const COMPANION_CONSENT = {
   version: 1,
   points: [
-    'You see the visits that the clinic chooses to share, with their photos and scores.',
-    'Photos and notes that you send become part of the clinic’s record. Its clinicians and clinical staff can see them.',
-    'The patient and any guardian whom the clinic has invited see the same record. Each time a photo is opened, that is logged.',
-    'Nobody watches the app for urgent matters. Phone the clinic for those.',
-    'You can leave at any time from your profile. The clinic keeps its record.',
+    /* i18n */ 'You see the visits that the clinic chooses to share, with their photos and scores.',
+    /* i18n */ 'Photos and notes that you send become part of the clinic’s record. Its clinicians and clinical staff can see them.',
+    /* i18n */ 'The patient and any guardian whom the clinic has invited see the same record. Each time a photo is opened, that is logged.',
+    /* i18n */ 'Nobody watches the app for urgent matters. Phone the clinic for those.',
+    /* i18n */ 'You can leave at any time from your profile. The clinic keeps its record.',
   ],
 } as const;

@@ -18,6 +18,6 @@ function inOneSpelling(typed: string): string {
 
 export const emailSchema = z
   .string('E-mail is required.')
-  .max(254, { abort: true, error: 'E-mail is too long.' })
+  .max(254, { abort: true, error: /* i18n */ 'E-mail is too long.' })
   .overwrite(inOneSpelling)
-  .refine((address) => ADDRESS.test(address), 'E-mail must look like name@example.org.');
+  .refine((address) => ADDRESS.test(address), /* i18n */ 'E-mail must look like name@example.org.');

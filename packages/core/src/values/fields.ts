@@ -28,12 +28,8 @@ export function freeText(label: string, max: number): z.ZodString {
 }
 
 /** One required line, without stray spaces or anything that cannot be seen. */
-export function line(label: string, max: number): z.ZodString {
-  return z
-    .string(`${label} is required.`)
-    .check(atMost(label, max))
-    .overwrite(tidyLine)
-    .min(1, `${label} is required.`);
+export function line(label: string, max: number, required = `${label} is required.`): z.ZodString {
+  return z.string(required).check(atMost(label, max)).overwrite(tidyLine).min(1, required);
 }
 
 type Typed = number | string | null;

@@ -1,7 +1,8 @@
 import { isolated } from './text';
 
-export const DOCUMENTATION_NOTE = 'For documentation only; not a diagnosis or treatment recommendation.';
-export const NO_PRACTICE_MESSAGE = 'Ask your practice admin for an invitation';
+export const DOCUMENTATION_NOTE =
+  /* i18n */ 'For documentation only; not a diagnosis or treatment recommendation.';
+export const NO_PRACTICE_MESSAGE = /* i18n */ 'Ask your practice admin for an invitation';
 
 /** "1 photo", "3 photos". */
 export function countOf(count: number, one: string, many = `${one}s`): string {

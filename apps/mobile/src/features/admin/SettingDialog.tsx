@@ -13,7 +13,10 @@ import {
 import { useCloseGuard } from '@/components/forms/useCloseGuard';
 import { useAdminChange } from './queries';
 
-export type SettingName = keyof typeof practiceInput.shape;
+export type SettingName = Exclude<
+  keyof typeof practiceInput.shape,
+  'paper' | 'second_factor_required' | 'unused_instruments'
+>;
 
 export const SETTINGS: Record<SettingName, FieldProps & { icon: IconName }> = {
   seat_count: {
@@ -45,6 +48,20 @@ export const SETTINGS: Record<SettingName, FieldProps & { icon: IconName }> = {
     inputMode: 'numeric',
     unit: 'days',
     hint: 'How long a deleted patient can be restored. Ten years is 3650. Leave it blank to never purge.',
+  },
+  time_zone: {
+    label: 'Time zone',
+    icon: 'globe-outline',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    hint: 'For the times in reports, and so that reminders go out by day. Such as America/New_York.',
+  },
+  lock_minutes: {
+    label: 'Lock when idle',
+    icon: 'lock-closed-outline',
+    inputMode: 'numeric',
+    unit: 'minutes',
+    hint: 'On every device where a member is signed in. From 1 to 720.',
   },
 };
 

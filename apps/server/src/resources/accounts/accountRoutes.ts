@@ -1,11 +1,8 @@
-import { accountSchema, changePasswordInput, checkPasswordInput, confirmEmailInput } from '@dermomap/core';
-import { z } from 'zod';
+import { accountSchema, changePasswordInput, checkPasswordInput, languageInput } from '@dermomap/core';
 import type { Routes } from '../../platform/http/types';
-import { confirmEmailMessage } from '../../platform/mail/messages';
-import { accountOf, atomically, setPassword, verifyEmail } from './accounts';
+import { accountOf, setPassword } from './accounts';
 import { bearerOf } from './authenticate';
 import { demandOwnPassword } from './credentials';
-import { issuePass, mailerFor, mailUnavailable, PASS_MINUTES, redeemCode } from './passes';
 import { hashPassword } from './passwords';
 import { sessionIdOf } from './sessions';
 
@@ -44,30 +41,19 @@ export const accountRoutes: Routes = (app, services) => {
     },
   );
 
-  app.post(
-    '/auth/confirm-email',
+  app.patch(
+    '/auth/me',
     {
       config,
       schema: {
-        summary: 'Ask for a code by mail, or confirm the address with it',
-        body: confirmEmailInput,
-        response: { 200: accountSchema, 202: z.object({}) },
+        summary: 'Set the language of mail and downloads',
+        body: languageInput,
+        response: { 200: accountSchema },
       },
     },
-    async (request, reply) => {
-      const { id, email } = request.account.user;
-      const addressed = { purpose: 'confirm_email', email } as const;
-      if (request.body.code) {
-        await redeemCode(services, addressed, request.body.code, request.ip);
-        await atomically(services, (inside) => verifyEmail(inside, id));
-        return accountOf(services.db, id);
-      }
-      const mailer = await mailerFor(services, request, email);
-      const { code } = await issuePass(services, addressed, id);
-      await mailer.send({ to: email, ...confirmEmailMessage(code, PASS_MINUTES) }).catch(() => {
-        throw mailUnavailable();
-      });
-      return reply.status(202).send({});
+    async ({ account: { user }, body }) => {
+      await services.db.updateTable('users').set(body).where('id', '=', user.id).execute();
+      return accountOf(services.db, user.id);
     },
   );
 };

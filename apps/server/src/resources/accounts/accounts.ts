@@ -15,11 +15,19 @@ export function userByEmail(db: Db, email: string): Promise<User | undefined> {
 /** A user's row, not yet stored: hashing is too slow to be done inside a transaction. */
 export async function draftUser(
   services: Services,
-  { name, email, password }: { name: string; email: string; password: string },
+  { name, email, password, language }: { name: string; email: string; password: string; language?: string },
   email_verified: boolean,
 ): Promise<User> {
   const password_hash = await hashPassword(password);
-  return { id: randomUUID(), name, email, email_verified, password_hash, created_at: fromNow(services) };
+  return {
+    id: randomUUID(),
+    name,
+    email,
+    email_verified,
+    password_hash,
+    language: language ?? null,
+    created_at: fromNow(services),
+  };
 }
 
 /** Stores a user from `draftUser`. False if the address already has an account. */
@@ -32,15 +40,17 @@ export async function saveUser({ db }: Services, user: User): Promise<boolean> {
 }
 
 export async function accountOf(db: Db, userId: string): Promise<Account> {
-  const user = await db
+  const { last_step, ...user } = await db
     .selectFrom('users')
-    .select(['id', 'email', 'name', 'email_verified'])
+    .leftJoin('second_factors', 'second_factors.user_id', 'users.id')
+    .select(['id', 'email', 'name', 'email_verified', 'language', 'last_step'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const memberships = await db
     .selectFrom('memberships as held')
     .innerJoin('practices', 'practices.id', 'held.practice_id')
     .select(['held.id', 'practice_id', 'practices.name as practice_name', 'role', 'status', 'clinical_lead'])
+    .select(['lock_minutes', 'second_factor_required', 'unused_instruments'])
     .where('user_id', '=', userId)
     .where('status', '=', 'active')
     .$narrowType<{ status: 'active' }>()
@@ -59,7 +69,7 @@ export async function accountOf(db: Db, userId: string): Promise<Account> {
     .orderBy('link.created_at')
     .orderBy('link.id')
     .execute();
-  return { user, memberships, companions };
+  return { user: { ...user, second_factor: last_step !== null }, memberships, companions };
 }
 
 export function practicesOf({ memberships, companions }: Account): string[] {
@@ -89,7 +99,12 @@ export function atomically<Result>(
   return services.db.transaction().execute((db) => work({ ...services, db }));
 }
 
-/** Ends every session but `keep`, and every link or code already mailed. */
+/** Ends every session but `keep`, and every link, code or challenge that could start one. */
+export async function endOtherSessions({ db }: Services, userId: string, keep: string): Promise<void> {
+  await db.deleteFrom('sessions').where('user_id', '=', userId).where('id', '!=', keep).execute();
+  await db.deleteFrom('passes').where('user_id', '=', userId).execute();
+}
+
 export function setPassword(
   services: Services,
   userId: string,
@@ -97,10 +112,8 @@ export function setPassword(
   { keep = '', byOperator = false } = {},
 ): Promise<void> {
   return atomically(services, async (inside) => {
-    const { db } = inside;
-    await db.updateTable('users').set({ password_hash }).where('id', '=', userId).execute();
-    await db.deleteFrom('sessions').where('user_id', '=', userId).where('id', '!=', keep).execute();
-    await db.deleteFrom('passes').where('user_id', '=', userId).execute();
+    await inside.db.updateTable('users').set({ password_hash }).where('id', '=', userId).execute();
+    await endOtherSessions(inside, userId, keep);
     await auditAccount(inside, userId, 'change_password', { actor_id: byOperator ? null : userId });
   });
 }

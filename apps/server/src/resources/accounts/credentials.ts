@@ -1,7 +1,7 @@
 import { invalid } from '@dermomap/core';
 import type { Services } from '../../platform/store/services';
 import { userByEmail, type User } from './accounts';
-import { guessing, type Limit } from './limits';
+import { limitingWrongTries, type Limit } from './limits';
 import { passwordMatches } from './passwords';
 
 type Credentials = { email: string; password: string };
@@ -11,7 +11,7 @@ function check(
   { email, password }: Credentials,
   limits: Limit[],
 ): Promise<User | undefined> {
-  return guessing(services, limits, async () => {
+  return limitingWrongTries(services, limits, async () => {
     const user = await userByEmail(services.db, email);
     return (await passwordMatches(user?.password_hash ?? undefined, password)) ? user : undefined;
   });
@@ -29,6 +29,6 @@ export function userWith(services: Services, given: Credentials, ip: string): Pr
 /** For someone signed in. It has a limit of its own, so that a stranger's guesses cannot jam their app lock. */
 export async function demandOwnPassword(services: Services, given: Credentials): Promise<void> {
   if (!(await check(services, given, [['wrongOwnPassword', given.email]]))) {
-    throw invalid({ field: 'password', message: 'That password is not right.' });
+    throw invalid({ field: 'password', message: /* i18n */ 'That password is not right.' });
   }
 }

@@ -1,4 +1,3 @@
-import { countOf } from '@dermomap/core';
 import type { Tables } from '../../platform/db/schema';
 import { HttpProblem } from '../../platform/problems/problems';
 import type { Services } from '../../platform/store/services';
@@ -13,6 +12,8 @@ const RULES = {
   wrongPassword: [50, HOUR],
   wrongOwnPassword: [10, 15 * MINUTE],
   wrongCode: [20, DAY],
+  wrongSecondFactor: [10, 15 * MINUTE],
+  wrongSecondFactorInADay: [30, DAY],
   failureFromNetwork: [300, 15 * MINUTE],
   mailToAddress: [5, 15 * MINUTE],
   mailFromNetwork: [300, 15 * MINUTE],
@@ -22,12 +23,18 @@ const RULES = {
 /** A rule, and who or what it is counted for. */
 export type Limit = [rule: keyof typeof RULES, ...subject: string[]];
 
+/** Whole sentences, so that the app can translate them. `Retry-After` has the exact time. */
+function waitInWords(ms: number): string {
+  if (ms <= 5 * MINUTE) return /* i18n */ 'Too many tries. Try again in 5 minutes.';
+  if (ms <= 15 * MINUTE) return /* i18n */ 'Too many tries. Try again in 15 minutes.';
+  if (ms <= HOUR) return /* i18n */ 'Too many tries. Try again in an hour.';
+  return /* i18n */ 'Too many tries. Try again tomorrow.';
+}
+
 function tooMany(services: Services, { expires_at }: Tables['rate_limits']): HttpProblem {
-  const seconds = Math.ceil((Date.parse(expires_at) - services.clock().getTime()) / 1000);
-  const minutes = Math.ceil(seconds / 60);
-  const wait = minutes > 90 ? countOf(Math.ceil(minutes / 60), 'hour') : countOf(minutes, 'minute');
-  return new HttpProblem(429, 'rate_limited', `Too many tries. Try again in ${wait}.`, [], {
-    'retry-after': String(seconds),
+  const ms = Date.parse(expires_at) - services.clock().getTime();
+  return new HttpProblem(429, 'rate_limited', waitInWords(ms), [], {
+    'retry-after': String(Math.ceil(ms / 1000)),
   });
 }
 
@@ -66,7 +73,7 @@ async function refuseSpent(services: Services, limits: Limit[]): Promise<void> {
  * Runs a check of a secret. Only failures count, so successes never trip a limit. The limits are read again after
  * a success, so that a burst of parallel guesses learns no more than the same guesses one by one.
  */
-export async function guessing<Found>(
+export async function limitingWrongTries<Found>(
   services: Services,
   limits: Limit[],
   check: () => Promise<Found | undefined>,

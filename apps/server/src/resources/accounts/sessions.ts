@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { NO_PRACTICE_MESSAGE, type Account, type Session, type SignInCode } from '@dermomap/core';
+import {
+  NO_PRACTICE_MESSAGE,
+  secondFactorRequired,
+  type Account,
+  type Session,
+  type SignInCode,
+} from '@dermomap/core';
 import type { Tables } from '../../platform/db/schema';
 import { HttpProblem } from '../../platform/problems/problems';
 import type { Services } from '../../platform/store/services';
@@ -48,6 +54,7 @@ function issue(services: Services, id: string, seed: string, account: Account) {
   return { row, session: { ...account, token, refresh_token } };
 }
 
+/** It checks nothing: routes go through `signIn`. */
 export async function startSession(services: Services, user_id: string): Promise<Session> {
   const id = randomUUID();
   const { row, session } = issue(services, id, newToken(), await accountOf(services.db, user_id));
@@ -58,23 +65,11 @@ export async function startSession(services: Services, user_id: string): Promise
   return session;
 }
 
-/** Starts a session for someone who has proved who they are, or answers 403 if nothing admits them. */
-export function signIn(
-  services: Services,
-  userId: string,
-  method: 'password' | 'magic_link' | 'invitation' | 'setup',
-): Promise<Session> {
-  return atomically(services, async (inside) => {
-    const session = await startSession(inside, userId);
-    if (practicesOf(session).length === 0) throw new HttpProblem(403, 'no_practice', NO_PRACTICE_MESSAGE);
-    await auditAccount(inside, userId, 'sign_in', { detail: { method } });
-    return session;
-  });
-}
-
+/** Both each request and each refresh pass here, so a practice's new demand reaches sessions that are already open. */
 export async function activeAccount({ db }: Services, userId: string): Promise<Account> {
   const account = await accountOf(db, userId);
   if (practicesOf(account).length === 0) throw refuse('deactivated');
+  if (secondFactorRequired(account) && !account.user.second_factor) throw refuse('needs_second_factor');
   return account;
 }
 

@@ -1,4 +1,6 @@
 import {
+  challengeSchema,
+  inLanguage,
   invalid,
   loginInput,
   magicLinkInput,
@@ -13,27 +15,34 @@ import type { Routes } from '../../platform/http/types';
 import { magicLinkMessage } from '../../platform/mail/messages';
 import { needsSetup } from './firstStart';
 import type { Services } from '../../platform/store/services';
-import { setPassword, userByEmail } from './accounts';
+import { userByEmail } from './accounts';
 import { bearerOf } from './authenticate';
 import { userWith } from './credentials';
-import { issuePass, mailerFor, PASS_MINUTES, redeemCode, redeemLink } from './passes';
+import { mailerFor } from './mailing';
+import { issueSecret, redeemCode, redeemLink, SECRET_MINUTES } from './oneTimeSecrets';
 import { hashPassword } from './passwords';
-import { endSession, refreshSession, signIn } from './sessions';
+import { endSession, refreshSession } from './sessions';
+import { SIGN_IN_RESPONSES, signIn, withStatus } from './signIn';
 import { linkTo } from './tokens';
 
 const config = { access: 'public' } as const;
 
-async function mailMagicLink(services: Services, request: FastifyRequest, email: string): Promise<void> {
+async function mailMagicLink(
+  services: Services,
+  request: FastifyRequest,
+  email: string,
+  language?: string,
+): Promise<void> {
   const mailer = await mailerFor(services, request, email);
   const user = await userByEmail(services.db, email);
   const userId = user?.email_verified ? user.id : null;
-  const { token, code } = await issuePass(services, { purpose: 'sign_in', email }, userId);
+  const { token, code } = await issueSecret(services, { purpose: 'sign_in', subject: email }, userId);
   if (!userId) return;
-  const message = magicLinkMessage(linkTo(services.config.publicUrl, 'magic', token), code, PASS_MINUTES);
+  const link = linkTo(services.config.publicUrl, 'magic', token);
   // After the answer, whose timing would otherwise tell that the account exists.
   setImmediate(() => {
-    mailer
-      .send({ to: email, ...message })
+    inLanguage(language ?? user?.language, () => magicLinkMessage(link, code, SECRET_MINUTES))
+      .then((message) => mailer.send({ to: email, ...message }))
       .catch((err: unknown) => request.log.error({ err }, 'A magic link was not sent.'));
   });
 }
@@ -57,12 +66,13 @@ export const signInRoutes: Routes = (app, services) => {
     '/auth/login',
     {
       config,
-      schema: { summary: 'Sign in with a password', body: loginInput, response: { 200: sessionSchema } },
+      schema: { summary: 'Sign in with a password', body: loginInput, response: SIGN_IN_RESPONSES },
     },
-    async ({ body, ip }) => {
+    async ({ body, ip }, reply) => {
       const user = await userWith(services, body, ip);
-      if (!user) throw new HttpProblem(401, 'wrong_credentials', 'That e-mail and password do not match.');
-      return signIn(services, user.id, 'password');
+      if (!user)
+        throw new HttpProblem(401, 'wrong_credentials', /* i18n */ 'That e-mail and password do not match.');
+      return withStatus(reply, await signIn(services, user.id, { method: 'password' }));
     },
   );
 
@@ -73,21 +83,20 @@ export const signInRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Ask for a magic link, or sign in with its token or code',
         body: magicLinkInput,
-        response: { 200: sessionSchema, 202: z.object({}) },
+        response: { 200: sessionSchema, 202: z.union([challengeSchema, z.object({})]) },
       },
     },
     async (request, reply) => {
-      const { email, token, code, new_password } = request.body;
-      let userId: string;
-      if (token) userId = await redeemLink(services, token, request.ip);
-      else if (code)
-        userId = await redeemCode(services, { purpose: 'sign_in', email: required(email) }, code, request.ip);
-      else {
-        await mailMagicLink(services, request, required(email));
+      const { email, token, code = '', new_password, language } = request.body;
+      if (!token && !code) {
+        await mailMagicLink(services, request, required(email), language);
         return reply.status(202).send({});
       }
-      if (new_password) await setPassword(services, userId, await hashPassword(new_password));
-      return signIn(services, userId, 'magic_link');
+      const { user_id } = token
+        ? await redeemLink(services, token, request.ip)
+        : await redeemCode(services, { purpose: 'sign_in', subject: required(email) }, code, request.ip);
+      const password_hash = new_password && (await hashPassword(new_password));
+      return withStatus(reply, await signIn(services, user_id, { method: 'magic_link', password_hash }));
     },
   );
 

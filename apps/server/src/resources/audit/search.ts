@@ -4,12 +4,19 @@ import type { Db, Tables } from '../../platform/db/schema';
 import { AUDITED_PATIENT } from '../../platform/db/tables/ledgers';
 import { beyond, pageOf } from '../../platform/http/paging';
 import type { Store } from '../../platform/store/store';
+import { candidatesFor } from '../charts/searchIndex';
 
 type Event = Tables['audit_events'];
 
-/** Equalities that an index answers in time order, so that a page costs the same however long the log is. */
+/** What an index answers in time order, so that a page costs the same however long the log is. */
 type Lookup = Partial<
-  Pick<Event, 'id' | 'actor_id' | 'action' | 'entity' | 'entity_id'> & { patient_id: string }
+  Pick<Event, 'id' | 'actor_id' | 'action' | 'entity' | 'entity_id'> & {
+    patient_id: string;
+    /** A term in so many patients' names that reading the log in order fills a page sooner. */
+    common_name: string;
+    /** Exports of the whole practice since then that have no event for each patient, as 0.1.0 logged them. */
+    unlisted_exports_since: string;
+  }
 >;
 
 export interface AuditSearch {
@@ -32,11 +39,50 @@ async function valuesOf(store: Store, db: Db, column: 'action' | 'entity' | 'act
   return rows.map((row) => row.found);
 }
 
-async function namesOf(db: Db, userIds: (string | null)[]): Promise<Map<string | null, string>> {
+export async function namesOf(db: Db, userIds: (string | null)[]): Promise<Map<string | null, string>> {
   const ids = [...new Set(userIds.flatMap((id) => id ?? []))];
   if (ids.length === 0) return new Map();
   const users = await db.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute();
   return new Map(users.map(({ id, name }) => [id, name]));
+}
+
+async function patientNamesOf(store: Store, events: Event[]): Promise<Map<unknown, string>> {
+  const ids = [
+    ...new Set(events.flatMap(({ detail }) => (detail.patient_id ? String(detail.patient_id) : []))),
+  ];
+  if (ids.length === 0) return new Map();
+  const patients = await store
+    .select('patients')
+    .select(['id', 'display_name'])
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(patients.map(({ id, display_name }) => [id, display_name]));
+}
+
+/** The ways in which an event can concern one patient. */
+export async function concerning(store: Store, patient_id: string): Promise<Lookup[]> {
+  const patient = await store
+    .select('patients')
+    .select('created_at')
+    .where('id', '=', patient_id)
+    .executeTakeFirst();
+  return [{ patient_id }, ...(patient ? [{ unlisted_exports_since: patient.created_at }] : [])];
+}
+
+const patientsWith = (store: Store, term: string) =>
+  store.select('patients').select('id').where('search_text', 'like', `%${term}%`);
+
+/** Deleted patients are found too. */
+async function patientsNamed(store: Store, term: string): Promise<Lookup[]> {
+  const candidates = await candidatesFor(store, { terms: [term] });
+  if (!candidates) return [{ common_name: term }];
+  if (candidates.length === 0) return [];
+  const found = await patientsWith(store, term).select('created_at').where('id', 'in', candidates).execute();
+  const [first] = found.map(({ created_at }) => created_at).sort();
+  return [
+    ...found.map(({ id }) => ({ patient_id: id })),
+    ...(first ? [{ unlisted_exports_since: first }] : []),
+  ];
 }
 
 /** For each word of the query, the ways in which an event can match it. */
@@ -47,7 +93,7 @@ async function readQuery(store: Store, db: Db, q: string): Promise<Lookup[][]> {
   const terms: string[] = [];
   for (const word of q.toLowerCase().split(/\s+/)) {
     const id = idSchema.safeParse(word).data;
-    if (id) exact.push([{ entity_id: id }, { patient_id: id }, { actor_id: id }, { id }]);
+    if (id) exact.push([{ entity_id: id }, ...(await concerning(store, id)), { actor_id: id }, { id }]);
     // An action's whole name means that action, and not its parts: `view_image` is no `cache_image` by a Mr Viewer.
     else if (actions.includes(word)) exact.push([{ action: word }]);
     else terms.push(...searchTerms(word));
@@ -63,7 +109,7 @@ async function readQuery(store: Store, db: Db, q: string): Promise<Lookup[][]> {
   const byTerm: Lookup[][] = [];
   for (const term of terms) {
     const named = known.filter(([label]) => foldText(label).includes(term)).map(([, lookup]) => lookup);
-    byTerm.push([...named, ...(await idsStartingWith(store, term))]);
+    byTerm.push([...named, ...(await patientsNamed(store, term)), ...(await idsStartingWith(store, term))]);
   }
   return [...exact, ...byTerm];
 }
@@ -82,34 +128,50 @@ async function idsStartingWith(store: Store, term: string): Promise<Lookup[]> {
 }
 
 /** The fewest events share an id, and the most share an entity. */
-const BREADTH: (keyof Lookup)[] = ['id', 'entity_id', 'patient_id', 'action', 'actor_id', 'entity'];
+const BREADTH: (keyof Lookup)[] = [
+  'id',
+  'entity_id',
+  'unlisted_exports_since',
+  'patient_id',
+  'action',
+  'actor_id',
+  'entity',
+  'common_name',
+];
 
 function breadthOf(ways: Lookup[]): number {
   return Math.max(-1, ...ways.map((way) => BREADTH.findIndex((column) => column in way)));
 }
 
 /** Appending nothing hides a column from the planner, which might otherwise choose its wider index. */
-function testsOf(way: Lookup, { indexed }: { indexed: boolean }): Expression<SqlBool>[] {
+export function testsOf(store: Store, way: Lookup, { indexed }: { indexed: boolean }): Expression<SqlBool>[] {
+  if (way.common_name) return [sql`${AUDITED_PATIENT} || '' in ${patientsWith(store, way.common_name)}`];
+  if (way.unlisted_exports_since) {
+    return [
+      sql`(entity_id = ${store.actor.practice_id} and action || '' = 'export' and at >= ${way.unlisted_exports_since}
+        and (json(detail) ->> 'itemised') is null)`,
+    ];
+  }
   return Object.entries(way).map(([name, value]) => {
     const column = name === 'patient_id' ? AUDITED_PATIENT : sql.ref(name);
     return indexed ? sql`${column} = ${value}` : sql`${column} || '' = ${value}`;
   });
 }
 
-/** Newest first. Each word of `q` must match the actor's name, the action, the entity or an id. */
+/** Newest first. Each word of `q` must match the name of the actor or the patient, the action, the entity or an id. */
 export function searchAudit(outer: Store, search: AuditSearch): Promise<Page<AuditEvent>> {
   const { entity_id, patient_id, action, q = '', cursor, limit } = search;
   return outer.transaction(async (store, db) => {
     const [narrowest = [{}], ...others] = [
       ...(entity_id ? [[{ entity_id }]] : []),
-      ...(patient_id ? [[{ patient_id }]] : []),
+      ...(patient_id ? [await concerning(store, patient_id)] : []),
       ...(action ? [[{ action }]] : []),
       ...(await readQuery(store, db, q)),
     ].sort((a, b) => breadthOf(a) - breadthOf(b));
 
     let events = store.select('audit_events').selectAll();
     for (const ways of others) {
-      events = events.where((row) => row.or(ways.flatMap((way) => testsOf(way, { indexed: false }))));
+      events = events.where((row) => row.or(ways.flatMap((way) => testsOf(store, way, { indexed: false }))));
     }
     if (cursor) {
       const last = store.select('audit_events').select(['at', 'id']).where('id', '=', cursor);
@@ -122,7 +184,7 @@ export function searchAudit(outer: Store, search: AuditSearch): Promise<Page<Aud
 
     const found = new Map<string, Event>();
     for (const way of narrowest) {
-      const matching = events.where((row) => row.and(testsOf(way, { indexed: true })));
+      const matching = events.where((row) => row.and(testsOf(store, way, { indexed: true })));
       for (const event of await matching.execute()) found.set(event.at + event.id, event);
     }
     const newestFirst = [...found].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, event]) => event);
@@ -131,8 +193,13 @@ export function searchAudit(outer: Store, search: AuditSearch): Promise<Page<Aud
       db,
       items.map((event) => event.actor_id),
     );
+    const patients = await patientNamesOf(store, items);
     return {
-      items: items.map((event) => ({ ...event, actor_name: names.get(event.actor_id) ?? null })),
+      items: items.map((event) => ({
+        ...event,
+        actor_name: names.get(event.actor_id) ?? null,
+        patient_name: patients.get(event.detail.patient_id) ?? null,
+      })),
       next,
     };
   });

@@ -1,9 +1,11 @@
 import {
   companionInvitationSchema,
   companionLinkSchema,
+  guardianReviewSchema,
   idSchema,
   inviteCompanionInput,
   pageSchema,
+  relationInput,
   resendInput,
   type CompanionInvitation,
 } from '@dermomap/core';
@@ -15,10 +17,12 @@ import { companionInvitationMessage } from '../../platform/mail/messages';
 import {
   inviteCompanion,
   leaveCompanion,
+  listGuardianReviews,
   listLinks,
   readLink,
   resendToCompanion,
   revokeLink,
+  setRelation,
 } from './companionLinks';
 import { deliver, limitInvitations, type Issued } from './issue';
 
@@ -64,6 +68,32 @@ export const companionLinkRoutes: Routes = (app, services) => {
       await limitInvitations(services, request);
       return send(request, await resendToCompanion(request.store, request.params.id, request.body.in_person));
     },
+  );
+
+  app.patch(
+    '/companion-links/:id',
+    {
+      config,
+      schema: {
+        summary: "Set whether a link is the patient's own or a guardian's",
+        params,
+        body: relationInput,
+        response: { 200: companionLinkSchema },
+      },
+    },
+    ({ store, params, body }) => setRelation(store, params.id, body.relation),
+  );
+
+  app.get(
+    '/guardian-reviews',
+    {
+      config,
+      schema: {
+        summary: 'Patients who have turned 18 while a guardian has access',
+        response: { 200: pageSchema(guardianReviewSchema) },
+      },
+    },
+    async ({ store }) => ({ items: await listGuardianReviews(store), next: null }),
   );
 
   app.delete(

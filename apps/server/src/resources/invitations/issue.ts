@@ -63,6 +63,7 @@ export async function issueInvitation(
       email,
       token_hash: digestOf(token),
       mailed: mailTo !== null && store.services.mailer !== null,
+      invited_by: store.actor.user_id || null,
       tries: 0,
       expires_at: fromNow(store.services, INVITATION_DAYS * DAY),
     })
@@ -79,14 +80,14 @@ export function limitInvitations(services: Services, { account }: FastifyRequest
 export async function deliver(
   { store, log }: FastifyRequest,
   { id, token, mailTo }: Issued,
-  compose: (link: string) => Message,
+  compose: (link: string) => Message | Promise<Message>,
 ): Promise<Delivery> {
   const { mailer, config } = store.services;
   const link = linkTo(config.publicUrl, 'invite', token);
   if (!mailTo) return { delivery: 'in_person', link };
   if (!mailer) return { delivery: 'no_mail', link };
   try {
-    await mailer.send({ to: mailTo, ...compose(link) });
+    await mailer.send({ to: mailTo, ...(await compose(link)) });
     return { delivery: 'mailed', link: null };
   } catch (err) {
     log.error({ err }, 'An invitation was not mailed.');

@@ -4,9 +4,9 @@ import {
   attachInvitationInput,
   openedInvitationSchema,
   openInvitationInput,
-  sessionSchema,
 } from '@dermomap/core';
 import type { Routes } from '../../platform/http/types';
+import { SIGN_IN_RESPONSES, withStatus } from '../accounts/signIn';
 import { acceptInvitation, attachInvitation, openInvitation } from './acceptance';
 
 export const acceptanceRoutes: Routes = (app, services) => {
@@ -30,10 +30,10 @@ export const acceptanceRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Accept an invitation and sign in',
         body: acceptInvitationInput,
-        response: { 200: sessionSchema },
+        response: SIGN_IN_RESPONSES,
       },
     },
-    ({ body, ip }) => acceptInvitation(services, body, ip),
+    async ({ body, ip }, reply) => withStatus(reply, await acceptInvitation(services, body, ip)),
   );
 
   app.post(

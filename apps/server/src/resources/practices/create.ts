@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { invalid, type newPracticeInput, type Role } from '@dermomap/core';
+import { invalid, localSettings, USUAL_LOCK_MINUTES, type newPracticeInput, type Role } from '@dermomap/core';
 import type { z } from 'zod';
 import { atomically, saveUser, type User } from '../accounts/accounts';
 import { fromNow } from '../accounts/tokens';
@@ -8,7 +8,7 @@ import type { Services } from '../../platform/store/services';
 import { recordEvents } from '../../platform/store/audit';
 
 export type NewPractice = z.output<typeof newPracticeInput>;
-type Details = Pick<NewPractice, 'practice_name' | 'phone' | 'billing_contact' | 'seat_count'>;
+type Details = Omit<NewPractice, 'name' | 'email' | 'password'>;
 
 function auditCreation(
   services: Services,
@@ -22,13 +22,20 @@ function auditCreation(
   ]);
 }
 
-/** A practice with no members yet. */
+/** A practice with no members yet. Unless told otherwise, it is where the server is. */
 export async function createPractice(services: Services, details: Details): Promise<string> {
   const { practice_name: name, phone, billing_contact, seat_count } = details;
   const id = randomUUID();
+  const settings = {
+    paper: details.paper ?? localSettings().paper,
+    time_zone: details.time_zone ?? localSettings().time_zone,
+    lock_minutes: USUAL_LOCK_MINUTES,
+    second_factor_required: false,
+    unused_instruments: [],
+  };
   await services.db
     .insertInto('practices')
-    .values({ id, name, phone, billing_contact, seat_count, created_at: fromNow(services) })
+    .values({ id, name, phone, billing_contact, seat_count, ...settings, created_at: fromNow(services) })
     .execute();
   await auditCreation(services, id, 'practice', id);
   return id;

@@ -49,7 +49,7 @@ export const membershipRoutes: Routes = (app, services) => {
     '/memberships',
     { config, schema: { summary: 'Invite a member', body: inviteMemberInput, response: invited } },
     async (request) => {
-      const { email, role, in_person } = request.body;
+      const { email = null, role, in_person } = request.body;
       await limitInvitations(services, request);
       return send(request, await inviteMember(request.store, email, role, in_person));
     },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { invalid, Refusal, type Membership, type Role } from '@dermomap/core';
+import { can, invalid, Refusal, type Membership, type Role } from '@dermomap/core';
+import { endInvitations } from '../invitations/ending';
 import { demandInvited, issueInvitation, type Issued } from '../invitations/issue';
 import type { Store } from '../../platform/store/store';
 import { changingMembers, listMemberships, membershipIn } from './memberQueries';
@@ -33,9 +34,14 @@ async function insert(store: Store, role: Role, user_id: string | null): Promise
 }
 
 /** Inviting an address again, to the same role, renews its invitation. */
-export function inviteMember(outer: Store, email: string, role: Role, inPerson?: boolean): Promise<Issued> {
+export function inviteMember(
+  outer: Store,
+  email: string | null,
+  role: Role,
+  inPerson?: boolean,
+): Promise<Issued> {
   return changingMembers(outer, async (store, all) => {
-    const same = all.filter((each) => each.email === email && each.role === role);
+    const same = all.filter((each) => email !== null && each.email === email && each.role === role);
     refuseHeld(same.find(({ status }) => status === 'active'));
     const id = same.find(({ status }) => status === 'invited')?.id ?? (await insert(store, role, null));
     await audit(store, 'invite', id, { role });
@@ -67,6 +73,23 @@ function refuseUnaccepted({ status }: Membership): void {
   if (status === 'invited') throw new Refusal('invalid', 'This invitation has not been accepted yet.');
 }
 
+/** Whoever sent an invitation may hold its link, so it ends when they could no longer send it. */
+async function endWaysBack(store: Store, changed: Membership, others: Membership[]): Promise<void> {
+  const { user_id, email, status } = changed;
+  const roles = [changed, ...others].flatMap((each) =>
+    each.user_id === user_id && each.status === 'active' ? each.role : [],
+  );
+  const sender = { ...store.actor, roles };
+  await endInvitations(store, ({ eb, and, or }) => {
+    const [toTeam, sent] = [eb('patient_id', 'is', null), eb('invited_by', '=', user_id)];
+    return or([
+      ...(can(sender, 'administer') ? [] : [and([sent, toTeam])]),
+      ...(can(sender, 'view_record') ? [] : [and([sent, eb.not(toTeam)])]),
+      ...(status === 'deactivated' ? [and([eb('email', '=', email), toTeam])] : []),
+    ]);
+  });
+}
+
 export function changeMembership(
   outer: Store,
   id: string,
@@ -90,6 +113,7 @@ export function changeMembership(
     }
     await store.update('memberships').set({ role, status, clinical_lead }).where('id', '=', id).execute();
     await audit(store, action, id, { role, clinical_lead });
+    if (user_id) await endWaysBack(store, after, others);
     return after;
   });
 }

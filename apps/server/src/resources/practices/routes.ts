@@ -1,5 +1,6 @@
-import { practiceInput, practiceSummarySchema, sessionSchema, setupInput } from '@dermomap/core';
+import { practiceInput, practiceSummarySchema, Refusal, setupInput } from '@dermomap/core';
 import type { Routes } from '../../platform/http/types';
+import { SIGN_IN_RESPONSES, withStatus } from '../accounts/signIn';
 import { completeSetup } from './setup';
 import { practiceSummary } from './summary';
 
@@ -14,10 +15,10 @@ export const practiceRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Create the first practice and its first user',
         body: setupInput,
-        response: { 200: sessionSchema },
+        response: SIGN_IN_RESPONSES,
       },
     },
-    ({ body }) => completeSetup(services, body.token, body),
+    async ({ body }, reply) => withStatus(reply, await completeSetup(services, body.token, body)),
   );
 
   app.get('/practice', { config, schema: { summary: 'Practice details and seats', response } }, ({ store }) =>
@@ -29,23 +30,29 @@ export const practiceRoutes: Routes = (app, services) => {
     {
       config,
       schema: {
-        summary: 'Change practice details, seats or retention',
+        summary: 'Change practice details and settings',
         body: practiceInput.partial(),
         response,
       },
     },
-    ({ store: outer, body }) =>
+    ({ store: outer, account, body }) =>
       outer.transaction(async (store, db) => {
+        if (body.second_factor_required && !account.user.second_factor) {
+          throw new Refusal(
+            'second_factor_required',
+            'First add an authenticator app to your own account, in Settings.',
+          );
+        }
         const id = store.actor.practice_id;
         const fields = Object.keys(body);
         if (fields.length > 0) {
           await db.updateTable('practices').set(body).where('id', '=', id).execute();
-          const { seat_count, retention_days } = body;
+          const { seat_count, retention_days, lock_minutes, second_factor_required } = body;
           await store.audit({
             action: 'update',
             entity: 'practice',
             entity_id: id,
-            detail: { fields, seat_count, retention_days },
+            detail: { fields, seat_count, retention_days, lock_minutes, second_factor_required },
           });
         }
         return practiceSummary(store);

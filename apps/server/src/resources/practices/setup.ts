@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type Session } from '@dermomap/core';
+import { Refusal, type Challenge, type Session } from '@dermomap/core';
 import { atomically, draftUser } from '../accounts/accounts';
 import { needsSetup } from '../accounts/firstStart';
-import { signIn } from '../accounts/sessions';
+import { signIn } from '../accounts/signIn';
 import { DAY, digestOf, fromNow, linkTo, newToken } from '../accounts/tokens';
 import type { Services } from '../../platform/store/services';
 import { foundPractice, type NewPractice } from './create';
@@ -40,7 +40,7 @@ export async function completeSetup(
   services: Services,
   token: string,
   practice: NewPractice,
-): Promise<Session> {
+): Promise<Session | Challenge> {
   // Checked before the costly hash, and again as it is spent.
   const issued = services.db.selectFrom('passes').selectAll().where('purpose', '=', 'setup');
   await demandValid(services, token, await issued.execute());
@@ -49,6 +49,6 @@ export async function completeSetup(
     const spent = inside.db.deleteFrom('passes').where('purpose', '=', 'setup').returningAll();
     await demandValid(inside, token, await spent.execute());
     await foundPractice(inside, practice, user);
-    return signIn(inside, user.id, 'setup');
+    return signIn(inside, user.id, { method: 'setup' });
   });
 }

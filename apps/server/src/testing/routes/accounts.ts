@@ -46,6 +46,7 @@ const post =
     body: await body(s, caller),
   });
 const newcomer = () => ({ email: newAddress(), name: 'Test Newcomer', password });
+const madeUpChallenge = { challenge: 'made-up', code: '000000' };
 const practice = { billing_contact: 'billing@test.example', seat_count: 4, phone: '555 0101' };
 
 // prettier-ignore
@@ -60,6 +61,14 @@ export const ROUTES: Record<string, RouteEntry> = {
   'POST /auth/check-password': [SIGNED_IN, post('/auth/check-password', (s, caller) => withPassword(s, caller).then(() => ({ password })))],
   'POST /auth/password': [SIGNED_IN, post('/auth/password', (s, caller) => withPassword(s, caller).then(() => ({ password, new_password: password })))],
   'POST /auth/confirm-email': [SIGNED_IN, post('/auth/confirm-email', () => ({ code: '000000' })), 422],
+  'PATCH /auth/me': [SIGNED_IN, post('/auth/me', () => ({ language: 'en' }))],
+  'POST /auth/email': [SIGNED_IN, post('/auth/email', () => ({ email: newAddress(), password: 'wrong' })), 422],
+  'POST /auth/email/confirm': [SIGNED_IN, post('/auth/email/confirm', () => ({ code: '000000' })), 422],
+  'POST /auth/second-factor': ['anyone', post('/auth/second-factor', () => madeUpChallenge), 422],
+  'POST /auth/authenticator': [SIGNED_IN, post('/auth/authenticator', () => ({ password: '' })), 422],
+  'POST /auth/authenticator/confirm': [SIGNED_IN, post('/auth/authenticator/confirm', () => madeUpChallenge), 422],
+  'POST /auth/authenticator/remove': [SIGNED_IN, post('/auth/authenticator/remove', () => ({ password, code: '000000' })), 422],
+  'POST /auth/recovery-codes': [SIGNED_IN, post('/auth/recovery-codes', () => ({ password, code: '000000' })), 422],
 
   'POST /invitations/open': ['anyone', post('/invitations/open', invitation)],
   'POST /invitations/accept': ['anyone', post('/invitations/accept', async (s) => ({ ...(await invitation(s)), ...newcomer() }))],
@@ -67,11 +76,13 @@ export const ROUTES: Record<string, RouteEntry> = {
   'GET /companion-links': [CARE_TEAM, on('/companion-links?patient_id=*', (s) => s.patient)],
   'POST /companion-links': [CARE_TEAM, post('/companion-links', (s) => ({ ...linkBody(s), email: newAddress() }))],
   'POST /companion-links/{id}/resend': [CARE_TEAM, on('/companion-links/*/resend', invitedGuardian, { in_person: true })],
+  'PATCH /companion-links/{id}': [CARE_TEAM, on('/companion-links/*', invitedGuardian, { relation: 'self' })],
+  'GET /guardian-reviews': [CARE_TEAM, at('/guardian-reviews')],
   'DELETE /companion-links/{id}': [CARE_TEAM, on('/companion-links/*', invitedGuardian)],
   'POST /companion/patients/{id}/leave': [['patient'], on('/companion/patients/*/leave', secondChild)],
 
   'GET /practice': [['admin'], at('/practice')],
-  'PATCH /practice': [['admin'], post('/practice', () => ({ ...practice, name: 'Test Practice', retention_days: 3650 }))],
+  'PATCH /practice': [['admin'], post('/practice', () => ({ ...practice, name: 'Test Practice', retention_days: 3650, time_zone: 'UTC', paper: 'a4', lock_minutes: 15, unused_instruments: ['LUDWIG'] }))],
   'GET /memberships': [['admin'], at('/memberships')],
   'POST /memberships': [['admin'], post('/memberships', memberBody)],
   'POST /memberships/{id}/resend': [['admin'], on('/memberships/*/resend', invitedMember, { in_person: true })],

@@ -6,6 +6,8 @@ import * as imaging from './030-imaging';
 import * as calibrations from './031-calibrations';
 import * as reminders from './040-reminders';
 import * as chartChanges from './060-chart-changes';
+import * as accounts from './050-accounts';
+import * as searchKeys from './051-search-keys';
 
 /** In the order that they run. A released one never changes. */
 export const MIGRATIONS = {
@@ -17,4 +19,6 @@ export const MIGRATIONS = {
   '031-calibrations': calibrations,
   '040-reminders': reminders,
   '060-chart-changes': chartChanges,
+  '050-accounts': accounts,
+  '051-search-keys': searchKeys,
 };

@@ -1,5 +1,5 @@
-import type { CompanionLink, Membership, Relation, Role } from '@dermomap/core';
-import { boolean, integer, nullable, table, text } from './table';
+import type { CompanionLink, Membership, Paper, Relation, Role } from '@dermomap/core';
+import { boolean, integer, json, nullable, table, text } from './table';
 
 export const accountTables = {
   practices: table({
@@ -9,6 +9,11 @@ export const accountTables = {
     billing_contact: text(),
     seat_count: integer(),
     retention_days: nullable(integer()),
+    paper: text<Paper>(),
+    time_zone: text(),
+    lock_minutes: integer(),
+    second_factor_required: boolean(),
+    unused_instruments: json<string[]>(),
     created_at: text(),
   }),
 
@@ -19,6 +24,7 @@ export const accountTables = {
       name: text(),
       email_verified: boolean(),
       password_hash: nullable(text()),
+      language: nullable(text()),
       created_at: text(),
     },
     { unique: [['email']] },
@@ -39,14 +45,27 @@ export const accountTables = {
     { references: { user_id: 'users' } },
   ),
 
-  /** Magic links, mailed codes and set-up links. */
+  /** An authenticator app. `last_step` is the half minute of the last code taken, which cannot be used again. */
+  second_factors: table(
+    { user_id: text(), seed: text(), last_step: integer() },
+    { primaryKey: ['user_id'], references: { user_id: 'users' } },
+  ),
+
+  /** The id is a keyed digest of the code. */
+  recovery_codes: table({ id: text(), user_id: text() }, { references: { user_id: 'users' } }),
+
+  /** One-time secrets: magic links, mailed codes, second-factor challenges and set-up links. */
   passes: table(
     {
       id: text(),
-      purpose: text<'sign_in' | 'confirm_email' | 'setup'>(),
+      purpose: text<
+        'sign_in' | 'confirm_email' | 'change_email' | 'second_factor' | 'add_second_factor' | 'setup'
+      >(),
       user_id: nullable(text()),
       token_hash: text(),
       code_hash: nullable(text()),
+      /** What takes effect once the secret is given. */
+      pending: nullable(json<{ email?: string; method?: string; password_hash?: string }>()),
       tries: integer(),
       expires_at: text(),
     },
@@ -84,6 +103,8 @@ export const accountTables = {
       status: text<CompanionLink['status']>(),
       consented_at: nullable(text()),
       consent_version: nullable(integer()),
+      /** When the clinic last set or confirmed the relation, if that was after inviting. */
+      reviewed_at: nullable(text()),
       created_at: text(),
     },
     { references: { patient_id: 'patients', user_id: 'users' } },
@@ -99,6 +120,7 @@ export const accountTables = {
       token_hash: text(),
       /** True when only the mail holds the token, so that having it proves the address. */
       mailed: boolean(),
+      invited_by: nullable(text()),
       tries: integer(),
       expires_at: text(),
     },
