@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { expect, test, type Page } from '@playwright/test';
+import { TOTP } from 'otpauth';
 import { startInbox } from '../apps/server/src/platform/mail/testing/inbox';
 import { Client, ok, overHttp } from '../apps/server/src/testing/client';
 import { newStorage } from '../apps/server/src/testing/storage';
-import { expectAccessible } from './testing';
+import { button, expectAccessible, press } from './testing';
 
 // One story on a server of its own, because it begins with an empty one.
 test.describe.configure({ mode: 'serial' });
@@ -23,6 +24,8 @@ function dermomap(...args: string[]) {
   });
 }
 
+test.use({ timezoneId: 'America/Chicago' });
+
 test.beforeAll(async () => {
   [inbox, storage] = [await startInbox(), await newStorage()];
   server = dermomap('serve');
@@ -36,22 +39,25 @@ test.afterAll(async () => {
   await Promise.all([inbox.close(), storage.remove()]);
 });
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-
 async function fill(page: Page, fields: Record<string, string>) {
   for (const [label, value] of Object.entries(fields))
     await page.getByLabel(label, { exact: true }).fill(value);
 }
 
-async function signIn(page: Page) {
+async function signIn(page: Page, address = email) {
   await page.goto(`${origin}/app`);
-  await fill(page, { 'E-mail': email, Password: password });
+  await fill(page, { 'E-mail': address, Password: password });
   await press(page, 'Sign in');
 }
 
 async function founder() {
   const { user, token } = ok(await new Client(overHttp(origin)).post('/auth/login', { email, password }));
   return new Client(overHttp(origin), { ...user, token });
+}
+
+async function confirm(page: Page, address: string) {
+  await fill(page, { Code: (await inbox.next(address)).code });
+  await press(page, 'Confirm');
 }
 
 test('the printed link sets up a practice, and its first user confirms their address', async ({ page }) => {
@@ -63,14 +69,15 @@ test('the printed link sets up a practice, and its first user confirms their add
   await expectAccessible(page);
   await fill(page, { Password: password });
   await press(page, 'Create practice');
+  await confirm(page, email);
   await page.waitForURL('**/patients');
+  expect(ok(await (await founder()).get('/practice'))).toMatchObject({
+    time_zone: 'America/Chicago',
+    paper: 'letter',
+  });
 
-  await page.goto(`${origin}/app/settings`);
-  await press(page, /Confirm your e-mail/);
-  await press(page, 'Send the code');
-  await fill(page, { Code: (await inbox.next(email)).code });
-  await press(page, 'Confirm');
-  await expect(page.getByText('Confirm your e-mail')).toHaveCount(0);
+  await page.goto(setupLink);
+  await expect(page.getByText('This server is already set up.')).toBeVisible();
 });
 
 test('a magic link still works after a scanner has loaded it twice with scripts on', async ({
@@ -95,9 +102,20 @@ test('a magic link still works after a scanner has loaded it twice with scripts 
   await page.goto(link);
   await press(page, 'Sign in');
   await page.waitForURL('**/patients');
+
+  // It also gets past the lock, where a spent one leads to a new one.
+  await page.getByRole('tab', { name: /Settings/ }).click();
+  await press(page, /Lock now/);
+  await page.goto(link);
+  await press(page, 'Sign in', 'Get a new link', 'Send the link');
+  await page.goto((await inbox.next(email)).link);
+  await press(page, 'Sign in');
+  await expect(button(page, 'Add patient').first()).toBeVisible();
 });
 
-test('a patient opens a link handed over, gives the birth date, agrees and is in', async ({ page }) => {
+test('a patient opens a link handed over, gives the birth date, agrees and confirms their address', async ({
+  page,
+}) => {
   const clinic = await founder();
   const patient = await clinic.addPatient({ display_name: 'First Patient' });
   await page.goto(ok(await clinic.post('/companion-links', { patient_id: patient.id })).link);
@@ -111,24 +129,35 @@ test('a patient opens a link handed over, gives the birth date, agrees and is in
   await fill(page, { 'Your name': 'First Patient', 'E-mail': 'patient@test.example', Password: password });
   await expectAccessible(page);
   await press(page, 'Accept invitation');
+  await confirm(page, 'patient@test.example');
   await page.waitForURL('**/home');
 });
 
-test('a colleague joins by the link under the QR code', async ({ page, browser }) => {
+test('a colleague joins by a link that needs no address, which its sender is warned not to spend', async ({
+  page,
+  browser,
+}) => {
   await signIn(page);
   await page.waitForURL('**/patients');
   await page.goto(`${origin}/app/admin`);
   await press(page, 'Invite member');
-  await fill(page, { 'E-mail': 'nurse@test.example' });
-  await press(page, 'Show a link or QR code');
+  await button(page, 'Show a link or QR code').evaluate((element) => [element.click(), element.click()]);
   await expect(page.getByRole('img', { name: /QR code/ })).toBeVisible();
 
+  const link = await page.getByText('/invite#').innerText();
+  await page.goto(link);
+  await expect(page.getByText('You sent this invitation')).toBeVisible();
+  await press(page, 'Leave it for them');
+  await page.getByRole('tab', { name: /Admin/ }).click();
+  await expect(button(page, /Invited by link/)).toHaveCount(1);
+
   const colleague = await browser.newPage();
-  await colleague.goto(await page.getByText('/invite#').innerText());
-  await fill(colleague, { 'Your name': 'First Nurse', Password: password });
-  await press(colleague, 'Accept invitation');
+  await colleague.goto(link);
+  await fill(colleague, { 'Your name': 'First Nurse', 'E-mail': 'nurse@test.example', Password: password });
+  await press(colleague, 'Accept invitation', 'Later');
   await colleague.waitForURL('**/patients');
   await colleague.close();
+  await expect(button(page, /First Nurse.*Active/)).toBeVisible();
 });
 
 test('with a second practice the switcher appears, and nothing crosses over', async ({ page }) => {
@@ -145,4 +174,48 @@ test('with a second practice the switcher appears, and nothing crosses over', as
   await press(page, /Second Clinic/);
   await page.waitForURL('**/patients');
   await expect(page.getByText(/First (Nurse|Patient|Clinic)/)).toHaveCount(0);
+});
+
+test('an admin adds an authenticator app and requires one, and a colleague sets theirs up to get back in', async ({
+  page,
+  browser,
+}) => {
+  async function scan(on: Page, finish: string) {
+    const secret = (await on.getByTestId('authenticator-key').innerText()).replaceAll(' ', '');
+    await fill(on, { Code: new TOTP({ secret }).generate() });
+    await press(on, finish);
+    const recovery = await on.getByTestId('recovery-code').first().innerText();
+    await press(on, 'I have kept them');
+    return recovery;
+  }
+  const colleague = await browser.newPage();
+  await signIn(colleague, 'nurse@test.example');
+  await press(colleague, 'Later');
+
+  await signIn(page);
+  await press(page, /First Clinic/);
+  await page.getByRole('tab', { name: /Settings/ }).click();
+  await press(page, /Second factor/);
+  await fill(page, { Password: password });
+  await press(page, 'Continue');
+  const recovery = await scan(page, 'Turn on');
+  await page.getByRole('tab', { name: /Admin/ }).click();
+  await page.getByRole('switch', { name: /Require a second factor/ }).click();
+  await expect(page.getByRole('switch', { name: /Require a second factor/ })).toBeChecked();
+
+  await colleague.reload();
+  await expect(colleague.getByText('Your practice now requires a second factor.')).toBeVisible();
+  await signIn(colleague, 'nurse@test.example');
+  await scan(colleague, 'Continue');
+  await press(colleague, 'Later');
+  await colleague.waitForURL('**/patients');
+  await colleague.close();
+
+  await page.getByRole('tab', { name: /Settings/ }).click();
+  await press(page, 'Sign out');
+  await fill(page, { 'E-mail': email, Password: password });
+  await press(page, 'Sign in', 'Use a recovery code');
+  await fill(page, { 'Recovery code': recovery });
+  await press(page, 'Continue');
+  await expect(button(page, /First Clinic/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { expect, expectAccessible, signIn, test } from './testing';
-import { addressOf, addVisit, button } from './testing/photos';
+import { button, expect, expectAccessible, press, signIn, test } from './testing';
+import { addressOf, addVisit } from './testing/photos';
 
 test.use({ timezoneId: 'UTC' });
 
@@ -35,7 +35,7 @@ test('check 12: after a photo is viewed, the audit log shows the actor, view_ima
   await office.context().close();
 });
 
-test("a patient's name, or one of their entries, leads to who viewed their photos", async ({
+test("a deleted patient's name, or an entry, leads to who has seen them, with no name in any address", async ({
   page,
   practice,
   open,
@@ -48,15 +48,22 @@ test("a patient's name, or one of their entries, leads to who viewed their photo
     const patient = await practice.clinician.addPatient({ display_name });
     const photo = await practice.clinician.addPhoto(await practice.clinician.addEncounter(patient));
     await viewer.get(`/media/${photo.media_key}`);
+    await practice.admin.write('patient.delete', patient.id);
   }
+  const addresses: string[] = [];
+  page.on('request', (request) => addresses.push(request.url()));
   await open('/admin/audit', practice.admin);
-  await page.getByLabel('Search the audit log').fill('garcia');
-  await button(page, /Audit log of García/).click();
+  await page.getByLabel('Search the audit log').fill('garcia view_image');
+  await press(page, /Who has seen García/);
+  await expect(page.getByTestId('viewer').filter({ hasText: 'First Viewer' })).toContainText(
+    'Saw a photo once.',
+  );
   await expect(button(page, /First Viewer/)).toContainText(/view_image.*García/);
   await expect(button(page, /Second Viewer|Other, Test/)).toHaveCount(0);
 
   await page.goto('/app/admin/audit');
-  for (const name of [/Second Viewer/, 'Audit log of this patient']) await button(page, name).click();
+  await press(page, /Second Viewer/, 'Audit log of this patient');
   await expect(button(page, /First Viewer/)).toHaveCount(0);
   await expect(button(page, /Second Viewer/)).toBeVisible();
+  expect(addresses.join()).not.toMatch(/garc/i);
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, test } from './testing';
-import { addVisit, button } from './testing/photos';
+import { button, expect, signIn, test } from './testing';
+import { addVisit } from './testing/photos';
 
 async function switchTo(page: Page, name: RegExp) {
   await page.getByRole('tab', { name: /Profile|Settings/ }).click();

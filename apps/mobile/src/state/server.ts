@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { withQuery, type Api } from '@/services/api';
+import { type Api } from '@/services/api';
 import { device } from '@/services/device';
 import { saveFile } from '@/services/files';
 import { useEngine } from './engine';
@@ -70,12 +70,15 @@ export function useServerQuery<Reply>(
   });
 }
 
-/** Reads a list a page at a time. `data` is the items so far, and stays while a changed path loads. */
-export function useServerPages<Item>(path: string): UseInfiniteQueryResult<Item[]> {
+/**
+ * Searches a list a page at a time. What is asked goes in the body, since it may hold a patient's name. `data` is the
+ * items so far, and stays while a changed search loads.
+ */
+export function useServerSearch<Item>(path: string, asked: object): UseInfiniteQueryResult<Item[]> {
   const { api, scope } = useEngine();
   return useInfiniteQuery({
-    queryKey: [scope, 'pages', path],
-    queryFn: ({ pageParam }) => api.get<Page<Item>>(withQuery(path, 'cursor', pageParam)),
+    queryKey: [scope, 'pages', path, asked],
+    queryFn: ({ pageParam }) => api.ask<Page<Item>>(path, { ...asked, cursor: pageParam }),
     initialPageParam: '',
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap((page) => page.items),

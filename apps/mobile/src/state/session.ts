@@ -3,17 +3,23 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { device } from '@/services/device';
 import type { DeviceState } from '@/services/device/device';
+import { proofOf } from '@/services/device/passwordProof';
 import type { Workspace } from '@/services/sync/workspaces';
+import { unlock } from './activity';
 import { useHeld } from './engine';
 
 export type { Workspace };
 
 const actions = {
-  /** Call it with any session that the server returns. With several workspaces, name the one to open. */
-  startSession: (session: Session, workspaceId?: string): Promise<void> =>
-    device.startSession(session, workspaceId),
-  /** Clears the device's copy, unsent work included: check `useUnsentCount` and warn first. */
-  signOut: (): Promise<void> => device.signOut(),
+  /** Call it with any session that the server returns. The password, if one was typed, then unlocks offline too. */
+  async startSession(session: Session, password?: string): Promise<void> {
+    const proof = password === undefined ? undefined : await proofOf(password);
+    await device.startSession(session);
+    unlock();
+    await device.keepPasswordProof(proof).catch(() => undefined);
+  },
+  /** Clears the device's copy, and unsent work unless it is kept: check `useUnsentCount` and warn first. */
+  signOut: (options?: { keepUnsent: boolean }): Promise<void> => device.signOut(options),
   forgetCompanion: (patientId: string): Promise<void> => device.forgetCompanion(patientId),
   chooseWorkspace: (id: string): Promise<void> => device.chooseWorkspace(id),
   /** Fetches the account's memberships and links again. */

@@ -9,7 +9,7 @@ import { sessionSchema } from './practice';
  * Signed in, for members of a team:
  *   POST /auth/authenticator             checkPasswordInput Challenge, with `setup`
  *   POST /auth/authenticator/confirm     challengeInput     RecoveryCodes; other devices are signed out
- *   POST /auth/authenticator/remove      bothFactorsInput   204; 409 `second_factor_required`
+ *   POST /auth/authenticator/remove      bothFactorsInput   204; other devices are signed out
  *   POST /auth/recovery-codes            bothFactorsInput   RecoveryCodes; the earlier ones stop working
  */
 

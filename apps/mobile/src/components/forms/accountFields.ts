@@ -1,40 +1,54 @@
-import { MIN_PASSWORD_LENGTH } from '@dermomap/core';
+import { i18n, MIN_PASSWORD_LENGTH } from '@dermomap/core';
 import type { FieldProps } from '@/components/ui';
+
+type Kind = Pick<
+  FieldProps,
+  | 'label'
+  | 'icon'
+  | 'hint'
+  | 'inputMode'
+  | 'secureTextEntry'
+  | 'autoComplete'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+>;
 
 // Keypads and autofill hints, so that password managers and mailed codes work on every form.
 
-export const EMAIL = {
-  label: 'E-mail',
+export const emailField = (): Kind => ({
+  label: i18n.t('E-mail'),
   icon: 'mail-outline',
   inputMode: 'email',
   autoComplete: 'username',
   autoCapitalize: 'none',
   autoCorrect: false,
-} satisfies FieldProps;
+});
 
-export const PASSWORD = {
-  label: 'Password',
+export const passwordField = (): Kind => ({
+  label: i18n.t('Password'),
   icon: 'lock-closed-outline',
   secureTextEntry: true,
   autoComplete: 'current-password',
-} satisfies FieldProps;
+});
 
-export const NEW_PASSWORD = {
-  ...PASSWORD,
-  label: 'New password',
+export const newPasswordField = (): Kind => ({
+  ...passwordField(),
+  label: i18n.t('New password'),
   autoComplete: 'new-password',
-  hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
-} satisfies FieldProps;
+  hint: i18n.t('At least {count} characters.', { count: MIN_PASSWORD_LENGTH }),
+});
 
-export const OWN_NAME = {
-  label: 'Your name',
+export const ownNameField = (): Kind => ({
+  label: i18n.t('Your name'),
   icon: 'person-outline',
   autoComplete: 'name',
-} satisfies FieldProps;
+});
 
-export const CODE = {
-  label: 'Code',
+export const codeField = (): Kind => ({
+  label: i18n.t('Code'),
   icon: 'keypad-outline',
   inputMode: 'numeric',
   autoComplete: 'one-time-code',
-} satisfies FieldProps;
+  autoCapitalize: 'none',
+  autoCorrect: false,
+});

@@ -1,28 +1,8 @@
-import { INVITATION_DAYS, type Delivery } from '@dermomap/core';
-import { setStringAsync } from 'expo-clipboard';
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { encode } from 'uqr';
+import { INVITATION_DAYS, isolated, type Delivery } from '@dermomap/core';
+import type { ReactElement } from 'react';
 import { Button, Dialog, Notice, Text } from '@/components/ui';
-import { radius } from '@/constants';
-
-/** Black on white with a quiet zone in both themes, since not every camera reads an inverted code. */
-function QrCode({ text }: { text: string }): ReactElement {
-  const { size, path } = useMemo(() => {
-    const { size, data } = encode(text, { ecc: 'M', border: 4 });
-    const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
-    return { size, path: squares.join('') };
-  }, [text]);
-  return (
-    <View accessible role="img" aria-label="QR code of the invitation link" style={styles.code}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
-        <Rect width={size} height={size} fill="white" />
-        <Path d={path} fill="black" />
-      </Svg>
-    </View>
-  );
-}
+import { CopyText } from './CopyText';
+import { QrCode } from './QrCode';
 
 const WHY_NOT_MAILED: Partial<Record<Delivery['delivery'], string>> = {
   no_mail: 'This server sends no mail, so hand the link over yourself.',
@@ -39,14 +19,13 @@ export interface HandOverProps {
 /** Says that an invitation was mailed, or shows its link and QR code to hand over. */
 export function HandOver({ invitation, acceptedBy, onClose }: HandOverProps): ReactElement {
   const { delivery, link, email, warning } = invitation;
-  const [copied, setCopied] = useState(false);
   const why = WHY_NOT_MAILED[delivery];
   const done = <Button label="Done" onPress={onClose} />;
   if (acceptedBy) {
     return (
       <Dialog
         title="Invitation accepted"
-        message={`${acceptedBy} now has access.`}
+        message={`${isolated(acceptedBy)} now has access.`}
         onClose={onClose}
         actions={done}
       />
@@ -63,22 +42,13 @@ export function HandOver({ invitation, acceptedBy, onClose }: HandOverProps): Re
       {why && <Notice tone="waiting" icon="mail-outline" message={why} />}
       {link && (
         <>
-          <QrCode text={link} />
+          <QrCode text={link} label="QR code of the invitation link" />
           <Text selectable variant="caption" align="center">
             {link}
           </Text>
-          <Button
-            variant="secondary"
-            icon={copied ? 'checkmark' : 'copy-outline'}
-            label={copied ? 'Copied' : 'Copy link'}
-            onPress={() => void setStringAsync(link).then(setCopied)}
-          />
+          <CopyText text={link} label="Copy link" />
         </>
       )}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { width: 240, height: 240, alignSelf: 'center', borderRadius: radius.field, overflow: 'hidden' },
-});

@@ -1,6 +1,7 @@
 import { formatDate, unbroken, type RosterEntry } from '@dermomap/core';
 import { useMutation } from '@tanstack/react-query';
 import { addDays } from 'date-fns/addDays';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, messageOf, Row, Screen, Text, useToast } from '@/components/ui';
 import { routes } from '@/constants';
@@ -47,6 +48,15 @@ function DeletedPatient({
             : ''}
         </Text>
       )}
+      <Button
+        compact
+        variant="quiet"
+        icon="reader-outline"
+        label="Audit log"
+        aria-label={`Audit log of ${display_name}`}
+        style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
+        onPress={() => router.push(routes.audit({ patient: id }))}
+      />
       {restore.error && (
         <Text variant="caption" color="error" role="alert">
           {messageOf(restore.error)}
@@ -62,7 +72,8 @@ export function DeletedPatientsScreen(): ReactElement {
   return (
     <Screen title="Deleted patients" back={routes.admin()}>
       <SearchedList<RosterEntry>
-        path="/patients?deleted=true"
+        path="/patients/search"
+        filter={{ deleted: true }}
         label="Search deleted patients"
         placeholder="Name or chart number"
         unmatched="No deleted patient matches"

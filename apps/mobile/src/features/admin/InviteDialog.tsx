@@ -1,7 +1,15 @@
-import { inviteMemberInput, seatWarning, type MemberInvitation, type PracticeSummary } from '@dermomap/core';
+import {
+  emailSchema,
+  inviteMemberInput,
+  seatWarning,
+  type MemberInvitation,
+  type PracticeSummary,
+} from '@dermomap/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { emailField } from '@/components/forms/accountFields';
 import { Button, Dialog, FormField, messageOf, Notice, SelectField } from '@/components/ui';
 import { useCloseGuard } from '@/components/forms/useCloseGuard';
 import { useAdminChange } from './queries';
@@ -13,10 +21,17 @@ export interface InvitingProps {
   onClose: () => void;
 }
 
+const formInput = inviteMemberInput.extend({
+  email: z
+    .string()
+    .transform((typed) => typed.trim() || undefined)
+    .pipe(emailSchema.optional()),
+});
+
 export function InviteDialog({ practice, onSent, onClose }: InvitingProps): ReactElement {
   const change = useAdminChange<MemberInvitation>();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(inviteMemberInput),
+  const { control, handleSubmit, formState, setError } = useForm({
+    resolver: zodResolver(formInput),
     defaultValues: { email: '', role: 'staff' as const },
   });
   const close = useCloseGuard(formState.dirtyFields.email === true, onClose);
@@ -24,12 +39,14 @@ export function InviteDialog({ practice, onSent, onClose }: InvitingProps): Reac
   const warning = role.value === 'clinician' && seatWarning(practice, 1);
 
   const invite = (in_person: boolean): (() => void) =>
-    handleSubmit((input) =>
+    handleSubmit((input) => {
+      if (!in_person && !input.email)
+        return setError('email', { message: 'E-mail is required, to send it by mail.' });
       change.mutate(
         { method: 'post', path: '/memberships', body: { ...input, in_person } },
         { onSuccess: onSent },
-      ),
-    );
+      );
+    });
 
   return (
     <Dialog
@@ -56,11 +73,9 @@ export function InviteDialog({ practice, onSent, onClose }: InvitingProps): Reac
       <FormField
         control={control}
         name="email"
-        label="E-mail"
-        icon="mail-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...emailField()}
+        autoComplete="off"
+        hint="Not needed for a link or QR code."
       />
       <SelectField
         label="Role"

@@ -1,4 +1,11 @@
-import { formatInstant, seatWarning, type MemberInvitation, type Membership } from '@dermomap/core';
+import {
+  formatInstant,
+  isolated,
+  lastClinicianWarning,
+  seatWarning,
+  type MemberInvitation,
+  type Membership,
+} from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { Button, Dialog, messageOf, Notice, SelectField, Text, Toggle } from '@/components/ui';
 import type { InvitingProps } from './InviteDialog';
@@ -36,12 +43,14 @@ export function MemberDialog({
         onClose={onClose}
       >
         {failure}
-        <Button
-          icon="mail-outline"
-          label="Send again by e-mail"
-          disabled={disabled}
-          onPress={() => act('resend', {}, onSent)}
-        />
+        {member.email && (
+          <Button
+            icon="mail-outline"
+            label="Send again by e-mail"
+            disabled={disabled}
+            onPress={() => act('resend', {}, onSent)}
+          />
+        )}
         <Button
           variant="secondary"
           icon="qr-code-outline"
@@ -80,13 +89,21 @@ export function MemberDialog({
     )
     .map((other) => other.role);
 
+  const loss = lastClinicianWarning(member, members);
+  const lossNotice = loss && <Notice tone="waiting" icon="alert-circle-outline" message={loss} />;
+
   if (deactivating) {
     const effect =
       otherRoles.length > 0
         ? `They keep their access as ${otherRoles.join(' and ')}.`
         : 'They are signed out of this practice on their next request.';
     return (
-      <Dialog title={`Deactivate ${name}?`} message={`${effect} Their records remain.`} onClose={onClose}>
+      <Dialog
+        title={`Deactivate ${isolated(name)}?`}
+        message={`${effect} Their records remain. Open invitations to them end, as do those that they sent in this role.`}
+        onClose={onClose}
+      >
+        {lossNotice}
         {failure}
         <Button variant="danger" label="Deactivate" busy={disabled} onPress={() => act('deactivate')} />
         <Button variant="quiet" label="Cancel" onPress={onClose} />
@@ -109,6 +126,7 @@ export function MemberDialog({
         <Text variant="caption">Also {otherRoles.join(' and ')} in this practice.</Text>
       )}
       {warning && <Notice tone="waiting" icon="people-outline" message={warning} />}
+      {changed && lossNotice}
       {failure}
       {changed ? (
         <>

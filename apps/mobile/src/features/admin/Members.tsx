@@ -20,6 +20,7 @@ export function Members({
 }): ReactElement {
   const [open, setOpen] = useState<Open>({});
   const chosen = members.find((member) => member.id === open.memberId);
+  const joined = members.find(({ id, status }) => id === open.sent?.id && status === 'active');
   const shared = {
     practice,
     onClose: () => setOpen({}),
@@ -60,7 +61,9 @@ export function Members({
       </RowGroup>
       {open.invite && <InviteDialog {...shared} />}
       {chosen && <MemberDialog {...shared} member={chosen} members={members} />}
-      {open.sent && <HandOver invitation={open.sent} onClose={shared.onClose} />}
+      {open.sent && (
+        <HandOver invitation={open.sent} acceptedBy={joined && memberName(joined)} onClose={shared.onClose} />
+      )}
     </Section>
   );
 }

@@ -12,12 +12,13 @@ import {
   type EmptyStateProps,
 } from '@/components/ui';
 import { useAfterPause } from '@/components/patient/useAfterPause';
-import { withQuery } from '@/services/api';
-import { useServerPages } from '@/state';
+import { useServerSearch } from '@/state';
 
 interface SearchedListProps<Item> {
   /** A route that takes `q` and `cursor`. */
   path: string;
+  /** What else to send it. */
+  filter: object;
   label: string;
   placeholder: string;
   empty: EmptyStateProps;
@@ -31,6 +32,7 @@ interface SearchedListProps<Item> {
 /** A search field over a list that the server searches and pages. */
 export function SearchedList<Item>({
   path,
+  filter,
   label,
   placeholder,
   empty,
@@ -40,7 +42,7 @@ export function SearchedList<Item>({
 }: SearchedListProps<Item>): ReactElement {
   const [typed, setTyped] = useState('');
   const q = useAfterPause(typed.trim());
-  const pages = useServerPages<Item>(withQuery(path, 'q', q));
+  const pages = useServerSearch<Item>(path, { ...filter, q });
   const items = pages.data;
 
   function results(): ReactElement {

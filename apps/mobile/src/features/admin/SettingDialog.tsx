@@ -1,4 +1,4 @@
-import { countOf, practiceInput, type PracticeSummary } from '@dermomap/core';
+import { countOf, localSettings, practiceInput, type PracticeSummary } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -81,6 +81,8 @@ export function SettingDialog({ name, practice, onClose }: SettingDialogProps): 
   const { data: value, error } = practiceInput.shape[name].safeParse(typed);
   const { label } = SETTINGS[name];
 
+  const here = localSettings().time_zone;
+
   function save(): void {
     setSubmitted(true);
     if (error) return;
@@ -105,6 +107,14 @@ export function SettingDialog({ name, practice, onClose }: SettingDialogProps): 
         onSubmitEditing={save}
         error={submitted ? error?.issues[0]?.message : undefined}
       />
+      {name === 'time_zone' && typed !== here && (
+        <Button
+          compact
+          variant="secondary"
+          label={`Use ${here}, as this device does`}
+          onPress={() => setTyped(here)}
+        />
+      )}
       {name === 'retention_days' && typeof value === 'number' && (
         <Notice
           tone="waiting"

@@ -14,7 +14,7 @@ export const ROLE_OPTIONS = (Object.keys(ROLE_NAMES) as Role[]).map((value) => (
 }));
 
 export function memberName({ name, email }: Membership): string {
-  return name ?? email ?? 'Invited member';
+  return name ?? email ?? 'Invited by link';
 }
 
 export function statusOf({ status, invitation }: Membership): {
@@ -25,4 +25,8 @@ export function statusOf({ status, invitation }: Membership): {
   if (status === 'deactivated') return { label: 'Deactivated', tone: 'secondary' };
   if (invitation === 'open') return { label: 'Invited', tone: 'waiting' };
   return { label: `Invitation ${invitation}`, tone: 'error' };
+}
+
+export function actorName({ actor_name }: { actor_name: string | null }): string {
+  return actor_name ?? 'The server';
 }

@@ -6,7 +6,6 @@ import {
   passedChallengeSchema,
   recoveryCodesSchema,
   Refusal,
-  secondFactorRequired,
   type Account,
 } from '@dermomap/core';
 import type { z } from 'zod';
@@ -84,12 +83,15 @@ export const secondFactorRoutes: Routes = (app, services) => {
 
   app.post(
     '/auth/authenticator/remove',
-    { config, schema: { summary: 'Remove the app, and sign out other devices', body: bothFactorsInput } },
+    {
+      config,
+      schema: {
+        summary: 'Remove the app. Where one is required, the next sign-in sets up another.',
+        body: bothFactorsInput,
+      },
+    },
     async (request, reply) => {
       const { account, body } = request;
-      if (secondFactorRequired(account)) {
-        throw new Refusal('second_factor_required', 'Your practice requires a second factor.');
-      }
       await demandBoth(account, body);
       await removeSecondFactor(services, account.user.id, { keep: sessionIdOf(bearerOf(request)) });
       return reply.status(204).send();

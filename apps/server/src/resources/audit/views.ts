@@ -1,5 +1,5 @@
-import { can, companionPhotoIds, KINDS } from '@dermomap/core';
-import { loadChart } from '../charts/load';
+import { can, KINDS } from '@dermomap/core';
+import { linkedPhotoIds } from '../charts/recent';
 import { once } from '../../platform/http/idempotency';
 import type { Store } from '../../platform/store/store';
 
@@ -12,8 +12,7 @@ interface Views {
 async function visibleToCompanion(store: Store): Promise<Set<string>> {
   const visible = new Set<string>();
   for (const patientId of store.actor.companion_of) {
-    const chart = await loadChart(store, patientId);
-    if (chart) for (const id of companionPhotoIds(chart)) visible.add(id);
+    for (const id of await linkedPhotoIds(store, patientId)) visible.add(id);
   }
   return visible;
 }

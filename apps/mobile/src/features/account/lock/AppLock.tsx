@@ -1,49 +1,61 @@
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSession } from '@/state';
-import { idleTime, noteActivity, useLock } from '@/state/activity';
+import { lock, lockIfIdle, noteActivity, setIdleLimit, useLocked, useLockLoaded } from '@/state/activity';
+import { Translated } from '@/state/language';
 import { usePreferences } from '@/state/preferences';
+import { Cover } from './Cover';
 import { LockScreen } from './LockScreen';
+import { useLockMinutes } from './useLockMinutes';
 import { useLockTriggers } from './useLockTriggers';
 
 const IDLE_CHECK_MS = 1000;
 
-/** Covers its children while the app is locked. They stay mounted, so nothing typed is lost. */
-export function AppLock({ children }: { children: ReactNode }): ReactElement {
-  const { lock: chosen, lockMinutes } = usePreferences();
-  const { status } = useSession();
-  const enabled = chosen && status === 'signed_in';
-  // A session restored at launch starts locked. Signing in, or turning the lock on, has just proved who it is.
-  const [locked, setLocked] = useState(enabled);
-  if (locked && !enabled) setLocked(false);
+function Lock({ children }: { children: ReactNode }): ReactElement {
+  const minutes = useLockMinutes();
+  const enabled = minutes !== undefined;
+  const strict = usePreferences((preferences) => preferences.lock) && enabled;
+  const locked = useLocked() && enabled;
+  const [strictAtLaunch] = useState(strict);
 
-  useEffect(() => useLock.setState({ locked }), [locked]);
-
-  const lock = useCallback(() => {
-    Keyboard.dismiss();
-    setLocked(true);
-  }, []);
-  useLockTriggers(enabled, lock);
+  // Before the first drawing is seen.
+  useLayoutEffect(() => setIdleLimit(minutes), [minutes]);
+  useLayoutEffect(() => {
+    if (strictAtLaunch) lock();
+  }, [strictAtLaunch]);
+  useLockTriggers({ enabled, strict });
 
   useEffect(() => {
+    if (locked) Keyboard.dismiss();
     if (!enabled || locked) return;
-    noteActivity();
-    const timer = setInterval(() => idleTime() >= lockMinutes * 60_000 && lock(), IDLE_CHECK_MS);
+    const timer = setInterval(lockIfIdle, IDLE_CHECK_MS);
     return () => clearInterval(timer);
-  }, [enabled, locked, lockMinutes, lock]);
+  }, [enabled, locked]);
 
   return (
     <>
       <View
+        id="behind-lock"
         aria-hidden={locked}
+        collapsable={false}
         onTouchStart={noteActivity}
         style={[styles.content, locked && styles.hidden]}
       >
         {children}
       </View>
-      {locked && <LockScreen onUnlock={() => setLocked(false)} />}
+      {locked && (
+        <Cover>
+          <Translated>
+            <LockScreen />
+          </Translated>
+        </Cover>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { opacity: 0 } });
+/** Covers its children while the app is locked. They stay mounted, so nothing typed is lost. */
+export function AppLock({ children }: { children: ReactNode }): ReactElement | null {
+  return useLockLoaded() ? <Lock>{children}</Lock> : null;
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -6,14 +6,21 @@ import {
 } from 'expo-screen-capture';
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
+import { lock, lockIfIdle } from '@/state/activity';
 
 const AWAY_LIMIT_MS = 60_000;
 
 export const LOCK_DESCRIPTION: string =
-  'Locks when idle, or after a minute in the background, and hides the app in the app switcher.';
+  /* i18n */ 'Locks when idle, or after a minute in the background, and hides the app in the app switcher.';
 
-/** While the lock is on: hides the app in the app switcher, and locks it after time in the background. */
-export function useLockTriggers(enabled: boolean, lock: () => void): void {
+export interface LockTriggers {
+  enabled: boolean;
+  /** The user has turned the lock on for this device, beyond what their practice asks. */
+  strict: boolean;
+}
+
+/** While the lock is on: hides the app in the app switcher, and counts time in the background. */
+export function useLockTriggers({ enabled, strict }: LockTriggers): void {
   useEffect(() => {
     if (!enabled) return;
     // Android blanks the switcher's picture only by blocking screenshots too.
@@ -23,7 +30,8 @@ export function useLockTriggers(enabled: boolean, lock: () => void): void {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') leftAt = Date.now();
       if (state !== 'active' || leftAt === undefined) return;
-      if (Math.abs(Date.now() - leftAt) >= AWAY_LIMIT_MS) lock();
+      if (strict && Math.abs(Date.now() - leftAt) >= AWAY_LIMIT_MS) lock();
+      else lockIfIdle();
       leftAt = undefined;
     });
 
@@ -31,5 +39,5 @@ export function useLockTriggers(enabled: boolean, lock: () => void): void {
       subscription.remove();
       void (Platform.OS === 'ios' ? disableAppSwitcherProtectionAsync() : allowScreenCaptureAsync());
     };
-  }, [enabled, lock]);
+  }, [enabled, strict]);
 }

@@ -1,11 +1,10 @@
-import { countOf } from '@dermomap/core';
+import { i18n } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Row, RowGroup, Section, useConfirm } from '@/components/ui';
 import { routes } from '@/constants';
 import { AccountRows } from './AccountRows';
 import { useSession, useUnsentCount } from '@/state';
-import { useSignOut } from '../sign-in/useSignOut';
 
 /** Who is signed in and where, with the way to another workspace when there is one. */
 export function AccountCard({ standing }: { standing: string }): ReactElement {
@@ -20,16 +19,22 @@ export function AccountCard({ standing }: { standing: string }): ReactElement {
           icon="swap-horizontal-outline"
           title={
             workspaces.every(({ kind }) => kind === 'clinic')
-              ? 'Switch practice'
-              : 'Switch practice or record'
+              ? i18n.t('Switch practice')
+              : i18n.t('Switch practice or record')
           }
           onPress={() => router.push(routes.switchWorkspace())}
         />
       )}
       <Row
         icon={unsent > 0 ? 'cloud-upload-outline' : 'cloud-done-outline'}
-        title="Uploads"
-        subtitle={unsent > 0 ? `${countOf(unsent, 'change')} not sent yet` : 'Nothing is waiting to go'}
+        title={i18n.t('Uploads')}
+        subtitle={
+          unsent > 0
+            ? i18n.t('{unsent, plural, one {# change not sent yet} other {# changes not sent yet}}', {
+                unsent,
+              })
+            : i18n.t('Nothing is waiting to go')
+        }
         onPress={() => router.push(routes.sync())}
       />
     </RowGroup>
@@ -37,23 +42,27 @@ export function AccountCard({ standing }: { standing: string }): ReactElement {
 }
 
 export function AccountSection(): ReactElement {
-  const { warning, signOut } = useSignOut();
+  const { signOut } = useSession();
+  const unsent = useUnsentCount({ drafts: true });
   const confirm = useConfirm();
 
   async function leave(): Promise<void> {
     const question = {
-      title: 'Sign out and lose unsent work?',
-      confirmLabel: 'Sign out anyway',
-      cancelLabel: 'Stay signed in',
+      title: i18n.t('Sign out and lose unsent work?'),
+      message: i18n.t(
+        'This device holds photos or changes that have not been sent. Signing out deletes them for good.',
+      ),
+      confirmLabel: i18n.t('Sign out anyway'),
+      cancelLabel: i18n.t('Stay signed in'),
     };
-    if (!warning || (await confirm({ ...question, message: warning, danger: true }))) await signOut();
+    if (unsent === 0 || (await confirm({ ...question, danger: true }))) await signOut();
   }
 
   return (
-    <Section title="Account">
+    <Section title={i18n.t('Account')}>
       <AccountRows />
       <RowGroup>
-        <Row danger icon="log-out-outline" title="Sign out" onPress={() => void leave()} />
+        <Row danger icon="log-out-outline" title={i18n.t('Sign out')} onPress={() => void leave()} />
       </RowGroup>
     </Section>
   );

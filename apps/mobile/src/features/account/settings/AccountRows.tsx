@@ -1,12 +1,16 @@
-import { changePasswordInput, codeSchema } from '@dermomap/core';
-import { useMutation } from '@tanstack/react-query';
+import { i18n, changePasswordInput } from '@dermomap/core';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { z } from 'zod';
-import { Button, Dialog, FormField, messageOf, Notice, Row, RowGroup, useToast } from '@/components/ui';
-import { useApi, useSession } from '@/state';
-import { CODE, NEW_PASSWORD, PASSWORD } from '@/components/forms/accountFields';
+import { newPasswordField, passwordField } from '@/components/forms/accountFields';
 import { useServerForm } from '@/components/forms/useServerForm';
+import { Button, Dialog, FormField, Row, RowGroup, useToast } from '@/components/ui';
+import { routes } from '@/constants';
+import { useApi, useSession } from '@/state';
+import { rememberPassword } from '@/state/password';
+import { ChangeEmail } from '../sign-in/ChangeEmail';
+import { askToConfirm } from '../sign-in/firstStop';
 import { useSignInOptions } from '../sign-in/useSignInOptions';
+import { SecondFactorDialog } from './SecondFactorDialog';
 
 function ChangePassword({ onClose }: { onClose: () => void }): ReactElement {
   const api = useApi();
@@ -16,80 +20,64 @@ function ChangePassword({ onClose }: { onClose: () => void }): ReactElement {
     { password: '', new_password: '' },
     async (body) => {
       await api.post('/auth/password', body);
+      await rememberPassword(body.new_password);
       onClose();
-      toast('Password changed');
+      toast(i18n.t('Password changed'));
     },
   );
   return (
     <Dialog
-      title="Change password"
-      message="Your other devices will be signed out."
+      title={i18n.t('Change password')}
+      message={i18n.t('Your other devices will be signed out.')}
       onClose={onClose}
-      actions={<Button label="Save password" busy={busy} onPress={submit} />}
+      actions={<Button label={i18n.t('Save password')} busy={busy} onPress={submit} />}
     >
-      <FormField control={control} name="password" {...PASSWORD} label="Current password" />
-      <FormField control={control} name="new_password" {...NEW_PASSWORD} onSubmitEditing={submit} />
+      <FormField control={control} name="password" {...passwordField()} label={i18n.t('Current password')} />
+      <FormField control={control} name="new_password" {...newPasswordField()} onSubmitEditing={submit} />
       {failure}
     </Dialog>
   );
 }
 
-const codeInput = z.object({ code: codeSchema });
-
-function ConfirmEmail({ email, onClose }: { email: string; onClose: () => void }): ReactElement {
-  const api = useApi();
-  const toast = useToast();
-  const mail = useMutation({ mutationFn: () => api.post('/auth/confirm-email') });
-  const { control, submit, busy, failure } = useServerForm(codeInput, { code: '' }, async (body) => {
-    await api.post('/auth/confirm-email', body);
-    onClose();
-    toast('E-mail confirmed');
-  });
-  return (
-    <Dialog
-      title="Confirm your e-mail"
-      message={
-        mail.isSuccess ? `Type the code that was sent to ${email}.` : `A code will be sent to ${email}.`
-      }
-      onClose={onClose}
-      actions={
-        <>
-          {mail.isSuccess && <Button label="Confirm" busy={busy} onPress={submit} />}
-          <Button
-            variant={mail.isSuccess ? 'quiet' : 'primary'}
-            label={mail.isSuccess ? 'Send another' : 'Send the code'}
-            busy={mail.isPending}
-            onPress={() => mail.mutate()}
-          />
-        </>
-      }
-    >
-      {mail.isSuccess && <FormField control={control} name="code" {...CODE} onSubmitEditing={submit} />}
-      {mail.error ? <Notice tone="error" message={messageOf(mail.error)} /> : failure}
-    </Dialog>
-  );
+function confirmEmail(): void {
+  askToConfirm();
+  router.push(routes.confirmEmail());
 }
 
 export function AccountRows(): ReactElement {
-  const user = useSession().session?.user;
-  const options = useSignInOptions();
-  const [open, setOpen] = useState<'password' | 'email'>();
+  const { session, workspace } = useSession();
+  const mail = useSignInOptions().data?.mail;
+  const [open, setOpen] = useState<'password' | 'email' | 'factor'>();
   const close = (): void => setOpen(undefined);
   return (
     <>
       <RowGroup>
-        {options?.mail && user?.email_verified === false && (
+        {mail && session?.user.email_verified === false && (
           <Row
             icon="mail-unread-outline"
-            title="Confirm your e-mail"
-            subtitle="Until then you get no mail, and no magic link if you forget your password."
-            onPress={() => setOpen('email')}
+            title={i18n.t('Confirm your e-mail')}
+            subtitle={i18n.t('Until then you get no mail, and no magic link if you forget your password.')}
+            onPress={confirmEmail}
           />
         )}
-        <Row icon="key-outline" title="Change password" onPress={() => setOpen('password')} />
+        {mail && <Row icon="mail-outline" title={i18n.t('Change e-mail')} onPress={() => setOpen('email')} />}
+        <Row icon="key-outline" title={i18n.t('Change password')} onPress={() => setOpen('password')} />
+        {(workspace?.kind === 'clinic' || session?.user.second_factor) && (
+          <Row
+            icon="shield-checkmark-outline"
+            title={i18n.t('Second factor')}
+            subtitle={
+              session?.user.second_factor
+                ? i18n.t('On: signing in asks for a code from your app')
+                : 'Off: add an authenticator app'
+            }
+            onPress={() => setOpen('factor')}
+          />
+        )}
       </RowGroup>
       {open === 'password' && <ChangePassword onClose={close} />}
-      {open === 'email' && user && <ConfirmEmail email={user.email} onClose={close} />}
+      {open === 'email' && <ChangeEmail onClose={close} />}
+      {open === 'factor' && <SecondFactorDialog onClose={close} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { i18n, isolated } from '@dermomap/core';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Badge, messageOf, Row, RowGroup, Screen, useToast } from '@/components/ui';
@@ -21,7 +22,7 @@ export function SwitchScreen(): ReactElement {
   return (
     <Screen
       width="form"
-      title={onlyClinics ? 'Choose a practice' : 'Choose what to open'}
+      title={onlyClinics ? i18n.t('Choose a practice') : i18n.t('Choose what to open')}
       subtitle={session.user.email}
       back={workspace !== undefined}
     >
@@ -30,13 +31,13 @@ export function SwitchScreen(): ReactElement {
           <Row
             key={each.id}
             {...(each.kind === 'clinic'
-              ? { icon: 'business-outline', title: each.practice_name, subtitle: 'Clinic team' }
+              ? { icon: 'business-outline', title: each.practice_name, subtitle: i18n.t('Clinic team') }
               : {
                   icon: 'person-outline',
                   title: each.patient_name,
-                  subtitle: `Record at ${each.practice_name}`,
+                  subtitle: i18n.t('Record at {practice}', { practice: isolated(each.practice_name) }),
                 })}
-            trailing={each.id === workspace?.id && <Badge label="Current" />}
+            trailing={each.id === workspace?.id && <Badge label={i18n.t('Current')} />}
             onPress={() => void open(each.id).catch((error) => toast(messageOf(error), { tone: 'error' }))}
           />
         ))}

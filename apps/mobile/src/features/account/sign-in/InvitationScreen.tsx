@@ -1,4 +1,11 @@
-import { birthDateSchema, calendarDateOf, COMPANION_CONSENT, type OpenedInvitation } from '@dermomap/core';
+import {
+  i18n,
+  birthDateSchema,
+  calendarDateOf,
+  COMPANION_CONSENT,
+  isolated,
+  type OpenedInvitation,
+} from '@dermomap/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -10,6 +17,7 @@ import {
   ErrorState,
   Icon,
   Inline,
+  messageOf,
   Skeleton,
   Text,
 } from '@/components/ui';
@@ -20,11 +28,15 @@ import { LinkGate } from './LinkGate';
 import { OpenInApp } from './OpenInApp';
 import { useServerForm } from '@/components/forms/useServerForm';
 import { ApiError, useApi } from '@/state';
+import { useLanguage } from '@/state/language';
+import { Entering } from './Entering';
 import { AcceptInvitation } from './AcceptInvitation';
 
 type Offer = Extract<OpenedInvitation, { kind: 'companion' }> & { birth_date: string };
 
-const birthDateInput = z.object({ birth_date: birthDateSchema });
+const birthDateInput = z.object({
+  birth_date: z.string().min(1, /* i18n */ 'Date of birth is required.').pipe(birthDateSchema),
+});
 
 function AskBirthDate({
   token,
@@ -34,28 +46,29 @@ function AskBirthDate({
   onOpened: (offer: Offer) => void;
 }): ReactElement {
   const api = useApi();
+  const language = useLanguage();
   const { control, submit, busy, failure } = useServerForm(
     birthDateInput,
     { birth_date: '' },
     async (typed) =>
-      onOpened({ ...(await api.post<Offer>('/invitations/open', { token, ...typed })), ...typed }),
+      onOpened({ ...(await api.post<Offer>('/invitations/open', { token, language, ...typed })), ...typed }),
   );
   const { field, fieldState } = useController({ control, name: 'birth_date' });
   return (
     <AuthFrame
-      title="You are invited"
-      message="To keep the record private, first give the patient’s date of birth."
+      title={i18n.t('You are invited')}
+      message={i18n.t('To keep the record private, first give the patient’s date of birth.')}
       after={<OpenInApp route={routes.invite} token={token} />}
     >
       <DateField
-        label="Date of birth"
+        label={i18n.t('Date of birth')}
         value={field.value}
         onChange={field.onChange}
         max={calendarDateOf(new Date())}
         error={fieldState.error?.message}
       />
       {failure}
-      <Button label="Continue" busy={busy} onPress={submit} />
+      <Button label={i18n.t('Continue')} busy={busy} onPress={submit} />
     </AuthFrame>
   );
 }
@@ -65,24 +78,28 @@ function CompanionInvitation({ token }: { token: string }): ReactElement {
   const [consent, setConsent] = useState(false);
   if (!offer) return <AskBirthDate token={token} onOpened={setOffer} />;
 
-  const { practice_name, patient_name, relation, email, birth_date } = offer;
-  const message = `${practice_name} invites you to follow the record of ${patient_name}${relation === 'guardian' ? ', as a guardian' : ''}.`;
+  const { practice_name, patient_name, relation, email, invited_by, birth_date } = offer;
+  const names = { practice: isolated(practice_name), patient: isolated(patient_name) };
+  const message =
+    relation === 'guardian'
+      ? i18n.t('{practice} invites you to follow the record of {patient}, as a guardian.', names)
+      : i18n.t('{practice} invites you to follow the record of {patient}.', names);
   if (consent) {
     return (
-      <AuthFrame title="Your account" message={message} after={<DocumentationNote />}>
-        <AcceptInvitation claim={{ token, birth_date, consent }} email={email} />
+      <AuthFrame title={i18n.t('Your account')} message={message} after={<DocumentationNote />}>
+        <AcceptInvitation claim={{ token, birth_date, consent }} email={email} invitedBy={invited_by} />
       </AuthFrame>
     );
   }
   return (
-    <AuthFrame title="What is shared" message={message} after={<DocumentationNote />}>
+    <AuthFrame title={i18n.t('What is shared')} message={message} after={<DocumentationNote />}>
       {COMPANION_CONSENT.points.map((point) => (
         <Inline key={point} align="flex-start">
           <Icon name="checkmark-circle-outline" size={20} color="accent" />
-          <Text style={{ flex: 1 }}>{point}</Text>
+          <Text style={{ flex: 1 }}>{i18n.t(point)}</Text>
         </Inline>
       ))}
-      <Button label="I agree" onPress={() => setConsent(true)} />
+      <Button label={i18n.t('I agree')} onPress={() => setConsent(true)} />
     </AuthFrame>
   );
 }
@@ -102,23 +119,34 @@ function Invitation({ token }: { token: string }): ReactElement {
   if (data?.kind === 'member') {
     return (
       <AuthFrame
-        title={`Join ${data.practice_name}`}
-        message={`You are invited to its team, as ${data.role}.`}
+        title={i18n.t('Join {practice}', { practice: isolated(data.practice_name) })}
+        message={i18n.t(
+          'You are invited to its team, as {role, select, admin {admin} clinician {clinician} other {staff}}.',
+          { role: data.role },
+        )}
         after={<OpenInApp route={routes.invite} token={token} />}
       >
-        <AcceptInvitation claim={{ token }} email={data.email} />
+        <AcceptInvitation claim={{ token }} email={data.email} invitedBy={data.invited_by} />
       </AuthFrame>
     );
   }
   if (data) return <CompanionInvitation token={token} />;
-  if (error instanceof ApiError && error.status === 422) return <BrokenLink message={error.message} />;
+  if (error instanceof ApiError && error.status === 422) return <BrokenLink message={messageOf(error)} />;
   return (
-    <AuthFrame title="Your invitation">
+    <AuthFrame title={i18n.t('Your invitation')}>
       {error ? <ErrorState error={error} onRetry={open} /> : <Skeleton rows={3} height={50} />}
     </AuthFrame>
   );
 }
 
 export function InvitationScreen(): ReactElement {
-  return <LinkGate>{(token) => <Invitation token={token} />}</LinkGate>;
+  return (
+    <LinkGate>
+      {(token) => (
+        <Entering spent>
+          <Invitation token={token} />
+        </Entering>
+      )}
+    </LinkGate>
+  );
 }

@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { i18n } from '@dermomap/core';
+import { router, useGlobalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { Button, Notice, Text } from '@/components/ui';
 import { routes } from '@/constants';
@@ -13,17 +14,22 @@ export interface LinkGateProps {
 
 /** Reads a link's token. Anyone can make a link, so another server is used only once the user has agreed to it. */
 export function LinkGate({ children }: LinkGateProps): ReactElement {
-  const { token, server: named } = useLocalSearchParams<{ token?: string; server?: string }>();
+  const { token, server: named } = useGlobalSearchParams<{ token?: string; server?: string }>();
   const { server, session, setServer } = useSession();
   const wanted = serverAddressSchema.safeParse(named ?? server).data;
   if (!token || !wanted) return <BrokenLink />;
   if (wanted === server) return <Fragment key={token}>{children(token)}</Fragment>;
   return (
-    <AuthFrame title="Use this server?" message="Continue only if this is your clinic’s address.">
+    <AuthFrame
+      title={i18n.t('Use this server?')}
+      message={i18n.t('Continue only if this is your clinic’s address.')}
+    >
       <Text variant="strong">{wanted}</Text>
-      {session && <Notice tone="waiting" message={`You will be signed out of ${server}.`} />}
-      <Button label="Use this server" onPress={() => void setServer(wanted)} />
-      <Button variant="quiet" label="Cancel" onPress={() => router.replace(routes.start())} />
+      {session && (
+        <Notice tone="waiting" message={i18n.t('You will be signed out of {server}.', { server })} />
+      )}
+      <Button label={i18n.t('Use this server')} onPress={() => void setServer(wanted)} />
+      <Button variant="quiet" label={i18n.t('Cancel')} onPress={() => router.replace(routes.start())} />
     </AuthFrame>
   );
 }

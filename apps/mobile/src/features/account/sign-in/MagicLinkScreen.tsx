@@ -1,32 +1,40 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { i18n } from '@dermomap/core';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui';
 import { routes } from '@/constants';
+import { useSession } from '@/state';
 import { AuthFrame } from './AuthFrame';
+import { Entering, useEnter } from './Entering';
 import { LinkGate } from './LinkGate';
 import { OpenInApp } from './OpenInApp';
 import { RedeemForm } from './RedeemForm';
-import { useEnter } from './useEnter';
+import { SignInForms } from './SignInForms';
+
+function MagicLink({ token }: { token: string }): ReactElement {
+  const enter = useEnter();
+  const { session } = useSession();
+  const [renewing, setRenewing] = useState(false);
+  if (renewing) return <SignInForms byMail email={session?.user.email} />;
+  return (
+    <AuthFrame
+      title={i18n.t('Your magic link')}
+      message={i18n.t('It works once, on this device.')}
+      after={<OpenInApp route={routes.magic} token={token} />}
+    >
+      <RedeemForm onRedeem={(typed) => enter('/auth/magic-link', { token, ...typed })} />
+      <Button compact variant="quiet" label={i18n.t('Get a new link')} onPress={() => setRenewing(true)} />
+    </AuthFrame>
+  );
+}
 
 /** Mail scanners open links and run their scripts, so nothing is sent until the button is pressed. */
 export function MagicLinkScreen(): ReactElement {
-  const enter = useEnter();
   return (
     <LinkGate>
       {(token) => (
-        <AuthFrame
-          title="Your magic link"
-          message="It works once, on this device."
-          after={<OpenInApp route={routes.magic} token={token} />}
-        >
-          <RedeemForm onRedeem={(typed) => enter('/auth/magic-link', { token, ...typed })} />
-          <Button
-            compact
-            variant="quiet"
-            label="Get a new link"
-            onPress={() => router.replace(routes.signIn())}
-          />
-        </AuthFrame>
+        <Entering spent>
+          <MagicLink token={token} />
+        </Entering>
       )}
     </LinkGate>
   );

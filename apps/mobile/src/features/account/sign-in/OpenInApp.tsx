@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -17,6 +18,12 @@ export function OpenInApp({
   if (Platform.OS !== 'web') return null;
   const open = (): void => void openURL(`dermomap:/${route({ server, token })}`);
   return (
-    <Button compact variant="quiet" icon="phone-portrait-outline" label="Open in the app" onPress={open} />
+    <Button
+      compact
+      variant="quiet"
+      icon="phone-portrait-outline"
+      label={i18n.t('Open in the app')}
+      onPress={open}
+    />
   );
 }

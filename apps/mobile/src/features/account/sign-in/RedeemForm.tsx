@@ -1,8 +1,8 @@
-import { codeSchema, newPasswordSchema } from '@dermomap/core';
+import { i18n, codeSchema, newPasswordSchema } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Button, FormField, Toggle } from '@/components/ui';
-import { CODE, NEW_PASSWORD } from '@/components/forms/accountFields';
+import { codeField, newPasswordField } from '@/components/forms/accountFields';
 import { useServerForm } from '@/components/forms/useServerForm';
 
 const unused = z.string().transform(() => undefined);
@@ -23,13 +23,13 @@ export function RedeemForm({ withCode = false, onRedeem }: RedeemFormProps): Rea
   const { control, submit, busy, failure } = useServerForm(schema, { code: '', new_password: '' }, onRedeem);
   return (
     <>
-      {withCode && <FormField control={control} name="code" {...CODE} onSubmitEditing={submit} />}
-      <Toggle flush label="Choose a new password" value={resetting} onChange={setResetting} />
+      {withCode && <FormField control={control} name="code" {...codeField()} onSubmitEditing={submit} />}
+      <Toggle flush label={i18n.t('Choose a new password')} value={resetting} onChange={setResetting} />
       {resetting && (
-        <FormField control={control} name="new_password" {...NEW_PASSWORD} onSubmitEditing={submit} />
+        <FormField control={control} name="new_password" {...newPasswordField()} onSubmitEditing={submit} />
       )}
       {failure}
-      <Button label="Sign in" busy={busy} onPress={submit} />
+      <Button label={i18n.t('Sign in')} busy={busy} onPress={submit} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { z } from 'zod';
 import { Button, FormField } from '@/components/ui';
@@ -29,7 +30,7 @@ export function ServerChoice({ children }: ServerChoiceProps): ReactElement {
   );
 
   if (!editing) {
-    const label = `Server: ${server.replace('https://', '')}`;
+    const label = i18n.t('Server: {name}', { name: server.replace('https://', '') });
     return children(
       <Button
         compact
@@ -43,13 +44,13 @@ export function ServerChoice({ children }: ServerChoiceProps): ReactElement {
   }
   return (
     <AuthFrame
-      title="Find your clinic"
-      message="Type the address that your clinic gave you, or open its invitation on this phone."
+      title={i18n.t('Find your clinic')}
+      message={i18n.t('Type the address that your clinic gave you, or open its invitation on this phone.')}
     >
       <FormField
         control={control}
         name="address"
-        label="Server address"
+        label={i18n.t('Server address')}
         icon="server-outline"
         placeholder="records.example.org"
         inputMode="url"
@@ -58,7 +59,7 @@ export function ServerChoice({ children }: ServerChoiceProps): ReactElement {
         onSubmitEditing={submit}
       />
       {failure}
-      <Button label="Continue" busy={busy} onPress={submit} />
+      <Button label={i18n.t('Continue')} busy={busy} onPress={submit} />
     </AuthFrame>
   );
 }

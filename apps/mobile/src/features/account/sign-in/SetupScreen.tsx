@@ -1,10 +1,12 @@
-import { newPracticeInput } from '@dermomap/core';
+import { localSettings, newPracticeInput } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Button, Divider, FormField } from '@/components/ui';
 import { AuthFrame } from './AuthFrame';
-import { EMAIL, NEW_PASSWORD, OWN_NAME } from '@/components/forms/accountFields';
+import { emailField, newPasswordField, ownNameField } from '@/components/forms/accountFields';
 import { LinkGate } from './LinkGate';
-import { useEnter } from './useEnter';
+import { BrokenLink } from './BrokenLink';
+import { Entering, useEnter } from './Entering';
+import { useSignInOptions } from './useSignInOptions';
 import { useServerForm } from '@/components/forms/useServerForm';
 
 const BLANK = {
@@ -20,8 +22,11 @@ const BLANK = {
 function SetupForm({ token }: { token: string }): ReactElement {
   const enter = useEnter();
   const { control, submit, busy, failure } = useServerForm(newPracticeInput, BLANK, (practice) =>
-    enter('/auth/setup', { token, ...practice }),
+    enter('/auth/setup', { token, ...localSettings(), ...practice }),
   );
+  if (useSignInOptions().data?.needs_setup === false && !busy) {
+    return <BrokenLink message="This server is already set up. Sign in instead." />;
+  }
   return (
     <AuthFrame
       title="Set up your practice"
@@ -46,12 +51,12 @@ function SetupForm({ token }: { token: string }): ReactElement {
       />
       <FormField control={control} name="billing_contact" label="Billing contact" icon="receipt-outline" />
       <Divider />
-      <FormField control={control} name="name" {...OWN_NAME} />
-      <FormField control={control} name="email" {...EMAIL} />
+      <FormField control={control} name="name" {...ownNameField()} />
+      <FormField control={control} name="email" {...emailField()} />
       <FormField
         control={control}
         name="password"
-        {...NEW_PASSWORD}
+        {...newPasswordField()}
         label="Password"
         onSubmitEditing={submit}
       />
@@ -62,5 +67,13 @@ function SetupForm({ token }: { token: string }): ReactElement {
 }
 
 export function SetupScreen(): ReactElement {
-  return <LinkGate>{(token) => <SetupForm token={token} />}</LinkGate>;
+  return (
+    <LinkGate>
+      {(token) => (
+        <Entering spent>
+          <SetupForm token={token} />
+        </Entering>
+      )}
+    </LinkGate>
+  );
 }

@@ -6,8 +6,8 @@ const LOCAL_HOSTS = ['localhost', '127.0.0.1', '10.0.2.2'];
 export const serverAddressSchema = z.string().transform((typed, context) => {
   const [, scheme = 'https', host, port = ''] =
     /^(?:(https?):\/\/)?([a-z\d][a-z\d.-]*)(:\d{1,5})?(?:[/?#].*)?$/.exec(typed.trim().toLowerCase()) ?? [];
-  if (!host) context.addIssue('Server address must look like records.example.org.');
+  if (!host) context.addIssue(/* i18n */ 'Server address must look like records.example.org.');
   else if (scheme === 'http' && !LOCAL_HOSTS.includes(host))
-    context.addIssue('Server address must use https.');
+    context.addIssue(/* i18n */ 'Server address must use https.');
   return `${scheme}://${host}${port}`;
 });

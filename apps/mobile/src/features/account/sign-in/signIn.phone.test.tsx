@@ -1,3 +1,4 @@
+import { PROTOCOL } from '@dermomap/core';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Slot } from 'expo-router';
 import { device } from '@/services/device';
@@ -15,7 +16,11 @@ const open = (initialUrl: string) =>
   renderRouter({ _layout: Layout, 'sign-in': SignInScreen, magic: MagicLinkScreen }, { initialUrl });
 
 beforeEach(async () => {
-  jest.spyOn(globalThis, 'fetch').mockImplementation(async () => new Response('{}'));
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(
+      async () => new Response('{}', { headers: { 'dermomap-protocol': String(PROTOCOL) } }),
+    );
   await device.start();
   await device.setServer('');
 });

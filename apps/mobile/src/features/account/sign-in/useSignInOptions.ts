@@ -1,11 +1,10 @@
 import type { SignInOptions } from '@dermomap/core';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession } from '@/state';
 
-/** What the server offers, once it has said. */
-export function useSignInOptions(): SignInOptions | undefined {
+/** What the server offers. */
+export function useSignInOptions(): UseQueryResult<SignInOptions> {
   const api = useApi();
   const { server } = useSession();
-  return useQuery({ queryKey: [server, 'options'], queryFn: () => api.get<SignInOptions>('/auth/options') })
-    .data;
+  return useQuery({ queryKey: [server, 'options'], queryFn: () => api.get<SignInOptions>('/auth/options') });
 }

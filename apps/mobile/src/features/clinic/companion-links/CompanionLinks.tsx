@@ -1,4 +1,4 @@
-import type { CompanionInvitation, CompanionLink } from '@dermomap/core';
+import { factLine, formatInstant, type CompanionInvitation, type CompanionLink } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import {
   Badge,
@@ -114,14 +114,22 @@ export function CompanionLinks({ patientId }: { patientId: string }): ReactEleme
             key={link.id}
             icon={link.relation === 'self' ? 'person-outline' : 'people-outline'}
             title={holderName(link)}
-            subtitle={[link.relation === 'self' ? 'Patient' : 'Guardian', link.name && link.email]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={factLine([
+              link.relation === 'self' ? 'Patient' : 'Guardian',
+              link.name && link.email,
+              !link.email && formatInstant(link.invited_at),
+            ])}
             onPress={
               link.status === 'active' || link.status === 'invited' ? () => setOpen({ link }) : undefined
             }
           >
-            <Badge {...STATES[link.invitation ?? link.status]} />
+            <Inline wrap gap={6} style={{ marginTop: 4 }}>
+              <Badge {...STATES[link.invitation ?? link.status]} />
+              {link.needs_review && <Badge tone="waiting" label="Review: the patient is now 18" />}
+              {link.status === 'active' && !link.email_verified && (
+                <Badge tone="secondary" icon="mail-unread-outline" label="E-mail not confirmed" />
+              )}
+            </Inline>
           </Row>
         ))}
       </RowGroup>

@@ -1,16 +1,13 @@
-import { emailSchema, relationSchema, type CompanionInvitation } from '@dermomap/core';
+import { emailSchema, relationSchema, usualRelation, type CompanionInvitation } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, Choice, Dialog, FormField, Notice } from '@/components/ui';
-import { EMAIL } from '@/components/forms/accountFields';
+import { Button, Choice, Dialog, FormField, Notice, Text } from '@/components/ui';
+import { emailField } from '@/components/forms/accountFields';
 import { useServerForm } from '@/components/forms/useServerForm';
-import { useApi, useOnline } from '@/state';
+import { RelationChoice } from '@/components/invitations/RelationChoice';
+import { today, useApi, useChart, useOnline } from '@/state';
 
-const RELATIONS = [
-  { value: 'self', label: 'The patient' },
-  { value: 'guardian', label: 'A guardian' },
-] as const;
 const WAYS = [
   { value: true, label: 'By e-mail', icon: 'mail-outline' },
   { value: false, label: 'By QR code', icon: 'qr-code-outline' },
@@ -29,6 +26,7 @@ export function InviteCompanionDialog({
 }: InviteCompanionDialogProps): ReactElement {
   const api = useApi();
   const online = useOnline();
+  const born = useChart(patientId).chart?.patient.birth_date ?? '';
   const [byMail, setByMail] = useState(true);
   const schema = z.object({
     relation: relationSchema,
@@ -36,7 +34,7 @@ export function InviteCompanionDialog({
   });
   const { control, submit, busy, failure } = useServerForm(
     schema,
-    { relation: 'self', email: '' },
+    { relation: usualRelation(born, today()), email: '' },
     async (typed) => onSent(await api.post('/companion-links', { patient_id: patientId, ...typed })),
   );
   const relation = useController({ control, name: 'relation' }).field;
@@ -47,10 +45,19 @@ export function InviteCompanionDialog({
       onClose={onClose}
       actions={<Button label={byMail ? 'Send invitation' : 'Show QR code'} busy={busy} onPress={submit} />}
     >
-      <Choice label="Who" options={RELATIONS} value={relation.value} onChange={relation.onChange} />
+      <RelationChoice value={relation.value} onChange={relation.onChange} />
       <Choice label="How" options={WAYS} value={byMail} onChange={setByMail} />
       {byMail && (
-        <FormField control={control} name="email" {...EMAIL} autoComplete="off" onSubmitEditing={submit} />
+        <FormField
+          control={control}
+          name="email"
+          {...emailField()}
+          autoComplete="off"
+          onSubmitEditing={submit}
+        />
+      )}
+      {!byMail && (
+        <Text variant="caption">No address is needed. They give theirs as they join, and confirm it.</Text>
       )}
       {online ? (
         failure

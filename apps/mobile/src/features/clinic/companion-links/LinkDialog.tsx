@@ -1,7 +1,8 @@
-import { formatInstant, type CompanionInvitation, type CompanionLink } from '@dermomap/core';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { formatInstant, type CompanionInvitation, type CompanionLink, type Relation } from '@dermomap/core';
+import { useState, type ReactElement } from 'react';
 import { Button, Dialog, messageOf, Notice } from '@/components/ui';
+import { useSingleMutation } from '@/components/forms/useSingleMutation';
+import { RelationChoice } from '@/components/invitations/RelationChoice';
 import { useApi } from '@/state';
 
 export function holderName({ name, email }: CompanionLink): string {
@@ -14,18 +15,20 @@ interface LinkDialogProps {
   onClose: () => void;
 }
 
-/** Resends or revokes an invitation, or ends access. */
+/** Resends or revokes an invitation, ends access, or says whose it is. */
 export function LinkDialog({ link, onSent, onClose }: LinkDialogProps): ReactElement {
   const api = useApi();
   const path = `/companion-links/${link.id}`;
-  const { mutate, isPending, variables, error } = useMutation({
-    async mutationFn(action: 'mail' | 'show' | 'revoke') {
-      if (action !== 'revoke')
+  const { mutate, isPending, variables, error } = useSingleMutation(
+    async (action: 'mail' | 'show' | 'revoke' | Relation) => {
+      if (action === 'mail' || action === 'show') {
         return onSent(await api.post(`${path}/resend`, { in_person: action === 'show' }));
-      await api.delete(path);
+      }
+      await (action === 'revoke' ? api.delete(path) : api.patch(path, { relation: action }));
       onClose();
     },
-  });
+  );
+  const [relation, setRelation] = useState(link.relation);
   const doing = (action: NonNullable<typeof variables>) => ({
     busy: isPending && variables === action,
     disabled: isPending && variables !== action,
@@ -43,6 +46,11 @@ export function LinkDialog({ link, onSent, onClose }: LinkDialogProps): ReactEle
       onClose={onClose}
       actions={
         <>
+          {relation !== link.relation ? (
+            <Button label="Save" {...doing(relation)} />
+          ) : (
+            link.needs_review && <Button label="Keep access" {...doing(relation)} />
+          )}
           {invited && link.email && (
             <Button icon="mail-outline" label="Resend by e-mail" {...doing('mail')} />
           )}
@@ -62,6 +70,19 @@ export function LinkDialog({ link, onSent, onClose }: LinkDialogProps): ReactEle
         </>
       }
     >
+      {link.needs_review && (
+        <Notice
+          tone="waiting"
+          message="The patient is now 18. Ask whether this guardian should still see the record."
+        />
+      )}
+      {link.email_verified === false && (
+        <Notice
+          icon="mail-unread-outline"
+          message={`They get no mail until they confirm ${link.email} in their Profile.`}
+        />
+      )}
+      <RelationChoice label="Who this is" value={relation} onChange={setRelation} />
       {error && <Notice tone="error" message={messageOf(error)} />}
     </Dialog>
   );

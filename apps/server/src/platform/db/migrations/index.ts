@@ -5,9 +5,9 @@ import * as mending from './010-mending';
 import * as imaging from './030-imaging';
 import * as calibrations from './031-calibrations';
 import * as reminders from './040-reminders';
-import * as chartChanges from './060-chart-changes';
 import * as accounts from './050-accounts';
 import * as searchKeys from './051-search-keys';
+import * as chartChanges from './060-chart-changes';
 
 /** In the order that they run. A released one never changes. */
 export const MIGRATIONS = {
@@ -18,7 +18,7 @@ export const MIGRATIONS = {
   '030-imaging': imaging,
   '031-calibrations': calibrations,
   '040-reminders': reminders,
-  '060-chart-changes': chartChanges,
   '050-accounts': accounts,
   '051-search-keys': searchKeys,
+  '060-chart-changes': chartChanges,
 };
