@@ -6,3 +6,4 @@ export * from './members';
 export * from './permissions';
 export * from './practice';
 export * from './secondFactor';
+export * from './upkeep';

@@ -153,7 +153,7 @@ export async function addSecondFactor(
 export function removeSecondFactor(
   services: Services,
   userId: string,
-  { keep = '', byOperator = false },
+  { keep = '', byOperator = false } = {},
 ): Promise<void> {
   return atomically(services, async (inside) => {
     await inside.db.deleteFrom('second_factors').where('user_id', '=', userId).execute();
