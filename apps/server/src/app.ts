@@ -1,12 +1,12 @@
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { accountUpkeep } from './jobs/upkeep';
 import { guardRoutes } from './resources/accounts/access';
 import { healthRoutes } from './platform/http/health';
 import { loggerFor, type LogStream } from './platform/http/logging';
 import { describeApi } from './platform/http/openapi';
 import { handleError, plainProblem, sendProblem } from './platform/problems/problems';
 import { secureHeaders } from './platform/http/security';
+import { tlsOptions } from './platform/http/tls';
 import type { App, Routes } from './platform/http/types';
 import { webAppRoutes } from './platform/http/webApp';
 import type { Services } from './platform/store/services';
@@ -24,6 +24,7 @@ import { MEDIA } from './resources/media';
 import { PATIENTS } from './resources/patients';
 import { speakProtocol } from './resources/protocol';
 import { PRACTICES } from './resources/practices';
+import { UPKEEP } from './resources/upkeep';
 
 const ROUTES: Routes[] = [
   ...ACCOUNTS,
@@ -39,7 +40,7 @@ const ROUTES: Routes[] = [
   ...MEDIA,
   ...PATIENTS,
   ...PRACTICES,
-  accountUpkeep,
+  ...UPKEEP,
   healthRoutes,
   webAppRoutes,
 ];
@@ -62,6 +63,7 @@ function acceptJson(app: App): void {
 /** The whole HTTP interface, not yet listening. */
 export async function buildApp(services: Services, logStream?: LogStream): Promise<App> {
   const app = Fastify({
+    ...tlsOptions(services.config),
     logger: loggerFor(services.config, logStream),
     bodyLimit: BODY_LIMIT,
     trustProxy: services.config.trustProxy,

@@ -2,6 +2,7 @@
 export { AdminScreen } from '@/features/admin/AdminScreen';
 export { AuditScreen } from '@/features/admin/AuditScreen';
 export { DeletedPatientsScreen } from '@/features/admin/DeletedPatientsScreen';
+export { RestoreScreen } from '@/features/admin/upkeep/RestoreScreen';
 export { GlobalCaptureScreen } from '@/features/clinic/capture/GlobalCaptureScreen';
 export { CloseUpScreen } from '@/features/clinic/close-ups/CloseUpScreen';
 export { NewCloseUpScreen } from '@/features/clinic/close-ups/NewCloseUpScreen';

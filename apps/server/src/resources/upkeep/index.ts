@@ -1,0 +1,3 @@
+import { upkeepRoutes } from './routes';
+
+export const UPKEEP = [upkeepRoutes];
