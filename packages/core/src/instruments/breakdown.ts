@@ -114,25 +114,17 @@ export function progressOf(definition: Definition, inputs: Inputs): string {
   return `${Object.keys(inputs).length} of ${definition.items.length}`;
 }
 
-/** An entry in a few words: "29.6", "Incomplete, 5 of 8", or the measurements as "6.5 · 4 · – cm". */
+/** An entry in a few words: "29.6", "Incomplete, 5 of 8", "III vertex", or measurements as "6.5 · 4 · – cm". */
 export function entrySummary(definition: Definition, inputs: Inputs): string {
   const result = resultOf(definition, inputs);
   if (result !== null) return formatResult(definition, result);
   if (definition.has_total) return `Incomplete, ${progressOf(definition, inputs)}`;
   const [first] = definition.items;
-  const values = definition.items.map((item) => inputs[item.id] ?? '–').join(' · ');
-  return withUnit(values, first && 'unit' in first ? first.unit : '');
-}
-
-/** A sentence for each pair of answers that cannot both be true, such as pain "none" but "daily". */
-export function contradictionsIn(definition: Definition, inputs: Inputs): string[] {
-  return definition.pairs.flatMap((pair) => {
-    const answered = definition.items.filter(({ id }) => pair.includes(id) && inputs[id] !== undefined);
-    const zeros = answered.filter(({ id }) => inputs[id] === 0);
-    if (answered.length < 2 || zeros.length !== 1) return [];
-    const said = answered.map((item) => `${item.label} is "${formatAnswer(item, inputs[item.id])}"`);
-    return `${said.join(', but ')}.`;
+  const values = definition.items.map((item) => {
+    const value = inputs[item.id];
+    return value === undefined ? '–' : item.kind === 'choice' ? formatAnswer(item, value) : value;
   });
+  return withUnit(values.join(' · '), first && 'unit' in first ? first.unit : '');
 }
 
 /** A view's percentage from its quadrants', weighted by their shares. Null until each has one. */

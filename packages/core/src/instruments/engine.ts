@@ -13,13 +13,19 @@ export function readInput(item: Item, typed: unknown): TypedNumber {
   return allowed ? read : { problem: `${item.label} must be one of ${values.join(', ')}.` };
 }
 
-/** The answered items as numbers. Throws a refusal that names each unknown, non-numeric or out-of-range item. */
+/** Throws a refusal that names the item, if the instrument has none with this id. */
+export function itemOf(definition: Definition, id: string, field: string): Item {
+  const item = definition.items.find((candidate) => candidate.id === id);
+  if (!item) throw invalid({ field: `${field}.${id}`, message: `${definition.name} has no item "${id}".` });
+  return item;
+}
+
+/** The answered items as numbers. Throws a refusal that names the first unknown item, or each bad value's. */
 export function readInputs(definition: Definition, typed: Record<string, unknown>): Inputs {
   const inputs: Inputs = {};
   const errors: FieldError[] = [];
   for (const [id, entered] of Object.entries(typed)) {
-    const item = definition.items.find((candidate) => candidate.id === id);
-    const read = item ? readInput(item, entered) : { problem: `${definition.name} has no item "${id}".` };
+    const read = readInput(itemOf(definition, id, 'inputs'), entered);
     if (read.problem !== undefined) errors.push({ field: `inputs.${id}`, message: read.problem });
     else if (read.value !== null) inputs[id] = read.value;
   }

@@ -5,7 +5,15 @@ import { hashOf } from '../values/hash';
 import { invalid, type FieldError } from '../values/refusal';
 import { readNumber } from '../values/typedNumber';
 import { rangeOf } from './breakdown';
-import { exactSchema, type Definition, type Item, type MeasurementItem } from './definitions/schema';
+import {
+  exactSchema,
+  nextRevisionOf,
+  versionsOf,
+  type Definition,
+  type Item,
+  type MeasurementItem,
+} from './definitions/schema';
+import { BUILT_IN_DEFINITIONS } from './definitions';
 
 const typed = z.union([z.number(), z.string().max(40)]);
 const itemId = z.string().max(60);
@@ -14,6 +22,8 @@ export const MAX_BANDS = 12;
 /** New points or bands for some of a definition's items. Answers and ranges stay, so that inputs keep their meaning. */
 export const revisionInput = z.object({
   reason: line('Reason', 500),
+  /** The lead has compared every item, changed or not, with the paper. */
+  checked_against_paper: z.boolean().default(false),
   /** For a choice: the points of each answer, in order. */
   points: z.record(itemId, z.array(typed).max(20)).default({}),
   /** For a measurement: all its bands, in rising order. */
@@ -121,20 +131,55 @@ export function reviseDefinition(base: Definition, revision: Revision, authorNam
   if (errors.length > 0) throw invalid(...errors);
 
   const changed = items.filter((item, index) => hashOf(item) !== hashOf(base.items[index]));
-  if (changed.length === 0)
-    throw invalid({ field: 'points', message: 'Change at least one point value or band.' });
+  const checked = revision.checked_against_paper;
+  if (changed.length === 0 && (!checked || base.verification === 'checked')) {
+    const message = 'Change at least one point value or band, or confirm that you checked every item.';
+    throw invalid({ field: 'points', message });
+  }
   const { min, max } = rangeOf(items, base.decimals);
-  if (min === max)
+  if (changed.length > 0 && !base.has_total)
+    throw invalid({ field: 'points', message: `${base.name} has no points to correct.` });
+  if (min === max && base.has_total)
     throw invalid({ field: 'points', message: 'With these points, every entry would get the same total.' });
 
-  const labels = changed.map((item) => item.label).join('; ');
+  const deeds = [
+    changed.length > 0 &&
+      `corrected version ${base.version} (${changed.map(({ label }) => label).join('; ')})`,
+    checked && 'checked every item against the paper',
+  ];
   return {
     ...base,
-    version: String(Number(base.version) + 1),
+    ...(base.has_total && { range_min: min, range_max: max }),
+    version: nextRevisionOf(base.version),
+    revised: true,
     items,
-    range_min: min,
-    range_max: max,
-    verification: 'corrected',
-    verification_note: `${authorName} corrected version ${base.version} (${labels}): ${revision.reason}\n\nOf version ${base.version}: ${base.verification_note}`,
+    verification: checked ? 'checked' : 'unverified',
+    verification_note: `${authorName} ${deeds.filter(Boolean).join(' and ')}: ${revision.reason}\n\nOf version ${base.version}: ${base.verification_note}`,
+  };
+}
+
+function withPointsOf(item: Item, stored: Item | undefined): Item {
+  if (item.kind === 'measurement' && stored?.kind === item.kind) return { ...item, bands: stored.bands };
+  if (item.kind !== 'choice' || stored?.kind !== item.kind) return item;
+  const options = item.options.map((option, index) => ({
+    ...option,
+    points: stored.options[index]?.points ?? option.points,
+  }));
+  return { ...item, options };
+}
+
+/**
+ * A stored revision as it is used. Its points, range and history are the practice's own. The rest is as shipped
+ * today, so that new wording, and who may answer an item, hold for every version.
+ */
+export function revisionInUse(stored: Definition): Definition {
+  const [shipped = stored] = versionsOf(BUILT_IN_DEFINITIONS, stored.code);
+  const { version, range_min, range_max, verification_note } = stored;
+  return {
+    ...shipped,
+    ...{ version, range_min, range_max, verification_note },
+    revised: true,
+    items: shipped.items.map((item, index) => withPointsOf(item, stored.items[index])),
+    verification: stored.verification === 'checked' ? 'checked' : 'unverified',
   };
 }

@@ -1,4 +1,4 @@
-import { MARK_NAMES, markerPath, type TrendMark, type TrendView } from '@dermomap/core';
+import { i18n, MARK_NAMES, markerPath, translated, type TrendMark, type TrendView } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 import { Inline, Text, useTheme } from '@/components/ui';
@@ -54,7 +54,13 @@ function Key({
 }
 
 /** Explains whatever is more than one line of signed scores. */
-export function ChartLegend({ view }: { view: TrendView }): ReactElement | null {
+export function ChartLegend({
+  view,
+  forPatient,
+}: {
+  view: TrendView;
+  forPatient: boolean;
+}): ReactElement | null {
   const { colors } = useTheme();
   const values = view.series.flatMap((series) => series.values);
   const marks = [...new Set(values.map(({ mark }) => mark))].filter((mark) => mark !== 'signed');
@@ -63,8 +69,8 @@ export function ChartLegend({ view }: { view: TrendView }): ReactElement | null 
   if (named.length + marks.length === 0 && !broken) return null;
   return (
     <Inline wrap style={{ rowGap: 4 }}>
-      {named.map(({ id, label }, index) => (
-        <Key key={id} label={label} width={26}>
+      {named.map(({ id, label, everyday = label }, index) => (
+        <Key key={id} label={forPatient ? translated(everyday) : label} width={26}>
           <Line
             x1={1}
             x2={25}
@@ -77,11 +83,15 @@ export function ChartLegend({ view }: { view: TrendView }): ReactElement | null 
         </Key>
       ))}
       {marks.map((mark) => (
-        <Key key={mark} label={MARK_NAMES[mark]} width={16}>
+        <Key key={mark} label={translated(MARK_NAMES[mark])} width={16}>
           <Markers dots={[{ mark, x: 8, y: 8 }]} radius={4} color={colors.accent} />
         </Key>
       ))}
-      {broken && <Text variant="caption">A gap in the line is a change of definition version.</Text>}
+      {broken && (
+        <Text variant="caption">
+          {i18n.t('A gap in the line marks a change in how the score is worked out.')}
+        </Text>
+      )}
     </Inline>
   );
 }

@@ -1,60 +1,84 @@
 import {
   baselineName,
-  countOf,
   formatDate,
   formatValue,
+  i18n,
+  localNumber,
+  translated,
   layOutChart,
   nearestScoreId,
+  treatmentLine,
   viewsOf,
+  type ChartLayout,
   type SeriesValue,
+  type Treatment,
   type Trend,
   type TrendLabel,
   type TrendView,
 } from '@dermomap/core';
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { Stack, useFontScale, useTheme } from '@/components/ui';
-import { SANS } from '@/constants';
+import { Axes, BAND_ROW, Bands, BaselineRule, Flags, LETTER, Small } from './ChartAxes';
 import { ChartLegend, Markers, strokeOf } from './ChartMarks';
 
 export interface TrendChartProps {
-  /** From core's `trendOf` or `trendsOf`. */
+  /** From core's `chartTrends` or `sharedTrends`. */
   trend: Trend;
   /** One of `viewsOf(trend)`; by default the first. */
   view?: TrendView;
   /** A clinician's dated labels, oldest first, drawn as numbered flags. Never for patients. */
   labels?: readonly TrendLabel[];
+  /** Drawn as bands under the time axis. Left out for patients, who then get everyday words. */
+  treatments?: readonly Treatment[];
   /** The score that is ringed. */
   selectedId?: string;
   /** Called with the score nearest to a tap. Give keyboard users another way to choose, such as a list. */
   onSelect?: (scoreId: string) => void;
+  /** Without the treatments' bands. */
   height?: number;
 }
 
 const NO_LABELS: readonly TrendLabel[] = [];
 const MARGIN = { left: 32, right: 4, top: 24, bottom: 28 };
+/** With less, half a centimetre or one grade of twelve would be lost in the line. */
+const FINE_HEIGHT = 200;
 const CROWDED = 30;
 /** The narrowest drawing in which the dates stay apart. */
 const LEAST_WIDTH = 170;
 
-function inWords(trend: Trend, view: TrendView): string {
-  const said = ({ value, date }: SeriesValue): string => `${formatValue(view, value)} on ${formatDate(date)}`;
-  const lines = view.series.map(({ label, values }) => {
+function inWords(
+  { definition: { name } }: Trend,
+  view: TrendView,
+  { bands }: ChartLayout,
+  forPatient: boolean,
+): string {
+  function said(each: SeriesValue): string {
+    const [value, date] = [localNumber(formatValue(view, each.value)), formatDate(each.date)];
+    return i18n.t('{value} on {date}', { value, date });
+  }
+  const lines = view.series.map(({ label, everyday = label, values }) => {
     const ends = values.filter((_, index) => index === 0 || index === values.length - 1);
-    return `${label}, ${countOf(values.length, 'value')}: ${ends.map(said).join(' to ')}.`;
+    const count = values.length;
+    return `${forPatient ? translated(everyday) : label}, ${i18n.t('{count, plural, one {# value} other {# values}}', { count })}: ${ends.map(said).join('; ')}.`;
   });
-  return `Chart of ${trend.definition.name} over time. ${lines.join(' ')}`;
+  return [
+    i18n.t('Chart of {name} over time.', { name: translated(name) }),
+    ...lines,
+    ...bands.map(({ treatment }) => `${treatmentLine(treatment)}.`),
+  ].join(' ');
 }
 
-/** An instrument over time: a true time axis, the full range, and drafts, home sets and outside scores marked. */
+/** An instrument over time, on a true time axis, with drafts, home sets and outside scores marked. */
 export function TrendChart({
   trend,
   view: chosen,
   labels = NO_LABELS,
+  treatments,
   selectedId,
   onSelect,
-  height = 190,
+  height: usual = 190,
 }: TrendChartProps): ReactElement | null {
   const { colors } = useTheme();
   const [frameWidth, setFrameWidth] = useState(0);
@@ -63,23 +87,26 @@ export function TrendChart({
   const width = frameWidth / zoom;
   const view = useMemo(() => chosen ?? viewsOf(trend)[0], [chosen, trend]);
   const { baseline } = trend;
-  const { left, top } = MARGIN;
-  const [right, bottom] = [width - MARGIN.right, height - MARGIN.bottom];
-  const layout = useMemo(() => {
+  const fine = view && (view.unit === 'cm' || (view.names && view.max > 6));
+  const plotHeight = fine ? Math.max(usual, FINE_HEIGHT) : usual;
+  const placed = useMemo(() => {
+    if (!view) return undefined;
+    const longest = Math.max(0, ...view.ticks.map((tick) => view.names?.[tick]?.length ?? 0));
+    const left = Math.max(MARGIN.left, longest * LETTER + 8);
+    const frame = { left, right: width - MARGIN.right, top: MARGIN.top, bottom: plotHeight - MARGIN.bottom };
     const marked = [...labels, ...(baseline ? [baseline] : [])].map(({ date }) => date);
-    return view && layOutChart(view, marked, { left, right, top, bottom });
-  }, [view, labels, baseline, left, right, top, bottom]);
-  if (!view || !layout) return null;
+    return { frame, layout: layOutChart(view, marked, frame, treatments) };
+  }, [view, labels, baseline, treatments, width, plotHeight]);
+  if (!view || !placed) return null;
 
-  const small = { fontFamily: SANS, fontSize: 11, fill: colors.secondary };
-  const baselineX = baseline && layout.xOf(baseline.date);
-  const anchorAt = (x: number): 'end' | 'middle' => (x > width - 28 ? 'end' : 'middle');
+  const { layout, frame } = placed;
+  const height = plotHeight + layout.bands.length * BAND_ROW;
   return (
     <Stack gap="sm">
       <View
         accessible
         role="img"
-        aria-label={inWords(trend, view)}
+        aria-label={inWords(trend, view, layout, !treatments)}
         style={[{ height: height * zoom }, onSelect && styles.tappable]}
         // A browser measures a screen beneath the top one as empty.
         onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width || frameWidth)}
@@ -92,74 +119,15 @@ export function TrendChart({
         {width > 0 && (
           <View style={styles.drawing}>
             <Svg width={frameWidth} height={height * zoom} viewBox={`0 0 ${width} ${height}`}>
-              {layout.valueTicks.map(({ y, label }) => (
-                <Fragment key={label}>
-                  <Line x1={left} x2={right} y1={y} y2={y} stroke={colors.hairline} />
-                  <SvgText {...small} x={left - 6} y={y + 4} textAnchor="end">
-                    {label}
-                  </SvgText>
-                </Fragment>
-              ))}
-              {view.unit !== '' && (
-                <SvgText {...small} x={left - 6} y={top - 12} textAnchor="end">
-                  {view.unit}
-                </SvgText>
+              <Axes {...placed} unit={view.unit} />
+              {baseline && layout.shows(baseline.date) && (
+                <BaselineRule x={layout.xOf(baseline.date)} name={baselineName(baseline)} frame={frame} />
               )}
-              {layout.dateTicks.map(({ x, label }) => (
-                <Fragment key={x}>
-                  <Line x1={x} x2={x} y1={bottom} y2={bottom + 5} stroke={colors.outline} />
-                  <SvgText
-                    {...small}
-                    x={anchorAt(x) === 'end' ? width : x}
-                    y={height - 7}
-                    textAnchor={anchorAt(x)}
-                  >
-                    {label}
-                  </SvgText>
-                </Fragment>
-              ))}
-              {baseline && baselineX !== undefined && (
-                <>
-                  <Line
-                    x1={baselineX}
-                    x2={baselineX}
-                    y1={4}
-                    y2={bottom}
-                    stroke={colors.outline}
-                    strokeDasharray="3 3"
-                  />
-                  <SvgText
-                    {...small}
-                    x={baselineX + (baselineX > width * 0.65 ? -6 : 6)}
-                    y={12}
-                    textAnchor={baselineX > width * 0.65 ? 'end' : 'start'}
-                  >
-                    {baselineName(baseline)}
-                  </SvgText>
-                </>
-              )}
-              {labels.map(({ id, date }, index) => {
-                const x = layout.xOf(date);
-                return (
-                  <Fragment key={id}>
-                    <Line x1={x} x2={x} y1={top} y2={bottom} stroke={colors.ornament} />
-                    <Circle cx={x} cy={top + 1} r={8.5} fill={colors.well} stroke={colors.ornament} />
-                    <SvgText
-                      {...small}
-                      fill={colors.text}
-                      fontWeight="600"
-                      x={x}
-                      y={top + 5}
-                      textAnchor="middle"
-                    >
-                      {index + 1}
-                    </SvgText>
-                  </Fragment>
-                );
-              })}
-              {layout.lines.map(({ series, path, dots }, index) => {
+              <Flags {...placed} dates={labels.map(({ date }) => date)} />
+              <Bands bands={layout.bands} frame={frame} top={plotHeight} />
+              {layout.lines.map(({ series, path, dots, tag }, index) => {
                 const stroke = strokeOf(index, colors);
-                const selected = dots.filter((dot) => dot.score_id === selectedId);
+                const selected = dots.filter(({ id }) => id === selectedId);
                 return (
                   <Fragment key={series.id}>
                     {path !== '' && (
@@ -177,6 +145,11 @@ export function TrendChart({
                       <Circle key={x} cx={x} cy={y} r={12} fill={stroke.stroke} fillOpacity={0.2} />
                     ))}
                     <Markers dots={selected} radius={5.5} color={stroke.stroke} />
+                    {tag && (
+                      <Small x={tag.x} y={tag.y + 4} fill={stroke.stroke} fontWeight="600">
+                        {translated(tag.text)}
+                      </Small>
+                    )}
                   </Fragment>
                 );
               })}
@@ -184,7 +157,7 @@ export function TrendChart({
           </View>
         )}
       </View>
-      <ChartLegend view={view} />
+      <ChartLegend view={view} forPatient={!treatments} />
     </Stack>
   );
 }

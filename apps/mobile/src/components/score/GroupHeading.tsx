@@ -1,4 +1,4 @@
-import { formatResult, type Definition, type GroupLine } from '@dermomap/core';
+import { formatResult, i18n, localNumber, translated, type Definition, type GroupLine } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Inline, Text } from '@/components/ui';
 
@@ -13,10 +13,13 @@ export function GroupHeading({
   const { label, subtotal, max } = group;
   return (
     <Inline justify="space-between" gap="sm" wrap>
-      <Text variant="overline">{label}</Text>
+      <Text variant="overline">{translated(label)}</Text>
       {definition.has_total && (
         <Text variant="caption" tabular>
-          {subtotal === null ? '–' : formatResult(definition, subtotal)} of {max}
+          {i18n.t('{value} of {max}', {
+            value: subtotal === null ? '–' : localNumber(formatResult(definition, subtotal)),
+            max: localNumber(max),
+          })}
         </Text>
       )}
     </Inline>

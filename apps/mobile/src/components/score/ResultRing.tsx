@@ -1,4 +1,4 @@
-import { formatResult, type Definition } from '@dermomap/core';
+import { formatResult, i18n, localNumber, type Definition } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -20,7 +20,7 @@ export function ResultRing({ definition, result, size = 76, struck }: ResultRing
   const { colors } = useTheme();
   const side = size * Math.min(useFontScale(), MAX_GROWTH);
   const { name, range_min: min, range_max: max } = definition;
-  const shown = result === null ? null : formatResult(definition, result);
+  const shown = result === null ? null : localNumber(formatResult(definition, result));
   const share = result === null ? 0 : Math.min(1, (result - min) / (max - min));
   const strokeWidth = side / 13;
   const ring = { cx: side / 2, cy: side / 2, r: (side - strokeWidth) / 2, fill: 'none', strokeWidth };
@@ -29,7 +29,11 @@ export function ResultRing({ definition, result, size = 76, struck }: ResultRing
     <View
       accessible
       role="img"
-      aria-label={shown === null ? `${name}: no total` : `${name} ${shown} of ${max}`}
+      aria-label={
+        shown === null
+          ? i18n.t('{name}: no total', { name })
+          : i18n.t('{name} {shown} of {max}', { name, shown, max: localNumber(max) })
+      }
       style={[styles.ring, { width: side, height: side }]}
     >
       <View style={styles.drawing}>
@@ -58,7 +62,7 @@ export function ResultRing({ definition, result, size = 76, struck }: ResultRing
         maxFontSizeMultiplier={MAX_GROWTH}
         style={{ fontSize: Math.max(11, size * 0.125), lineHeight: Math.max(13, size * 0.16) }}
       >
-        of {max}
+        {i18n.t('of {max}', { max: localNumber(max) })}
       </Text>
     </View>
   );

@@ -4,6 +4,7 @@ import {
   findVersion,
   isUsable,
   reviseDefinition,
+  revisionInUse,
   versionsOf,
   type Definition,
   type Instrument,
@@ -29,11 +30,13 @@ export async function practiceInstruments(store: Store): Promise<Instrument[]> {
     .orderBy('created_at')
     .execute();
   const approvals = await store.select('instrument_approvals').selectAll().execute();
-  return [...BUILT_IN_DEFINITIONS, ...revisions.map((row) => row.definition)].map((definition) => {
-    const { approved_at = null, approved_by_name = null } =
-      approvals.find((row) => idOf(row) === idOf(definition)) ?? {};
-    return { ...definition, approved_at, approved_by_name };
-  });
+  return [...BUILT_IN_DEFINITIONS, ...revisions.map((row) => revisionInUse(row.definition))].map(
+    (definition) => {
+      const { approved_at = null, approved_by_name = null } =
+        approvals.find((row) => idOf(row) === idOf(definition)) ?? {};
+      return { ...definition, approved_at, approved_by_name };
+    },
+  );
 }
 
 export function clinicalLeads(store: Store): Promise<{ name: string }[]> {
@@ -79,7 +82,9 @@ export function approveInstrument(outer: Store, named: Named): Promise<Instrumen
 export function reviseInstrument(outer: Store, named: Named, revision: Revision): Promise<Instrument> {
   demand(outer.actor, 'approve_instruments');
   return outer.transaction(async (store) => {
-    const { approved_at, approved_by_name, ...base } = pick(await practiceInstruments(store), named);
+    const all = await practiceInstruments(store);
+    const { approved_at, approved_by_name, ...base } = pick(all, named);
+    if (base.version !== versionsOf(all, base.code)[0]?.version) throw replaced(base);
     const definition = reviseDefinition(base, revision, store.actor.name);
     const { code, version } = definition;
     const added = await store

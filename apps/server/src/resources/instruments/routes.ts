@@ -4,8 +4,8 @@ import type { Routes } from '../../platform/http/types';
 import { approveInstrument, clinicalLeads, practiceInstruments, reviseInstrument } from './queries';
 
 const params = z.object({
-  code: z.string().regex(/^[A-Z]{1,20}$/, 'Must be an instrument code, such as SALT.'),
-  version: z.string().regex(/^\d{1,6}$/, 'Must be a version number.'),
+  code: z.string().regex(/^[A-Z][A-Z0-9]{0,19}$/, 'Must be an instrument code, such as SALT.'),
+  version: z.string().regex(/^\d{1,6}(\.\d{1,6})?$/, 'Must be a version, such as 1 or 1.2.'),
 });
 const response = { 200: instrumentSchema };
 
@@ -48,7 +48,7 @@ export const instrumentRoutes: Routes = (app) => {
     {
       config: { access: 'approve_instruments' },
       schema: {
-        summary: 'Correct points or bands, which makes the next version',
+        summary: 'Correct points or bands, or record a check against the paper, which makes the next version',
         params,
         body: revisionInput,
         response,

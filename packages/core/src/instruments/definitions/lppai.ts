@@ -1,32 +1,79 @@
-import type { Definition } from './schema';
-import { choice } from './items';
+import type { Definition, Item } from './schema';
+import { choice, type Scale } from './items';
 
-const THIRDS = { Absent: '0', Mild: '1/3', Moderate: '2/3', Severe: '1' };
+const INTENSITY: Scale = {
+  zero_is_absent: true,
+  answers: [
+    { label: 'Absent', everyday: /* i18n */ 'None' },
+    { label: /* i18n */ 'Mild' },
+    { label: /* i18n */ 'Moderate' },
+    { label: /* i18n */ 'Severe' },
+  ],
+};
+const PULL: Scale = {
+  answers: [
+    { label: 'No anagen hairs', everyday: /* i18n */ 'No growing hairs came out' },
+    { label: 'Anagen hairs', everyday: /* i18n */ 'Growing hairs came out' },
+  ],
+};
+const SPREAD: Scale = {
+  answers: [
+    { label: /* i18n */ 'None' },
+    { label: 'Indeterminate', everyday: /* i18n */ 'Unclear' },
+    { label: /* i18n */ 'Spreading' },
+  ],
+};
+const THIRDS = ['0', '1/3', '2/3', '1'];
+
+const symptom = (id: string, label: string, everyday: string, question: string): Item =>
+  choice({ group: 'symptoms', source: 'patient', id, label, everyday, question }, INTENSITY, THIRDS);
+const sign = (id: string, label: string, everyday: string): Item =>
+  choice({ group: 'signs', source: 'clinician', id, label, everyday }, INTENSITY, THIRDS);
 
 export const LPPAI: Definition = {
   code: 'LPPAI',
   name: 'LPPAI',
-  full_name: 'Lichen Planopilaris Activity Index',
+  full_name: /* i18n */ 'Lichen Planopilaris Activity Index',
   version: '1',
   has_total: true,
   range_min: 0,
   range_max: 10,
   decimals: 2,
   groups: [
-    { id: 'symptoms', label: 'Symptoms' },
-    { id: 'signs', label: 'Signs' },
-    { id: 'pull', label: 'Pull test' },
-    { id: 'spread', label: 'Spreading' },
+    { id: 'symptoms', label: /* i18n */ 'Symptoms' },
+    { id: 'signs', label: /* i18n */ 'Signs' },
+    { id: 'pull', label: /* i18n */ 'Pull test' },
+    { id: 'spread', label: /* i18n */ 'Spreading' },
   ],
   items: [
-    choice('symptoms', 'pruritus', 'Pruritus', THIRDS),
-    choice('symptoms', 'pain', 'Pain', THIRDS),
-    choice('symptoms', 'burning', 'Burning', THIRDS),
-    choice('signs', 'scalp_erythema', 'Scalp erythema', THIRDS),
-    choice('signs', 'perifollicular_erythema', 'Perifollicular erythema', THIRDS),
-    choice('signs', 'perifollicular_scale', 'Perifollicular scale', THIRDS),
-    choice('pull', 'pull_test', 'Anagen pull test', { 'No anagen hairs': '0', 'Anagen hairs': '2.5' }),
-    choice('spread', 'spreading', 'Spreading', { None: '0', Indeterminate: '0.75', Spreading: '1.5' }),
+    symptom('pruritus', 'Pruritus', /* i18n */ 'Itch', /* i18n */ 'How much does your scalp itch?'),
+    symptom('pain', 'Pain', /* i18n */ 'Pain', /* i18n */ 'How much does your scalp hurt?'),
+    symptom('burning', 'Burning', /* i18n */ 'Burning', /* i18n */ 'How much does your scalp burn?'),
+    sign('scalp_erythema', 'Scalp erythema', /* i18n */ 'Redness of the scalp'),
+    sign('perifollicular_erythema', 'Perifollicular erythema', /* i18n */ 'Redness around the hairs'),
+    sign('perifollicular_scale', 'Perifollicular scale', /* i18n */ 'Flaking around the hairs'),
+    choice(
+      {
+        group: 'pull',
+        source: 'clinician',
+        id: 'pull_test',
+        label: 'Anagen pull test',
+        everyday: /* i18n */ 'A gentle pull on the hair',
+      },
+      PULL,
+      ['0', '2.5'],
+    ),
+    choice(
+      {
+        group: 'spread',
+        source: 'clinician',
+        id: 'spreading',
+        label: 'Spreading',
+        everyday: /* i18n */ 'Spread to new areas',
+      },
+      SPREAD,
+      ['0', '0.75', '1.5'],
+    ),
   ],
   pairs: [],
   citation: 'Chiang et al., J Am Acad Dermatol 2010;62:387-392, doi 10.1016/j.jaad.2009.08.054',
@@ -34,5 +81,5 @@ export const LPPAI: Definition = {
   verification_note: 'Checked against two unrelated public calculators, not against the printed paper.',
   needs_approval: true,
   patient_summary:
-    'LPPAI adds up symptoms and signs on the scalp, such as itch and redness. A higher number means more of these.',
+    /* i18n */ 'LPPAI adds up symptoms and signs on the scalp, such as itch and redness. A higher number means more of these.',
 };

@@ -9,6 +9,7 @@ const BACK = { 'Upper left': 6, 'Upper right': 6, 'Lower left': 6, 'Lower right'
 function view(
   angle: AngleCode,
   label: string,
+  everyday: string,
   hint: string,
   weight: string,
   shares: Record<string, number>,
@@ -18,7 +19,9 @@ function view(
     kind: 'number',
     id: angle,
     group: 'views',
+    source: 'clinician',
     label,
+    everyday,
     hint,
     angle,
     min: 0,
@@ -33,7 +36,7 @@ function view(
 export const SALT: Definition = {
   code: 'SALT',
   name: 'SALT',
-  full_name: 'Severity of Alopecia Tool',
+  full_name: /* i18n */ 'Severity of Alopecia Tool',
   version: '1',
   has_total: true,
   range_min: 0,
@@ -41,10 +44,10 @@ export const SALT: Definition = {
   decimals: 1,
   groups: [{ id: 'views', label: 'Hair loss by view' }],
   items: [
-    view('vertex', 'Vertex', 'Hair loss, whole top of head', '0.40', TOP),
-    view('right', 'Right', "Hair loss, patient's right side", '0.18', SIDE),
-    view('left', 'Left', "Hair loss, patient's left side", '0.18', SIDE),
-    view('posterior', 'Posterior', 'Hair loss, back of head', '0.24', BACK),
+    view('vertex', 'Vertex', /* i18n */ 'Top of the head', 'Hair loss, whole top of head', '0.40', TOP),
+    view('right', 'Right', /* i18n */ 'Your right side', "Hair loss, patient's right side", '0.18', SIDE),
+    view('left', 'Left', /* i18n */ 'Your left side', "Hair loss, patient's left side", '0.18', SIDE),
+    view('posterior', 'Posterior', /* i18n */ 'Back of the head', 'Hair loss, back of head', '0.24', BACK),
   ],
   pairs: [],
   citation: 'Olsen et al., J Am Acad Dermatol 2004;51:440-447, doi 10.1016/j.jaad.2003.09.032',
@@ -52,5 +55,6 @@ export const SALT: Definition = {
   verification_note:
     'The four weights are fixed, and several public calculators agree with them. The quadrants are only an aid to estimating, taken from one redrawn copy of the published diagram.',
   needs_approval: false,
-  patient_summary: 'SALT estimates how much of the scalp is without hair, from 0 (none) to 100 (all).',
+  patient_summary:
+    /* i18n */ 'SALT estimates how much of the scalp is without hair, from 0 (none) to 100 (all).',
 };

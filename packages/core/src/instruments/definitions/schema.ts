@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { angleCodeSchema } from '../../values/angles';
+import { angleCodeSchema, type AngleCode } from '../../values/angles';
+import { slotKey, type Slot } from '../../values/slots';
 
 /** An exact amount, as a decimal or a fraction: `0.18`, `1/3`. */
 export const exactSchema = z
@@ -9,10 +10,18 @@ export const exactSchema = z
 const item = {
   id: z.string(),
   label: z.string(),
+  /** The words that patients see. */
+  everyday: z.string(),
   group: z.string(),
+  /** Who knows the answer. Staff may enter what a patient reports and what a tape measures. */
+  source: z.enum(['patient', 'tape', 'clinician']),
+  /** How a patient is asked for it. */
+  question: z.string().optional(),
   hint: z.string().optional(),
   /** The global photo that this item is judged on. */
   angle: angleCodeSchema.optional(),
+  /** The label of the extra photo that this item is judged on. */
+  photo_label: z.string().optional(),
 };
 const ranged = { min: z.number(), max: z.number(), unit: z.string() };
 
@@ -29,7 +38,19 @@ export const itemSchema = z.discriminatedUnion('kind', [
   z.object({
     ...item,
     kind: z.literal('choice'),
-    options: z.array(z.object({ value: z.number(), label: z.string(), points: exactSchema })),
+    options: z.array(
+      z.object({
+        value: z.number(),
+        label: z.string(),
+        /** For patients, where the label will not do. */
+        everyday: z.string().optional(),
+        /** What a grade looks like. */
+        detail: z.string().optional(),
+        points: exactSchema,
+      }),
+    ),
+    /** The answer 0 says that the feature is not there at all. */
+    zero_is_absent: z.boolean().optional(),
   }),
   z.object({
     ...item,
@@ -47,8 +68,10 @@ export const definitionSchema = z.object({
   code: z.string(),
   name: z.string(),
   full_name: z.string(),
+  /** A whole number as shipped. A practice's revision adds a dot and a count, as in `1.2`. */
   version: z.string(),
-  /** False for plain measurements. */
+  revised: z.boolean().optional(),
+  /** False for grades and plain measurements. */
   has_total: z.boolean(),
   range_min: z.number(),
   range_max: z.number(),
@@ -62,10 +85,11 @@ export const definitionSchema = z.object({
     }),
   ),
   items: z.array(itemSchema),
-  /** Items that contradict each other when one is 0 and the other is not. */
+  /** Two items about one feature: when either says that it is absent, the other must be 0. */
   pairs: z.array(z.tuple([z.string(), z.string()])),
   citation: z.string(),
-  verification: z.enum(['fixed', 'cross_checked', 'unverified', 'corrected']),
+  /** `checked` is a clinical lead's word that every item agrees with the paper. */
+  verification: z.enum(['fixed', 'cross_checked', 'unverified', 'checked']),
   verification_note: z.string(),
   needs_approval: z.boolean(),
   /** One plain sentence for patients: what it measures and which way it runs. */
@@ -85,6 +109,47 @@ export type MeasurementItem = Extract<Item, { kind: 'measurement' }>;
 export type Definition = z.infer<typeof definitionSchema>;
 export type Instrument = z.infer<typeof instrumentSchema>;
 
+export function isJudged(item: Item): boolean {
+  return item.source === 'clinician';
+}
+
+/** The angle or the extra photo that an item is judged on, if any. */
+export function slotOfItem({ angle, photo_label }: Item): Slot | undefined {
+  return angle || photo_label ? { angle_code: angle ?? null, label: photo_label ?? null } : undefined;
+}
+
+export function itemsJudgedOn({ items }: Definition, photo: Slot): Item[] {
+  const key = slotKey(photo);
+  return items.filter((item) => {
+    const slot = slotOfItem(item);
+    return slot && slotKey(slot) === key;
+  });
+}
+
+/** A percentage of one view, which can be measured by tracing that view's photo. */
+export type TraceableItem = NumberItem & { angle: AngleCode };
+
+export function isTraceable(item: Item): item is TraceableItem {
+  return item.kind === 'number' && item.angle !== undefined;
+}
+
+/** The items that a patient can answer from home. */
+export function reportedItems({ items }: Pick<Definition, 'items'>): ChoiceItem[] {
+  return items.filter((item) => item.kind === 'choice').filter((item) => item.source === 'patient');
+}
+
+/** What staff fill in: the items that no clinician has to judge, with no total. */
+export function staffPartOf<D extends Definition>(definition: D): D {
+  const items = definition.items.filter((item) => !isJudged(item));
+  const groups = definition.groups.filter(({ id }) => items.some(({ group }) => group === id));
+  return { ...definition, items, groups, has_total: false };
+}
+
+/** Choices that add up to nothing: they have no total and no percent change. */
+export function isGrade({ has_total, items }: Definition): boolean {
+  return !has_total && items.every(({ kind }) => kind === 'choice');
+}
+
 export function isUsable(instrument: Instrument): boolean {
   return !instrument.needs_approval || instrument.approved_at !== null;
 }
@@ -97,17 +162,31 @@ export function findVersion<D extends Definition>(
   return all.find((definition) => definition.code === code && definition.version === version);
 }
 
+function partsOf(version: string): [shipped: number, revision: number] {
+  const [shipped = 0, revision = 0] = version.split('.').map(Number);
+  return [shipped, revision];
+}
+
+/** The version that a practice's revision of this one gets. No shipped version has a dot. */
+export function nextRevisionOf(version: string): string {
+  const [shipped, revision] = partsOf(version);
+  return `${shipped}.${revision + 1}`;
+}
+
+function newestFirst(a: Definition, b: Definition): number {
+  const [[shippedA, revisionA], [shippedB, revisionB]] = [partsOf(a.version), partsOf(b.version)];
+  return shippedB - shippedA || revisionB - revisionA;
+}
+
 /** An instrument's versions, newest first. */
-export function versionsOf(all: readonly Instrument[], code: string): Instrument[] {
-  return all
-    .filter((instrument) => instrument.code === code)
-    .sort((a, b) => Number(b.version) - Number(a.version));
+export function versionsOf<D extends Definition>(all: readonly D[], code: string): D[] {
+  return all.filter((instrument) => instrument.code === code).sort(newestFirst);
 }
 
 /** The version that new entries use: the newest usable one or, when none is, the newest. */
 export function currentVersion(all: readonly Instrument[], code: string): Instrument | undefined {
-  const newestFirst = versionsOf(all, code);
-  return newestFirst.find(isUsable) ?? newestFirst[0];
+  const versions = versionsOf(all, code);
+  return versions.find(isUsable) ?? versions[0];
 }
 
 /** The current version of each instrument, in the order that screens list them. */

@@ -5,9 +5,9 @@ import { baselineWrites } from './writes';
 export const baselineKind = recordKind('baselines', {
   entity: 'baseline',
   schema: baselineChoiceSchema,
-  references: { score_id: 'score_entries' },
+  references: { score_id: 'score_entries', outside_score_id: 'outside_scores' },
   writes: baselineWrites,
-  describe: () => ({ title: 'Baseline' }),
+  describe: ({ instrument_code }) => ({ title: `${instrument_code} baseline` }),
   place: null,
   signed: null,
   refiling: STAYS,

@@ -1,15 +1,12 @@
 import { z } from 'zod';
-import { date, id, inChart } from '../ledger/columns';
+import { id, inChart } from '../ledger/columns';
 
 /** A clinician's choice of baseline: one of the patient's scores, or else a score from outside. */
 export const baselineChoiceSchema = z.object({
   ...inChart,
   instrument_code: z.string(),
-  instrument_version: z.string(),
   score_id: id.nullable(),
-  outside_date: date.nullable(),
-  outside_result: z.number().nullable(),
-  outside_source: z.string().nullable(),
+  outside_score_id: id.nullable(),
 });
 export type BaselineChoice = z.infer<typeof baselineChoiceSchema>;
 

@@ -1,3 +1,4 @@
+import { formatAnswer } from '../../instruments/breakdown';
 import { evidenceLeftBy } from './evidence';
 import { recordKind, STAYS } from '../ledger/kind';
 import { scoreEntrySchema, sharedScoreSchema } from './schema';
@@ -10,17 +11,18 @@ export const scoreKind = recordKind('score_entries', {
   writes: scoreWrites,
   describe: ({ instrument_code, inputs, result }, { definitions }) => {
     const items = definitions.filter(({ code }) => code === instrument_code).flatMap((one) => one.items);
-    const answers = Object.entries(inputs).map(
-      ([id, value]) => `${items.find((item) => item.id === id)?.label ?? id} ${value}`,
-    );
+    const answers = Object.entries(inputs).map(([id, value]) => {
+      const item = items.find((each) => each.id === id);
+      return item ? `${item.label} ${formatAnswer(item, value)}` : `${id} ${value}`;
+    });
     return {
       title: `${instrument_code} score`,
       content: `${result === null ? 'No total' : `Total ${result}`}: ${answers.join(', ')}`,
     };
   },
   place: (entry) => entry.instrument_code,
-  signed: (row) =>
-    row.superseded ? undefined : [row.instrument_version, row.inputs, row.evidence_ids, row.evidence_by_item],
+  signed: ({ superseded, instrument_version, inputs, rated, evidence_ids, evidence_by_item, tracings }) =>
+    superseded ? undefined : [instrument_version, inputs, rated, evidence_ids, evidence_by_item, tracings],
   refiling: { ...STAYS, leftBy: evidenceLeftBy },
   strikable: true,
   shared: sharedScoreSchema,

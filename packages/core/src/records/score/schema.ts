@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { id, inEncounter, instant, supersedable } from '../ledger/columns';
+import { tracingSchema } from '../../imaging/tracing';
+import { date, id, inEncounter, instant, supersedable } from '../ledger/columns';
+
+/** Outlines drawn on a photo, and the percent of its view's hair that they show lost. */
+export const tracedSchema = z.object({ tracing: tracingSchema, percent: z.number() });
+export type Traced = z.infer<typeof tracedSchema>;
 
 export const scoreEntrySchema = z.object({
   ...inEncounter,
@@ -8,10 +13,16 @@ export const scoreEntrySchema = z.object({
   instrument_version: z.string(),
   /** Answered items only. */
   inputs: z.record(z.string(), z.number()),
-  /** Null while an item is blank, and for an instrument with no total. */
+  /** Who gave each answer and, for one taken from a patient's check-in, that check-in's date. */
+  answered_by: z.record(z.string(), z.object({ name: z.string(), reported_on: date.nullable() })),
+  /** False while it holds answers from staff that no clinician has saved. It then counts as no score. */
+  rated: z.boolean(),
+  /** Null until it is rated, while an item is blank, and for an instrument with no total. */
   result: z.number().nullable(),
   evidence_ids: z.array(id),
   evidence_by_item: z.record(z.string(), z.array(id)),
+  /** By photo id, so that a tracing follows its photo and a retake inherits none. */
+  tracings: z.record(z.string(), tracedSchema),
   entered_by: id,
   entered_by_name: z.string(),
   entered_at: instant,
@@ -25,6 +36,7 @@ export const sharedScoreSchema = scoreEntrySchema.pick({
   instrument_code: true,
   instrument_version: true,
   inputs: true,
+  answered_by: true,
   result: true,
   entered_by_name: true,
 });

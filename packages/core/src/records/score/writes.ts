@@ -1,147 +1,156 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import { can } from '../../accounts/permissions';
+import type { Instrument } from '../../instruments/definitions/schema';
 import { idSchema } from '../../values/fields';
 import { hashOf } from '../../values/hash';
-import { currentVersion, findVersion, isUsable, type Instrument } from '../../instruments/definitions/schema';
-import { readInputs, resultOf } from '../../instruments/engine';
-import type { ScoreEntry } from './schema';
-import { invalid, Refusal } from '../../values/refusal';
-import { draft, newInEncounter, noBody, routesOf, rule, type Step, type WriteContext } from '../ledger/rule';
+import { invalid } from '../../values/refusal';
+import type { Ledger } from '../ledger/ledger';
 import { removeFromDraft } from '../ledger/refile';
-import { insertCurrent } from '../ledger/rivals';
+import { insertCurrent, latest } from '../ledger/rivals';
+import { draft, newInEncounter, noBody, routesOf, rule, type Step } from '../ledger/rule';
+import { answersInput, inputsInput, mergedAnswers, rating, refuseBeyondRole } from './answers';
+import { citedAfter, citesPhotos, evidenceInput, NOTHING_CITED } from './evidence';
+import { instrumentInput, usableInstrument } from './instrument';
+import type { ScoreEntry } from './schema';
 
 const routes = routesOf('score_entries');
-const name = z.string().max(60);
-const photoIds = z.array(idSchema).max(250);
+const contentInput = evidenceInput.extend(answersInput.partial().shape);
 
-/** Values are checked against the definition, so that each refusal carries the item's name. */
-export const inputsInput = z.record(name, z.unknown(), 'Inputs must be an object of item ids and values.');
-export const instrumentInput = z.object({ instrument_code: name, instrument_version: name.optional() });
+type Content = Pick<ScoreEntry, 'inputs' | 'answered_by' | 'evidence_ids' | 'evidence_by_item' | 'tracings'>;
 
-const evidenceInput = z
-  .object({ evidence_ids: photoIds, evidence_by_item: z.record(name, photoIds) })
-  .partial();
-type Evidence = Pick<ScoreEntry, 'evidence_ids' | 'evidence_by_item'>;
-
-export function usableInstrument(
-  { instruments }: WriteContext,
-  named: z.infer<typeof instrumentInput>,
-): Instrument {
-  const { instrument_code: code, instrument_version: version } = named;
-  const instrument = version ? findVersion(instruments, code, version) : currentVersion(instruments, code);
-  if (!instrument) {
-    const wanted = version ? `${code} version ${version}` : code;
-    throw invalid({ field: 'instrument_code', message: `This practice has no instrument ${wanted}.` });
-  }
-  if (!isUsable(instrument)) {
-    throw new Refusal(
-      'instrument_not_approved',
-      `${instrument.name} needs the clinical lead's approval first.`,
-    );
-  }
-  return instrument;
+function currentEntry(ledger: Ledger, encounterId: string, code: string): ScoreEntry | undefined {
+  return ledger.where(
+    'score_entries',
+    (row) => row.encounter_id === encounterId && row.instrument_code === code && !row.superseded,
+  )[0];
 }
 
-type Rating = Pick<ScoreEntry, 'inputs' | 'result' | 'entered_by' | 'entered_by_name' | 'entered_at'>;
-
-/** The inputs, the result worked out from them, and who answers for it. */
-export function rating(
-  { actor, now }: WriteContext,
-  instrument: Instrument,
-  typed: Record<string, unknown>,
-): Rating {
-  const inputs = readInputs(instrument, typed);
-  const result = resultOf(instrument, inputs);
-  return { inputs, result, entered_by: actor.user_id, entered_by_name: actor.name, entered_at: now };
-}
-
-function checkedEvidence(
-  { ledger }: Step<unknown>,
+function contentAfter(
+  step: Step<unknown>,
   instrument: Instrument,
   encounterId: string,
-  sent: Partial<Evidence>,
-): Evidence {
-  const byItem = Object.entries(sent.evidence_by_item ?? {}).filter(([, ids]) => ids.length > 0);
-  for (const [itemId] of byItem) {
-    if (!instrument.items.some((item) => item.id === itemId)) {
-      throw invalid({
-        field: `evidence_by_item.${itemId}`,
-        message: `${instrument.name} has no item "${itemId}".`,
-      });
-    }
-  }
-  const evidence_ids = [...new Set([...(sent.evidence_ids ?? []), ...byItem.flatMap(([, ids]) => ids)])];
-  for (const id of evidence_ids) {
-    const photo = ledger.find('global_photos', id) ?? ledger.find('close_ups', id);
-    if (photo?.encounter_id !== encounterId) {
-      throw invalid({ field: 'evidence_ids', message: 'A supporting photo is not in this encounter.' });
-    }
-    if (photo.upload_state === 'failed') {
-      throw invalid({
-        field: 'evidence_ids',
-        message: 'A photo whose file was refused cannot support a score.',
-      });
-    }
-  }
-  return { evidence_ids, evidence_by_item: Object.fromEntries(byItem) };
+  earlier: Content | undefined,
+  sent: z.output<typeof contentInput>,
+): Content {
+  refuseBeyondRole(step, instrument, sent, citesPhotos(sent));
+  return {
+    ...mergedAnswers(step, instrument, earlier, sent),
+    ...citedAfter(step.ledger, instrument, encounterId, earlier ?? NOTHING_CITED, sent),
+  };
 }
 
-/** Sending only `evidence_ids` keeps each remaining photo's items. */
-function evidenceAfterEdit(entry: ScoreEntry, sent: Partial<Evidence>): Evidence {
-  const evidence_ids = sent.evidence_ids ?? entry.evidence_ids;
-  const kept = Object.entries(entry.evidence_by_item).map(([item, ids]) => [
-    item,
-    ids.filter((id) => evidence_ids.includes(id)),
-  ]);
-  return { evidence_ids, evidence_by_item: sent.evidence_by_item ?? Object.fromEntries(kept) };
+function sameContent(a: Content, b: Content): boolean {
+  const gist = ({ inputs, evidence_ids, evidence_by_item, tracings }: Content): string =>
+    hashOf([
+      inputs,
+      [...evidence_ids].sort(),
+      Object.entries(evidence_by_item)
+        .flatMap(([item, ids]) => ids.map((id) => item + id))
+        .sort(),
+      tracings,
+    ]);
+  return gist(a) === gist(b);
+}
+
+/** Staff who change an answer hand the score back to a clinician. Staff who change nothing leave it alone. */
+function ratingAfter(
+  step: Step<unknown>,
+  instrument: Instrument,
+  earlier: ScoreEntry | undefined,
+  content: Content,
+): ReturnType<typeof rating> {
+  const stands =
+    earlier?.instrument_version === instrument.version &&
+    !can(step.actor, 'assess') &&
+    sameContent(earlier, content);
+  if (!stands) return rating(step, instrument, content);
+  const { rated, result, entered_by, entered_by_name, entered_at } = earlier;
+  return { rated, result, entered_by, entered_by_name, entered_at };
+}
+
+/** A score that replaces a signed one, under the same definition. Its photos stay unless others are sent. */
+export const correctionInput = evidenceInput.extend({
+  id: idSchema,
+  /** All its answers: an item left out is blank. */
+  inputs: inputsInput,
+});
+
+export function correctScore(
+  step: Step<unknown>,
+  original: ScoreEntry,
+  correction: z.output<typeof correctionInput>,
+  addendumId: string,
+): void {
+  const instrument = usableInstrument(step, original);
+  const blanks = Object.fromEntries(Object.keys(original.inputs).map((id) => [id, null]));
+  const sent = { ...correction, inputs: { ...blanks, ...correction.inputs } };
+  const content = contentAfter(step, instrument, original.encounter_id, original, sent);
+  if (original.rated && sameContent(original, content))
+    throw invalid({
+      field: 'correction',
+      message: 'A correction must change an answer, a tracing or a photo.',
+    });
+  // The original is signed, so it is not marked superseded: the addendum alone takes it out of use.
+  step.ledger.insert('score_entries', {
+    ...original,
+    ...content,
+    ...rating(step, instrument, content),
+    ...latest(step.ledger, 'score_entries', original.encounter_id),
+    id: correction.id,
+    created_at: step.now,
+    addendum_id: addendumId,
+  });
 }
 
 export const scoreWrites = {
+  /** Where another device began the instrument first, this entry takes over its answers, and that one is kept. */
   'score.create': rule({
     ...routes.create,
-    permission: 'assess',
-    body: instrumentInput.extend({ encounter_id: idSchema, inputs: inputsInput, ...evidenceInput.shape }),
+    permission: 'document',
+    body: contentInput.extend({ ...instrumentInput.shape, encounter_id: idSchema, inputs: inputsInput }),
     refs: (body) => [{ table: 'encounters', id: body.encounter_id }],
     repeats(step) {
       const { ledger, id, body } = step;
       const entry = ledger.get('score_entries', id);
       if (entry.encounter_id !== body.encounter_id || entry.instrument_code !== body.instrument_code)
         return false;
-      const instrument = usableInstrument(step, entry);
-      const evidence = checkedEvidence(step, instrument, entry.encounter_id, body);
-      return hashOf({ ...entry, ...evidence, inputs: readInputs(instrument, body.inputs) }) === hashOf(entry);
+      return sameContent(
+        entry,
+        contentAfter(step, usableInstrument(step, entry), entry.encounter_id, entry, body),
+      );
     },
     apply(step) {
-      const { ledger, body, now } = step;
+      const { ledger, body } = step;
       const encounter = draft(ledger, body.encounter_id);
       const instrument = usableInstrument(step, body);
+      const earlier = currentEntry(ledger, encounter.id, instrument.code);
+      const content = contentAfter(step, instrument, encounter.id, earlier, body);
       insertCurrent(ledger, 'score_entries', {
         ...newInEncounter(step, encounter),
-        ...rating(step, instrument, body.inputs),
-        ...checkedEvidence(step, instrument, encounter.id, body),
+        ...content,
+        ...ratingAfter(step, instrument, earlier, content),
         instrument_code: instrument.code,
         instrument_version: instrument.version,
         addendum_id: null,
       });
-      if (encounter.source === 'patient') {
-        ledger.update('encounters', encounter, { reviewed_at: encounter.reviewed_at ?? now });
-      }
     },
   }),
 
-  /** `inputs` replaces all the entry's inputs. The entry keeps its definition's version. */
+  /** The entry keeps its definition's version. A change to one that has been replaced goes to the current one. */
   'score.update': rule({
     ...routes.update,
-    permission: 'assess',
-    body: evidenceInput.extend({ inputs: inputsInput.optional() }),
+    permission: 'document',
+    body: contentInput,
     apply(step) {
       const { ledger, id, body } = step;
-      const entry = ledger.get('score_entries', id);
-      draft(ledger, entry.encounter_id);
+      const named = ledger.get('score_entries', id);
+      const encounter = draft(ledger, named.encounter_id);
+      const entry = currentEntry(ledger, encounter.id, named.instrument_code) ?? named;
       const instrument = usableInstrument(step, entry);
+      const content = contentAfter(step, instrument, encounter.id, entry, body);
       ledger.update('score_entries', entry, {
-        ...(body.inputs && rating(step, instrument, body.inputs)),
-        ...((body.evidence_ids ?? body.evidence_by_item) &&
-          checkedEvidence(step, instrument, entry.encounter_id, evidenceAfterEdit(entry, body))),
+        ...content,
+        ...(body.inputs && ratingAfter(step, instrument, entry, content)),
       });
     },
   }),

@@ -1,3 +1,2 @@
 export * from './kind';
 export * from './schema';
-export { trendLabelInput } from './writes';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { calendarDate, idSchema, line } from '../../values/fields';
+import { refuseImpossibleDate } from '../ledger/dates';
 import { newInChart, removal, routesOf, rule } from '../ledger/rule';
 
-export const trendLabelInput = z.object({ date: calendarDate('Date'), text: line('Label', 60) });
+const trendLabelInput = z.object({ date: calendarDate('Date'), text: line('Label', 60) });
 
 export const trendLabelWrites = {
   'trend_label.create': rule({
@@ -10,8 +11,11 @@ export const trendLabelWrites = {
     permission: 'assess',
     body: trendLabelInput.extend({ patient_id: idSchema }),
     refs: (body) => [{ table: 'patients', id: body.patient_id }],
-    apply: (step) =>
-      step.ledger.insert('trend_labels', { ...step.body, ...newInChart(step, step.body.patient_id) }),
+    apply: (step) => {
+      const { ledger, body } = step;
+      refuseImpossibleDate(step, body.patient_id, 'date', 'Date', body.date);
+      ledger.insert('trend_labels', { ...body, ...newInChart(step, body.patient_id) });
+    },
   }),
 
   'trend_label.delete': removal('trend_labels', 'assess'),

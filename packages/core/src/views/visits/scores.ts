@@ -1,8 +1,11 @@
 import { z } from 'zod';
+import { INSTRUMENT_CODES } from '../../instruments/definitions';
 import { sharedPart } from '../../records/ledger/kind';
 import { photoSchema } from '../../records/photo/schema';
-import { sharedScoreSchema, type ScoreEntry } from '../../records/score/schema';
+import { itemsSupportedBy } from '../../records/score/evidence';
+import { sharedScoreSchema, tracedSchema, type ScoreEntry } from '../../records/score/schema';
 import { angleCodeSchema } from '../../values/angles';
+import { sortedBy } from '../../values/lists';
 
 /** A sound image of an encounter that a score can rest on. */
 const imageSchema = photoSchema.extend({
@@ -18,31 +21,34 @@ const imageSchema = photoSchema.extend({
 export type ScoredImage = z.infer<typeof imageSchema>;
 
 export const visitScoreSchema = sharedScoreSchema.extend({
+  /** Its visit's. */
+  date: z.string(),
   /** No `item_ids` means that it supports the whole score. */
-  evidence: z.array(imageSchema.extend({ item_ids: z.array(z.string()) })),
+  evidence: z.array(imageSchema.extend({ item_ids: z.array(z.string()), traced: tracedSchema.nullable() })),
   /** A photo that it rested on was entered in error, or its file was refused. */
   evidence_in_error: z.boolean(),
   corrected: z.boolean(),
 });
 export type VisitScore = z.infer<typeof visitScoreSchema>;
 
-/** An encounter's scores as they count, from its current entries and the images that any of them cites. */
+/** An encounter's scores as they count, in the instruments' order, from its current entries and the images that any of them cites. */
 export function visitScoresOf(
-  _encounter: { date: string },
+  { date }: { date: string },
   entries: readonly ScoreEntry[],
   images: readonly ScoredImage[],
 ): VisitScore[] {
-  return entries.map((entry) => {
+  const rated = entries.filter((entry) => entry.rated);
+  return sortedBy(rated, (entry) => INSTRUMENT_CODES.indexOf(entry.instrument_code)).map((entry) => {
     const evidence = images
       .filter(({ id }) => entry.evidence_ids.includes(id))
       .map((image) => ({
         ...image,
-        item_ids: Object.keys(entry.evidence_by_item).filter((item) =>
-          entry.evidence_by_item[item]?.includes(image.id),
-        ),
+        item_ids: itemsSupportedBy(entry.evidence_by_item, image.id),
+        traced: entry.tracings[image.id] ?? null,
       }));
     return {
       ...sharedPart(sharedScoreSchema, entry),
+      date,
       evidence,
       evidence_in_error: evidence.length < entry.evidence_ids.length,
       corrected: entry.addendum_id !== null,

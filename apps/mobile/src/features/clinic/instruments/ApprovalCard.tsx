@@ -14,7 +14,7 @@ interface ApprovalCardProps {
 
 /** Who approved a version and when, or the clinical lead's way to do so. */
 export function ApprovalCard({ instrument, newest, onRevise }: ApprovalCardProps): ReactElement {
-  const { name, version, verification, approved_at, approved_by_name } = instrument;
+  const { name, version, has_total, citation, verification, approved_at, approved_by_name } = instrument;
   const mayApprove = useCan('approve_instruments');
   const who = useWhoApproves([instrument]);
   const { act, busy } = useInstrumentAction(instrument);
@@ -24,7 +24,7 @@ export function ApprovalCard({ instrument, newest, onRevise }: ApprovalCardProps
   async function approve(): Promise<void> {
     const caveat =
       verification === 'unverified'
-        ? 'Its points are unverified, so approve only after checking them against the paper. '
+        ? 'It is unverified, and stays marked so until you record that you checked every item against the paper. '
         : '';
     const message = `${caveat}Your name and the time are recorded, and the practice's new ${name} scores will use this version.`;
     if (!(await confirm({ title: `Approve ${name} version ${version}?`, message, confirmLabel: 'Approve' })))
@@ -48,13 +48,15 @@ export function ApprovalCard({ instrument, newest, onRevise }: ApprovalCardProps
           {!isUsable(instrument) && (
             <Button compact label={`Approve version ${version}`} busy={busy} onPress={() => void approve()} />
           )}
-          <Button
-            compact
-            variant="secondary"
-            icon="create-outline"
-            label="Correct points"
-            onPress={onRevise}
-          />
+          {(has_total || (citation !== '' && verification !== 'checked')) && (
+            <Button
+              compact
+              variant="secondary"
+              icon="create-outline"
+              label={has_total ? 'Check or correct points' : 'Check against the paper'}
+              onPress={onRevise}
+            />
+          )}
         </Inline>
       )}
     </Card>

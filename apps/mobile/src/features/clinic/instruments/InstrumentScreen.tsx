@@ -1,6 +1,6 @@
-import { versionsOf, type Instrument } from '@dermomap/core';
+import { versionsOf, type Instrument, type Typed } from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Button,
   Card,
@@ -24,7 +24,7 @@ import { ReviseScreen } from './ReviseScreen';
 import { StatusBadges } from './StatusBadges';
 
 const TABS = [
-  { value: false, label: 'Items and points' },
+  { value: false, label: 'Items' },
   { value: true, label: 'Try it' },
 ];
 
@@ -32,10 +32,9 @@ function Versions({ versions, newest }: { versions: Instrument[]; newest: Instru
   const [chosen, setChosen] = useState<string>();
   const [trying, setTrying] = useState(false);
   const [revising, setRevising] = useState(false);
-  const [typed, setTyped] = useState({});
+  const [typed, setTyped] = useState<Typed>({});
   const instrument = versions.find(({ version }) => version === chosen) ?? newest;
-  const answer = useCallback((id: string, text: string) => setTyped((old) => ({ ...old, [id]: text })), []);
-  const answers = useAnswers(instrument, typed, answer);
+  const answers = useAnswers(instrument, typed, setTyped);
   const {
     name,
     full_name,

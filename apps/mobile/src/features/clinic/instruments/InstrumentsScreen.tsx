@@ -10,6 +10,7 @@ import { StatusBadges } from './StatusBadges';
 
 function InstrumentList({ instruments }: { instruments: Instrument[] }): ReactElement {
   const mayExport = useCan('export');
+  const unused: string[] = [];
   return (
     <Screen title="Instruments" subtitle="What each score is made of" back={routes.settings()}>
       <RowGroup>
@@ -24,6 +25,9 @@ function InstrumentList({ instruments }: { instruments: Instrument[] }): ReactEl
               onPress={() => router.push(routes.instrument(code))}
             >
               <StatusBadges instrument={instrument} />
+              {unused.includes(code) && (
+                <Text variant="caption">Not in use here. An admin chooses the practice's instruments.</Text>
+              )}
               {newest !== instrument && (
                 <Text variant="caption" color="waiting">
                   Version {newest?.version} is waiting for approval.

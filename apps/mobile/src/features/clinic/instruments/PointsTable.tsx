@@ -10,8 +10,12 @@ function spanOf({ bands, unit }: MeasurementItem, index: number): string {
   return withUnit(next ? `${start} to ${next.exclusive ? '' : 'under '}${next.from}` : start, unit);
 }
 
-function rulesOf(item: Item): [answer: string, points: string][] {
-  if (item.kind === 'choice') return item.options.map(({ label, points }) => [label, points]);
+function rulesOf(item: Item, { has_total }: Definition): [answer: string, points: string][] {
+  if (item.kind === 'choice')
+    return item.options.map(({ label, detail, points }) => [
+      detail ? `${label}: ${detail}` : label,
+      has_total ? points : '',
+    ]);
   const range = `${item.min} to ${withUnit(item.max, item.unit)}`;
   if (item.kind === 'number') return [[range, `× ${item.weight}`]];
   if (item.bands.length === 0) return [[range, '']];
@@ -27,7 +31,7 @@ export function PointsTable({ definition }: { definition: Definition }): ReactEl
           {index > 0 && <Divider />}
           <Stack gap={2}>
             <Text variant="strong">{item.label}</Text>
-            {rulesOf(item).map(([answer, points]) => (
+            {rulesOf(item, definition).map(([answer, points]) => (
               <Inline key={answer}>
                 <Text color="secondary" style={{ flex: 1 }}>
                   {answer}

@@ -1,4 +1,11 @@
-import { parseOrRefuse, Refusal, reviseDefinition, revisionInput, type Instrument } from '@dermomap/core';
+import {
+  nextRevisionOf,
+  parseOrRefuse,
+  Refusal,
+  reviseDefinition,
+  revisionInput,
+  type Instrument,
+} from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { useCloseGuard } from '@/components/forms/useCloseGuard';
 import {
@@ -8,14 +15,16 @@ import {
   Notice,
   Screen,
   Text,
+  Toggle,
   useConfirm,
   useLeaveGuard,
   useToast,
 } from '@/components/ui';
+import { PointsTable } from './PointsTable';
 import { RevisionFields, type TypedRevision } from './RevisionFields';
 import { useInstrumentAction } from './useInstrumentAction';
 
-const UNCHANGED: TypedRevision = { reason: '', points: {}, bands: {} };
+const UNCHANGED: TypedRevision = { reason: '', checked_against_paper: false, points: {}, bands: {} };
 
 /** The clinical lead's correction of points or bands, which becomes the next version. */
 export function ReviseScreen({
@@ -35,7 +44,7 @@ export function ReviseScreen({
   const close = useCloseGuard(dirty, onClose);
   const faults = failure instanceof Refusal ? failure.errors : [];
   const errors = Object.fromEntries(faults.map(({ field, message }) => [field, message]));
-  const nextVersion = Number(instrument.version) + 1;
+  const nextVersion = nextRevisionOf(instrument.version);
 
   async function save(): Promise<void> {
     try {
@@ -45,7 +54,8 @@ export function ReviseScreen({
         '',
       );
       setFailure(undefined);
-      const message = `Its totals will run from ${range_min} to ${range_max}. A version cannot be removed, and is used only once it is approved.`;
+      const range = instrument.has_total ? `Its totals will run from ${range_min} to ${range_max}. ` : '';
+      const message = `${range}A version cannot be removed, and is used only once it is approved.`;
       if (
         !(await confirm({ title: `Save as version ${nextVersion}?`, message, confirmLabel: 'Save version' }))
       )
@@ -60,7 +70,7 @@ export function ReviseScreen({
 
   return (
     <Screen
-      title={`Correct ${instrument.name}`}
+      title={`${instrument.has_total ? 'Correct' : 'Check'} ${instrument.name}`}
       subtitle={`From version ${instrument.version}`}
       back={close}
       footer={
@@ -72,10 +82,12 @@ export function ReviseScreen({
         </>
       }
     >
-      <Text color="secondary">
-        Points can be decimals or fractions, such as 0.5 or 1/3. Earlier scores keep their version, and are
-        not compared with scores of the new one.
-      </Text>
+      {instrument.has_total && (
+        <Text color="secondary">
+          Points can be decimals or fractions, such as 0.5 or 1/3. Earlier scores keep their version and their
+          totals. To measure a later score's change, its baseline is worked out again under the new one.
+        </Text>
+      )}
       <Field
         label="Reason"
         hint="Shown with the definition, and in reports"
@@ -83,7 +95,18 @@ export function ReviseScreen({
         error={errors.reason}
         onChangeText={(reason) => setRevision({ ...revision, reason })}
       />
-      <RevisionFields definition={instrument} revision={revision} errors={errors} onChange={setRevision} />
+      <Toggle
+        flush
+        label="I checked every item against the paper"
+        description="Without this, the new version is marked Unverified."
+        value={revision.checked_against_paper}
+        onChange={(checked_against_paper) => setRevision({ ...revision, checked_against_paper })}
+      />
+      {instrument.has_total ? (
+        <RevisionFields definition={instrument} revision={revision} errors={errors} onChange={setRevision} />
+      ) : (
+        <PointsTable definition={instrument} />
+      )}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ type TypedBand = { grade: number; from: string; exclusive?: boolean; points: str
 /** A correction as typed. It has the shape that the server takes. */
 export interface TypedRevision {
   reason: string;
+  checked_against_paper: boolean;
   points: Record<string, string[]>;
   bands: Record<string, TypedBand[]>;
 }

@@ -1,4 +1,4 @@
-import { VERIFICATION_NAMES, type Instrument } from '@dermomap/core';
+import { verificationLine, type Instrument } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Badge, Inline } from '@/components/ui';
 
@@ -16,7 +16,7 @@ export function StatusBadges({ instrument }: { instrument: Instrument }): ReactE
       )}
       <Badge
         tone={verification === 'unverified' ? 'waiting' : 'secondary'}
-        label={VERIFICATION_NAMES[verification]}
+        label={verificationLine(instrument)}
       />
     </Inline>
   );

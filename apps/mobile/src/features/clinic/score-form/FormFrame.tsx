@@ -18,9 +18,11 @@ interface FormFrameProps extends Pick<
 > {
   /** Stays in view while the form scrolls: above it on a phone, and beside it in a wide window. */
   photo: ReactNode;
+  /** Told the height in which the form shows without scrolling. */
+  onRoom: (height: number) => void;
 }
 
-export function FormFrame({ photo, footer, children, ...screen }: FormFrameProps): ReactElement {
+export function FormFrame({ photo, onRoom, footer, children, ...screen }: FormFrameProps): ReactElement {
   const beside = useWide() && !!photo;
   // In large text the note would leave the form little room, so it scrolls with it.
   const cramped = useCramped();
@@ -31,7 +33,12 @@ export function FormFrame({ photo, footer, children, ...screen }: FormFrameProps
     </>
   );
   const form = (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.form}
+      // A browser measures a screen beneath the top one as empty.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onRoom(layout.height)}
+    >
       {children}
       {cramped && <DocumentationNote />}
     </ScrollView>

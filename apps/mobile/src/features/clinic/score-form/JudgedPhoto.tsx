@@ -1,42 +1,57 @@
-import { ANGLES, type AngleCode, type TrendPoint } from '@dermomap/core';
+import {
+  counterpartPhoto,
+  placeOf,
+  slotName,
+  type Chart,
+  type Counterpart,
+  type ScoredImage,
+  type Slot,
+  type Tracing,
+} from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Button, Text } from '@/components/ui';
-import { baselinePhotoFor, candidateName } from './candidates';
-import type { Candidate } from './entry';
 import { PhotoStage } from './PhotoStage';
-import { toggled, type SupportProps } from './PhotoStrip';
+import { shotName, toggled, type SupportProps } from './PhotoStrip';
 
 interface JudgedPhotoProps extends SupportProps {
-  photo: Candidate | undefined;
+  chart: Chart;
+  photo: ScoredImage | undefined;
+  tracing: Tracing | undefined;
   /** The view to offer for capture while there is no photo. */
-  angle: AngleCode;
-  baselinePoint: TrendPoint | undefined;
+  slot: Slot;
+  counterpart: Counterpart | undefined;
   height: number | undefined;
-  onCapture: ((angle: AngleCode) => void) | undefined;
+  onCapture: ((slot: Slot) => void) | undefined;
 }
 
 /** The stage for one of the encounter's photos, or for a view that it lacks. */
 export function JudgedPhoto({
+  chart,
   photo,
-  angle,
-  baselinePoint,
+  tracing,
+  slot,
+  counterpart,
   height,
   onCapture,
   ...props
 }: JudgedPhotoProps): ReactElement {
   const { support, setSupport } = props;
-  const name = photo ? candidateName(photo) : ANGLES[angle].label;
-  const earlier = baselinePhotoFor(
-    photo ?? { angle_code: angle, site_id: null, site_label: null },
-    baselinePoint,
-  );
+  const name = photo ? shotName(photo) : slotName(slot);
+  const earlier = counterpart && counterpartPhoto(photo ?? placeOf(slot), counterpart);
   return (
     <PhotoStage
-      key={photo?.id ?? angle}
-      {...{ name, photo, height }}
-      baseline={earlier && baselinePoint && { photo: earlier, date: baselinePoint.visit.date }}
+      key={photo?.id ?? name}
+      {...{ chart, name, photo, tracing, height }}
+      earlier={
+        earlier &&
+        counterpart && {
+          photo: earlier,
+          name: counterpart.name === 'Baseline' ? 'Baseline' : 'Earliest',
+          date: counterpart.visit.date,
+        }
+      }
       supports={!!photo && !!support[photo.id]}
-      onSupport={photo && setSupport && (() => setSupport(photo.id, toggled(props, photo)))}
+      onSupport={photo && !tracing ? () => setSupport(photo.id, toggled(props, photo)) : undefined}
       missing={
         <>
           <Text color="secondary" align="center">
@@ -47,7 +62,7 @@ export function JudgedPhoto({
               compact
               variant="secondary"
               label={`Capture ${name.toLowerCase()}`}
-              onPress={() => onCapture(angle)}
+              onPress={() => onCapture(slot)}
             />
           )}
         </>

@@ -10,6 +10,8 @@ interface NumberInputProps {
   answers: Answers;
   /** In place of the item's label. */
   title?: string;
+  /** Who gave the answer. */
+  credit?: string;
   onSubmit: () => void;
 }
 
@@ -23,7 +25,13 @@ function captionOf(item: NumberItem | MeasurementItem, { definition, inputs }: A
 }
 
 /** A typed percentage or measurement, with the grade that it gives and the points that it adds. */
-export function NumberInput({ item, answers, title = item.label, onSubmit }: NumberInputProps): ReactElement {
+export function NumberInput({
+  item,
+  answers,
+  title = item.label,
+  credit,
+  onSubmit,
+}: NumberInputProps): ReactElement {
   const fontScale = useFontScale();
   const caption = captionOf(item, answers);
   const problem = answers.problems[item.id];
@@ -37,6 +45,7 @@ export function NumberInput({ item, answers, title = item.label, onSubmit }: Num
               {caption}
             </Text>
           ) : null}
+          {credit && <Text variant="caption">{credit}</Text>}
         </Stack>
         <View style={{ width: 108 * Math.min(fontScale, 1.5) }}>
           <Field

@@ -1,28 +1,40 @@
-import { formatDate, type Photo as PhotoRecord } from '@dermomap/core';
+import {
+  formatDate,
+  tracingsOn,
+  type Chart,
+  type Evidence,
+  type ScoredImage,
+  type Tracing,
+} from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Icon, Text, themedStyles, Touchable } from '@/components/ui';
+import { Badge, Icon, IconButton, Text, themedStyles, Touchable } from '@/components/ui';
 import { overPhoto, radius, size, space } from '@/constants';
-import { Photo, useZoom, ZoomablePhoto } from '@/components/photo';
+import { Photo, useLinedUp, useZoom, ZoomablePhoto } from '@/components/photo';
 
 interface PhotoStageProps {
+  chart: Chart;
   name: string;
-  photo: PhotoRecord | undefined;
-  baseline: { photo: PhotoRecord; date: string } | undefined;
+  photo: ScoredImage | undefined;
+  tracing: Tracing | undefined;
+  /** The baseline's photo of the same place. */
+  earlier: { photo: ScoredImage & Partial<Evidence>; name: string; date: string } | undefined;
   /** Without one, it takes the room that is left. */
   height?: number;
   supports: boolean;
-  /** Left out when the photos cannot be changed. */
+  /** Left out while a tracing holds the photo to the score. */
   onSupport?: () => void;
   /** Shown in place of a missing photo. */
   missing?: ReactNode;
 }
 
-/** The photo being judged, with the baseline's a tap away at the same zoom. */
+/** The photo being judged, with the baseline's a tap away: lined up with it, at the same zoom. */
 export function PhotoStage({
+  chart,
   name,
   photo,
-  baseline,
+  tracing,
+  earlier: baseline,
   height,
   supports,
   onSupport,
@@ -31,16 +43,32 @@ export function PhotoStage({
   const styles = useStyles();
   const zoom = useZoom();
   const [swapped, setSwapped] = useState(false);
+  const [traced, setTraced] = useState(true);
+  const [room, setRoom] = useState(0);
+  // Today's photo comes first, so that it is the baseline's that moves.
+  const linedUp = useLinedUp(chart.alignments, [photo, baseline?.photo]);
   const earlier = swapped ? baseline : undefined;
   const [shown, other] = earlier ? [earlier.photo, photo] : [photo, baseline?.photo];
-  const label = earlier ? `Baseline, ${formatDate(earlier.date)}` : name;
+  const tracings = earlier ? tracingsOn(earlier.photo) : tracing ? [tracing] : [];
+  const pose = earlier && linedUp.poseOf(earlier.photo);
+  const label = earlier ? `${earlier.name}, ${formatDate(earlier.date)}` : name;
   // On a short stage a larger inset would cover the scalp.
-  const inset = height !== undefined && height < 240 ? 48 : 64;
-  const otherName = earlier ? 'This visit' : 'Baseline';
+  const inset = room < 240 ? 48 : 64;
+  const otherName = earlier ? 'This visit' : (baseline?.name ?? '');
   return (
-    <View style={height === undefined ? styles.fill : { height }}>
+    <View
+      style={height === undefined ? styles.fill : { height }}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height || room)}
+    >
       {shown ? (
-        <ZoomablePhoto fill photo={shown} label={`${label} photo`} tag={label} zoom={zoom} />
+        <ZoomablePhoto
+          fill
+          photo={shown}
+          label={`${label} photo`}
+          tag={label}
+          tracings={traced ? tracings : []}
+          {...{ zoom, pose }}
+        />
       ) : (
         <View style={styles.missing}>
           <Icon name="camera-outline" size={28} color="accent" />
@@ -63,6 +91,24 @@ export function PhotoStage({
           />
         </Touchable>
       )}
+      <View style={styles.switches}>
+        {earlier && linedUp.found > 0 && (
+          <Touchable
+            aria-label={pose ? 'Lined up. Show as taken' : 'As taken. Show lined up'}
+            onPress={() => linedUp.setAsTaken(!!pose)}
+            style={styles.lined}
+          >
+            <Badge tone="photo" icon="scan-outline" label={pose ? 'Lined up' : 'As taken'} />
+          </Touchable>
+        )}
+        {tracings.length > 0 && (
+          <IconButton
+            icon={traced ? 'eye-outline' : 'eye-off-outline'}
+            label={traced ? 'Hide tracing' : 'Show tracing'}
+            onPress={() => setTraced(!traced)}
+          />
+        )}
+      </View>
       {baseline && (
         <Touchable
           aria-label={`Show ${otherName.toLowerCase()}`}
@@ -104,6 +150,14 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.target,
     padding: space.sm,
   },
+  switches: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    alignItems: 'flex-end',
+    gap: space.xs,
+  },
+  lined: { minHeight: size.target, justifyContent: 'center' },
   inset: {
     alignItems: 'center',
     position: 'absolute',

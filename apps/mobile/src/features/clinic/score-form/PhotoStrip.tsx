@@ -1,26 +1,27 @@
-import type { Definition } from '@dermomap/core';
-import { memo, type ReactElement } from 'react';
+import { evidenceName, matchingItems, type Definition, type ScoredImage, type Support } from '@dermomap/core';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip, Icon, Inline, Text, themedStyles, Touchable } from '@/components/ui';
 import { overPhoto, radius, size, space } from '@/constants';
 import { Photo } from '@/components/photo';
-import { candidateName } from './candidates';
-import { matchingItems, type Candidate, type Support } from './entry';
 
 export interface SupportProps {
   definition: Definition;
   support: Support;
-  /** Left out when the photos cannot be changed. */
-  setSupport?: (photoId: string, items: string[] | null) => void;
+  setSupport: (photoId: string, items: string[] | null) => void;
+}
+
+export function shotName(photo: ScoredImage): string {
+  return evidenceName(photo) + (photo.earlier_shot ? ' (earlier shot)' : '');
 }
 
 /** What a tap on a photo makes it support: nothing if it did, or else its own items or the whole score. */
-export function toggled({ definition, support }: SupportProps, photo: Candidate): string[] | null {
+export function toggled({ definition, support }: SupportProps, photo: ScoredImage): string[] | null {
   return support[photo.id] ? null : matchingItems(definition, photo);
 }
 
 interface PhotoStripProps extends SupportProps {
-  photos: readonly Candidate[];
+  photos: readonly ScoredImage[];
   viewedId: string | undefined;
   onView: (photoId: string) => void;
 }
@@ -28,12 +29,7 @@ interface PhotoStripProps extends SupportProps {
 const SIDE = 84;
 
 /** The encounter's photos. A tap on one attaches it; a tap on its name enlarges it. */
-export const PhotoStrip = memo(function PhotoStrip({
-  photos,
-  viewedId,
-  onView,
-  ...props
-}: PhotoStripProps): ReactElement {
+export function PhotoStrip({ photos, viewedId, onView, ...props }: PhotoStripProps): ReactElement {
   const styles = useStyles();
   const { support, setSupport } = props;
   return (
@@ -45,7 +41,7 @@ export const PhotoStrip = memo(function PhotoStrip({
     >
       {photos.map((photo) => {
         const chosen = !!support[photo.id];
-        const name = candidateName(photo);
+        const name = shotName(photo);
         const ink = photo.id === viewedId ? 'text' : 'secondary';
         return (
           <View key={photo.id} style={styles.tile}>
@@ -53,8 +49,7 @@ export const PhotoStrip = memo(function PhotoStrip({
               role="checkbox"
               aria-checked={chosen}
               aria-label={`Attach ${name}`}
-              disabled={!setSupport}
-              onPress={() => setSupport?.(photo.id, toggled(props, photo))}
+              onPress={() => setSupport(photo.id, toggled(props, photo))}
               style={[styles.frame, chosen && styles.chosen]}
             >
               <Photo photo={photo} side={SIDE} />
@@ -73,7 +68,7 @@ export const PhotoStrip = memo(function PhotoStrip({
       })}
     </ScrollView>
   );
-});
+}
 
 /** Which items the enlarged photo supports. */
 export function SupportedItems({
@@ -81,32 +76,25 @@ export function SupportedItems({
   definition,
   support,
   setSupport,
-}: SupportProps & { photo: Candidate }): ReactElement {
+}: SupportProps & { photo: ScoredImage }): ReactElement {
   const styles = useStyles();
   const items = support[photo.id];
-  const set = (next: string[] | null): void => setSupport?.(photo.id, next);
+  const set = (next: string[] | null): void => setSupport(photo.id, next);
   function toggle(id: string): void {
     const others = (items ?? []).filter((other) => other !== id);
     set(!items?.includes(id) ? [...others, id] : others.length > 0 ? others : null);
   }
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.strip}>
-      <Inline role="group" aria-label={`What ${candidateName(photo)} supports`} gap={6}>
+      <Inline role="group" aria-label={`What ${shotName(photo)} supports`} gap={6}>
         <Text variant="overline">Supports</Text>
         <Chip
           label="Whole score"
           selected={items?.length === 0}
-          disabled={!setSupport}
           onPress={() => set(items?.length === 0 ? null : [])}
         />
         {definition.items.map(({ id, label }) => (
-          <Chip
-            key={id}
-            label={label}
-            selected={!!items?.includes(id)}
-            disabled={!setSupport}
-            onPress={() => toggle(id)}
-          />
+          <Chip key={id} label={label} selected={!!items?.includes(id)} onPress={() => toggle(id)} />
         ))}
       </Inline>
     </ScrollView>

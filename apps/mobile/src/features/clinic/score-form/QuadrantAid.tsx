@@ -18,12 +18,13 @@ export function QuadrantAid({ item, onEstimate }: QuadrantAidProps): ReactElemen
   const quadrant = quadrants[selected];
   const estimate = estimateFromQuadrants(quadrants, percents);
 
-  function choose(percent: number): void {
+  function choose(percent: number): boolean {
     const next = percents.map((old, index) => (index === selected ? percent : old));
     const whole = estimateFromQuadrants(quadrants, next);
     setPercents(next);
     if (whole === null) setSelected(next.indexOf(undefined));
     else onEstimate(whole);
+    return whole === null;
   }
 
   return (

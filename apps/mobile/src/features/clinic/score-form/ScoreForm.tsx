@@ -1,7 +1,16 @@
-import { ANGLES, counterpartOf, LIMITS, type AngleCode, type Trend } from '@dermomap/core';
+import {
+  counterpartOf,
+  LIMITS,
+  slotKey,
+  slotOfItem,
+  type Encounter,
+  type Slot,
+  type Trend,
+} from '@dermomap/core';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { CopyButton } from '@/components/forms/CopyButton';
 import {
   Button,
   Field,
@@ -9,86 +18,82 @@ import {
   IconButton,
   Inline,
   Notice,
-  Stack,
   Text,
   useConfirm,
   useWide,
 } from '@/components/ui';
 import { routes } from '@/constants';
 import { useChart } from '@/state';
-import { CopyButton } from '@/components/forms/CopyButton';
 import { FormFrame } from './FormFrame';
 import { ItemList } from './ItemList';
 import { JudgedPhoto } from './JudgedPhoto';
 import { STARTS_FOCUSED } from './keys';
 import { LiveResult } from './LiveResult';
-import { PhotoStrip, SupportedItems } from './PhotoStrip';
+import { NewerPhotosOffer } from './Offers';
+import { SupportedItems } from './PhotoStrip';
+import { SupportingPhotos } from './SupportingPhotos';
 import { FINISH } from './useAnswers';
 import { useScoreEntry, type Scored } from './useScoreEntry';
 import { REASON, useScoreSave } from './useScoreSave';
 import { useSteps } from './useSteps';
-import { ViewInput, ViewTabs } from './ViewSteps';
+import { photoOfView, ViewPage } from './ViewPage';
 import { Working } from './Working';
 
-/** What a phone needs besides the photo to show a view's tabs, input and result without scrolling. */
-const AROUND_PHOTO = 550;
+interface ScoreFormProps extends Omit<Scored, 'encounterId'> {
+  encounter: Encounter;
+  trend: Trend | undefined;
+  subtitle: string;
+  /** The entries that the saved one replaced, beneath the form. */
+  earlier: ReactNode;
+}
 
-export function ScoreForm({
-  trend,
-  subtitle,
-  ...scored
-}: Scored & { trend: Trend | undefined; subtitle: string }): ReactElement {
-  const { chart, encounterId, saved, correcting } = scored;
-  const { answers, photos, support, setSupport, reason, setReason, unsaved, discard } = useScoreEntry(scored);
-  const { definition } = answers;
+export function ScoreForm({ encounter, trend, subtitle, earlier, ...scored }: ScoreFormProps): ReactElement {
+  const { chart, saved, role } = scored;
+  const entry = useScoreEntry({ ...scored, encounterId: encounter.id });
+  const { answers, scoring, support, setSupport, unsaved, discard } = entry;
+  const { definition, photos } = scoring;
   const { partial } = useChart(chart.patient.id);
   const wide = useWide();
   const { height } = useWindowDimensions();
   const confirm = useConfirm();
-  const steps = useSteps(answers);
-  const view = steps.item;
+  const [room, setRoom] = useState(0);
   const [enlargedId, setEnlargedId] = useState<string>();
-  const encounterRoute = routes.encounter(chart.patient.id, encounterId);
-
-  function go(id: string, focus = false): void {
-    setEnlargedId(undefined);
-    steps.go(id, { focus });
-  }
+  const steps = useSteps(answers, () => setEnlargedId(undefined));
+  const { item: view, nextBlank, go } = steps;
+  const back = routes.encounter(chart.patient.id, encounter.id);
   const { save, remove, busy, failure } = useScoreSave({
-    ...{ encounterId, answers, support, saved, reason },
+    ...{ scoring, answers },
+    replacesAnother: !!earlier,
     show: (id) => (id === REASON ? answers.focus(id) : go(id, true)),
     onDone() {
       discard();
-      goBack(encounterRoute);
+      goBack(back);
     },
   });
   async function startAgain(): Promise<void> {
-    const question = { title: 'Discard your changes?', confirmLabel: 'Discard changes', danger: true };
-    if (await confirm(question)) discard();
+    if (await confirm({ title: 'Discard your changes?', confirmLabel: 'Discard changes', danger: true }))
+      discard();
   }
 
   const savedPoint = trend?.points.find(({ score }) => score.id === saved?.id);
-  const baselinePoint = savedPoint && trend ? counterpartOf(savedPoint, trend) : trend?.baselinePoint;
-  const baseline = trend?.baseline?.encounter_id === encounterId ? undefined : trend?.baseline;
   const enlarged = photos.find(({ id }) => id === enlargedId);
-  const ofView = photos.find(
-    ({ angle_code, site_label }) => angle_code === view?.angle && site_label === null,
-  );
-  const shown = enlarged ?? (view ? ofView : wide ? photos[0] : undefined);
+  const first = photos.find(({ id }) => support[id]) ?? photos[0];
+  const shown = enlarged ?? (view ? photoOfView(entry, view.id) : wide ? first : undefined);
+  const slot = shown ?? (view && slotOfItem(view));
   const supporting = { definition, support, setSupport };
-  const capture = (angle: AngleCode): void =>
-    router.push(routes.capture(chart.patient.id, encounterId, angle));
-  const stageHeight = view ? Math.max(200, Math.min(460, height - AROUND_PHOTO)) : height * 0.32;
+  const onCapture =
+    role === 'rater'
+      ? (missing: Slot): void => router.push(routes.capture(chart.patient.id, encounter.id, slotKey(missing)))
+      : undefined;
 
-  const stage = (view || shown) && (
+  const stage = slot && role !== 'staff' && (
     <>
       <JudgedPhoto
-        {...supporting}
+        {...{ ...supporting, chart, slot, onCapture }}
         photo={shown}
-        angle={view?.angle ?? 'vertex'}
-        baselinePoint={baselinePoint}
-        height={wide ? undefined : stageHeight}
-        onCapture={correcting ? undefined : capture}
+        tracing={shown && entry.tracings[shown.id]?.tracing}
+        counterpart={trend && counterpartOf({ visit: encounter }, trend)}
+        height={enlarged && !wide ? height * 0.32 : undefined}
       />
       {shown && (wide || enlarged) && (
         <Inline gap="sm" justify="space-between">
@@ -105,50 +110,46 @@ export function ScoreForm({
       )}
     </>
   );
-  const uncaptured = definition.items.flatMap(({ angle }) =>
-    angle && !view && !correcting && !photos.some((photo) => photo.angle_code === angle && !photo.site_label)
-      ? angle
-      : [],
-  );
-  const strip = (
-    <Stack gap={6}>
-      <Inline justify="space-between" wrap>
-        <Text variant="overline">Supporting photos</Text>
-        <Text variant="caption">
-          {photos.length === 0
-            ? 'None in this encounter'
-            : `${Object.values(support).filter(Boolean).length} chosen`}
-        </Text>
-      </Inline>
-      {photos.length > 0 && (
-        <PhotoStrip {...supporting} photos={photos} viewedId={shown?.id} onView={setEnlargedId} />
-      )}
-      {uncaptured.length > 0 && (
-        <Inline wrap gap={6}>
-          {uncaptured.map((angle) => (
-            <Button
-              key={angle}
-              compact
-              variant="secondary"
-              icon="camera-outline"
-              label={ANGLES[angle].label}
-              aria-label={`Capture ${ANGLES[angle].label.toLowerCase()}`}
-              onPress={() => capture(angle)}
-            />
-          ))}
-        </Inline>
-      )}
-    </Stack>
+  const strip = role !== 'staff' && (
+    <SupportingPhotos
+      {...supporting}
+      photos={photos}
+      viewedId={shown?.id}
+      onView={setEnlargedId}
+      onCapture={view ? undefined : onCapture}
+    />
   );
   const beside = wide && !!stage;
-  const { nextBlank, next } = steps;
   const finished = answers.blank.length === 0 || !definition.has_total;
+  const preamble = (
+    <>
+      {role === 'corrector' && (
+        <Field
+          ref={answers.focusRef(REASON)}
+          label="Reason for the correction"
+          hint="The signed score stays, struck through. This one replaces it."
+          maxLength={LIMITS.message}
+          value={scoring.draft.reason ?? ''}
+          onChangeText={entry.setReason}
+        />
+      )}
+      {role === 'staff' && (
+        <Notice
+          message={
+            saved?.rated
+              ? `${saved.entered_by_name} has saved this score. If you change an answer, a clinician must save it again.`
+              : 'Enter what the patient reports and what you measure. It becomes a score when a clinician saves it.'
+          }
+        />
+      )}
+      <NewerPhotosOffer entry={entry} />
+    </>
+  );
 
   return (
     <FormFrame
-      title={correcting ? `Correct ${definition.name}` : definition.name}
-      subtitle={subtitle}
-      back={encounterRoute}
+      title={role === 'corrector' ? `Correct ${definition.name}` : definition.name}
+      {...{ subtitle, back }}
       action={
         <IconButton
           icon="information-circle-outline"
@@ -166,14 +167,21 @@ export function ScoreForm({
           enlarged && stage
         )
       }
+      onRoom={setRoom}
       footer={
         <>
           {failure && <Notice tone="error" message={failure} />}
           <Inline wrap justify="flex-end">
             <LiveResult
               answers={answers}
-              baseline={baseline}
-              alone={partial ? 'Earlier visits are not on this device.' : undefined}
+              against={{ baseline: trend?.baseline, encounter }}
+              alone={
+                role === 'staff'
+                  ? 'A clinician completes and saves it.'
+                  : partial
+                    ? 'Earlier visits are not on this device.'
+                    : undefined
+              }
             />
             {view && nextBlank ? (
               <Button label="Next" iconAfter="arrow-forward" onPress={() => go(nextBlank)} />
@@ -190,36 +198,27 @@ export function ScoreForm({
         </>
       }
     >
-      {reason !== undefined && (
-        <Field
-          ref={answers.focusRef(REASON)}
-          label="Reason for the correction"
-          hint="The signed score stays, struck through. This one replaces it, on the same photos."
-          maxLength={LIMITS.message}
-          value={reason}
-          onChangeText={setReason}
-        />
-      )}
       {view ? (
         <>
-          <ViewTabs answers={answers} item={view} onSelect={go} />
-          {!wide && !enlarged && stage}
-          <ViewInput
-            answers={answers}
+          <ViewPage
+            {...{ entry, steps, room, subtitle }}
             item={view}
-            onAnswered={() => next && go(nextBlank ?? next)}
-            onSubmit={() => (next && !answers.problems[view.id] ? go(next, true) : save())}
-          />
+            stage={!wide && !enlarged && stage}
+            onSave={save}
+          >
+            {preamble}
+          </ViewPage>
           <Working answers={answers} />
           {!beside && strip}
         </>
       ) : (
         <>
+          {preamble}
           {!beside && strip}
-          {STARTS_FOCUSED && wide && definition.items.some(({ kind }) => kind === 'choice') && (
+          {STARTS_FOCUSED && wide && definition.has_total && (
             <Text variant="caption">Keys: 0 picks an item's first answer, 1 its second, and so on.</Text>
           )}
-          <ItemList answers={answers} />
+          <ItemList answers={answers} credits={entry.credits} />
           <Working answers={answers} />
         </>
       )}
@@ -227,12 +226,17 @@ export function ScoreForm({
         {view && nextBlank && unsaved && (
           <Button compact variant="secondary" label="Save as incomplete" onPress={save} />
         )}
-        {savedPoint && trend && !unsaved && !correcting && <CopyButton point={savedPoint} trend={trend} />}
+        {savedPoint && trend && !unsaved && role === 'rater' && (
+          <CopyButton point={savedPoint} trend={trend} />
+        )}
         {unsaved && (
           <Button compact variant="quiet" label="Discard changes" onPress={() => void startAgain()} />
         )}
-        {saved && !correcting && <Button compact variant="danger" label="Delete entry" onPress={remove} />}
+        {saved && role === 'rater' && (
+          <Button compact variant="danger" label="Delete entry" onPress={remove} />
+        )}
       </Inline>
+      {role === 'rater' && earlier}
     </FormFrame>
   );
 }

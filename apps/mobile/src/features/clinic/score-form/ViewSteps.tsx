@@ -1,11 +1,11 @@
-import { formatAnswer, type NumberItem } from '@dermomap/core';
+import { formatAnswer, withUnit, type NumberItem } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Chip, Inline, Stack } from '@/components/ui';
+import { Slider } from '@/components/ui/Slider';
 import { NumberInput } from './NumberInput';
 import { Presets } from './Presets';
 import { QuadrantAid } from './QuadrantAid';
-import { Slider } from '@/components/ui/Slider';
 import type { Answers } from './useAnswers';
 
 interface StepProps {
@@ -13,17 +13,21 @@ interface StepProps {
   item: NumberItem;
 }
 
+interface ViewTabsProps extends StepProps {
+  /** The views whose answers are their tracings' figures. */
+  tracedIds: readonly string[];
+  onSelect: (id: string) => void;
+}
+
 /** A tab for each view, with its answer. */
-export function ViewTabs({
-  answers,
-  item: current,
-  onSelect,
-}: StepProps & { onSelect: (id: string) => void }): ReactElement {
+export function ViewTabs({ answers, item: current, tracedIds, onSelect }: ViewTabsProps): ReactElement {
   return (
     <Inline role="tablist" aria-label="View" gap={6} wrap>
       {answers.definition.items.map((item) => {
         const value = answers.inputs[item.id];
-        const answer = answers.problems[item.id] ? 'Check' : formatAnswer(item, value);
+        const answer = answers.problems[item.id]
+          ? 'Check'
+          : formatAnswer(item, value) + (tracedIds.includes(item.id) ? ' traced' : '');
         return (
           <Chip
             key={item.id}
@@ -44,22 +48,41 @@ export function ViewTabs({
 }
 
 interface ViewInputProps extends StepProps {
-  /** A preset was chosen. */
-  onAnswered: () => void;
+  /** The figure of this view's tracing, if it has one. */
+  traced?: number;
+  /** A preset was chosen. Gives true if the form moved on to another view. */
+  onAnswered: () => boolean;
   /** Enter was pressed in the field. */
   onSubmit: () => void;
+  /** Left out while the view has no photo. */
+  onTrace?: () => void;
+  onUntrace?: () => void;
 }
 
-/** One view's percentage, by typing, slider, preset or quadrant. */
-export function ViewInput({ answers, item, onAnswered, onSubmit }: ViewInputProps): ReactElement {
+/** One view's percentage, by typing, slider, preset, quadrant or tracing. */
+export function ViewInput({
+  answers,
+  item,
+  traced,
+  onAnswered,
+  onSubmit,
+  onTrace,
+  onUntrace,
+}: ViewInputProps): ReactElement {
   const [byQuadrant, setByQuadrant] = useState(false);
   const value = answers.inputs[item.id];
   const enter = (amount: number): void => answers.answer(item.id, `${amount}`);
   return (
     <Stack gap="xs">
-      <NumberInput key={item.id} item={item} answers={answers} title={item.hint} onSubmit={onSubmit} />
+      <NumberInput
+        key={`field ${item.id}`}
+        item={item}
+        answers={answers}
+        title={item.hint}
+        onSubmit={onSubmit}
+      />
       {byQuadrant ? (
-        <QuadrantAid key={item.id} item={item} onEstimate={enter} />
+        <QuadrantAid key={`quadrants ${item.id}`} item={item} onEstimate={enter} />
       ) : (
         <>
           <Slider
@@ -71,24 +94,37 @@ export function ViewInput({ answers, item, onAnswered, onSubmit }: ViewInputProp
           />
           <Presets
             label={`${item.label} presets`}
-            item={item}
-            value={value}
+            {...{ item, value, onTrace }}
             onChoose={(preset) => {
               enter(preset);
-              onAnswered();
+              return onAnswered();
             }}
           />
         </>
       )}
-      {item.quadrants && (
-        <Button
-          compact
-          variant="quiet"
-          icon={byQuadrant ? 'options-outline' : 'grid-outline'}
-          label={byQuadrant ? 'Estimate the whole view' : 'Estimate by quadrant'}
-          onPress={() => setByQuadrant(!byQuadrant)}
-        />
-      )}
+      <Inline wrap gap={0} justify="center">
+        {traced !== undefined && traced !== value && (
+          <Button
+            compact
+            variant="quiet"
+            label={`Use the traced ${withUnit(traced, item.unit)}`}
+            onPress={() => enter(traced)}
+          />
+        )}
+        {traced !== undefined && !byQuadrant ? (
+          <Button compact variant="quiet" label="Remove tracing" onPress={onUntrace} />
+        ) : (
+          item.quadrants && (
+            <Button
+              compact
+              variant="quiet"
+              icon={byQuadrant ? 'options-outline' : 'grid-outline'}
+              label={byQuadrant ? 'Estimate the whole view' : 'Estimate by quadrant'}
+              onPress={() => setByQuadrant(!byQuadrant)}
+            />
+          )
+        )}
+      </Inline>
     </Stack>
   );
 }

@@ -10,11 +10,11 @@ const [SALT, , FFASS] = BUILT_IN_DEFINITIONS;
 
 function Form({ definition, given = {} }) {
   const [typed, setTyped] = useState(given);
-  const answers = useAnswers(definition, typed, (id, text) => setTyped({ ...typed, [id]: text }));
+  const answers = useAnswers(definition, typed, setTyped);
   return (
     <>
       {definition === SALT ? (
-        <ViewInput answers={answers} item={SALT.items[0]} onAnswered={() => {}} onSubmit={() => {}} />
+        <ViewInput answers={answers} item={SALT.items[0]} onAnswered={() => false} onSubmit={() => {}} />
       ) : (
         <ItemList answers={answers} />
       )}

@@ -1,18 +1,28 @@
-import { blankItems, resultOf, type Definition, type Item } from '@dermomap/core';
-import { useMemo, useRef } from 'react';
-import { readTyped, type Entry, type Reading } from './entry';
+import {
+  blankItems,
+  readTyped,
+  resultOf,
+  withAnswer,
+  type Definition,
+  type Item,
+  type ReadAnswers,
+  type Typed,
+} from '@dermomap/core';
+import { useCallback, useMemo, useRef } from 'react';
 
 export interface Focusable {
   focus(): void;
 }
 
 /** What the inputs of any instrument need, whether a patient is being scored or a definition tried. */
-export interface Answers extends Reading {
+export interface Answers extends ReadAnswers {
   definition: Definition;
-  typed: Entry['typed'];
+  typed: Typed;
   result: number | null;
   blank: Item[];
   answer(itemId: string, text: string): void;
+  /** Changes several answers at once. */
+  change(update: (typed: Typed) => Typed): void;
   /** A ref for an item's input or, given `FINISH`, for what ends the form. */
   focusRef(id: string): (target: Focusable | null) => void;
   focus(id: string): void;
@@ -21,11 +31,7 @@ export interface Answers extends Reading {
 
 export const FINISH = 'finish';
 
-export function useAnswers(
-  definition: Definition,
-  typed: Entry['typed'],
-  answer: Answers['answer'],
-): Answers {
+export function useAnswers(definition: Definition, typed: Typed, change: Answers['change']): Answers {
   const targets = useRef(new Map<string, Focusable | null>());
   const focusing = useMemo(() => {
     const order = [...definition.items.map(({ id }) => id), FINISH];
@@ -36,14 +42,16 @@ export function useAnswers(
       focusAfter: (itemId: string) => focus(order[order.indexOf(itemId) + 1] ?? FINISH),
     };
   }, [definition]);
+  const answer = useCallback(
+    (id: string, text: string) => change((old) => withAnswer(definition, old, id, text)),
+    [definition, change],
+  );
   const reading = useMemo(() => readTyped(definition, typed), [definition, typed]);
   const { inputs } = reading;
   return {
     ...reading,
     ...focusing,
-    definition,
-    typed,
-    answer,
+    ...{ definition, typed, answer, change },
     result: resultOf(definition, inputs),
     blank: blankItems(definition, inputs),
   };

@@ -1,32 +1,68 @@
-import { findVersion, hashOf, visitsOf, type Chart, type Instrument, type ScoreEntry } from '@dermomap/core';
+import {
+  candidatesOf,
+  findVersion,
+  draftRestingOn,
+  staffPartOf,
+  supportIn,
+  takenSince,
+  tracingsIn,
+  typedIn,
+  typedOf,
+  unsavedPart,
+  whoAnswered,
+  type Chart,
+  type Inputs,
+  type Instrument,
+  type ScoreDraft,
+  type ScoreEntry,
+  type Scoring,
+  type ScoredImage,
+  type Support,
+  type Traced,
+  type Typed,
+} from '@dermomap/core';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { slotOf, type EntryDrafts } from './useUnsavedScores';
-import { candidatesOf } from './candidates';
-import { entryOf, supportOf, type Candidate, type Entry, type Support } from './entry';
 import { useAnswers, type Answers } from './useAnswers';
 
-export interface Scored {
+export interface Scored extends Pick<Scoring, 'encounterId' | 'saved' | 'role'> {
   chart: Chart;
-  encounterId: string;
   instruments: readonly Instrument[];
   /** The version that a new entry uses. */
   instrument: Instrument;
-  saved: ScoreEntry | undefined;
-  /** `saved` is signed: its photos stay, and the new answers need a reason. */
-  correcting: boolean;
   drafts: EntryDrafts;
 }
 
 export interface EntryState {
   answers: Answers;
-  photos: Candidate[];
+  scoring: Scoring;
   support: Support;
-  setSupport: ((photoId: string, items: string[] | null) => void) | undefined;
-  reason: string | undefined;
+  tracings: ScoreEntry['tracings'];
+  /** Who gave each answer, where that is not simply the rater. */
+  credits: Record<string, string | undefined>;
+  /** Photos taken since the score was saved, which it could rest on. */
+  newer: ScoredImage[];
+  restOnNewer(): void;
+  setSupport(photoId: string, items: string[] | null): void;
+  /** A tracing's figure becomes the answer. Taking a tracing away leaves the answer. */
+  setTracing(itemId: string, photoId: string, traced: Traced | null): void;
+  takeReported(inputs: Inputs, date: string): void;
   setReason(reason: string): void;
   /** Whether this device holds changes that the record does not. */
   unsaved: boolean;
   discard(): void;
+}
+
+function creditsOf({ definition, saved, draft }: Scoring): EntryState['credits'] {
+  return Object.fromEntries(
+    definition.items.map((item) => {
+      const reported = draft.reported_on?.[item.id];
+      if (reported) return [item.id, whoAnswered(item, { name: 'you', reported_on: reported })];
+      const given = item.id in draft.typed ? undefined : saved?.answered_by[item.id];
+      const usual = item.source === 'clinician' && given?.name === saved?.entered_by_name;
+      return [item.id, usual ? undefined : whoAnswered(item, given)];
+    }),
+  );
 }
 
 /** The entry on screen: the saved one, under whatever this device has changed since. Each change is kept at once. */
@@ -36,54 +72,69 @@ export function useScoreEntry({
   instruments,
   instrument,
   saved,
-  correcting,
+  role,
   drafts,
 }: Scored): EntryState {
   const { entries, keep } = drafts;
-  const slot = slotOf(instrument.code, correcting ? saved?.id : undefined);
-  const photos = useMemo(() => {
-    const all = candidatesOf(
-      chart,
-      visitsOf(chart).find(({ id }) => id === encounterId),
-    );
-    return correcting ? all.filter(({ id }) => saved?.evidence_ids.includes(id)) : all;
-  }, [chart, encounterId, correcting, saved]);
-  const start = useMemo(
-    () => entryOf(instrument.version, saved, photos),
-    [instrument.version, saved, photos],
-  );
+  const slot = slotOf(instrument.code, role === 'corrector' ? saved?.id : undefined);
+  const version = saved?.instrument_version ?? instrument.version;
+  const start = useMemo((): ScoreDraft => ({ version, typed: {}, support: {} }), [version]);
   // The stored draft reaches React a moment late, which would move the caret while someone types.
   const [changed, setChanged] = useState(entries[slot]);
   useEffect(() => keep(slot, changed), [keep, slot, changed]);
-  const entry = changed ?? start;
-  const definition = findVersion(instruments, instrument.code, entry.version) ?? instrument;
+  const draft = changed ?? start;
+  const whole = findVersion(instruments, instrument.code, saved ? version : draft.version) ?? instrument;
+  const definition = useMemo(() => (role === 'staff' ? staffPartOf(whole) : whole), [whole, role]);
+
+  const tracedIds = Object.keys(draft.tracings ?? {}).join();
+  const photos = useMemo(
+    () => candidatesOf(chart, encounterId, [...(saved?.evidence_ids ?? []), ...tracedIds.split(',')]),
+    [chart, encounterId, saved, tracedIds],
+  );
+  const scoring = { encounterId, definition, saved, draft, photos, role };
+  const support = supportIn(scoring);
+  const newer = role === 'rater' ? takenSince(chart, scoring) : [];
 
   const edit = useCallback(
-    (changes: (old: Entry) => Partial<Entry>) =>
-      setChanged((old = start) => {
-        const next = { ...old, ...changes(old) };
-        return hashOf(next) === hashOf(start) ? undefined : next;
-      }),
-    [start],
+    (changes: (old: ScoreDraft) => Partial<ScoreDraft>) =>
+      setChanged((old = start) => unsavedPart({ ...old, ...changes(old) }, saved)),
+    [start, saved],
   );
-  const answer = useCallback(
-    (id: string, text: string) =>
-      edit(({ typed: { [id]: _old, ...others } }) => ({
-        typed: text === '' ? others : { ...others, [id]: text },
-      })),
-    [edit],
+  const change = useCallback(
+    (update: (typed: Typed) => Typed) =>
+      edit((old) => {
+        const before = typedIn(saved, old);
+        const typed = update(before);
+        const untouched = Object.entries(old.reported_on ?? {}).filter(([id]) => typed[id] === before[id]);
+        return { typed, reported_on: Object.fromEntries(untouched) };
+      }),
+    [edit, saved],
   );
   const setSupport = useCallback(
-    (id: string, items: string[] | null) => edit(({ support }) => ({ support: { ...support, [id]: items } })),
+    (id: string, items: string[] | null) => edit((old) => ({ support: { ...old.support, [id]: items } })),
     [edit],
   );
+  const typed = useMemo(() => typedIn(saved, draft), [saved, draft]);
 
   return {
-    answers: useAnswers(definition, entry.typed, answer),
-    photos,
-    support: useMemo(() => supportOf(definition, entry.support, photos), [definition, entry.support, photos]),
-    setSupport: correcting ? undefined : setSupport,
-    reason: correcting ? (entry.reason ?? '') : undefined,
+    ...{ scoring, support, newer, setSupport },
+    answers: useAnswers(definition, typed, change),
+    tracings: tracingsIn(scoring),
+    credits: creditsOf(scoring),
+    restOnNewer: () => edit((old) => draftRestingOn(newer, { ...scoring, draft: old })),
+    setTracing: (id, photoId, traced) =>
+      edit((old) => ({
+        tracings: { ...old.tracings, [photoId]: traced },
+        typed: traced ? { ...old.typed, [id]: `${traced.percent}` } : old.typed,
+      })),
+    takeReported: (inputs, date) =>
+      edit((old) => ({
+        typed: { ...old.typed, ...typedOf(inputs) },
+        reported_on: {
+          ...old.reported_on,
+          ...Object.fromEntries(Object.keys(inputs).map((id) => [id, date])),
+        },
+      })),
     setReason: (reason) => edit(() => ({ reason })),
     unsaved: changed !== undefined,
     discard() {

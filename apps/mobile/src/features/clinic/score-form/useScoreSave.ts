@@ -1,54 +1,39 @@
-import { addendumTextInput, contradictionsIn, countOf, type ScoreEntry, type Write } from '@dermomap/core';
+import {
+  addendumTextInput,
+  contradictionsIn,
+  countOf,
+  scoreWrite,
+  type Scoring,
+  type Write,
+} from '@dermomap/core';
 import { useState } from 'react';
 import { messageOf, useConfirm } from '@/components/ui';
 import { newId, useWrite } from '@/state';
-import { evidenceOf, type Support } from './entry';
 import type { Answers } from './useAnswers';
 
 export const REASON = 'reason';
 
-interface Scoring {
-  encounterId: string;
+interface Saving {
+  scoring: Scoring;
   answers: Answers;
-  support: Support;
-  saved: ScoreEntry | undefined;
-  /** Set when `saved` is signed, and is to be replaced through an addendum. */
-  reason: string | undefined;
+  /** Whether deleting the saved entry would bring back one that it replaced. */
+  replacesAnother: boolean;
   /** Brings the item or field with this id into view. */
   show(id: string): void;
   onDone(): void;
 }
 
-function writeFor({ encounterId, answers, support, saved, reason }: Scoring): Write {
-  const { definition, inputs } = answers;
-  if (saved && reason !== undefined) {
-    const body = {
-      encounter_id: encounterId,
-      text: reason,
-      in_error_id: saved.id,
-      correction: { id: newId(), inputs },
-    };
-    return { kind: 'addendum.create', id: newId(), body };
-  }
-  const content = { inputs, ...evidenceOf(definition, support) };
-  if (saved?.instrument_version === definition.version)
-    return { kind: 'score.update', id: saved.id, body: content };
-  const instrument = { instrument_code: definition.code, instrument_version: definition.version };
-  return {
-    kind: 'score.create',
-    id: newId(),
-    body: { encounter_id: encounterId, ...instrument, ...content },
-  };
-}
-
 /** The first thing that stops a save, with the id of the input to mend. */
-function obstacleTo({ answers, reason }: Scoring): [id: string, message: string] | undefined {
+function obstacleTo({
+  answers,
+  scoring: { role, draft, saved },
+}: Saving): [id: string, message: string] | undefined {
   const [problem] = Object.entries(answers.problems);
   const [firstBlank] = answers.blank;
   if (problem) return problem;
-  if (firstBlank && Object.keys(answers.inputs).length === 0)
+  if (firstBlank && Object.keys(answers.inputs).length === 0 && !(role === 'staff' && saved))
     return [firstBlank.id, 'Answer at least one item first.'];
-  if (reason !== undefined && !addendumTextInput.safeParse(reason).success)
+  if (role === 'corrector' && !addendumTextInput.safeParse(draft.reason).success)
     return [REASON, 'Give the reason for the correction.'];
   return undefined;
 }
@@ -61,15 +46,15 @@ export interface ScoreSave {
 }
 
 /** Saves an entry, after querying answers that contradict each other or are missing. */
-export function useScoreSave(scoring: Scoring): ScoreSave {
-  const { answers, saved, show, onDone } = scoring;
+export function useScoreSave(saving: Saving): ScoreSave {
+  const { scoring, answers, replacesAnother, show, onDone } = saving;
+  const { saved, draft } = scoring;
   const { definition, inputs, blank } = answers;
   const { submit } = useWrite();
   const confirm = useConfirm();
   const [busy, setBusy] = useState(false);
-  const [failed, setFailed] = useState<{ message: string; about: string }>();
-  // A failure is shown until something that could mend it is changed.
-  const about = JSON.stringify([answers.typed, scoring.support, scoring.reason]);
+  // A failure is shown until the draft changes, which could mend it.
+  const [failed, setFailed] = useState<{ message: string; about: Scoring['draft'] }>();
 
   async function send(write: Write): Promise<void> {
     setBusy(true);
@@ -77,29 +62,26 @@ export function useScoreSave(scoring: Scoring): ScoreSave {
       await submit(write);
       onDone();
     } catch (error) {
-      setFailed({ message: messageOf(error), about });
+      setFailed({ message: messageOf(error), about: draft });
       setBusy(false);
     }
   }
 
   async function save(): Promise<void> {
-    const obstacle = obstacleTo(scoring);
+    const obstacle = obstacleTo(saving);
     if (obstacle) {
-      setFailed({ message: obstacle[1], about });
+      setFailed({ message: obstacle[1], about: draft });
       return show(obstacle[0]);
     }
     const cancelLabel = 'Keep scoring';
     const message = contradictionsIn(definition, inputs).join('\n');
-    if (
-      message &&
-      !(await confirm({
-        title: 'These answers disagree',
-        message,
-        confirmLabel: 'Save as it is',
-        cancelLabel,
-      }))
-    )
-      return;
+    const disagreement = {
+      title: 'These answers disagree',
+      message,
+      confirmLabel: 'Save as it is',
+      cancelLabel,
+    };
+    if (message && !(await confirm(disagreement))) return;
     const incomplete = definition.has_total && blank.length > 0;
     const question = {
       title: `${countOf(blank.length, 'item')} not answered`,
@@ -108,13 +90,13 @@ export function useScoreSave(scoring: Scoring): ScoreSave {
       cancelLabel,
     };
     if (incomplete && !(await confirm(question))) return;
-    await send(writeFor(scoring));
+    await send(scoreWrite(scoring, newId));
   }
 
   async function remove(): Promise<void> {
     const question = {
       title: `Delete this ${definition.name} entry?`,
-      message: 'Its photos stay in the encounter.',
+      message: `Its photos stay in the encounter.${replacesAnother ? ' The entry that it replaced comes back.' : ''}`,
       confirmLabel: 'Delete entry',
       danger: true,
     };
@@ -125,6 +107,6 @@ export function useScoreSave(scoring: Scoring): ScoreSave {
     save: () => void (busy || save()),
     remove: () => void remove(),
     busy,
-    failure: failed?.about === about ? failed.message : undefined,
+    failure: failed?.about === draft ? failed.message : undefined,
   };
 }

@@ -1,22 +1,22 @@
-import type { NumberItem } from '@dermomap/core';
+import { isTraceable, type TraceableItem } from '@dermomap/core';
 import { useEffect, useState } from 'react';
 import { STARTS_FOCUSED } from './keys';
 import type { Answers } from './useAnswers';
 
 export interface Steps {
   /** The view being scored. Undefined for an instrument that shows all its items at once. */
-  item: NumberItem | undefined;
+  item: TraceableItem | undefined;
   /** The next view without an answer. */
   nextBlank: string | undefined;
   /** The view after this one or, after the last, the first without an answer. */
   next: string | undefined;
-  go(id: string, options?: { focus: boolean }): void;
+  go(id: string, focus?: boolean): void;
 }
 
 /** An instrument whose every item is a number judged on one photo is scored a view at a time. */
-export function useSteps({ definition, blank, focus }: Answers): Steps {
+export function useSteps({ definition, blank, focus }: Answers, onGo: () => void): Steps {
   const { items } = definition;
-  const views = items.filter((item) => item.kind === 'number').filter((item) => item.angle);
+  const views = items.filter(isTraceable);
   const [place, setPlace] = useState({ id: (blank[0] ?? items[0])?.id, focus: STARTS_FOCUSED });
 
   useEffect(() => {
@@ -30,6 +30,9 @@ export function useSteps({ definition, blank, focus }: Answers): Steps {
     item: views.length === items.length ? views[index] : undefined,
     nextBlank,
     next: items[index + 1]?.id ?? nextBlank,
-    go: (id, options) => setPlace({ id, focus: options?.focus ?? false }),
+    go(id, focused = false) {
+      onGo();
+      setPlace({ id, focus: focused });
+    },
   };
 }

@@ -1,18 +1,21 @@
-import { currentVersions, formatAnswer, progressOf, type Definition } from '@dermomap/core';
+import { currentVersions, formatAnswer, readTyped, type Definition, type ScoreDraft } from '@dermomap/core';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useToast } from '@/components/ui';
+import { routes } from '@/constants';
 import { useInstruments, useLocalDraft } from '@/state';
-import { readTyped, type Entry } from './entry';
+
+/** By slot: see `slotOf`. */
+type Drafts = Record<string, ScoreDraft>;
 
 export interface EntryDrafts {
-  /** By slot: see `slotOf`. */
-  entries: Record<string, Entry>;
+  entries: Drafts;
   loaded: boolean;
   /** Undefined drops the slot's entry. */
-  keep(slot: string, entry: Entry | undefined): void;
+  keep(slot: string, entry: ScoreDraft | undefined): void;
 }
 
-const NONE: Record<string, Entry> = {};
+const NONE: Drafts = {};
+const keyOf = (encounterId: string): string => `scores ${encounterId}`;
 
 /** An instrument's code; a correction has a slot of its own. */
 export function slotOf(code: string, correctedId: string | undefined): string {
@@ -20,13 +23,13 @@ export function slotOf(code: string, correctedId: string | undefined): string {
 }
 
 /** The answers that this device holds for an encounter and that are not in its record yet. */
-export function useEntryDrafts(encounterId: string): EntryDrafts {
-  const {
-    draft: entries = NONE,
-    loaded,
-    save,
-    clear,
-  } = useLocalDraft<Record<string, Entry>>(`scores ${encounterId}`, { work: true });
+export function useEntryDrafts(patientId: string, encounterId: string): EntryDrafts {
+  const work = {
+    title: 'Score answers',
+    patient_id: patientId,
+    route: routes.encounter(patientId, encounterId),
+  };
+  const { draft: entries = NONE, loaded, save, clear } = useLocalDraft<Drafts>(keyOf(encounterId), { work });
   const toast = useToast();
   const latest = useRef(entries);
   // A layout effect, so that it runs before the effects of the forms beneath.
@@ -34,7 +37,7 @@ export function useEntryDrafts(encounterId: string): EntryDrafts {
     latest.current = entries;
   }, [entries]);
   const keep = useCallback(
-    (slot: string, entry: Entry | undefined) => {
+    (slot: string, entry: ScoreDraft | undefined) => {
       const { [slot]: replaced, ...others } = latest.current;
       if (replaced === entry) return;
       const next = entry ? { ...others, [slot]: entry } : others;
@@ -48,18 +51,17 @@ export function useEntryDrafts(encounterId: string): EntryDrafts {
 }
 
 /** The scores that were begun or changed on this device and not saved. A signature would not cover them. */
-export function useUnsavedScores(encounterId: string): { code: string; name: string; progress: string }[] {
-  const { entries } = useEntryDrafts(encounterId);
-  return currentVersions(useInstruments().instruments).flatMap((instrument) => {
-    const { code, name } = instrument;
-    const entry = entries[code];
-    return entry
-      ? { code, name, progress: progressOf(instrument, readTyped(instrument, entry.typed).inputs) }
-      : [];
-  });
+export function useUnsavedScores(encounterId: string): Pick<Definition, 'code' | 'name'>[] {
+  const { draft: entries = NONE } = useLocalDraft<Drafts>(keyOf(encounterId));
+  return currentVersions(useInstruments().instruments).filter(({ code }) => entries[code]);
 }
 
-export function answersInWords(definition: Definition, { typed }: Entry): string {
+export function draftInWords(definition: Definition, { typed, tracings = {} }: ScoreDraft): string {
   const { inputs } = readTyped(definition, typed);
-  return definition.items.map((item) => `${item.label}: ${formatAnswer(item, inputs[item.id])}`).join('\n');
+  const changed = definition.items.filter(({ id }) => id in typed);
+  const lines = changed.map((item) => `${item.label}: ${formatAnswer(item, inputs[item.id])}`);
+  return (
+    [...lines, ...(Object.values(tracings).some(Boolean) ? ['With a tracing'] : [])].join('\n') ||
+    'A change of photos'
+  );
 }

@@ -1,59 +1,81 @@
-import { countOf } from '@dermomap/core';
+import { assessmentsOf, countOf, isJudged, type Instrument } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DocumentationNote, Stack } from '@/components/ui';
+import { DocumentationNote, Section, Stack } from '@/components/ui';
 import { routes, space } from '@/constants';
 import { WhoApproves } from '@/features/clinic/gates/ApprovalNeeded';
+import { useEntryDrafts } from '@/features/clinic/score-form/useUnsavedScores';
 import { useCan, useChart, useInstruments } from '@/state';
-import { assessmentsOf, densityLinesOf } from './panel/assessments';
+import { densityLinesOf } from './panel/densities';
 import { PanelDetails } from './panel/PanelDetails';
 import { PinnedSheet } from './panel/PinnedSheet';
 import { Tiles } from './panel/Tiles';
-import { useEntryDrafts } from '@/features/clinic/score-form/useUnsavedScores';
+
+interface AssessmentsPanelProps {
+  patientId: string;
+  encounterId: string;
+  /** A plain column with everything in view, to stand beside the photos in a wide window. */
+  beside?: boolean;
+}
 
 /**
- * An encounter's scores and density entries, pinned at the bottom. Put it last in a full-height column, after the
- * screen: it reserves its own height there.
+ * An encounter's scores and density entries. Unless it is `beside`, it is pinned at the bottom: put it last in a
+ * full-height column, after the screen, where it reserves its own height.
  */
 export function AssessmentsPanel({
   patientId,
   encounterId,
-}: {
-  patientId: string;
-  encounterId: string;
-}): ReactElement | null {
+  beside,
+}: AssessmentsPanelProps): ReactElement | null {
   const { chart } = useChart(patientId);
   const { instruments } = useInstruments();
-  const { entries: drafts } = useEntryDrafts(encounterId);
+  const unused: string[] = [];
+  const { entries: drafts } = useEntryDrafts(patientId, encounterId);
   const mayAssess = useCan('assess');
   const encounter = chart?.encounters.find(({ id }) => id === encounterId);
   if (!chart || !encounter) return null;
 
-  const assessments = assessmentsOf(chart, encounter, instruments, drafts);
+  const assessments = assessmentsOf(chart, encounter, instruments, drafts, unused);
   const densities = densityLinesOf(chart, encounterId);
-  const locked = assessments
-    .filter(({ state }) => state === 'unapproved')
-    .map(({ instrument }) => instrument);
+  // A locked grade explains itself when opened. Naming all four here would bury the two scores.
+  const locked = assessments.flatMap(({ state, instrument }) =>
+    state === 'unapproved' && instrument.has_total ? instrument : [],
+  );
+  const mayAdd = ({ items }: Instrument): boolean =>
+    encounter.state === 'draft' && (mayAssess || !items.every(isJudged));
   const onOpen = (code: string): void => router.push(routes.score(patientId, encounterId, code));
+  const tiles = <Tiles {...{ assessments, mayAdd, onOpen }} wrapped={beside} />;
+  const details = <PanelDetails {...{ chart, encounter, instruments, assessments, densities, onOpen }} />;
+  const notes = (
+    <>
+      {locked.length > 0 && <WhoApproves instruments={locked} />}
+      <DocumentationNote />
+    </>
+  );
+
+  if (beside) {
+    return (
+      <Section role="region" aria-label="Assessments" title="Assessments">
+        {tiles}
+        {notes}
+        {details}
+      </Section>
+    );
+  }
   return (
     <PinnedSheet
       title="Assessments"
       aside={`Density · ${densities.length === 0 ? 'none' : countOf(densities.length, 'site')}`}
       summary={
         <>
-          <Tiles
-            assessments={assessments}
-            mayAdd={mayAssess && encounter.state === 'draft'}
-            onOpen={onOpen}
-          />
+          {tiles}
           <Stack gap="xs" style={{ paddingHorizontal: space.edge, paddingBottom: space.md }}>
-            {locked.length > 0 && <WhoApproves instruments={locked} />}
-            <DocumentationNote />
+            {notes}
           </Stack>
         </>
       }
     >
-      <PanelDetails {...{ chart, encounterId, instruments, assessments, densities, onOpen }} />
+      <Stack style={{ padding: space.edge, paddingTop: space.sm }}>{details}</Stack>
     </PinnedSheet>
   );
 }

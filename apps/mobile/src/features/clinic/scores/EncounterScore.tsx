@@ -1,6 +1,6 @@
-import { chartTrends, currentVersion, isUsable } from '@dermomap/core';
+import { chartTrends, currentVersion, isJudged, isUsable } from '@dermomap/core';
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import {
   Button,
   DocumentationNote,
@@ -16,9 +16,9 @@ import { routes } from '@/constants';
 import { ApprovalNeeded } from '@/features/clinic/gates/ApprovalNeeded';
 import { useCan } from '@/state';
 import { ScoreForm } from '@/features/clinic/score-form/ScoreForm';
-import { ScoreDetail } from './ScoreDetail';
+import { EarlierEntries, ScoreDetail } from './ScoreDetail';
 import type { ChartWithInstruments } from '@/features/clinic/gates/loaded';
-import { answersInWords, useEntryDrafts } from '@/features/clinic/score-form/useUnsavedScores';
+import { draftInWords, useEntryDrafts } from '@/features/clinic/score-form/useUnsavedScores';
 
 export type ScoreParams = { patientId: string; encounterId: string; code: string; correct?: string };
 
@@ -31,8 +31,9 @@ export function EncounterScore({
   code,
   correct,
 }: ScoreParams & ChartWithInstruments): ReactElement {
-  const drafts = useEntryDrafts(encounterId);
+  const drafts = useEntryDrafts(chart.patient.id, encounterId);
   const mayAssess = useCan('assess');
+  const [amending, setAmending] = useState(false);
   const trend = useMemo(
     () => chartTrends(chart, instruments).find(({ definition }) => definition.code === code),
     [chart, instruments, code],
@@ -71,12 +72,19 @@ export function EncounterScore({
 
   const open = encounter.state === 'draft';
   const saved = entries.find((entry) => (open ? !entry.superseded : entry.id === correct));
-  if (mayAssess && isUsable(instrument) && (open || saved)) {
+  const staffMayAnswer = open && !instrument.items.every(isJudged);
+  const filling = mayAssess
+    ? open || saved
+    : staffMayAnswer && (!saved?.rated || amending || drafts.entries[code]);
+  const detail = { chart, encounter, trend, definitions: instruments };
+  if (filling && isUsable(instrument)) {
+    const replaced = entries.filter(({ superseded }) => superseded);
     return (
       <ScoreForm
         key={`${encounterId} ${code} ${open}`}
-        {...{ chart, encounterId, instruments, instrument, saved, drafts, trend, subtitle }}
-        correcting={!open}
+        {...{ chart, encounter, instruments, instrument, saved, drafts, trend, subtitle }}
+        role={!mayAssess ? 'staff' : open ? 'rater' : 'corrector'}
+        earlier={open && replaced.length > 0 && <EarlierEntries {...detail} entries={replaced} />}
       />
     );
   }
@@ -99,13 +107,21 @@ export function EncounterScore({
           message="These answers are on this device only. Put them in an addendum if they belong in the record."
         >
           <Text variant="caption" selectable>
-            {answersInWords(instrument, leftOver)}
+            {draftInWords(instrument, leftOver)}
           </Text>
           <Button compact variant="quiet" label="Discard them" onPress={() => drafts.keep(code, undefined)} />
         </Notice>
       )}
+      {staffMayAnswer && saved && (
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label="Change symptoms or measurements"
+          onPress={() => setAmending(true)}
+        />
+      )}
       {entries.length > 0 ? (
-        <ScoreDetail {...{ chart, encounter, trend, entries }} definitions={instruments} />
+        <ScoreDetail {...detail} entries={entries} />
       ) : open && !isUsable(instrument) ? (
         <ApprovalNeeded instrument={instrument} />
       ) : (

@@ -1,16 +1,40 @@
-import { VERIFICATION_NAMES, type TrendPoint } from '@dermomap/core';
+import { groupedBy, isolated, verificationLine, whoAnswered, type TrendPoint } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { Text } from '@/components/ui';
+import { Stack, Text } from '@/components/ui';
 
-/** Who answers for a score, and which definition it was made with. */
-export function Provenance({ point: { visit, score, definition } }: { point: TrendPoint }): ReactElement {
-  const { name, version, verification } = definition;
-  const caveat = verification === 'unverified' || verification === 'corrected';
+/** Who answers for a score, who else gave its answers, and which definition it was made with. */
+export function Provenance({
+  point: { visit, score, definition },
+  rated = true,
+}: {
+  point: TrendPoint;
+  rated?: boolean;
+}): ReactElement {
+  const { name, version, verification, revised, items } = definition;
   const facts = [
-    `Rated by ${score.entered_by_name}`,
-    visit.signed_by_name && `Signed by ${visit.signed_by_name}`,
+    rated && `Rated by ${isolated(score.entered_by_name)}`,
+    visit.signed_by_name && `Signed by ${isolated(visit.signed_by_name)}`,
     `${name} version\u00a0${version}`,
-    caveat && VERIFICATION_NAMES[verification],
+    (verification === 'unverified' || revised) && verificationLine(definition),
   ];
-  return <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>;
+  const credited = items.flatMap((item) => {
+    const given = score.answered_by[item.id];
+    const ratersOwn = rated && given?.name === score.entered_by_name && !given.reported_on;
+    const credit = ratersOwn ? undefined : whoAnswered(item, given);
+    return credit ? { credit, label: item.label } : [];
+  });
+  const under = groupedBy(credited, ({ credit }) => credit);
+  return (
+    <Stack gap="xs">
+      <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+      {[...new Set(credited.map(({ credit }) => credit))].map((credit) => (
+        <Text key={credit} variant="caption">
+          {credit}:{' '}
+          {under(credit)
+            .map(({ label }) => label)
+            .join('; ')}
+        </Text>
+      ))}
+    </Stack>
+  );
 }

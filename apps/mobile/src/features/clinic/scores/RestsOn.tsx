@@ -6,6 +6,11 @@ import {
   measuredChange,
   pairedEvidence,
   workingOf,
+  hasTracings,
+  methodOf,
+  tracingsOn,
+  type Chart,
+  type Counterpart,
   type Evidence,
   type Item,
   type ItemLine,
@@ -29,20 +34,22 @@ import { radius, space } from '@/constants';
 import { Photo } from '@/components/photo';
 import { Bar } from '@/components/score/Bar';
 import { GroupHeading } from '@/components/score/GroupHeading';
+import { TracingsSwitch } from '@/components/score/TracingsSwitch';
 import { PairDialog, type ShownPair } from './PairDialog';
 
 const SIDE = 76;
 
 interface RestsOnProps {
+  chart: Chart;
   point: TrendPoint;
   /** Left out when there is no other score to set beside it. */
-  baselinePoint?: TrendPoint;
+  counterpart?: Counterpart;
   struck?: boolean;
 }
 
-function Thumbnail({ photo }: { photo: Evidence | undefined }): ReactElement {
+function Thumbnail({ photo, traced }: { photo: Evidence | undefined; traced: boolean }): ReactElement {
   const styles = useStyles();
-  if (photo) return <Photo photo={photo} side={SIDE} />;
+  if (photo) return <Photo photo={photo} side={SIDE} tracings={tracingsOn(photo, traced)} />;
   return (
     <View style={styles.missing}>
       <Icon name="image-outline" color="outline" />
@@ -50,15 +57,16 @@ function Thumbnail({ photo }: { photo: Evidence | undefined }): ReactElement {
   );
 }
 
-function Answer({ line, point, baselinePoint, struck }: RestsOnProps & { line: ItemLine }): ReactElement {
+function Answer({ line, point, counterpart, struck }: RestsOnProps & { line: ItemLine }): ReactElement {
   const { item, value, answer, fill } = line;
   const from =
-    baselinePoint &&
+    counterpart &&
     itemLineOf(
-      baselinePoint.definition,
-      baselinePoint.definition.items.find(({ id }) => id === item.id) ?? item,
-      baselinePoint.score.inputs[item.id],
+      counterpart.definition,
+      counterpart.definition.items.find(({ id }) => id === item.id) ?? item,
+      counterpart.score.inputs[item.id],
     );
+  const methods = [counterpart, point].flatMap((each) => (each && methodOf(each.score, item)) ?? []);
   const measured = measuredChange(item, value, from?.value);
   const words = (from ? `${from.answer} → ${answer}` : answer) + (measured ? ` (${measured})` : '');
   return (
@@ -68,6 +76,7 @@ function Answer({ line, point, baselinePoint, struck }: RestsOnProps & { line: I
         <Text variant="caption" tabular struck={struck}>
           {words}
         </Text>
+        {methods.length > 0 && <Text variant="caption">{[...new Set(methods)].join(' → ')}</Text>}
       </View>
       {point.definition.has_total && (
         <Bar fill={fill} from={from?.value === undefined ? undefined : from.fill} />
@@ -78,19 +87,22 @@ function Answer({ line, point, baselinePoint, struck }: RestsOnProps & { line: I
 
 /** A score's inputs and photos beside the baseline's, item by item. A pair opens with shared zoom. */
 export function RestsOn(props: RestsOnProps): ReactElement {
-  const { point, baselinePoint, struck } = props;
+  const { chart, point, counterpart, struck } = props;
   const { definition, score } = point;
   const styles = useStyles();
   const fontScale = useFontScale();
   const [shown, setShown] = useState<number>();
+  const [traced, setTraced] = useState(true);
+  const tracings = { shown: traced, onChange: setTraced };
   const groups = breakdownOf(definition, score.inputs);
   const working = workingOf(definition, score.inputs);
   const pairs = [...definition.items, undefined].flatMap((item) =>
-    pairedEvidence(baselinePoint?.score, score, item?.id ?? null).flatMap((pair): ShownPair[] => {
+    pairedEvidence(counterpart?.score, score, item?.id ?? null).flatMap((pair): ShownPair[] => {
       const photo = pair.later ?? pair.earlier;
       return photo ? [{ ...pair, item, name: evidenceName(photo) }] : [];
     }),
   );
+  const opened = shown === undefined ? undefined : pairs[shown];
   const pairsFor = (item: Item | undefined): ShownPair[] => pairs.filter((pair) => pair.item === item);
 
   const row = (key: string, words: ReactNode, shownPairs: ShownPair[]): ReactElement => (
@@ -101,12 +113,12 @@ export function RestsOn(props: RestsOnProps): ReactElement {
           {shownPairs.map((pair) => (
             <Touchable
               key={(pair.later ?? pair.earlier)?.id}
-              aria-label={`${baselinePoint ? 'Compare with baseline' : 'Open photo'}: ${pair.name}`}
+              aria-label={`${counterpart ? `Compare with ${counterpart.name.toLowerCase()}` : 'Open photo'}: ${pair.name}`}
               onPress={() => setShown(pairs.indexOf(pair))}
               style={styles.pair}
             >
-              {baselinePoint && <Thumbnail photo={pair.earlier} />}
-              <Thumbnail photo={pair.later} />
+              {counterpart && <Thumbnail photo={pair.earlier} traced={traced} />}
+              <Thumbnail photo={pair.later} traced={traced} />
             </Touchable>
           ))}
         </Stack>
@@ -115,7 +127,7 @@ export function RestsOn(props: RestsOnProps): ReactElement {
   );
 
   return (
-    <Card overline="What it rests on" aside={baselinePoint && 'Baseline · This visit'}>
+    <Card overline="What it rests on" aside={counterpart && `${counterpart.name} · This visit`}>
       {score.evidence_in_error && <Notice tone="waiting" message={EVIDENCE_IN_ERROR} />}
       {score.evidence.length === 0 && <Text variant="caption">No photo supports this score.</Text>}
       {pairsFor(undefined).map((pair, index) =>
@@ -141,6 +153,11 @@ export function RestsOn(props: RestsOnProps): ReactElement {
           )}
         </Fragment>
       ))}
+      {(hasTracings(score) || hasTracings(counterpart?.score)) && (
+        <Inline justify="flex-end">
+          <TracingsSwitch {...tracings} />
+        </Inline>
+      )}
       {working && (
         <>
           <Divider />
@@ -149,8 +166,8 @@ export function RestsOn(props: RestsOnProps): ReactElement {
           </Text>
         </>
       )}
-      {shown !== undefined && (
-        <PairDialog {...{ pairs, point, baselinePoint }} index={shown} onShow={setShown} />
+      {opened && (
+        <PairDialog {...{ chart, pairs, point, counterpart, tracings }} pair={opened} onShow={setShown} />
       )}
     </Card>
   );

@@ -35,13 +35,19 @@ function EntryDetail({
   definitions,
   trend,
   entry,
-}: ScoreDetailProps & { entry: ScoreEntry }): ReactElement | null {
+}: Omit<ScoreDetailProps, 'entries'> & { entry: ScoreEntry }): ReactElement | null {
   const mayAssess = useCan('assess');
   const point = pointOfEntry(chart, entry, definitions);
   if (!point) return null;
   const marks = chart.addenda.filter(({ in_error_id: id }) => id === entry.id || id === encounter.id);
   const withdrawn =
-    marks.length > 0 ? 'Entered in error' : entry.superseded ? 'Replaced by a later entry' : undefined;
+    marks.length > 0
+      ? 'Entered in error'
+      : entry.superseded
+        ? 'Replaced by a later entry'
+        : entry.rated
+          ? undefined
+          : 'Not saved by a clinician';
   const replaced = chart.score_entries.some((other) => marks.some(({ id }) => id === other.addendum_id));
   const correctable =
     mayAssess &&
@@ -55,7 +61,7 @@ function EntryDetail({
     <>
       <Card>
         <ScoreHeadline point={point} baseline={trend?.baseline} withdrawn={withdrawn} size={92} />
-        <Provenance point={point} />
+        <Provenance point={point} rated={entry.rated} />
         {marks.map(({ id, author_name, created_at, text }) => (
           <Notice key={id} title={`${author_name}, ${formatInstant(created_at)}`} message={text} />
         ))}
@@ -76,27 +82,32 @@ function EntryDetail({
           </Inline>
         )}
       </Card>
-      <RestsOn point={point} baselinePoint={counted && counterpartOf(point, counted)} struck={!!withdrawn} />
+      <RestsOn
+        {...{ chart, point }}
+        counterpart={counted && counterpartOf(point, counted)}
+        struck={marks.length > 0 || entry.superseded}
+      />
     </>
   );
 }
 
+export function EarlierEntries({ entries, ...props }: ScoreDetailProps): ReactElement {
+  return (
+    <Section title="Earlier entries" description="Kept in the record, but left out of trends and reports.">
+      {sortedBy(entries, ({ seq }) => -seq).map((entry) => (
+        <EntryDetail key={entry.id} {...props} entry={entry} />
+      ))}
+    </Section>
+  );
+}
+
 /** An instrument's entries in one encounter, read-only: the latest, then those that it replaced. */
-export function ScoreDetail(props: ScoreDetailProps): ReactElement {
-  const [latest, ...earlier] = sortedBy(props.entries, ({ seq }) => -seq);
+export function ScoreDetail({ entries, ...props }: ScoreDetailProps): ReactElement {
+  const [latest, ...earlier] = sortedBy(entries, ({ seq }) => -seq);
   return (
     <>
       {latest && <EntryDetail {...props} entry={latest} />}
-      {earlier.length > 0 && (
-        <Section
-          title="Earlier entries"
-          description="Kept in the record, but left out of trends and reports."
-        >
-          {earlier.map((entry) => (
-            <EntryDetail key={entry.id} {...props} entry={entry} />
-          ))}
-        </Section>
-      )}
+      {earlier.length > 0 && <EarlierEntries {...props} entries={earlier} />}
     </>
   );
 }

@@ -1,20 +1,23 @@
 import {
-  calendarDateOf,
+  baselineNote,
+  canBeBaseline,
+  entrySummary,
+  findVersion,
   formatDate,
   formatResult,
-  markOf,
+  isolated,
+  lastScoreBefore,
+  sortedBy,
   type Baseline,
   type Chart,
   type Definition,
   type Trend,
   type TrendPoint,
 } from '@dermomap/core';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { Button, Card, FormDateField, FormField, Inline, Stack, Text } from '@/components/ui';
-import { newId, useCan } from '@/state';
+import type { ReactElement } from 'react';
 import { useQuickWrite } from '@/components/forms/useQuickWrite';
-import { WriteDialog } from '@/components/forms/WriteDialog';
+import { Button, Card, Inline, Notice, Stack, Text } from '@/components/ui';
+import { newId, useCan } from '@/state';
 
 const REASONS: Record<Baseline['kind'], string> = {
   earliest: 'The earliest signed clinic score.',
@@ -23,97 +26,77 @@ const REASONS: Record<Baseline['kind'], string> = {
   first_shared: '',
 };
 
-interface OutsideScoreProps {
-  patientId: string;
-  definition: Definition;
-  onClose: () => void;
-}
-
-function OutsideScoreDialog({ patientId, definition, onClose }: OutsideScoreProps): ReactElement {
-  const { code, name, range_min, range_max } = definition;
-  const form = useForm({ defaultValues: { outside_date: '', outside_result: '', outside_source: '' } });
-  return (
-    <WriteDialog
-      title={`Outside ${name} score`}
-      message="A score from before or elsewhere becomes the baseline, and is marked as outside wherever it shows."
-      form={form}
-      writeFor={(values) => ({
-        kind: 'baseline.choose',
-        id: newId(),
-        body: { ...values, patient_id: patientId, instrument_code: code },
-      })}
-      onClose={onClose}
-    >
-      <FormDateField
-        control={form.control}
-        name="outside_date"
-        label="Date"
-        max={calendarDateOf(new Date())}
-      />
-      <FormField
-        control={form.control}
-        name="outside_result"
-        label="Total"
-        hint={`From ${range_min} to ${range_max}`}
-        inputMode="decimal"
-      />
-      <FormField
-        control={form.control}
-        name="outside_source"
-        label="Source"
-        hint="Such as a referral letter"
-      />
-    </WriteDialog>
-  );
-}
-
 interface BaselineCardProps {
   chart: Chart;
-  definition: Definition;
-  trend: Trend | undefined;
+  definitions: readonly Definition[];
+  trend: Trend;
   selected: TrendPoint | undefined;
 }
 
 /** Which score change is measured from, and a clinician's ways to choose another. */
-export function BaselineCard({ chart, definition, trend, selected }: BaselineCardProps): ReactElement {
+export function BaselineCard({ chart, definitions, trend, selected }: BaselineCardProps): ReactElement {
   const mayAssess = useCan('assess');
   const write = useQuickWrite();
-  const [recording, setRecording] = useState(false);
-  const baseline = trend?.baseline;
-  const { code, has_total } = definition;
-  const patientId = chart.patient.id;
+  const { baseline, definition } = trend;
+  const { code } = definition;
   const choice = chart.baselines.find((row) => row.instrument_code === code);
+  const note = baselineNote(baseline);
   const eligible =
     selected &&
-    markOf(selected.visit) === 'signed' &&
     selected.score.id !== baseline?.score_id &&
-    (selected.score.result !== null || !has_total);
-  const lost =
-    baseline?.kind === 'outside'
-      ? {
-          title: 'Replace the outside score?',
-          message: 'Its date, total and source will be removed.',
-          confirmLabel: 'Replace it',
-        }
-      : undefined;
+    canBeBaseline(selected.visit, selected.score, definition);
+  const offers = sortedBy(chart.treatments, ({ start_date }) => start_date).flatMap((treatment) => {
+    const before = lastScoreBefore(trend, treatment);
+    const current =
+      before?.score_id === baseline?.score_id && before?.outside_score_id === baseline?.outside_score_id;
+    return before && !current ? { treatment, before } : [];
+  });
+
+  function inWords({ instrument_version, inputs, result, date }: Baseline): string {
+    const used = findVersion(definitions, code, instrument_version) ?? definition;
+    return `${result === null ? entrySummary(used, inputs ?? {}) : formatResult(used, result)} on ${formatDate(date)}`;
+  }
+  function choose({ score_id, outside_score_id }: Pick<Baseline, 'score_id' | 'outside_score_id'>): void {
+    const body = { patient_id: chart.patient.id, instrument_code: code, score_id, outside_score_id };
+    write({ kind: 'baseline.choose', id: newId(), body });
+  }
 
   return (
     <Card overline="Baseline">
+      {note && <Notice tone="waiting" message={note} />}
       {baseline ? (
         <Stack gap={2}>
           <Text variant="strong" tabular>
-            {baseline.result !== null && `${formatResult(definition, baseline.result)} on `}
-            {formatDate(baseline.date)}
+            {inWords(baseline)}
           </Text>
           <Text variant="caption">
             {REASONS[baseline.kind]}
-            {baseline.outside_source && `: ${baseline.outside_source}`}
+            {baseline.outside_source && `: ${isolated(baseline.outside_source)}`}
           </Text>
         </Stack>
       ) : (
         <Text variant="caption">None yet. The earliest signed clinic score will be used.</Text>
       )}
-      {mayAssess && (eligible || has_total || choice) && (
+      {mayAssess &&
+        offers.map(({ treatment: { id, name }, before }) => (
+          <Inline key={id}>
+            <Stack gap={0} grow>
+              <Text>Last score before {isolated(name)}</Text>
+              <Text variant="caption" tabular>
+                {inWords(before)}
+                {before.kind === 'outside' && ', outside'}
+              </Text>
+            </Stack>
+            <Button
+              compact
+              variant="secondary"
+              label="Use"
+              aria-label={`Use the last score before ${name} as the baseline`}
+              onPress={() => choose(before)}
+            />
+          </Inline>
+        ))}
+      {mayAssess && (eligible || choice) && (
         <Inline wrap gap="sm">
           {eligible && (
             <Button
@@ -121,37 +104,19 @@ export function BaselineCard({ chart, definition, trend, selected }: BaselineCar
               variant="secondary"
               label={`Use ${formatDate(selected.visit.date)}`}
               aria-label={`Use ${formatDate(selected.visit.date)} as the baseline`}
-              onPress={() =>
-                write(
-                  {
-                    kind: 'baseline.choose',
-                    id: newId(),
-                    body: { patient_id: patientId, instrument_code: code, score_id: selected.score.id },
-                  },
-                  lost,
-                )
-              }
-            />
-          )}
-          {has_total && (
-            <Button
-              compact
-              variant="secondary"
-              label="Record outside score"
-              onPress={() => setRecording(true)}
+              onPress={() => choose({ score_id: selected.score.id, outside_score_id: null })}
             />
           )}
           {choice && (
             <Button
               compact
               variant="quiet"
-              label="Use the earliest"
-              onPress={() => write({ kind: 'baseline.reset', id: choice.id, body: {} }, lost)}
+              label={note ? 'Keep the earliest' : 'Use the earliest'}
+              onPress={() => write({ kind: 'baseline.reset', id: choice.id, body: {} })}
             />
           )}
         </Inline>
       )}
-      {recording && <OutsideScoreDialog {...{ patientId, definition }} onClose={() => setRecording(false)} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { calendarDateOf, formatDate, type TrendLabel } from '@dermomap/core';
+import { formatDate, type TrendLabel } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import {
@@ -12,15 +12,15 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
-import { newId, useCan } from '@/state';
+import { newId, today, useCan } from '@/state';
 import { useQuickWrite } from '@/components/forms/useQuickWrite';
 import { WriteDialog } from '@/components/forms/WriteDialog';
 
 const PURPOSE =
-  "A label marks a date on this patient's trends, such as the start of a treatment. Patients do not see it.";
+  "A label marks a date on this patient's trends, such as a biopsy or a birth. Patients do not see it.";
 
 function LabelDialog({ patientId, onClose }: { patientId: string; onClose: () => void }): ReactElement {
-  const form = useForm({ defaultValues: { date: calendarDateOf(new Date()), text: '' } });
+  const form = useForm({ defaultValues: { date: today(), text: '' } });
   return (
     <WriteDialog
       title="New label"
@@ -34,7 +34,7 @@ function LabelDialog({ patientId, onClose }: { patientId: string; onClose: () =>
       onClose={onClose}
     >
       <FormField control={form.control} name="text" label="Label" />
-      <FormDateField control={form.control} name="date" label="Date" />
+      <FormDateField control={form.control} name="date" label="Date" max={today()} />
     </WriteDialog>
   );
 }
@@ -53,7 +53,7 @@ export function LabelsCard({
   if (labels.length === 0 && !mayAssess) return null;
   return (
     <Card overline="Labels" aside="Not shown to patients">
-      {labels.length === 0 && <Text variant="caption">Mark a date, such as the start of a treatment.</Text>}
+      {labels.length === 0 && <Text variant="caption">Mark a date, such as a biopsy or a birth.</Text>}
       {labels.map(({ id, date, text }, index) => (
         <Inline key={id}>
           <Badge label={`${index + 1}`} />

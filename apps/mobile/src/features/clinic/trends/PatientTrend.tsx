@@ -1,4 +1,4 @@
-import { chartTrends, counterpartOf, currentVersion, latestPoint, sortedBy } from '@dermomap/core';
+import { chartTrends, counterpartOf, currentVersion, isUsable, latestPoint, sortedBy } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import {
@@ -20,7 +20,9 @@ import { Provenance } from '@/features/clinic/scores/Provenance';
 import { RestsOn } from '@/features/clinic/scores/RestsOn';
 import { useCan } from '@/state';
 import { BaselineCard } from './BaselineCard';
+import { HistoryCard } from './HistoryCard';
 import { LabelsCard } from './LabelsCard';
+import { OutsideScoresCard } from './OutsideScoresCard';
 import { TrendPlot } from './TrendPlot';
 
 export type TrendParams = { patientId: string; code: string; visit?: string };
@@ -45,7 +47,11 @@ export function PatientTrend({
   const back = routes.patient(patientId);
   const frame = { title: `${definition?.name ?? 'Scores'} over time`, subtitle, back };
 
-  if (!trend || !definition) {
+  const outside = definition?.has_total && isUsable(definition) && (
+    <OutsideScoresCard {...{ chart, instruments, code, trend }} />
+  );
+
+  if (!trend) {
     return (
       <Screen {...frame}>
         <EmptyState
@@ -54,6 +60,7 @@ export function PatientTrend({
           message="Scores are added from an encounter's assessments panel."
           action={{ label: 'Back to the patient', onPress: () => goBack(back) }}
         />
+        {outside}
       </Screen>
     );
   }
@@ -61,10 +68,12 @@ export function PatientTrend({
   const selected =
     trend.points.find((point) => (selectedId ? point.score.id === selectedId : point.visit.id === visit)) ??
     latestPoint(trend);
-  const plot = <TrendPlot {...{ trend, labels, selected }} onSelect={setSelectedId} />;
+  const plot = (
+    <TrendPlot {...{ trend, labels, selected }} treatments={chart.treatments} onSelect={setSelectedId} />
+  );
   const detail = selected && (
     <>
-      <RestsOn point={selected} baselinePoint={counterpartOf(selected, trend)} />
+      <RestsOn chart={chart} point={selected} counterpart={counterpartOf(selected, trend)} />
       <Card>
         <Provenance point={selected} />
         <Inline wrap gap="sm">
@@ -81,7 +90,9 @@ export function PatientTrend({
   );
   const context = (
     <>
-      <BaselineCard {...{ chart, definition, trend, selected }} />
+      <BaselineCard {...{ chart, trend, selected }} definitions={instruments} />
+      <HistoryCard chart={chart} />
+      {outside}
       <LabelsCard {...{ patientId, labels }} />
     </>
   );
@@ -94,7 +105,7 @@ export function PatientTrend({
   );
 
   return (
-    <Screen {...frame} width={wide ? 'full' : 'reading'} action={mayExport && report}>
+    <Screen {...frame} width={wide ? 'full' : 'reading'} action={mayExport && selected && report}>
       {wide ? (
         <Inline align="flex-start" gap="xl">
           <Stack grow>

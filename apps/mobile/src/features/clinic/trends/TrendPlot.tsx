@@ -1,4 +1,11 @@
-import { viewsOf, type Trend, type TrendLabel, type TrendPoint, type TrendView } from '@dermomap/core';
+import {
+  viewsOf,
+  type Treatment,
+  type Trend,
+  type TrendLabel,
+  type TrendPoint,
+  type TrendView,
+} from '@dermomap/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Card, Chip, Choice, IconButton, Inline, Stack, Text, useWide } from '@/components/ui';
 import { ScoreHeadline } from '@/features/clinic/scores/ScoreHeadline';
@@ -8,12 +15,13 @@ import { TrendTable } from './TrendTable';
 interface TrendPlotProps {
   trend: Trend;
   labels: readonly TrendLabel[];
+  treatments: readonly Treatment[];
   selected: TrendPoint | undefined;
   onSelect: (scoreId: string) => void;
 }
 
 /** The selected score above the chart or its table, with a way to step through the others. */
-export function TrendPlot({ trend, labels, selected, onSelect }: TrendPlotProps): ReactElement {
+export function TrendPlot({ trend, labels, treatments, selected, onSelect }: TrendPlotProps): ReactElement {
   const wide = useWide();
   const views = useMemo(() => viewsOf(trend), [trend]);
   const [viewId, setViewId] = useState<TrendView['id']>();
@@ -44,7 +52,13 @@ export function TrendPlot({ trend, labels, selected, onSelect }: TrendPlotProps)
         (asTable ? (
           <TrendTable {...shared} view={view} />
         ) : (
-          <TrendChart {...shared} view={view} labels={labels} height={wide ? 300 : 180} />
+          <TrendChart
+            {...shared}
+            view={view}
+            labels={labels}
+            treatments={treatments}
+            height={wide ? 300 : 180}
+          />
         ))}
       <Inline wrap gap="sm">
         {selected && (

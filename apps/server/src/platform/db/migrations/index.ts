@@ -2,6 +2,7 @@ import * as initial from './001-initial';
 import * as auditByPatient from './002-audit-by-patient';
 import * as upkeep from './003-upkeep';
 import * as mending from './010-mending';
+import * as scores from './020-scores';
 import * as imaging from './030-imaging';
 import * as calibrations from './031-calibrations';
 import * as reminders from './040-reminders';
@@ -15,6 +16,7 @@ export const MIGRATIONS = {
   '002-audit-by-patient': auditByPatient,
   '003-upkeep': upkeep,
   '010-mending': mending,
+  '020-scores': scores,
   '030-imaging': imaging,
   '031-calibrations': calibrations,
   '040-reminders': reminders,

@@ -1,13 +1,21 @@
-import { changeFromBaseline, chartTrends, entrySummary, type Chart, type Instrument } from '@dermomap/core';
+import {
+  changeFromBaseline,
+  chartTrends,
+  entrySummary,
+  type Assessment,
+  type Chart,
+  type Encounter,
+  type Instrument,
+} from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { Row, RowGroup, Stack, Text } from '@/components/ui';
 import { routes, space } from '@/constants';
-import type { Assessment, DensityLine } from './assessments';
+import type { DensityLine } from './densities';
 
 interface PanelDetailsProps {
   chart: Chart;
-  encounterId: string;
+  encounter: Encounter;
   instruments: readonly Instrument[];
   assessments: readonly Assessment[];
   densities: readonly DensityLine[];
@@ -17,7 +25,7 @@ interface PanelDetailsProps {
 /** What the open panel adds: each density entry, and each score's change and rater. */
 export function PanelDetails({
   chart,
-  encounterId,
+  encounter,
   instruments,
   assessments,
   densities,
@@ -25,10 +33,10 @@ export function PanelDetails({
 }: PanelDetailsProps): ReactElement {
   const trends = useMemo(() => chartTrends(chart, instruments), [chart, instruments]);
   const scores = assessments.flatMap(({ entry, instrument, state }) => {
-    if (!entry || state === 'in_error') return [];
+    if (!entry?.rated || state === 'in_error') return [];
     const { code, name } = instrument;
     const baseline = trends.find(({ definition }) => definition.code === code)?.baseline;
-    const change = changeFromBaseline(instrument, entry, baseline);
+    const change = changeFromBaseline(instrument, { ...entry, date: encounter.date }, baseline);
     return (
       <Row
         key={code}
@@ -41,7 +49,7 @@ export function PanelDetails({
     );
   });
   return (
-    <Stack gap="sm" style={{ padding: space.edge, paddingTop: space.sm }}>
+    <Stack gap="sm">
       <Text variant="overline">Density</Text>
       {densities.length === 0 ? (
         <Text variant="caption">
@@ -53,7 +61,7 @@ export function PanelDetails({
             <Row
               key={entry.id}
               title={site}
-              onPress={() => router.push(routes.closeUp(chart.patient.id, encounterId, entry.closeup_id))}
+              onPress={() => router.push(routes.closeUp(chart.patient.id, encounter.id, entry.closeup_id))}
             >
               <Text variant="caption" tabular struck={inError}>
                 {values}

@@ -1,61 +1,79 @@
-import type { ReactElement } from 'react';
+import type { Assessment, Instrument } from '@dermomap/core';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, Text, themedStyles, Touchable, useFontScale } from '@/components/ui';
 import { radius, shadow, space } from '@/constants';
-import type { Assessment } from './assessments';
 
 interface TilesProps {
   assessments: readonly Assessment[];
   /** Whether a blank instrument can be filled in here. */
-  mayAdd: boolean;
+  mayAdd: (instrument: Instrument) => boolean;
+  /** In rows, for a column with room. Otherwise in one row that scrolls. */
+  wrapped?: boolean;
   onOpen: (code: string) => void;
 }
 
 const MAX_GROWTH = 1.5;
 
-/** Each instrument's value or progress, in one row. */
-export function Tiles({ assessments, mayAdd, onOpen }: TilesProps): ReactElement {
+/** Each instrument's value or progress. */
+export function Tiles({ assessments, mayAdd, wrapped, onOpen }: TilesProps): ReactElement {
   const styles = useStyles();
-  const minWidth = 80 * Math.min(useFontScale(), MAX_GROWTH);
+  const least = 80 * Math.min(useFontScale(), MAX_GROWTH);
+  const [room, setRoom] = useState(0);
+  // Where there are more than fit, the last in view is cut, which shows that the row scrolls.
+  const whole = Math.floor((room - space.edge) / (least + space.sm) - 0.4);
+  const fits = assessments.length * (least + space.sm) <= room - 2 * space.edge + space.sm;
+  const minWidth = wrapped
+    ? '30%'
+    : fits || whole < 1
+      ? least
+      : (room - space.edge) / (whole + 0.4) - space.sm;
   const line = { numberOfLines: 1, maxFontSizeMultiplier: MAX_GROWTH };
+  const tiles = assessments.map(({ instrument, state, value, detail }) => {
+    const { code, name } = instrument;
+    const adding = state === 'blank' && mayAdd(instrument);
+    const words = adding ? 'Add' : detail;
+    return (
+      <Touchable
+        key={code}
+        aria-label={`${name}: ${[value, words].filter(Boolean).join(', ')}`}
+        onPress={() => onOpen(code)}
+        style={[styles.tile, { minWidth }]}
+      >
+        <Text variant="label" color="accent" {...line}>
+          {name}
+        </Text>
+        <View style={styles.value}>
+          {value ? (
+            <Text variant="heading" struck={state === 'in_error'} {...line}>
+              {value}
+            </Text>
+          ) : (
+            <Icon
+              name={adding ? 'add' : state === 'unapproved' ? 'lock-closed-outline' : 'remove'}
+              color={adding ? 'text' : 'secondary'}
+            />
+          )}
+        </View>
+        <Text
+          variant="caption"
+          color={state === 'unsaved' || state === 'unrated' ? 'waiting' : 'secondary'}
+          style={styles.detail}
+          {...line}
+        >
+          {words}
+        </Text>
+      </Touchable>
+    );
+  });
+  if (wrapped) return <View style={styles.rows}>{tiles}</View>;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tiles}>
-      {assessments.map(({ instrument: { code, name }, state, value, detail }) => {
-        const adding = state === 'blank' && mayAdd;
-        const words = adding ? 'Add' : detail;
-        return (
-          <Touchable
-            key={code}
-            aria-label={`${name}: ${[value, words].filter(Boolean).join(', ')}`}
-            onPress={() => onOpen(code)}
-            style={[styles.tile, { minWidth }]}
-          >
-            <Text variant="label" color="accent" {...line}>
-              {name}
-            </Text>
-            <View style={styles.value}>
-              {value ? (
-                <Text variant="heading" struck={state === 'in_error'} {...line}>
-                  {value}
-                </Text>
-              ) : (
-                <Icon
-                  name={adding ? 'add' : state === 'unapproved' ? 'lock-closed-outline' : 'remove'}
-                  color={adding ? 'text' : 'secondary'}
-                />
-              )}
-            </View>
-            <Text
-              variant="caption"
-              color={state === 'unsaved' ? 'waiting' : 'secondary'}
-              style={styles.detail}
-              {...line}
-            >
-              {words}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <ScrollView
+      horizontal
+      contentContainerStyle={styles.tiles}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
+    >
+      {tiles}
     </ScrollView>
   );
 }
@@ -68,6 +86,7 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: 3,
     paddingBottom: space.sm,
   },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
     flexBasis: 0,

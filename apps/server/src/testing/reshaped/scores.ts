@@ -1,0 +1,3 @@
+export const RESHAPED = {
+  baselines: ['instrument_version', 'outside_date', 'outside_result', 'outside_source'],
+};
