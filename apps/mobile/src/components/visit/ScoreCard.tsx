@@ -42,7 +42,7 @@ export function ScoreCard({ record, score }: ScoreCardProps): ReactElement | nul
       {score.evidence_in_error && (
         <Notice message="A photo that this score was based on has been taken out." />
       )}
-      <ScoreBreakdown everyday definition={definition} score={score} />
+      <ScoreBreakdown definition={definition} score={score} />
     </Card>
   );
 }

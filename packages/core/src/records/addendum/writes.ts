@@ -5,8 +5,7 @@ import { invalid, Refusal } from '../../values/refusal';
 import type { Ledger } from '../ledger/ledger';
 import { encounterTables } from '../ledger/refile';
 import { newInEncounter, routesOf, rule, signed } from '../ledger/rule';
-import { inputsInput, rating, usableInstrument } from '../score/writes';
-import { latest } from '../ledger/rivals';
+import { correctionInput, correctScore } from '../score/writes';
 
 export const addendumTextInput = freeText('Addendum', LIMITS.notes)
   .trim()
@@ -32,12 +31,11 @@ export const addendumWrites = {
       encounter_id: idSchema,
       text: addendumTextInput,
       in_error_id: idSchema.nullish(),
-      /** A score that replaces the one in error, on the same photos and definition. */
-      correction: z.object({ id: idSchema, inputs: inputsInput }).optional(),
+      correction: correctionInput.optional(),
     }),
     refs: (body) => [{ table: 'encounters', id: body.encounter_id }],
     apply(step) {
-      const { ledger, id, body, actor, now } = step;
+      const { ledger, id, body, actor } = step;
       const encounter = signed(ledger, body.encounter_id);
       const in_error_id = body.in_error_id ?? null;
       if (in_error_id) refuseStrayTarget(ledger, encounter.id, in_error_id);
@@ -64,15 +62,7 @@ export const addendumWrites = {
           'That score already has a correction. Correct that one instead.',
         );
       }
-      // The original is signed, so it is not marked superseded: the addendum alone takes it out of use.
-      ledger.insert('score_entries', {
-        ...original,
-        ...rating(step, usableInstrument(step, original), body.correction.inputs),
-        ...latest(ledger, 'score_entries', encounter.id),
-        id: body.correction.id,
-        created_at: now,
-        addendum_id: id,
-      });
+      correctScore(step, original, body.correction, id);
     },
   }),
 };

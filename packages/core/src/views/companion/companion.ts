@@ -4,7 +4,7 @@ import { sharedPatientSchema } from '../../records/patient/schema';
 import { sharedPart } from '../../records/ledger/kind';
 import type { Chart } from '../../records/ledger/rows';
 import { practiceSchema, type Practice } from '../../accounts/practice';
-import { baselineOf, baselineSchema, type Baseline } from '../scores/baseline';
+import { baselineSchema, sharedBaselines } from '../scores/baseline';
 import { receiptSchema, receiptsOf } from './receipts';
 import { sharedVisit, visitSchema, visitsOf, type Visit } from '../visits/visits';
 
@@ -32,8 +32,7 @@ export function companionRecord(
   practice: Pick<Practice, 'id' | 'name' | 'phone'>,
   allDefinitions: readonly Definition[],
 ): CompanionRecord {
-  const everyVisit = visitsOf(chart);
-  const visits = releasedOf(everyVisit);
+  const visits = releasedOf(visitsOf(chart));
   const scores = visits.flatMap((visit) => visit.scores);
   const definitions = allDefinitions
     .filter(({ code, version }) =>
@@ -41,13 +40,7 @@ export function companionRecord(
     )
     .map((definition) => definitionSchema.parse(definition));
 
-  const onePerCode = new Map(definitions.map((definition) => [definition.code, definition]));
-  const baselines = [...onePerCode.values()].flatMap((definition): Baseline[] => {
-    const baseline = baselineOf(everyVisit, chart.baselines, definition);
-    if (baseline && scores.some((score) => score.id === baseline.score_id)) return [baseline];
-    const first = baselineOf(visits, [], definition);
-    return first ? [{ ...first, kind: 'first_shared' }] : [];
-  });
+  const baselines = sharedBaselines(chart, visits, definitions);
 
   return {
     patient: sharedPart(sharedPatientSchema, chart.patient),

@@ -1,7 +1,7 @@
 import type { DensityEntry } from '../../records/density/schema';
 import type { Chart } from '../../records/ledger/rows';
 import { earlierClinicVisits } from '../map/pins';
-import type { TrendView } from '../scores/trend';
+import type { TrendView } from '../scores/series';
 import { closeUpIn, visitsOf, type Visit, type VisitCloseUp } from '../visits/visits';
 
 export function densityOf(chart: Chart, closeUpId: string): DensityEntry | undefined {
@@ -46,11 +46,20 @@ export function densityView(entries: readonly SiteDensity[]): TrendView {
     values: entries
       .flatMap(({ date, signed, entry }) => {
         const mark = signed ? ('signed' as const) : ('draft' as const);
-        return entry[id] === null ? [] : { score_id: null, date, value: entry[id], mark };
+        return entry[id] === null ? [] : { id: entry.id, date, value: entry[id], mark };
       })
       .map((value, index) => ({ ...value, joined: index > 0 })),
   })).filter(({ values }) => values.length > 0);
   const highest = Math.max(1, ...series.flatMap(({ values }) => values.map(({ value }) => value)));
   const max = Math.ceil(highest / 100) * 100;
-  return { id: 'items', label: 'Density', unit: 'per cm²', min: 0, max, decimals: null, series };
+  return {
+    id: 'items',
+    label: 'Density',
+    unit: 'per cm²',
+    min: 0,
+    max,
+    ticks: [0, max / 2, max],
+    decimals: null,
+    series,
+  };
 }

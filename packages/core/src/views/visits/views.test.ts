@@ -127,7 +127,7 @@ describe('the baseline', () => {
     const { encounter: home } = sendHomeSet(at, '2025-01-01');
     at.salt(home);
     at.sign(home);
-    const baseline = () => baselineOf(visitsOf(at.chart()), at.chart().baselines, SALT);
+    const baseline = () => baselineOf(at.chart(), visitsOf(at.chart()), SALT);
     const choose = (choice) =>
       at.create('baseline.choose', { patient_id: at.patient.id, instrument_code: 'SALT', ...choice });
 

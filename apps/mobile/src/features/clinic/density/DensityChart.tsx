@@ -69,7 +69,7 @@ export function DensityChart({ entries }: { entries: readonly SiteDensity[] }): 
           </Svg>
         )}
       </View>
-      <ChartLegend view={view} />
+      <ChartLegend view={view} forPatient={false} />
     </Card>
   );
 }

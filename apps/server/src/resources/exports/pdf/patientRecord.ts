@@ -3,7 +3,7 @@ import {
   changeInWords,
   formatDate,
   totalInWords,
-  trendsOf,
+  sharedTrends,
   type CompanionRecord,
 } from '@dermomap/core';
 import type { PhotoLibrary } from '../../../platform/images/library';
@@ -21,9 +21,7 @@ export async function renderPatientRecord(
 ): Promise<Buffer> {
   const { patient, practice, visits, receipts, definitions, baselines } = record;
   const sets = photoSetsOf(record);
-  const trends = trendsOf(visits, definitions, ({ code }) =>
-    baselines.find((row) => row.instrument_code === code),
-  );
+  const trends = sharedTrends({ visits, definitions, baselines });
   const prints = await loadPrints(
     library,
     sets.flatMap((set) => set.photos.map(({ photo }) => photo)),
