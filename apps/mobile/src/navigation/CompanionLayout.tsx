@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PhotoVeil } from '@/components/photo/veil';
+import { MailLanguage } from '@/features/account/settings/MailLanguage';
 import { usePreferences } from '@/state/preferences';
 import { WorkspaceStack } from './WorkspaceStack';
 
@@ -7,7 +8,9 @@ export function CompanionLayout(): ReactElement {
   const hidden = usePreferences((preferences) => preferences.hidePhotos);
   return (
     <PhotoVeil on={hidden}>
-      <WorkspaceStack />
+      <WorkspaceStack>
+        <MailLanguage />
+      </WorkspaceStack>
     </PhotoVeil>
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from './Button';
 
@@ -19,7 +20,7 @@ export function ShowMore<Item>({ items, first, step = first, children }: ShowMor
       {items.length > count && (
         <Button
           variant="secondary"
-          label={`Show more (${items.length - count})`}
+          label={i18n.t('Show more ({count})', { count: items.length - count })}
           onPress={() => setCount(count + step)}
         />
       )}
