@@ -4,6 +4,7 @@ import { NotSaved } from '@/services/vault/vault';
 import { seeded } from '../../apps/server/src/demo/drawing/random';
 import { deactivate, reactivate, type TestPractice, type TestServer } from '../../apps/server/src/testing';
 import { offline, problem, TestDevice, type Network } from './device';
+import type { RestorableServer } from './restorable';
 
 const STEPS = 24;
 
@@ -50,8 +51,16 @@ function act(phone: TestDevice, patient_id: string, random: () => number, label:
   ])!();
 }
 
-/** Three devices work on one patient through a bad network. Afterwards nothing may be lost, doubled or in dispute. */
-export async function runSchedule(server: TestServer, practice: TestPractice, seed: number) {
+/**
+ * Three devices work on one patient through a bad network. Afterwards nothing may be lost, doubled or in dispute.
+ * A server that can be restored goes back to a backup on the way. Disks then stay roomy and nobody is deactivated,
+ * since a device keeps no sent work in either case.
+ */
+export async function runSchedule(
+  server: TestServer | RestorableServer,
+  practice: TestPractice,
+  seed: number,
+) {
   const random = seeded(seed);
   const { clinician, staff } = practice;
   const patient = await clinician.addPatient();
@@ -65,8 +74,11 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
   const watched: Network = async ({ url }, pass) => {
     const response = await pass();
     const id = /^\/encounters\/(.+)\/sign$/.exec(url)?.[1];
-    if (id && response.ok && !atSigning.has(id))
-      atSigning.set(id, signedContent(await clinician.chart(patient), id));
+    if (id && response.ok && !atSigning.has(id)) {
+      const chart = await clinician.chart(patient);
+      if (chart.encounters.some((row) => row.id === id && row.state === 'signed'))
+        atSigning.set(id, signedContent(chart, id));
+    }
     return response;
   };
   const flaky =
@@ -113,9 +125,36 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
     phone.network = network;
   }
 
+  const restores = 'restore' in server;
+  const backUpAt = Math.floor(random() * 8);
+  const restoreAt = backUpAt + 8 + Math.floor(random() * 8);
+  /** The devices that have been offline since the restore. */
+  const unaware = new Set<TestDevice>();
+
+  /** The restore ends a sign-in whose tokens are newer than the backup. */
+  async function meetRestoredServer(phone: TestDevice) {
+    const index = phones.indexOf(phone);
+    unaware.delete(phone);
+    phone.network = watched;
+    const settled = async () =>
+      phone.state.status === 'signed_out' || phone.engine.api.get('/auth/me').then(Boolean, () => false);
+    await expect.poll(settled, { interval: 1, timeout: 20_000 }).toBe(true);
+    if (phone.state.status === 'signed_out') await phone.signIn(users[index]!);
+    watch(phone);
+    await phone.open(patient.id);
+    phone.network = networks[index]!;
+  }
+
   for (let step = 0; step < STEPS; step++) {
+    if (restores && step === backUpAt) await server.backUp();
+    if (restores && step === restoreAt) {
+      for (const phone of phones) unaware.add(Object.assign(phone, { network: offline }));
+      await server.restore();
+      atSigning.clear();
+    }
     const index = Math.floor(random() * phones.length);
     const [phone, roll] = [phones[index]!, random()];
+    if (unaware.has(phone) && roll > 0.3) await meetRestoredServer(phone);
     if (roll < 0.58) {
       await act(phone, patient.id, random, `Step ${step}`)?.catch((error: unknown) => {
         if (!(error instanceof Refusal || error instanceof NotSaved)) throw error;
@@ -125,12 +164,12 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
     else if (roll < 0.83) await phone.open(patient.id).catch(() => undefined);
     else if (roll < 0.87) await echoes.shift()?.();
     else if (roll < 0.89) {
-      if (phone.quota === Infinity) phone.fill(random() * 4_000);
+      if (phone.quota === Infinity && !restores) phone.fill(random() * 4_000);
       else phone.quota = Infinity;
     } else {
       phone.quota = Infinity;
       if (roll < 0.93) phone.secrets.tokens = undefined;
-      else if (roll < 0.97 && users[index] === staff) await suspend(phone);
+      else if (roll < 0.97 && users[index] === staff && !restores) await suspend(phone);
       await phone.launch();
       const cleared = phone.state.status === 'signed_out';
       if (cleared) await phone.signIn(users[index]!);
@@ -139,9 +178,16 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
     }
   }
 
-  // A release on one device may wait for a file on another, hence two rounds.
+  // Work on one device may wait for work on another, hence several rounds.
+  for (const phone of unaware) await meetRestoredServer(phone);
   for (const phone of phones) Object.assign(phone, { network: watched, quota: Infinity });
-  for (const phone of [...phones, ...phones]) await phone.device.resume();
+  for (let before = '', now = 'start'; before !== now;) {
+    for (const phone of phones) await phone.device.resume().then(() => phone.wait(0));
+    [before, now] = [
+      now,
+      `${(await clinician.chart(patient)).revision} ${phones.map(({ items }) => items.length)}`,
+    ];
+  }
   for (const echo of echoes) await echo();
   const chart: Chart = await clinician.chart(patient);
   const left = phones.flatMap((phone) => phone.items);
@@ -158,8 +204,19 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
     const verb = kind.split('.')[1];
     const wanted = stored.filter((write) => write.kind === kind && write.id === id).length;
     const found = events.filter((event) => event.entity_id === id && event.action === verb).length;
+    if (verb === 'release' && restores) continue;
     expect(found, `${kind} ${id}`).toBe(verb === 'release' ? Math.min(wanted, 1) : wanted);
   }
+  expect(events.filter(({ action, detail }) => action === 'release' && detail.resent)).toEqual([]);
+
+  // Notes may give way only to notes whose writer had seen them.
+  const notes = stored.flatMap((write) => (write.kind === 'encounter.update' ? write.body : []));
+  const readable = chart.encounters.flatMap((row) => [
+    row.notes,
+    ...row.overwritten_notes.map(({ text }) => text),
+  ]);
+  const accountedFor = [...readable, ...notes.map(({ seen_notes }) => seen_notes)];
+  expect(notes.filter(({ notes: text }) => !accountedFor.includes(text))).toEqual([]);
   expect(
     [...chart.global_photos, ...chart.close_ups].filter((photo) => photo.upload_state !== 'stored'),
   ).toEqual([]);
@@ -174,5 +231,11 @@ export async function runSchedule(server: TestServer, practice: TestPractice, se
     phone.device.stop();
   }
   server.logs.length = 0;
-  return { stored: stored.length, held: left.length, signed: atSigning.size };
+  return {
+    stored: stored.length,
+    held: left.length,
+    signed: atSigning.size,
+    resent: events.filter(({ detail }) => detail.resent).length,
+    replaced: readable.length - chart.encounters.length,
+  };
 }
