@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { drag, expect, expectAccessible, pinch, signIn, test } from './testing';
+import { drawScalp, pinOn } from '../apps/server/src/demo/drawing';
+import { drag, expect, expectAccessible, pinch, press, signIn, test } from './testing';
 import { openFollowUp, shoot, THREE } from './testing/map';
 import {
   addressOf,
@@ -219,12 +220,9 @@ test('a retake names what rests on the photo, and its close-ups outlive both it 
   await button(page, 'They are in the right place').click();
   await expect(page.getByTestId('pin-filled')).toBeVisible();
 
-  await button(page, 'Photo options').click();
-  await button(page, /Earlier shots/).click();
-  await button(page, /SALT/).click();
+  await press(page, /^Vertex photo.*SALT/, 'Enlarge');
   await expect(page.getByRole('img', { name: 'Vertex, earlier shot' })).toHaveJSProperty('naturalWidth', 600);
-  await button(page, 'Close').click();
-  await button(page, 'Close').click();
+  await press(page, 'Close', 'Close');
 
   for (let shots = 2; shots > 0; shots--) {
     await button(page, 'Photo options').click();
@@ -237,31 +235,54 @@ test('a retake names what rests on the photo, and its close-ups outlive both it 
   await expect.poll(() => stored(1)).toMatchObject([{ global_photo_id: null }]);
 });
 
-test("a photo is refiled with its pin to another angle, then into a new draft of another patient's", async ({
+test('offline, a photo shifted by 8% and turned by 10° gets its hollow pins on their marks, and "Save and next" fills them', async ({
   page,
-  practice,
+  practice: { clinician },
+  open,
 }) => {
-  const other = await practice.staff.addPatient({ display_name: 'Tést, Other' });
-  const { photo, patient } = await openFollowUp(page, practice, [], [THREE[0]]);
-  await button(page, 'Photo options').click();
-  await button(page, /Refile to another angle/).click();
-  await expect(page.getByText('1 pin (Vertex 1) rests on this photo.')).toBeVisible();
-  await page.getByRole('radio', { name: 'Left' }).click();
-  await button(page, 'Move photo').click();
-  await expect(button(page, 'Pin: Left parietal 1')).toBeVisible();
+  const places = [
+    { around: 180, up: 60 },
+    { around: 60, up: 55 },
+    { around: -70, up: 65 },
+  ];
+  const framing = { x: 0.08 * 0.866, turn: 10 };
+  const patient = await clinician.addPatient();
+  const earlier = await addVisit(
+    clinician,
+    patient,
+    '2026-01-06',
+    places.map((place) => pinOn('vertex', place)),
+  );
+  await clinician.sign(earlier.encounter);
+  const encounter = await clinician.addEncounter(patient, { date: '2026-07-06' });
+  await open(`/patients/${patient.id}/encounters/${encounter.id}`);
+  await expect(page.getByTestId('last-visit').locator('img')).toBeVisible();
+  await page.context().setOffline(true);
 
-  await button(page, 'Photo options').click();
-  await button(page, /Refile to another patient/).click();
-  await page.getByLabel('Name or chart number').fill('other test');
-  await button(page, /Tést, Other/).click();
-  await expect(page.getByText('A draft dated 6 Jul 2026 is started for it.')).toBeVisible();
-  await button(page, 'Move photo').click();
-  await expect(page.getByText('No left photo')).toBeVisible();
-  expect(await storedRows(practice.staff, other, 'global_photos', 1)).toMatchObject([
-    { id: photo.id, angle_code: 'left' },
-  ]);
-  expect(await storedRows(practice.staff, other, 'close_ups', 1)).toMatchObject([THREE[0]]);
-  expect((await practice.staff.chart(patient)).close_ups).toEqual([]);
+  await press(page, 'Capture Vertex');
+  await importFile(page, 'today.jpg', await drawScalp({ width: 600, framing }));
+  await press(page, 'Use photo', /^Open Vertex photo/);
+  await expect(page.getByText('Lined up with 6 Jan 2026')).toBeVisible();
+  await press(
+    page,
+    'Pin: Vertex 1, due',
+    'Take photo',
+    'Save and next: Vertex 2',
+    'Take photo',
+    'Save and next: Vertex 3',
+  );
+  await shoot(page);
+  await expect(page.getByText('3 recaptured · 0 due')).toBeVisible();
+
+  await page.context().setOffline(false);
+  const rows = await storedRows(clinician, patient, 'close_ups', 6);
+  for (const [at, place] of places.entries()) {
+    const [before, after] = rows.filter(({ site_id }) => site_id === earlier.closeUps[at].site_id);
+    const mark = pinOn('vertex', place, framing);
+    const off = ({ x, y }) => Math.hypot(x - mark.x, y - mark.y);
+    expect(off(before)).toBeGreaterThan(0.03);
+    expect(off(after)).toBeLessThan(0.015);
+  }
 });
 
 test('an imported close-up shows when it was taken, and the review says that this was another day', async ({
