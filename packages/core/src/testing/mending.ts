@@ -134,6 +134,19 @@ export function nextTurn(charts: Chart[], { random, newId, file }: Dice): Turn {
     [1, () => photo && turn('global_photo.delete', photo.id)],
     [1, () => closeUp && turn('close_up.delete', closeUp.id)],
     [1, lineUp],
+    [
+      1,
+      () =>
+        turn('outside_score.create', id, {
+          patient_id,
+          instrument_code: 'SALT',
+          date,
+          result: upTo(100),
+          source: 'Letter',
+        }),
+    ],
+    [1, () => turn('condition.create', id, { patient_id, name: 'Alopecia areata' })],
+    [1, () => turn('treatment.create', id, { patient_id, name: 'Minoxidil', start_date: date })],
     [3, () => score && turn('encounter.sign', draft.id)],
     [2, () => signed && turn('encounter.release', signed.id)],
     [2, correct],

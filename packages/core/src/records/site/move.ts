@@ -29,8 +29,14 @@ export function siteAfterMove(ledger: Ledger, closeUp: { site_id: string; y: num
   const angle_code = move.slot?.angle_code ?? site.angle_code;
   const id = siteIdAfterMove(site, move.target, angle_code);
   if (id === site.id) return id;
-  const { label, merged_into } = site;
-  const left = { home: homeOf(site.patient_id, site.angle_code), id: site.id, label, merged_into };
+  const { merged_into } = site;
+  const shown = ledger.get('sites', merged_into ?? site.id);
+  const left = {
+    home: homeOf(site.patient_id, site.angle_code),
+    id: site.id,
+    label: shown.label,
+    merged_into,
+  };
   const remembering = ({ former_sites }: Site): Site['former_sites'] => [
     ...former_sites.filter((one) => one.id !== id && one.home !== left.home),
     left,
@@ -47,7 +53,7 @@ export function siteAfterMove(ledger: Ledger, closeUp: { site_id: string; y: num
     id,
     patient_id: move.target.patient_id,
     angle_code,
-    label: former?.label ?? labelOnAngle(ledger.get('sites', merged_into ?? site.id), angle_code, closeUp),
+    label: former?.label ?? labelOnAngle(shown, angle_code, closeUp),
     archived: false,
     merged_into: former?.merged_into ?? null,
     former_sites: remembering(site),
@@ -62,17 +68,23 @@ export function siteAfterMove(ledger: Ledger, closeUp: { site_id: string; y: num
 export function movingSites(ledger: Ledger, moves: () => void): void {
   const settled = new Set(ledger.where('sites', () => true).map(({ id }) => id));
   moves();
-  for (const site of sortedBy(
-    ledger.where('sites', ({ id }) => !settled.has(id)),
-    ({ created_at, id }) => created_at + id,
-  )) {
+  const made = (): Site[] =>
+    sortedBy(
+      ledger.where('sites', ({ id }) => !settled.has(id)),
+      ({ created_at, id }) => created_at + id,
+    );
+  for (const site of made()) {
+    if (!site.merged_into) continue;
+    const joined = ledger.find('sites', site.merged_into);
+    // The site that it was merged into went when its last close-up did.
+    if (!joined)
+      ledger.insert('sites', { ...site, id: site.merged_into, merged_into: null, former_sites: [] });
+    else if (joined.merged_into) ledger.update('sites', site, { merged_into: joined.merged_into });
+  }
+  for (const site of made().filter(({ merged_into }) => !merged_into)) {
     const others = sitesOf(ledger, site.patient_id).filter(({ id }) => settled.has(id));
-    const joined = site.merged_into ? ledger.find('sites', site.merged_into) : undefined;
-    if (joined) ledger.update('sites', site, { merged_into: joined.merged_into ?? joined.id });
-    else {
-      refuseIfAngleFull(others, site.angle_code);
-      ledger.update('sites', site, { merged_into: null, label: freeLabel(others, site) });
-    }
+    refuseIfAngleFull(others, site.angle_code);
+    ledger.update('sites', site, { label: freeLabel(others, site) });
     settled.add(site.id);
   }
 }

@@ -23,11 +23,9 @@ export interface Content {
   photo?: GlobalPhoto | CloseUp;
 }
 
-/** "Taken 6 Jan 2027, 14:05", or when it was added if its file has no time. */
+/** "Taken 6 Jan 2027, 14:05", or "Added …" if its file has no time. */
 export function takenLine({ captured_at, undated }: Pick<PhotoRecord, 'captured_at' | 'undated'>): string {
-  return undated
-    ? `Added ${formatInstant(captured_at)}; the file has no date`
-    : `Taken ${formatInstant(captured_at)}`;
+  return `${undated ? 'Added' : 'Taken'} ${formatInstant(captured_at)}`;
 }
 
 function entriesIn<T extends ChartTable>(

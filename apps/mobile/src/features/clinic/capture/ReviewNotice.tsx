@@ -18,17 +18,17 @@ export function ReviewNotice({ photo, encounter, photoLeft }: ReviewNoticeProps)
     : encounter.state === 'signed'
       ? 'This encounter was signed'
       : photoLeft && 'The photo that this is pinned on was refiled or deleted';
-  if (overtaken || !encounter) {
+  if (overtaken) {
     return (
       <Notice
         tone="waiting"
-        title={`${overtaken}`}
+        title={overtaken}
         message="Use photo keeps it in Uploads, where you can file it."
       />
     );
   }
   const taken = photo.captured_at && calendarDateOf(new Date(photo.captured_at));
-  if ((taken ?? today()) === encounter.date) return null;
+  if (!encounter || (taken ?? today()) === encounter.date) return null;
   return (
     <Notice
       tone="waiting"

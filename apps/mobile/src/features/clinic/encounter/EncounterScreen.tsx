@@ -80,18 +80,18 @@ function EncounterView(open: OpenEncounter): ReactElement {
 
   if (wide) {
     return (
-      <Stack grow gap={0}>
-        <Screen {...frame} width="full" scroll={false}>
-          <Inline grow align="stretch" gap={0} style={styles.columns}>
-            <Column flex={4}>
-              {photos}
-              {lastVisit}
-            </Column>
-            <Column flex={3}>{writing}</Column>
-          </Inline>
-        </Screen>
-        <AssessmentsPanel {...ids} />
-      </Stack>
+      <Screen {...frame} width="full" scroll={false}>
+        <Inline grow align="stretch" gap={0} style={styles.columns}>
+          <Column flex={4}>
+            {photos}
+            {lastVisit}
+          </Column>
+          <Column flex={3}>{writing}</Column>
+          <Column flex={3}>
+            <AssessmentsPanel {...ids} beside />
+          </Column>
+        </Inline>
+      </Screen>
     );
   }
   return (

@@ -130,8 +130,8 @@ export function PhotoGrid({ chart, encounter, editable }: OpenEncounter): ReactE
 }
 
 const useStyles = themedStyles((colors) => ({
-  grid: { marginHorizontal: -space.xs, rowGap: space.md },
-  cell: { paddingHorizontal: space.xs },
+  grid: { marginHorizontal: -space.xs, marginBottom: -space.md },
+  cell: { paddingHorizontal: space.xs, paddingBottom: space.md },
   tile: { gap: 6, borderRadius: radius.photo },
   struck: { opacity: 0.35 },
   empty: {

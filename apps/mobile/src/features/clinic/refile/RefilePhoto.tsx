@@ -127,7 +127,7 @@ export function RefileToSlot({
           pins: pinless
             ? 'An extra photo takes no pins, so those close-ups stay on their angle, not placed.'
             : 'The close-ups move along. A site with earlier visits stays behind, and is rejoined if they move back.',
-          scores: 'The answers stay as they are: check them.',
+          scores: "A score's answers do not move: check them.",
         })}
       />
     </RefileDialog>
