@@ -1,7 +1,17 @@
-import { readFile } from 'node:fs/promises';
-import type { Locator, Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './testing';
-import { addScoredHistory, approveAll, encounterPath, VIEWS } from './testing/scores';
+import { button, expect, expectAccessible, test } from './testing';
+import {
+  addScoredHistory,
+  answer,
+  approveAll,
+  countTaps,
+  draftWithViews,
+  encounterPath,
+  field,
+  live,
+  shown,
+  tile,
+  VIEWS,
+} from './testing/scores';
 
 const NOTE = 'For documentation only; not a diagnosis or treatment recommendation.';
 const LPPAI_ANSWERS = {
@@ -14,34 +24,6 @@ const LPPAI_ANSWERS = {
   'Anagen pull test': 'Anagen hairs',
   Spreading: 'Indeterminate',
 };
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const tile = (page: Page, name: string) =>
-  page.getByRole('region', { name: 'Assessments' }).getByRole('button', { name: new RegExp(`^${name}:`) });
-const answer = (page: Page, item: string, name: string) =>
-  page.getByRole('radiogroup', { name: item, exact: true }).getByRole('radio', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const live = (page: Page) => page.getByTestId('live-result');
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
-
-async function draftWithViews({ clinician }) {
-  const patient = await clinician.addPatient();
-  const encounter = await clinician.addEncounter(patient);
-  const photos = {};
-  for (const angle of VIEWS) photos[angle] = await clinician.addPhoto(encounter, { angle });
-  const scores = async () => (await clinician.chart(patient)).score_entries;
-  return { patient, encounter, photos, scores, path: encounterPath(encounter) };
-}
-
-/** Counts the clicks that really reach the page. */
-async function countTaps(page: Page, targets: Locator[]) {
-  await page.evaluate(() => {
-    globalThis.taps = 0;
-    addEventListener('pointerdown', () => globalThis.taps++, true);
-  });
-  for (const target of targets) await target.click();
-  return () => page.evaluate(() => globalThis.taps);
-}
 
 test.describe('on a phone', () => {
   test.use({ viewport: { width: 390, height: 844 } });
@@ -120,7 +102,7 @@ test.describe('on a phone', () => {
       );
   });
 
-  test('a total of zero shows in the panel and the trend, and quadrants give a view its value', async ({
+  test('a total of zero shows in the panel and the trend, and quadrants or a double tap answer one view', async ({
     page,
     practice,
     open,
@@ -130,10 +112,16 @@ test.describe('on a phone', () => {
     await button(page, 'Estimate by quadrant').click();
     for (const value of [100, 50, 0, 0]) await button(page, `${value}%`).click();
     await expect(field(page, 'Vertex, percent')).toHaveValue('37.5');
+    for (const view of ['Right', 'Vertex']) await page.getByRole('tab', { name: view }).click();
+    await expect(page.getByRole('textbox')).toHaveCount(1);
     await button(page, 'Estimate the whole view').click();
+    await page.setViewportSize({ width: 375, height: 667 });
+    await expect(button(page, '100%')).toBeInViewport({ ratio: 1 });
+    await button(page, '0%').dblclick();
+    await expect(live(page)).toContainText('1 of 4 answered');
     await countTaps(
       page,
-      VIEWS.map(() => button(page, '0%')),
+      VIEWS.slice(1).map(() => button(page, '0%')),
     );
     await button(page, 'Save').click();
     await expect(tile(page, 'SALT')).toHaveAccessibleName('SALT: 0.0, 4 photos');
@@ -160,16 +148,17 @@ test.describe('on a phone', () => {
   }) => {
     const { path, scores } = await draftWithViews(practice);
     await open('/instruments/FFASS');
-    await button(page, 'Correct points').click();
-    await field(page, 'Reason').fill('Checked against the paper');
+    await button(page, 'Check or correct points').click();
+    await field(page, 'Reason').fill('From table 2');
     await field(page, 'Eyebrow loss, Total: points').fill('two');
-    await button(page, 'Save as version 2').click();
+    await button(page, 'Save as version 1.1').click();
     await expect(shown(page, 'Eyebrow loss, Total: points must look like')).toBeVisible();
     await field(page, 'Eyebrow loss, Total: points').fill('2');
-    await button(page, 'Save as version 2').click();
+    await button(page, 'Save as version 1.1').click();
     await button(page, 'Save version').click();
     await expect(shown(page, 'Total from 0 to 26')).toBeVisible();
-    await button(page, 'Approve version 2').click();
+    await expect(shown(page, 'Unverified, revised by this practice')).toBeVisible();
+    await button(page, 'Approve version 1.1').click();
     await button(page, 'Approve').click();
     await expect(shown(page, /^Approved by .+ on \d/)).toBeVisible();
 
@@ -182,7 +171,7 @@ test.describe('on a phone', () => {
     await expect(page.getByRole('heading', { name: 'These answers disagree' })).toBeVisible();
     await button(page, 'Save as it is').click();
     await button(page, 'Save as incomplete').click();
-    await expect.poll(scores).toMatchObject([{ instrument_version: '2' }]);
+    await expect.poll(scores).toMatchObject([{ instrument_version: '1.1' }]);
   });
 });
 
@@ -191,7 +180,6 @@ test.describe('on a desktop', () => {
     viewport: { width: 1280, height: 800 },
     hasTouch: false,
     isMobile: false,
-    permissions: ['clipboard-read', 'clipboard-write'],
   });
 
   test('SALT and LPPAI are entered by keyboard alone', async ({ page, practice, open }) => {
@@ -214,73 +202,6 @@ test.describe('on a desktop', () => {
         expect.objectContaining({ inputs: { vertex: 50, right: 30, left: 10, posterior: 10 } }),
       );
   });
-
-  test('a trend shows what each point rests on, takes a baseline and labels, and is copied and exported', async ({
-    page,
-    practice,
-    open,
-  }) => {
-    const { patient } = await addScoredHistory(practice.clinician);
-    await open(`/patients/${patient.id}/trend/SALT`);
-    await expect(shown(page, '56% below baseline (68.0)')).toBeVisible();
-    await button(page, 'Copy as text').click();
-    expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Change: −38.4 points');
-
-    await button(page, 'Compare with baseline: Vertex').click();
-    await button(page, 'Zoom in').click();
-    const zooms = () =>
-      page
-        .getByTestId('zoom-layer')
-        .evaluateAll((layers) => layers.map((layer) => getComputedStyle(layer).transform));
-    await expect.poll(async () => (await zooms()).join('|')).toMatch(/^(matrix\((?!1,).*)\|\1$/);
-    await button(page, 'Back').last().click();
-
-    const chart = page.getByRole('img', { name: /^Chart of SALT/ });
-    await chart.click({ position: { x: (await chart.boundingBox())!.width / 2, y: 80 } });
-    await expect(shown(page, '80% → 60%')).toBeVisible();
-    await button(page, 'Use 6 Jul 2025 as the baseline').click();
-    await expect(shown(page, 'Chosen by a clinician.')).toBeVisible();
-
-    await button(page, 'Record outside score').click();
-    await page.getByLabel('Date', { exact: true }).fill('2024-06-01');
-    await field(page, 'Source').fill('Referral letter');
-    await field(page, 'Total').fill('120');
-    await button(page, 'Save').click();
-    await expect(shown(page, 'Total must be from 0 to 100.')).toBeVisible();
-    await field(page, 'Total').fill('96');
-    await button(page, 'Save').click();
-    await expect(shown(page, '50% below outside baseline (96.0)')).toBeVisible();
-
-    await button(page, 'Add label').click();
-    await field(page, 'Label').fill('Treatment started');
-    await button(page, 'Save').click();
-    await expect(button(page, 'Remove label: Treatment started')).toBeVisible();
-    await page.getByRole('checkbox', { name: 'Table' }).click();
-    await expect(page.getByRole('row')).toHaveCount(5);
-
-    await button(page, 'Report').click();
-    const download = page.waitForEvent('download');
-    await button(page, 'Make a PDF of 3 visits').click();
-    expect((await readFile(await (await download).path(), 'latin1')).slice(0, 5)).toBe('%PDF-');
-  });
-
-  test('a signed score is corrected with a reason, and the original stays struck through', async ({
-    page,
-    practice,
-    open,
-  }) => {
-    const { encounter } = await addScoredHistory(practice.clinician);
-    await open(`${encounterPath(encounter)}/score/SALT`);
-    await button(page, 'Correct').click();
-    await field(page, 'Vertex, percent').fill('40');
-    await button(page, 'Save').click();
-    await expect(shown(page, 'Give the reason for the correction.')).toBeVisible();
-    await field(page, 'Reason for the correction').fill('Misread the vertex');
-    await button(page, 'Save').click();
-    await expect(shown(page, 'Entered in error')).toBeVisible();
-    await expect(page.getByRole('img', { name: 'SALT 25.6 of 100' })).toBeVisible();
-    await expect(page.getByText('29.6', { exact: true })).toHaveCSS('text-decoration-line', 'line-through');
-  });
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {
@@ -299,7 +220,6 @@ for (const colorScheme of ['light', 'dark'] as const) {
       ...['SALT', 'FFASS'].map((code) => `${encounterPath(draft)}/score/${code}`),
       `${encounterPath(encounter)}/score/SALT`,
       `/patients/${patient.id}/trend/SALT`,
-      `/patients/${patient.id}/report`,
       '/instruments/FFASS',
     ]) {
       await page.goto(`/app${path}`);

@@ -1,3 +1,4 @@
+import type { Locator, Page } from '@playwright/test';
 import { ok, type Client } from '../../apps/server/src/testing/client';
 
 export const VIEWS = ['vertex', 'right', 'left', 'posterior'] as const;
@@ -26,4 +27,33 @@ export async function addScoredHistory(clinician: Client) {
     await clinician.sign(encounter);
   }
   return { patient, encounter };
+}
+
+export const tile = (page: Page, name: string) =>
+  page.getByRole('region', { name: 'Assessments' }).getByRole('button', { name: new RegExp(`^${name}:`) });
+export const answer = (page: Page, item: string, name: string) =>
+  page.getByRole('radiogroup', { name: item, exact: true }).getByRole('radio', { name, exact: true });
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const live = (page: Page) => page.getByTestId('live-result');
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+export async function draftWithViews({ clinician }: { clinician: Client }) {
+  const patient = await clinician.addPatient();
+  const encounter = await clinician.addEncounter(patient);
+  const photos: Record<string, { id: string }> = {};
+  for (const angle of VIEWS) photos[angle] = await clinician.addPhoto(encounter, { angle });
+  const scores = async () => (await clinician.chart(patient)).score_entries;
+  return { patient, encounter, photos, scores, path: encounterPath(encounter) };
+}
+
+/** Counts the clicks that really reach the page. */
+export async function countTaps(page: Page, targets: Locator[]) {
+  const taps = await page.evaluateHandle(() => {
+    const seen: Event[] = [];
+    addEventListener('pointerdown', (event) => seen.push(event), true);
+    return seen;
+  });
+  for (const target of targets) await target.click();
+  return () => taps.evaluate((seen) => seen.length);
 }
