@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup, Screen, Section, Text } from '@/components/ui';
 import { routes } from '@/constants';
 import { ExportButton } from '@/features/clinic/exports/ExportButton';
-import { useCan } from '@/state';
+import { useCan, useUnusedInstruments } from '@/state';
 import { InstrumentsGate } from '@/features/clinic/gates/InstrumentsGate';
 import { StatusBadges } from './StatusBadges';
 
 function InstrumentList({ instruments }: { instruments: Instrument[] }): ReactElement {
   const mayExport = useCan('export');
-  const unused: string[] = [];
+  const unused = useUnusedInstruments();
   return (
     <Screen title="Instruments" subtitle="What each score is made of" back={routes.settings()}>
       <RowGroup>

@@ -5,7 +5,7 @@ import { DocumentationNote, Section, Stack } from '@/components/ui';
 import { routes, space } from '@/constants';
 import { WhoApproves } from '@/features/clinic/gates/ApprovalNeeded';
 import { useEntryDrafts } from '@/features/clinic/score-form/useUnsavedScores';
-import { useCan, useChart, useInstruments } from '@/state';
+import { useCan, useChart, useInstruments, useUnusedInstruments } from '@/state';
 import { densityLinesOf } from './panel/densities';
 import { PanelDetails } from './panel/PanelDetails';
 import { PinnedSheet } from './panel/PinnedSheet';
@@ -29,7 +29,7 @@ export function AssessmentsPanel({
 }: AssessmentsPanelProps): ReactElement | null {
   const { chart } = useChart(patientId);
   const { instruments } = useInstruments();
-  const unused: string[] = [];
+  const unused = useUnusedInstruments();
   const { entries: drafts } = useEntryDrafts(patientId, encounterId);
   const mayAssess = useCan('assess');
   const encounter = chart?.encounters.find(({ id }) => id === encounterId);

@@ -13,7 +13,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button, Card, DocumentationNote, Icon, Inline, Section, Text } from '@/components/ui';
 import { routes } from '@/constants';
-import { useCan, useChart, useInstruments } from '@/state';
+import { useCan, useChart, useInstruments, useUnusedInstruments } from '@/state';
 import { HistoryCard } from './HistoryCard';
 import { OutsideScoreDialog } from './OutsideScoreDialog';
 import { ScoreHeadline } from '@/features/clinic/scores/ScoreHeadline';
@@ -51,7 +51,7 @@ function TrendCard({ chart, trend }: { chart: Chart; trend: Trend }): ReactEleme
 export function TrendCards({ patientId }: { patientId: string }): ReactElement | null {
   const { chart } = useChart(patientId);
   const { instruments } = useInstruments();
-  const unused: string[] = [];
+  const unused = useUnusedInstruments();
   const mayExport = useCan('export');
   const mayAssess = useCan('assess');
   const [recording, setRecording] = useState(false);
