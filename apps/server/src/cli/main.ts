@@ -55,6 +55,12 @@ program
   .addHelpText('after', PASSWORD)
   .action(async (email) => (await import('./accounts')).resetPasswordCommand(readConfig(), email));
 
+program
+  .command('reset-second-factor')
+  .description("remove an account's authenticator app, and sign it out everywhere")
+  .argument('<email>', "the account's e-mail")
+  .action(async (email) => (await import('./accounts')).resetSecondFactorCommand(readConfig(), email));
+
 addDemoCommand(program);
 addBackupCommands(program);
 

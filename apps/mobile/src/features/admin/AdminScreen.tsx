@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ErrorState, Row, RowGroup, Screen, Section, Skeleton } from '@/components/ui';
+import { UpkeepNotices } from '@/components/upkeep/UpkeepNotices';
 import { routes } from '@/constants';
 import { Members } from './Members';
 import { PracticeSettings } from './PracticeSettings';
 import { useMembers, usePractice } from './queries';
+import { Backups } from './upkeep/Backups';
 
 export function AdminScreen(): ReactElement {
   const practice = usePractice();
@@ -13,6 +15,8 @@ export function AdminScreen(): ReactElement {
 
   return (
     <Screen title="Practice admin" subtitle={practice.data?.name}>
+      <UpkeepNotices />
+      <Backups />
       {practice.data && members.data ? (
         <>
           <Members members={members.data.items} practice={practice.data} />

@@ -1,5 +1,4 @@
-import { KINDS } from '@dermomap/core';
-import type { RestoreReport } from '@dermomap/core/accounts/upkeep';
+import { KINDS, type RestoreReport } from '@dermomap/core';
 import { sql } from 'kysely';
 import type { Tables } from '../../platform/db/schema';
 import { AUDITED_PATIENT } from '../../platform/db/tables/ledgers';

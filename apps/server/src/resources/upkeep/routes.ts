@@ -1,4 +1,4 @@
-import { restoreReportSchema, upkeepSchema } from '@dermomap/core/accounts/upkeep';
+import { restoreReportSchema, upkeepSchema } from '@dermomap/core';
 import { z } from 'zod';
 import { idParams } from '../../platform/http/paging';
 import type { Routes } from '../../platform/http/types';

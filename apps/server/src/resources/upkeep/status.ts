@@ -1,5 +1,4 @@
-import { DAY_MS } from '@dermomap/core';
-import type { Upkeep } from '@dermomap/core/accounts/upkeep';
+import { DAY_MS, type Upkeep } from '@dermomap/core';
 import { isNearlyFull } from '../../platform/blobs/disk';
 import { lastRestore } from '../../platform/db/restores';
 import type { Config } from '../../platform/settings/config';

@@ -1,5 +1,4 @@
-import { countOf, factLine, formatDate, formatInstant, isolated } from '@dermomap/core';
-import type { RestoreReport } from '@dermomap/core/accounts/upkeep';
+import { countOf, factLine, formatDate, formatInstant, isolated, type RestoreReport } from '@dermomap/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import {
@@ -147,8 +146,7 @@ export function RestoreScreen(): ReactElement {
   const { data, error, refetch } = useServerQuery<RestoreReport>('/upkeep/restore', {
     refetchInterval: 10_000,
   });
-  const subtitle =
-    data && `Restored on ${formatInstant(data.restored_at)} to ${formatInstant(data.backup_at)}`;
+  const subtitle = data && `Restored to ${formatInstant(data.backup_at)}`;
   return (
     <Screen title="After the restore" subtitle={subtitle} back={routes.admin()}>
       {data ? (

@@ -1,13 +1,9 @@
-import { formatInstant } from '@dermomap/core';
-import type { Upkeep } from '@dermomap/core/accounts/upkeep';
+import { formatInstant, type Upkeep } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Notice, Row, RowGroup, Section } from '@/components/ui';
+import { Button, Notice, Text } from '@/components/ui';
 import { routes } from '@/constants';
-import { useServerQuery } from '@/state';
-
-const useUpkeep = (): Upkeep | undefined =>
-  useServerQuery<Upkeep>('/upkeep', { refetchInterval: 30_000 }).data;
+import { useUpkeep } from './useUpkeep';
 
 const NEARLY_FULL = {
   data: {
@@ -34,8 +30,8 @@ function BackupNotice({ backup }: Pick<Upkeep, 'backup'>): ReactElement | null {
   return <Notice tone="waiting" icon="warning-outline" title={title} message={adviceFor(backup)} />;
 }
 
-/** What an admin must know about the server before anything else. */
-export function UpkeepNotices(): ReactElement | null {
+/** What an admin must know about the server before anything else. Others see nothing. */
+export function UpkeepNotices({ withLastBackup = false }: { withLastBackup?: boolean }): ReactElement | null {
   const upkeep = useUpkeep();
   if (!upkeep) return null;
   return (
@@ -59,32 +55,9 @@ export function UpkeepNotices(): ReactElement | null {
       {upkeep.nearly_full.map((disk) => (
         <Notice key={disk} tone="waiting" icon="server-outline" {...NEARLY_FULL[disk]} />
       ))}
+      {withLastBackup && upkeep.backup.last_good_at && (
+        <Text variant="caption">Last good backup: {formatInstant(upkeep.backup.last_good_at)}</Text>
+      )}
     </>
-  );
-}
-
-export function Backups(): ReactElement | null {
-  const upkeep = useUpkeep();
-  if (!upkeep) return null;
-  const { backup, restore } = upkeep;
-  return (
-    <Section title="Backups">
-      <RowGroup>
-        <Row
-          icon="archive-outline"
-          title="Last good backup"
-          subtitle={backup.last_good_at ? formatInstant(backup.last_good_at) : 'None yet'}
-          value={backup.nightly ? 'Nightly' : undefined}
-        />
-        {restore && (
-          <Row
-            icon="refresh-outline"
-            title="Last restore"
-            subtitle={formatInstant(restore.restored_at)}
-            onPress={() => router.push(routes.restore())}
-          />
-        )}
-      </RowGroup>
-    </Section>
   );
 }
