@@ -2,12 +2,24 @@ import { randomUUID } from 'node:crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { decode, encode } from 'jpeg-js';
 import { createElement, useEffect, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 function drawn(width: number, height: number, colourAt: (x: number, y: number) => ArrayLike<number>) {
   const data = new Uint8Array(width * height * 4);
   for (let at = 0; at < width * height; at++) data.set(colourAt(at % width, Math.floor(at / width)), at * 4);
   return { width, height, data };
+}
+
+const pixelOf = ({ data, width }, x: number, y: number) =>
+  data.subarray((y * width + x) * 4, (y * width + x + 1) * 4);
+
+/** Clockwise. */
+function turned(image, degrees: number) {
+  if (degrees === 0) return image;
+  return turned(
+    drawn(image.height, image.width, (x, y) => pixelOf(image, y, image.height - 1 - x)),
+    degrees - 90,
+  );
 }
 
 /** Red on the left and blue on the right. */
@@ -37,16 +49,19 @@ export const manipulator = {
       return {
         resize: (size) => Object.assign(steps, size),
         flip: () => Object.assign(steps, { flipped: true }),
+        rotate: (turn) => Object.assign(steps, { turn }),
         release() {},
         async renderAsync() {
           const from =
             typeof source === 'string' ? decode(await new File(source).bytes(), { useTArray: true }) : source;
-          const { width, height, flipped } = { ...from, ...steps };
-          const image = drawn(width, height, (x, y) => {
-            const column = Math.floor(((flipped ? width - 1 - x : x) * from.width) / width);
-            const at = (Math.floor((y * from.height) / height) * from.width + column) * 4;
-            return from.data.subarray(at, at + 4);
-          });
+          const { width, height, flipped, turn = 0 } = { ...from, ...steps };
+          const resized = drawn(width, height, (x, y) =>
+            pixelOf(from, Math.floor((x * from.width) / width), Math.floor((y * from.height) / height)),
+          );
+          const upright = turned(resized, turn);
+          const image = drawn(upright.width, upright.height, (x, y) =>
+            pixelOf(upright, flipped ? upright.width - 1 - x : x, y),
+          );
           const saveAsync = async ({ compress }) => ({
             uri: leavePlainFile(new Uint8Array(encode(image, compress * 100).data)),
           });
@@ -57,12 +72,24 @@ export const manipulator = {
   },
 };
 
-/** Stands in for expo-camera, with permission granted. Each picture is `halvedJpeg`, left in a plain file. */
+/** How far the phone was last leaning from upright, in degrees clockwise. */
+export const phone = { leaning: 0 };
+
+/** expo-camera turns each picture to gravity, whatever the screen does. Only iOS says how, and only if asked. */
+function takePicture(facing: string, exif: boolean) {
+  const turn = (facing === 'back' ? phone.leaning : 360 - phone.leaning) % 360;
+  const image = turned(decode(halvedJpeg(48, 64), { useTArray: true }), turn);
+  const tagged = exif && Platform.OS === 'ios' && { exif: { Orientation: [6, 3, 8, 1][turn / 90] } };
+  const bytes = turn === 0 ? halvedJpeg(48, 64) : new Uint8Array(encode(image, 90).data);
+  return { uri: leavePlainFile(bytes), width: image.width, height: image.height, ...tagged };
+}
+
+/** Stands in for expo-camera, with permission granted. It sees `halvedJpeg(48, 64)`, and leaves it in a plain file. */
 export const camera = {
   useCameraPermissions: jest.fn(() => [{ granted: true }, jest.fn(), jest.fn()]),
   CameraView({ ref, onCameraReady, ...props }) {
     useImperativeHandle(ref, () => ({
-      takePictureAsync: async () => ({ uri: leavePlainFile(halvedJpeg()) }),
+      takePictureAsync: async ({ exif }) => takePicture(props.facing, exif),
     }));
     useEffect(() => onCameraReady(), [onCameraReady]);
     return createElement(View, { ...props, testID: 'camera' });

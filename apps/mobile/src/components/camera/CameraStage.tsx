@@ -1,10 +1,18 @@
+import { i18n } from '@dermomap/core';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { Button, EmptyState, SchemeScope, Stack } from '@/components/ui';
-import { overPhoto, space } from '@/constants';
+import { Button, EmptyState, SchemeScope, SelectField, Stack } from '@/components/ui';
+import { overPhoto, size, space } from '@/constants';
 import { fitInside } from '@/components/photo';
-import { openSettings, SETTINGS_HINT, useCamera, type CameraStatus, type Facing } from '@/services/camera';
+import {
+  openSettings,
+  SETTINGS_HINT,
+  useCamera,
+  type CameraStatus,
+  type CameraSubject,
+  type Facing,
+} from '@/services/camera';
 import { IMPORT_SOURCES, type ImportSource, type PickedFile } from '@/services/import';
 import { FramingMarks } from './FramingMarks';
 import { Level } from './Level';
@@ -21,7 +29,7 @@ export interface CameraStageProps {
   facing?: Facing;
   outline?: OutlinePhoto;
   /** A close-up has no oval and no level. */
-  subject?: 'head' | 'close-up';
+  subject?: CameraSubject;
   onStatus?: (status: CameraStatus) => void;
   onLevel?: (level: boolean) => void;
   /** Offered when the camera is refused or missing. */
@@ -30,28 +38,36 @@ export interface CameraStageProps {
   children?: ReactNode;
 }
 
-const NO_CAMERA = {
-  denied: {
-    title: 'The camera is not allowed',
-    message: `Dermomap needs the camera to photograph the scalp. ${SETTINGS_HINT} Or import a photo instead.`,
-  },
-  unavailable: {
-    title: 'No camera was found',
-    message: 'Connect one, or close the app that is using it. Or import a photo instead.',
-  },
-};
+function whyNoCamera(status: CameraStatus): { title: string; message: string } | undefined {
+  const instead = i18n.t('Or import a photo instead.');
+  if (status === 'denied') {
+    const need = i18n.t('Dermomap needs the camera to photograph the scalp.');
+    return {
+      title: i18n.t('The camera is not allowed'),
+      message: `${need} ${i18n.t(SETTINGS_HINT)} ${instead}`,
+    };
+  }
+  if (status !== 'unavailable') return undefined;
+  const remedy = i18n.t('Connect one, or close the app that is using it.');
+  return { title: i18n.t('No camera was found'), message: `${remedy} ${instead}` };
+}
 
 /** The camera's whole picture, as large as its parent has room for, with the aids that lie over it. */
 export function CameraStage(props: CameraStageProps): ReactElement {
   const { ref, facing = 'back', outline, subject = 'head', onStatus, onLevel, onImport, children } = props;
-  const camera = useCamera(facing, useIsFocused());
-  const { status } = camera;
+  const camera = useCamera(facing, useIsFocused(), subject);
+  const { status, choice } = camera;
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const picture = fitInside(room, camera.aspect);
-  const failure = status === 'denied' || status === 'unavailable' ? NO_CAMERA[status] : null;
+  const failure = whyNoCamera(status);
+  const marks = <FramingMarks {...picture} oval={subject === 'head'} />;
 
   useImperativeHandle(ref, () => ({
-    shoot: async () => ({ name: 'The photo', bytes: await camera.take() }),
+    shoot: async () => ({
+      name: 'The photo',
+      bytes: await camera.take(),
+      captured_at: new Date().toISOString(),
+    }),
   }));
   useEffect(() => onStatus?.(status), [status, onStatus]);
 
@@ -66,15 +82,20 @@ export function CameraStage(props: CameraStageProps): ReactElement {
           {camera.preview}
           {status === 'starting' && (
             <ActivityIndicator
-              aria-label="Starting the camera"
+              aria-label={i18n.t('Starting the camera')}
               color={overPhoto.ink}
               style={StyleSheet.absoluteFill}
             />
           )}
           {status === 'live' && (
             <>
-              {outline && <Outline {...outline} mirrored={camera.mirrored} />}
-              <FramingMarks {...picture} oval={subject === 'head'} />
+              {outline ? (
+                <Outline {...outline} mirrored={camera.mirrored}>
+                  {marks}
+                </Outline>
+              ) : (
+                marks
+              )}
               {subject === 'head' && <Level onChange={onLevel} />}
               {children}
             </>
@@ -87,7 +108,8 @@ export function CameraStage(props: CameraStageProps): ReactElement {
                 {IMPORT_SOURCES.map((source, index) => (
                   <Button
                     key={source}
-                    {...IMPORT_BUTTONS[source]}
+                    icon={IMPORT_BUTTONS[source].icon}
+                    label={i18n.t(IMPORT_BUTTONS[source].label)}
                     variant={index === 0 ? 'primary' : 'secondary'}
                     onPress={() => onImport(source)}
                   />
@@ -96,16 +118,27 @@ export function CameraStage(props: CameraStageProps): ReactElement {
                   <Button
                     variant="secondary"
                     icon="settings-outline"
-                    label="Open settings"
+                    label={i18n.t('Open settings')}
                     onPress={openSettings}
                   />
                 )}
-                <Button variant="quiet" label="Try the camera again" onPress={camera.retry} />
+                <Button variant="quiet" label={i18n.t('Try the camera again')} onPress={camera.retry} />
               </Stack>
             </EmptyState>
           </ScrollView>
         )}
       </View>
+      {choice && (
+        <View style={styles.choice}>
+          <SelectField
+            label={i18n.t('Camera')}
+            hideLabel
+            options={choice.cameras.map(({ id, label }) => ({ value: id, label }))}
+            value={choice.id}
+            onChange={choice.choose}
+          />
+        </View>
+      )}
     </SchemeScope>
   );
 }
@@ -119,6 +152,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: overPhoto.stage,
   },
+  choice: { width: '100%', maxWidth: size.formWidth, alignSelf: 'center', paddingHorizontal: space.edge },
   hidden: { display: 'none' },
   failure: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.edge },
 });

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
-import { overPhoto } from '@/constants';
+import { overPhoto, size, space } from '@/constants';
 import { fitInside, type Size } from '@/components/photo';
 
 const INSET = 14;
 const ARM = 32;
+/** The oval keeps clear of the outline's pill above it and the level's below. */
+const PILL_ROOM = size.target + space.xs;
 
 /** Corner brackets, with a dashed oval for a head. Each line has a dark edge, to show against a white wall. */
 export function FramingMarks({ width, height, oval }: Size & { oval: boolean }): ReactElement {
-  const head = fitInside({ width: width * 0.86, height: height * 0.84 }, 0.82);
+  const head = fitInside(
+    { width: width * 0.86, height: Math.min(height * 0.84, height - 2 * PILL_ROOM) },
+    0.82,
+  );
   const [right, bottom] = [width - INSET, height - INSET];
   const brackets = [
     `M${INSET} ${INSET + ARM}V${INSET}h${ARM}`,

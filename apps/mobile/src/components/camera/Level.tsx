@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -41,7 +42,7 @@ export function Level({ onChange }: { onChange?: (level: boolean) => void }): Re
         <Badge
           tone="photo"
           icon={level ? 'checkmark' : 'phone-portrait-outline'}
-          label={level ? 'Phone is level' : 'Tilt to centre the dot'}
+          label={level ? i18n.t('Phone is level') : i18n.t('Tilt to centre the dot')}
         />
       </View>
     </View>

@@ -6,9 +6,8 @@ import { Picture, ZoomFrame, ZoomLayer, type FrameProps } from '@/components/pho
 import { centredIn } from '@/components/photo/PhotoLayer';
 import { useFrame } from '@/components/photo/ZoomFrame';
 import type { PreparedPhoto } from '@/services/import';
+import type { Turn } from '@/services/import/types';
 import { useJpegUri } from './useJpegUri';
-
-type Turn = 0 | 90 | 180 | 270;
 
 export interface LocalPhotoProps extends FrameProps {
   photo: Pick<PreparedPhoto, 'name' | 'preview' | 'width' | 'height'>;

@@ -22,14 +22,16 @@ function Translucent({ photo, mirrored }: { photo: Photo; mirrored: boolean }): 
   );
 }
 
-/** Lies over the preview, mirrored when that is. Its pill turns it off and on. */
-export function Outline({ photo, label, mirrored }: OutlinePhoto & { mirrored: boolean }): ReactElement {
+/** Lies over the preview, mirrored when that is. Its pill turns it off and on, and lies over its children. */
+export function Outline(props: OutlinePhoto & { mirrored: boolean; children: ReactNode }): ReactElement {
+  const { photo, label, mirrored, children } = props;
   const { veiled } = useVeil(photo.id);
   const [chosen, setChosen] = useState<boolean>();
   const shown = chosen ?? !veiled;
   return (
     <>
       {shown && <Translucent photo={photo} mirrored={mirrored} />}
+      {children}
       <Touchable
         role="switch"
         aria-checked={shown}

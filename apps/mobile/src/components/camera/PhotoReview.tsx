@@ -1,10 +1,11 @@
-import { ANGLES, type AngleCode } from '@dermomap/core';
+import { ANGLES, i18n, OTHER_SIDE, type AngleCode } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Chip, Inline, messageOf, Notice, Stack, Text, useWide } from '@/components/ui';
 import { size, space } from '@/constants';
 import { reencodePhoto, type PreparedPhoto } from '@/services/import';
+import type { Turn } from '@/services/import/types';
 import { LocalPhoto } from './LocalPhoto';
 
 export interface PhotoReviewProps {
@@ -12,7 +13,7 @@ export interface PhotoReviewProps {
   /** With `left` or `right`, the photo can be swapped to the other side. */
   angle?: AngleCode;
   onSwapSides?: (angle: AngleCode) => void;
-  /** Gets the photo, flipped if that was chosen. What it throws is shown, and the photo stays for another try. */
+  /** Gets the photo, turned and flipped if that was chosen. What it throws is shown, and the photo stays for another try. */
   onAccept: (photo: PreparedPhoto) => unknown;
   onRetake: () => void;
   acceptLabel?: string;
@@ -24,7 +25,7 @@ export interface PhotoReviewProps {
   children?: ReactNode;
 }
 
-const OTHER_SIDE: Partial<Record<AngleCode, AngleCode>> = { left: 'right', right: 'left' };
+const SWAP_TO = { left: /* i18n */ 'Swap to your left side', right: /* i18n */ 'Swap to your right side' };
 
 /** A photo just taken or imported, to accept or retake. It fills a `DarkRoom`. */
 export function PhotoReview(props: PhotoReviewProps): ReactElement {
@@ -34,25 +35,27 @@ export function PhotoReview(props: PhotoReviewProps): ReactElement {
     onSwapSides,
     onAccept,
     onRetake,
-    acceptLabel = 'Use photo',
+    acceptLabel = i18n.t('Use photo'),
     next,
     everyday,
     children,
   } = props;
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
-  // Flipping waits for acceptance, so that flipping back costs the file nothing.
-  const [flippedHash, setFlippedHash] = useState<string>();
+  // Turning and flipping wait for acceptance, so that changing back costs the file nothing.
+  const [chosen, setChosen] = useState<{ sha256: string; flip: boolean; turn: Turn }>();
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
-  const flipped = flippedHash === photo.sha256;
+  const edit =
+    chosen?.sha256 === photo.sha256 ? chosen : { sha256: photo.sha256, flip: false, turn: 0 as const };
+  const { flip, turn } = edit;
   const otherSide = onSwapSides && angle && OTHER_SIDE[angle];
 
   const accept = async (keep: PhotoReviewProps['onAccept']): Promise<void> => {
     setBusy(true);
     setProblem(undefined);
     try {
-      await keep(flipped ? await reencodePhoto(photo, { flip: true }) : photo);
+      await keep(flip || turn !== 0 ? await reencodePhoto(photo, { flip, turn }) : photo);
     } catch (error) {
       setProblem(messageOf(error));
     } finally {
@@ -63,7 +66,14 @@ export function PhotoReview(props: PhotoReviewProps): ReactElement {
   return (
     <View style={[styles.review, wide && styles.row, { paddingBottom: bottom + space.lg }]}>
       <Stack grow style={styles.photo}>
-        <LocalPhoto fill photo={photo} flipped={flipped} label="Photo to review" testID="review" />
+        <LocalPhoto
+          fill
+          photo={photo}
+          turn={turn}
+          flipped={flip}
+          label={i18n.t('Photo to review')}
+          testID="review"
+        />
       </Stack>
       <Stack style={[styles.panel, wide && styles.side]}>
         <ScrollView
@@ -74,11 +84,20 @@ export function PhotoReview(props: PhotoReviewProps): ReactElement {
           {children}
           <Inline gap="sm" justify="center" wrap>
             {photo.preview && (
+              <Button
+                compact
+                variant="secondary"
+                icon="refresh"
+                label={i18n.t('Rotate')}
+                onPress={() => setChosen({ ...edit, turn: ((turn + (flip ? 270 : 90)) % 360) as Turn })}
+              />
+            )}
+            {photo.preview && (
               <Chip
                 icon="swap-horizontal"
-                label="Flip"
-                selected={flipped}
-                onPress={() => setFlippedHash(flipped ? undefined : photo.sha256)}
+                label={i18n.t('Flip')}
+                selected={flip}
+                onPress={() => setChosen({ ...edit, flip: !flip })}
               />
             )}
             {otherSide && (
@@ -86,7 +105,11 @@ export function PhotoReview(props: PhotoReviewProps): ReactElement {
                 compact
                 variant="secondary"
                 icon="repeat"
-                label={`Swap to ${ANGLES[otherSide][everyday ? 'everyday' : 'label'].toLowerCase()}`}
+                label={
+                  everyday
+                    ? i18n.t(otherSide === 'left' ? SWAP_TO.left : SWAP_TO.right)
+                    : `Swap to ${ANGLES[otherSide].label.toLowerCase()}`
+                }
                 onPress={() => onSwapSides(otherSide)}
               />
             )}
@@ -97,11 +120,11 @@ export function PhotoReview(props: PhotoReviewProps): ReactElement {
             </Text>
           )}
         </ScrollView>
-        {problem && <Notice tone="error" title="The photo was not saved" message={problem} />}
+        {problem && <Notice tone="error" title={i18n.t('The photo was not saved')} message={problem} />}
         <Inline gap="sm" wrap>
           <Button
             variant="secondary"
-            label="Retake"
+            label={i18n.t('Retake')}
             disabled={busy}
             onPress={onRetake}
             style={styles.action}

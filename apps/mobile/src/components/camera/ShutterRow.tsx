@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { IconButton, Inline, themedStyles, Touchable, useTheme, type IconName } from '@/components/ui';
@@ -5,8 +6,8 @@ import { radius } from '@/constants';
 import { IMPORT_SOURCES, type ImportSource } from '@/services/import';
 
 export const IMPORT_BUTTONS: Record<ImportSource, { label: string; icon: IconName }> = {
-  library: { label: 'Import from library', icon: 'images-outline' },
-  files: { label: 'Import a file', icon: 'folder-open-outline' },
+  library: { label: /* i18n */ 'Import from library', icon: 'images-outline' },
+  files: { label: /* i18n */ 'Import a file', icon: 'folder-open-outline' },
 };
 
 export interface ShutterRowProps {
@@ -29,7 +30,8 @@ export function ShutterRow({ onShoot, onImport, ready, busy, children }: Shutter
         {IMPORT_SOURCES.map((source) => (
           <IconButton
             key={source}
-            {...IMPORT_BUTTONS[source]}
+            icon={IMPORT_BUTTONS[source].icon}
+            label={i18n.t(IMPORT_BUTTONS[source].label)}
             variant="well"
             disabled={busy}
             onPress={() => onImport(source)}
@@ -37,7 +39,7 @@ export function ShutterRow({ onShoot, onImport, ready, busy, children }: Shutter
         ))}
       </Inline>
       <Touchable
-        aria-label="Take photo"
+        aria-label={i18n.t('Take photo')}
         aria-busy={busy}
         disabled={!ready || busy}
         onPress={onShoot}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Bytes } from '../import';
 
 export type Facing = 'back' | 'front';
+export type CameraSubject = 'head' | 'close-up';
 export type CameraStatus = 'starting' | 'live' | 'denied' | 'unavailable';
 
 export interface Camera {
@@ -14,6 +15,8 @@ export interface Camera {
   mirrored: boolean;
   /** A JPEG. No plain copy of it stays on the device. */
   take: () => Promise<Bytes>;
+  /** Where a browser has several cameras that the front and rear switch does not reach. */
+  choice?: { cameras: { id: string; label: string }[]; id: string | undefined; choose: (id: string) => void };
   /** Asks for permission again, and starts again. */
   retry: () => void;
 }

@@ -26,9 +26,10 @@ export async function decode(bytes: Bytes): Promise<Decoded | null> {
   const image = await load(bytes);
   if (!image) return null;
 
-  const toJpeg = async ({ width, height, quality, flip }: Rendering): Promise<Bytes> => {
+  const toJpeg = async ({ width, height, quality, turn, flip }: Rendering): Promise<Bytes> => {
     const context = ImageManipulator.manipulate(image);
     if (width !== image.width) context.resize({ width, height });
+    if (turn) context.rotate(turn);
     if (flip) context.flip('horizontal');
     const rendered = await context.renderAsync().finally(() => context.release());
     const saved = await rendered

@@ -4,7 +4,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { decode } from './codec';
 import { FileRefused, refuseIfFaulty } from './refused';
 import { takenAt } from './takenAt';
-import type { Bytes, Decoded, PickedFile } from './types';
+import type { Bytes, Decoded, PickedFile, Rendering } from './types';
 
 /** A checked file, ready to queue. Its sizes are null when only the server can decode it. */
 export interface PreparedPhoto extends PickedFile {
@@ -55,16 +55,16 @@ export async function preparePhoto({ name, bytes, captured_at }: PickedFile): Pr
 }
 
 /**
- * An upright JPEG made from the pixels alone, so that no location or camera data is left in it. It is mirrored with
- * `flip`, and scaled down to `maxSide`. Throws `FileRefused` when this device cannot decode the file.
+ * An upright JPEG made from the pixels alone, so that no location or camera data is left in it. It is turned, mirrored
+ * with `flip`, and scaled down to `maxSide`. Throws `FileRefused` when this device cannot decode the file.
  */
 export async function reencodePhoto(
   file: PickedFile,
-  { flip = false, maxSide = Infinity }: { flip?: boolean; maxSide?: number } = {},
+  { maxSide = Infinity, ...edit }: Pick<Rendering, 'turn' | 'flip'> & { maxSide?: number } = {},
 ): Promise<PreparedPhoto> {
   refuseIfFaulty(file.name, file.bytes);
   const bytes = await withDecoded(file, (image) =>
-    image.toJpeg({ ...within(image, maxSide), quality: 0.94, flip }),
+    image.toJpeg({ ...within(image, maxSide), quality: 0.94, ...edit }),
   );
   return preparePhoto({ name: file.name, bytes, captured_at: file.captured_at ?? takenAt(file.bytes) });
 }

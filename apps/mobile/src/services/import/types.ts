@@ -21,10 +21,15 @@ export class LibraryDenied extends Error {
   }
 }
 
+/** Degrees clockwise. */
+export type Turn = 0 | 90 | 180 | 270;
+
+/** The image is resized, then turned, then flipped. */
 export interface Rendering {
   width: number;
   height: number;
   quality: number;
+  turn?: Turn;
   flip?: boolean;
 }
 
