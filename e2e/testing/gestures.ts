@@ -29,6 +29,21 @@ export const longPress = (page: Page, at: Point) => touch(page, [[at, at]], 0, 8
 
 export const drag = (page: Page, from: Point, to: Point) => touch(page, [[from, to]], STEPS, 100);
 
+/** Draws round a point with one finger. */
+export async function circle(page: Page, { x, y }: Point, radius: number, steps = 36) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= steps; step++) {
+    const turn = (2 * Math.PI * step) / steps;
+    const touchPoints = [{ x: x + radius * Math.cos(turn), y: y + radius * Math.sin(turn) }];
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
 /** Spreads two fingers from a point. */
 export const pinch = (page: Page, { x, y }: Point) =>
   touch(

@@ -51,6 +51,21 @@ export async function placeOn(frame: Locator, { x, y }: Point) {
   };
 }
 
+/** Where a point of a photo is on the screen, however it is zoomed or lined up. */
+export async function shownAt(frame: Locator, { x, y }: Point) {
+  const picture = frame.getByTestId(/^(as-taken|lined-up)$/).last();
+  return picture.evaluate(
+    (element, style) => {
+      const probe = element.appendChild(document.createElement('i'));
+      Object.assign(probe.style, style);
+      const { x, y } = probe.getBoundingClientRect();
+      probe.remove();
+      return { x, y };
+    },
+    { position: 'absolute', left: `${x * 100}%`, top: `${y * 100}%` },
+  );
+}
+
 export async function middleOf(element: Locator) {
   const { x, y, width, height } = (await element.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };

@@ -14,7 +14,7 @@ import type { Edges, GreyImage, Landmarks, Pausable } from './edges';
 const LEVELS = [
   { unit: 35, block: 1, landmarks: 160, strongest: 160, keep: 6 },
   { unit: 70, block: 2, landmarks: 1000, strongest: 320, keep: 2 },
-  { unit: 140, block: 3, landmarks: 1500, strongest: 600, keep: 1 },
+  { unit: 140, block: 3, landmarks: 1500, strongest: 1500, keep: 1 },
 ] as const;
 const TURNS = [-30, -22.5, -15, -7.5, 0, 7.5, 15, 22.5, 30];
 const SCALES = [0.72, 0.8, 0.89, 1, 1.12, 1.25, 1.38];
