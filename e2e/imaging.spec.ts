@@ -96,7 +96,7 @@ test('a count on a calibrated close-up gives its true density, whole or zoomed, 
     if (index === 8) {
       await frame.hover();
       await page.mouse.wheel(0, -100);
-      await expect(button(page, 'Show whole photo')).toBeEnabled();
+      await expect(frame.getByTestId('zoom-layer')).toHaveCSS('transform', /^matrix\(1\.3,/);
     }
     const at = await shownAt(frame, toPoint([x, y]));
     await page.touchscreen.tap(at.x, at.y);
