@@ -1,3 +1,5 @@
-import { reportRoutes } from './routes';
+import { csvRoutes } from './csvRoutes';
+import { recordRoutes } from './recordRoutes';
+import { reportRoutes } from './reportRoutes';
 
-export const EXPORTS = [reportRoutes];
+export const EXPORTS = [reportRoutes, csvRoutes, recordRoutes];

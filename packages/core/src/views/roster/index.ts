@@ -1,3 +1,4 @@
 export * from './roster';
 export * from './patientImport';
 export * from './namesakes';
+export * from './summaryCodes';

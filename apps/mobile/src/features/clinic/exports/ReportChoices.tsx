@@ -1,109 +1,142 @@
 import {
   chartTrends,
-  countOf,
+  densityOf,
   entrySummary,
-  formatDate,
   groupedBy,
+  hasTracings,
   LIMITS,
-  MARK_NAMES,
-  markOf,
+  summaryCodes,
   visitsOf,
 } from '@dermomap/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import {
   Button,
   Chip,
+  Choice,
   DocumentationNote,
-  EmptyState,
-  goBack,
-  Icon,
+  Field,
   Inline,
   Notice,
-  Row,
-  RowGroup,
   Screen,
-  Section,
+  Text,
+  Toggle,
+  useLeaveGuard,
 } from '@/components/ui';
 import { routes } from '@/constants';
 import type { ChartWithInstruments } from '@/features/clinic/gates/loaded';
-import { useCan, useChart } from '@/state';
-import { ExportButton } from './ExportButton';
+import { useApi } from '@/state';
+import { ExportFailure } from './ExportButton';
+import { OtherFiles } from './OtherFiles';
+import { ReportPages } from './ReportPages';
+import { useExport } from './useExport';
+import { VisitChoices } from './VisitChoices';
 
-export type ReportParams = { patientId: string; code?: string };
+const LAYOUTS = [
+  { value: 'summary', label: 'Summary', detail: 'One page' },
+  { value: 'full', label: 'Full report', detail: 'Every visit' },
+] as const;
 
+/** `code` is the instrument that the user came from. */
 export function ReportChoices({
   chart,
   instruments,
   subtitle,
-  patientId,
   code,
-}: ReportParams & ChartWithInstruments): ReactElement {
-  const { pendingIds } = useChart(patientId);
-  const mayExport = useCan('export');
+}: ChartWithInstruments & { code?: string }): ReactElement {
+  const patientId = chart.patient.id;
+  const api = useApi();
   const trends = useMemo(
     () => chartTrends(chart, instruments).filter(({ points }) => points.length > 0),
     [chart, instruments],
   );
   const visits = useMemo(() => visitsOf(chart).reverse(), [chart]);
+  const [wanted, setWanted] = useState<'summary' | 'full'>('summary');
+  const [summaryOf, setSummaryOf] = useState<string>();
   const [instrumentChoices, setInstrumentChoices] = useState<Record<string, boolean>>({});
   const [visitChoices, setVisitChoices] = useState<Record<string, boolean>>({});
-  const back = routes.patient(patientId);
-  const frame = { title: 'Score report', subtitle, back };
+  const [linedUp, setLinedUp] = useState(true);
+  const [tracings, setTracings] = useState(true);
+  const [statement, setStatement] = useState('');
+  const [savedStatement, setSavedStatement] = useState('');
+  const [pages, setPages] = useState<string[]>();
+  useLeaveGuard(statement !== savedStatement);
 
-  if (!mayExport || trends.length === 0) {
-    return (
-      <Screen {...frame}>
-        <EmptyState
-          icon="document-text-outline"
-          title={mayExport ? 'No scores to report' : 'Only a clinician can export scores'}
-          action={{ label: 'Back to the patient', onPress: () => goBack(back) }}
-        />
-      </Screen>
-    );
-  }
-
-  const codes = trends
-    .map(({ definition }) => definition.code)
-    .filter((each) => instrumentChoices[each] ?? (!code || each === code));
+  const summaries = summaryCodes(trends);
+  const summary =
+    summaries.find((set) => (summaryOf ? set.join() === summaryOf : set.includes(code ?? ''))) ??
+    summaries[0];
+  const layout = summary ? wanted : 'full';
+  const nameOf = (each: string): string =>
+    trends.find(({ definition }) => definition.code === each)?.definition.name ?? each;
+  const codes =
+    layout === 'summary' && summary
+      ? summary
+      : trends.map(({ definition }) => definition.code).filter((each) => instrumentChoices[each] ?? true);
   const points = trends
     .filter(({ definition }) => codes.includes(definition.code))
     .flatMap((trend) => trend.points);
   const pointsOf = groupedBy(points, ({ visit }) => visit.id);
-  const offered = visits.filter(({ id }) => pointsOf(id).length > 0);
-  const chosen = offered
-    .filter(({ id, state }) => visitChoices[id] ?? state === 'signed')
-    .map(({ id }) => id);
-  const all = chosen.length === offered.length;
-  const unsent = chosen.some(
-    (id) => pendingIds.has(id) || pointsOf(id).some(({ score }) => pendingIds.has(score.id)),
+  const offered = visits.flatMap((visit) => {
+    const scores = pointsOf(visit.id).map(
+      ({ definition, score }) => `${definition.name} ${entrySummary(definition, score.inputs)}`,
+    );
+    const counted = layout === 'full' && visit.close_ups.some(({ id }) => densityOf(chart, id));
+    const holds = [...scores, ...(counted ? ['hair density'] : [])].join('; ');
+    return holds ? { visit, holds } : [];
+  });
+  const chosen = offered.flatMap(({ visit: { id, state } }) =>
+    (visitChoices[id] ?? state === 'signed') ? id : [],
   );
-  const obstacle = unsent
-    ? 'A chosen visit has changes that the server does not have yet. The report can be made once they are sent.'
-    : chosen.length > LIMITS.reportVisits && `A report can hold at most ${LIMITS.reportVisits} visits.`;
+  const tooMany = layout === 'full' && chosen.length > LIMITS.reportVisits;
 
+  const body = { layout, instruments: codes, encounter_ids: chosen, as_taken: !linedUp, tracings, statement };
+  const preview = useExport(patientId, () =>
+    api.ask<{ pages: string[] }>(`/patients/${patientId}/report-pages`, body),
+  );
+  const frame = { title: 'Reports and exports', subtitle, back: routes.patient(patientId) };
+
+  if (trends.length === 0 && offered.length === 0) {
+    return (
+      <Screen {...frame}>
+        <Text color="secondary">A report can be made once a visit has a score or a density.</Text>
+        <OtherFiles chart={chart} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       {...frame}
       footer={
         <>
-          {obstacle && <Notice tone="waiting" message={obstacle} />}
-          <ExportButton
-            label={
-              chosen.length === 0 ? 'Choose a visit' : `Make a PDF of ${countOf(chosen.length, 'visit')}`
-            }
-            disabled={chosen.length === 0 || !!obstacle}
-            path={`/patients/${patientId}/report.pdf?encounter_ids=${chosen.join(',')}&instruments=${codes.join(',')}`}
-            fileName="score-report.pdf"
+          {tooMany && (
+            <Notice
+              tone="waiting"
+              message={`A full report can hold at most ${LIMITS.reportVisits} visits.`}
+            />
+          )}
+          <ExportFailure error={preview.error} />
+          <Button
+            icon="document-text-outline"
+            label={chosen.length > 0 ? 'Preview the PDF' : 'Choose a visit'}
+            disabled={chosen.length === 0 || tooMany}
+            busy={preview.busy}
+            onPress={() => preview.run((made) => setPages(made.pages))}
           />
           <DocumentationNote />
         </>
       }
     >
-      <Section
-        title="Instruments"
-        description="The report gives each score's inputs, change, paired photos, rater and signer. Exports are recorded in the audit log."
-      >
-        <Inline wrap gap={6}>
+      {summary && <Choice label="Report" options={LAYOUTS} value={layout} onChange={setWanted} />}
+      {layout === 'summary' ? (
+        <Choice
+          label="Instrument"
+          variant="chips"
+          options={summaries.map((set) => ({ value: set.join(), label: set.map(nameOf).join(' and ') }))}
+          value={codes.join()}
+          onChange={setSummaryOf}
+        />
+      ) : (
+        <Inline wrap gap={6} role="group" aria-label="Instruments">
           {trends.map(({ definition: { code: each, name } }) => (
             <Chip
               key={each}
@@ -113,56 +146,42 @@ export function ReportChoices({
             />
           ))}
         </Inline>
-      </Section>
-      {offered.length > 0 && (
-        <Section
-          title="Visits"
-          aside={
-            <Button
-              compact
-              variant="quiet"
-              label={all ? 'Choose none' : 'Choose all'}
-              onPress={() => setVisitChoices(Object.fromEntries(offered.map(({ id }) => [id, !all])))}
-            />
-          }
-        >
-          <RowGroup>
-            {offered.map((visit) => {
-              const checked = chosen.includes(visit.id);
-              const scores = pointsOf(visit.id).map(
-                ({ definition, score }) => `${definition.name} ${entrySummary(definition, score.inputs)}`,
-              );
-              return (
-                <Row
-                  key={visit.id}
-                  role="checkbox"
-                  aria-checked={checked}
-                  title={formatDate(visit.date)}
-                  subtitle={scores.join('; ')}
-                  value={MARK_NAMES[markOf(visit)]}
-                  chevron={false}
-                  leading={
-                    <Icon
-                      name={checked ? 'checkbox' : 'square-outline'}
-                      size={24}
-                      color={checked ? 'accent' : 'outline'}
-                    />
-                  }
-                  onPress={() => setVisitChoices({ ...visitChoices, [visit.id]: !checked })}
-                />
-              );
-            })}
-          </RowGroup>
-        </Section>
       )}
-      <Section title="Spreadsheet" description="All of this patient's scores, with a column for each item.">
-        <ExportButton
-          variant="secondary"
-          label="Export as CSV"
-          path={`/patients/${patientId}/scores.csv`}
-          fileName="scores.csv"
+      <Field
+        multiline
+        label="Statement"
+        hint={`Optional, up to ${LIMITS.statement} characters. It is printed over your name, and not kept in the record.`}
+        maxLength={LIMITS.statement}
+        value={statement}
+        onChangeText={setStatement}
+      />
+      {chart.alignments.length > 0 && (
+        <Toggle flush label="Line photo pairs up" value={linedUp} onChange={setLinedUp} />
+      )}
+      {points.some(({ score }) => hasTracings(score)) && (
+        <Toggle flush label="Show tracings" value={tracings} onChange={setTracings} />
+      )}
+      {offered.length > 0 && (
+        <VisitChoices
+          offered={offered}
+          chosen={chosen}
+          onChange={(choices) => setVisitChoices({ ...visitChoices, ...choices })}
         />
-      </Section>
+      )}
+      <OtherFiles chart={chart} />
+      {pages && (
+        <ReportPages
+          pages={pages}
+          file={{
+            patientId,
+            body,
+            path: `/patients/${patientId}/report.pdf`,
+            fileName: layout === 'summary' ? 'score-summary.pdf' : 'score-report.pdf',
+          }}
+          onSaved={() => setSavedStatement(statement)}
+          onClose={() => setPages(undefined)}
+        />
+      )}
     </Screen>
   );
 }

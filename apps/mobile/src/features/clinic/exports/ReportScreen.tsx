@@ -1,13 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { EmptyState, goBack, Screen } from '@/components/ui';
+import { routes } from '@/constants';
 import { ScoresGate } from '@/features/clinic/gates/ScoresGate';
-import { ReportChoices, type ReportParams } from './ReportChoices';
+import { useCan } from '@/state';
+import { ReportChoices } from './ReportChoices';
 
 export function ReportScreen(): ReactElement {
-  const params = useLocalSearchParams<ReportParams>();
+  const { patientId, code } = useLocalSearchParams<{ patientId: string; code?: string }>();
+  const back = routes.patient(patientId);
+  if (useCan('export'))
+    return (
+      <ScoresGate patientId={patientId}>{(loaded) => <ReportChoices code={code} {...loaded} />}</ScoresGate>
+    );
   return (
-    <ScoresGate patientId={params.patientId}>
-      {(loaded) => <ReportChoices {...params} {...loaded} />}
-    </ScoresGate>
+    <Screen title="Reports and exports" back={back}>
+      <EmptyState
+        icon="document-text-outline"
+        title="Only a clinician can export"
+        action={{ label: 'Back to the patient', onPress: () => goBack(back) }}
+      />
+    </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { draw, plan } from './documents/index';
