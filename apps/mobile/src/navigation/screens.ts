@@ -11,6 +11,8 @@ export { AddendumScreen } from '@/features/clinic/encounter/AddendumScreen';
 export { EncounterScreen } from '@/features/clinic/encounter/EncounterScreen';
 export { SignScreen } from '@/features/clinic/encounter/SignScreen';
 export { ReportScreen } from '@/features/clinic/exports/ReportScreen';
+export { ImportPatientsScreen } from '@/features/clinic/imports/ImportPatientsScreen';
+export { OldPhotosScreen } from '@/features/clinic/imports/OldPhotosScreen';
 export { InstrumentScreen } from '@/features/clinic/instruments/InstrumentScreen';
 export { InstrumentsScreen } from '@/features/clinic/instruments/InstrumentsScreen';
 export { MapScreen } from '@/features/clinic/map/MapScreen';
