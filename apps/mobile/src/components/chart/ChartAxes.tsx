@@ -12,7 +12,7 @@ import { useTheme } from '@/components/ui';
 import { SANS } from '@/constants';
 
 /** The height of a treatment's name and band. */
-export const BAND_ROW = 27;
+export const BAND_ROW = 30;
 /** About the width of a letter of `Small`. A drawing cannot measure its text. */
 export const LETTER = 6;
 

@@ -59,10 +59,7 @@ function ratingAfter(
   earlier: ScoreEntry | undefined,
   content: Content,
 ): ReturnType<typeof rating> {
-  const stands =
-    earlier?.instrument_version === instrument.version &&
-    !can(step.actor, 'assess') &&
-    sameContent(earlier, content);
+  const stands = earlier && !can(step.actor, 'assess') && sameContent(earlier, content);
   if (!stands) return rating(step, instrument, content);
   const { rated, result, entered_by, entered_by_name, entered_at } = earlier;
   return { rated, result, entered_by, entered_by_name, entered_at };
@@ -122,8 +119,8 @@ export const scoreWrites = {
     apply(step) {
       const { ledger, body } = step;
       const encounter = draft(ledger, body.encounter_id);
-      const instrument = usableInstrument(step, body);
-      const earlier = currentEntry(ledger, encounter.id, instrument.code);
+      const earlier = currentEntry(ledger, encounter.id, body.instrument_code);
+      const instrument = usableInstrument(step, earlier && !can(step.actor, 'assess') ? earlier : body);
       const content = contentAfter(step, instrument, encounter.id, earlier, body);
       insertCurrent(ledger, 'score_entries', {
         ...newInEncounter(step, encounter),

@@ -11,7 +11,7 @@ import {
 import type { Chart, Encounter, ScoreEntry } from '../../records';
 import { countOf, sortedBy } from '../../values';
 import { idsInError } from '../visits';
-import { typedIn, type ScoreDraft } from './entry';
+import { draftKey, typedIn, type ScoreDraft } from './entry';
 
 /** One instrument in an encounter's panel. */
 export interface Assessment {
@@ -66,8 +66,12 @@ export function assessmentsOf(
       const value = progressOf(instrument, readTyped(instrument, typedIn(entry, draft)).inputs);
       return [{ instrument, entry, state: 'unsaved', value, detail: 'Not saved' }];
     }
-    if (entry)
-      return [savedAssessment(instrument, entry, inError.has(entry.id) || inError.has(encounter.id))];
+    if (entry) {
+      const saved = savedAssessment(instrument, entry, inError.has(entry.id) || inError.has(encounter.id));
+      return [
+        (draft ?? drafts[draftKey(current.code, entry.id)]) ? { ...saved, detail: 'Unsaved edit' } : saved,
+      ];
+    }
     if (unusedCodes.includes(current.code)) return [];
     const locked = open && !isUsable(instrument);
     return [
@@ -83,4 +87,12 @@ export function assessmentsOf(
   return sortedBy(assessments, ({ instrument, state }) =>
     !open && state !== 'blank' ? 0 : had.has(instrument.code) ? 1 : state === 'unapproved' ? 3 : 2,
   );
+}
+
+/** A signed score can be corrected once, struck or not. After that it is the correction that can be. */
+export function isCorrectable(chart: Chart, entry: ScoreEntry): boolean {
+  const signed = chart.encounters.some(({ id, state }) => id === entry.encounter_id && state === 'signed');
+  const marks = chart.addenda.filter(({ in_error_id }) => in_error_id === entry.id);
+  const corrected = chart.score_entries.some(({ addendum_id }) => marks.some(({ id }) => id === addendum_id));
+  return signed && !entry.superseded && !corrected && !idsInError(chart).has(entry.encounter_id);
 }

@@ -206,6 +206,19 @@ describe('a tracing', () => {
     expect(saved()).toEqual(before);
   });
 
+  it('stays with the original when its photo is struck and the score corrected', () => {
+    const { at, encounter, photo, form, save } = traced();
+    at.sign(encounter);
+    at.create('addendum.create', {
+      encounter_id: encounter.id,
+      text: 'Not this patient',
+      in_error_id: photo.id,
+    });
+    save(form({ reason: 'Estimated instead' }, 'corrector'));
+    expect(at.chart().score_entries.map(({ tracings }) => Object.keys(tracings))).toEqual([[photo.id], []]);
+    expect(visitsOf(at.chart())[0].scores[0].evidence_in_error).toBe(false);
+  });
+
   it('is refused on a photo of no view', () => {
     const { at, encounter, put } = visit();
     const tracings = { [at.photo(encounter, 'frontal').id]: tracing };

@@ -25,6 +25,11 @@ export interface ScoreDraft {
   reason?: string;
 }
 
+/** What an encounter's drafts are kept under: the instrument's code, and for a correction also the signed score's id. */
+export function draftKey(code: string, correctedId: string | undefined): string {
+  return correctedId ? `${code} ${correctedId}` : code;
+}
+
 /** One device's work on one score. */
 export interface Scoring {
   encounterId: string;
@@ -177,8 +182,10 @@ export function scoreWrite(scoring: Scoring, newId: () => string): Write {
   const { encounterId: encounter_id, definition, saved, draft, role } = scoring;
   const { inputs } = readTyped(definition, typedIn(saved, draft));
   const kept = tracingsIn(scoring);
+  // A correction also leaves behind the tracing of a photo that was struck.
+  const struck = role === 'corrector' ? Object.keys(saved?.tracings ?? {}).filter((id) => !kept[id]) : [];
   const tracings = Object.fromEntries(
-    Object.keys(draft.tracings ?? {}).map((id) => [id, kept[id]?.tracing ?? null]),
+    [...Object.keys(draft.tracings ?? {}), ...struck].map((id) => [id, kept[id]?.tracing ?? null]),
   );
   const cited = citedBy(definition, supportIn(scoring));
   if (saved && role === 'corrector') {

@@ -31,7 +31,7 @@ export const visitScoreSchema = sharedScoreSchema.extend({
 });
 export type VisitScore = z.infer<typeof visitScoreSchema>;
 
-/** An encounter's scores as they count, in the instruments' order, from its current entries and the images that any of them cites. */
+/** An encounter's rated scores, in the instruments' order, from its current entries and the images that they cite. */
 export function visitScoresOf(
   { date }: { date: string },
   entries: readonly ScoreEntry[],

@@ -56,7 +56,7 @@ export function LiveResult(props: LiveResultProps): ReactElement {
     <Inline grow aria-live="polite" testID="live-result" style={{ minWidth: 160, minHeight: 66 }}>
       {result !== null && <ResultRing definition={definition} result={result} size={66} />}
       <Stack gap={2} grow>
-        <Text variant={result === null ? 'overline' : 'strong'} tabular {...growth}>
+        <Text variant={result === null && !isGrade(definition) ? 'overline' : 'strong'} tabular {...growth}>
           {headline}
         </Text>
         <Text variant="caption" {...growth}>

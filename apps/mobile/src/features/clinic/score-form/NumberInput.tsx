@@ -10,6 +10,8 @@ interface NumberInputProps {
   answers: Answers;
   /** In place of the item's label. */
   title?: string;
+  /** The answer is a tracing's figure. */
+  traced?: boolean;
   /** Who gave the answer. */
   credit?: string;
   onSubmit: () => void;
@@ -29,11 +31,12 @@ export function NumberInput({
   item,
   answers,
   title = item.label,
+  traced,
   credit,
   onSubmit,
 }: NumberInputProps): ReactElement {
   const fontScale = useFontScale();
-  const caption = captionOf(item, answers);
+  const caption = [captionOf(item, answers), traced && 'traced'].filter(Boolean).join(' · ');
   const problem = answers.problems[item.id];
   return (
     <FieldFrame label={item.label} hideLabel error={problem}>

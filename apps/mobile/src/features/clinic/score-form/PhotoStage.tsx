@@ -28,13 +28,16 @@ interface PhotoStageProps {
   missing?: ReactNode;
 }
 
-/** The photo being judged, with the baseline's a tap away: lined up with it, at the same zoom. */
+/** From this width on, the baseline's photo stands beside the visit's. */
+const ROOM_FOR_TWO = 660;
+
+/** The photo being judged, with the baseline's beside it or a tap away: lined up with it, at the same zoom. */
 export function PhotoStage({
   chart,
   name,
   photo,
   tracing,
-  earlier: baseline,
+  earlier,
   height,
   supports,
   onSupport,
@@ -42,77 +45,91 @@ export function PhotoStage({
 }: PhotoStageProps): ReactElement {
   const styles = useStyles();
   const zoom = useZoom();
-  const [swapped, setSwapped] = useState(false);
+  // A new tracing brings this visit's photo back into view.
+  const [swappedAt, setSwappedAt] = useState<{ tracing: Tracing | undefined }>();
   const [traced, setTraced] = useState(true);
-  const [room, setRoom] = useState(0);
-  // Today's photo comes first, so that it is the baseline's that moves.
-  const linedUp = useLinedUp(chart.alignments, [photo, baseline?.photo]);
-  const earlier = swapped ? baseline : undefined;
-  const [shown, other] = earlier ? [earlier.photo, photo] : [photo, baseline?.photo];
-  const tracings = earlier ? tracingsOn(earlier.photo) : tracing ? [tracing] : [];
-  const pose = earlier && linedUp.poseOf(earlier.photo);
-  const label = earlier ? `${earlier.name}, ${formatDate(earlier.date)}` : name;
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  // This visit's photo comes first, so that it is the baseline's that moves.
+  const linedUp = useLinedUp(chart.alignments, [photo, earlier?.photo]);
+  const both = !!earlier && room.width >= ROOM_FOR_TWO;
+  const swapped = !both && !!earlier && !!swappedAt && swappedAt.tracing === tracing;
+  const pose = linedUp.poseOf(earlier?.photo);
+  const earlierName = earlier && `${earlier.name}, ${formatDate(earlier.date)}`;
+  const other = swapped ? photo : earlier?.photo;
+  const otherName = swapped ? 'This visit' : (earlier?.name ?? '');
   // On a short stage a larger inset would cover the scalp.
-  const inset = room < 240 ? 48 : 64;
-  const otherName = earlier ? 'This visit' : (baseline?.name ?? '');
+  const inset = room.height < 240 ? 52 : 64;
+
   return (
     <View
-      style={height === undefined ? styles.fill : { height }}
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height || room)}
+      style={[styles.panes, height === undefined ? styles.fill : { height }]}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
     >
-      {shown ? (
-        <ZoomablePhoto
-          fill
-          photo={shown}
-          label={`${label} photo`}
-          tag={label}
-          tracings={traced ? tracings : []}
-          {...{ zoom, pose }}
-        />
-      ) : (
+      {earlier && (both || swapped) && (
+        <View style={styles.fill}>
+          <ZoomablePhoto
+            fill
+            photo={earlier.photo}
+            label={`${earlierName} photo`}
+            tag={earlierName}
+            tracings={tracingsOn(earlier.photo, traced)}
+            {...{ zoom, pose }}
+          />
+          {linedUp.found > 0 && (
+            <Touchable
+              aria-label={pose ? 'Lined up. Show as taken' : 'As taken. Show lined up'}
+              onPress={() => linedUp.setAsTaken(!!pose)}
+              style={styles.corner}
+            >
+              <Badge tone="photo" icon="scan-outline" label={pose ? 'Lined up' : 'As taken'} />
+            </Touchable>
+          )}
+        </View>
+      )}
+      {!swapped && photo && (
+        <View style={styles.fill}>
+          <ZoomablePhoto
+            fill
+            {...{ photo, zoom }}
+            label={`${name} photo`}
+            tag={name}
+            tracings={traced && tracing ? [tracing] : []}
+          />
+          <Touchable
+            role="checkbox"
+            aria-checked={supports}
+            aria-label={`${name} supports this score`}
+            disabled={!onSupport}
+            onPress={onSupport}
+            style={styles.corner}
+          >
+            <Badge
+              tone="photo"
+              icon={supports ? 'checkmark-circle' : 'ellipse-outline'}
+              label={supports ? 'Supports this score' : 'Not attached'}
+            />
+          </Touchable>
+        </View>
+      )}
+      {!swapped && !photo && (
         <View style={styles.missing}>
           <Icon name="camera-outline" size={28} color="accent" />
           {missing}
         </View>
       )}
-      {photo && !earlier && (
-        <Touchable
-          role="checkbox"
-          aria-checked={supports}
-          aria-label={`${name} supports this score`}
-          disabled={!onSupport}
-          onPress={onSupport}
-          style={styles.support}
-        >
-          <Badge
-            tone="photo"
-            icon={supports ? 'checkmark-circle' : 'ellipse-outline'}
-            label={supports ? 'Supports this score' : 'Not attached'}
-          />
-        </Touchable>
-      )}
-      <View style={styles.switches}>
-        {earlier && linedUp.found > 0 && (
-          <Touchable
-            aria-label={pose ? 'Lined up. Show as taken' : 'As taken. Show lined up'}
-            onPress={() => linedUp.setAsTaken(!!pose)}
-            style={styles.lined}
-          >
-            <Badge tone="photo" icon="scan-outline" label={pose ? 'Lined up' : 'As taken'} />
-          </Touchable>
-        )}
-        {tracings.length > 0 && (
+      {((!swapped && tracing) || ((both || swapped) && earlier?.photo.traced)) && (
+        <View style={styles.eye}>
           <IconButton
             icon={traced ? 'eye-outline' : 'eye-off-outline'}
-            label={traced ? 'Hide tracing' : 'Show tracing'}
+            label={traced ? 'Hide tracings' : 'Show tracings'}
             onPress={() => setTraced(!traced)}
           />
-        )}
-      </View>
-      {baseline && (
+        </View>
+      )}
+      {earlier && !both && (
         <Touchable
           aria-label={`Show ${otherName.toLowerCase()}`}
-          onPress={() => setSwapped(!swapped)}
+          onPress={() => setSwappedAt(swapped ? undefined : { tracing })}
           style={styles.inset}
         >
           {other ? (
@@ -130,6 +147,7 @@ export function PhotoStage({
 }
 
 const useStyles = themedStyles((colors) => ({
+  panes: { flexDirection: 'row', gap: space.sm },
   fill: { flex: 1 },
   missing: {
     flex: 1,
@@ -142,7 +160,7 @@ const useStyles = themedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  support: {
+  corner: {
     position: 'absolute',
     top: 0,
     right: 0,
@@ -150,14 +168,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.target,
     padding: space.sm,
   },
-  switches: {
-    position: 'absolute',
-    right: space.sm,
-    bottom: space.sm,
-    alignItems: 'flex-end',
-    gap: space.xs,
-  },
-  lined: { minHeight: size.target, justifyContent: 'center' },
+  eye: { position: 'absolute', right: space.sm, bottom: space.sm },
   inset: {
     alignItems: 'center',
     position: 'absolute',

@@ -25,16 +25,16 @@ export function ViewTabs({ answers, item: current, tracedIds, onSelect }: ViewTa
     <Inline role="tablist" aria-label="View" gap={6} wrap>
       {answers.definition.items.map((item) => {
         const value = answers.inputs[item.id];
-        const answer = answers.problems[item.id]
-          ? 'Check'
-          : formatAnswer(item, value) + (tracedIds.includes(item.id) ? ' traced' : '');
+        const answer = answers.problems[item.id] ? 'Check' : formatAnswer(item, value);
+        const traced = tracedIds.includes(item.id);
         return (
           <Chip
             key={item.id}
             role="tab"
             aria-checked={undefined}
             aria-selected={item === current}
-            aria-label={`${item.label}: ${answer}`}
+            aria-label={`${item.label}: ${answer}${traced ? ' traced' : ''}`}
+            icon={traced ? 'pencil' : undefined}
             label={item.label}
             detail={value === undefined && !answers.problems[item.id] ? '–' : answer}
             selected={item === current}
@@ -79,6 +79,7 @@ export function ViewInput({
         item={item}
         answers={answers}
         title={item.hint}
+        traced={value !== undefined && value === traced}
         onSubmit={onSubmit}
       />
       {byQuadrant ? (
@@ -129,4 +130,4 @@ export function ViewInput({
   );
 }
 
-const styles = StyleSheet.create({ tab: { flexGrow: 1, minWidth: 60, paddingHorizontal: 4 } });
+const styles = StyleSheet.create({ tab: { flexGrow: 1, minWidth: '22%', gap: 2, paddingHorizontal: 4 } });

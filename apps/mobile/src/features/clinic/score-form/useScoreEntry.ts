@@ -1,5 +1,6 @@
 import {
   candidatesOf,
+  draftKey,
   findVersion,
   draftRestingOn,
   staffPartOf,
@@ -22,7 +23,7 @@ import {
   type Typed,
 } from '@dermomap/core';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { slotOf, type EntryDrafts } from './useUnsavedScores';
+import type { EntryDrafts } from './useUnsavedScores';
 import { useAnswers, type Answers } from './useAnswers';
 
 export interface Scored extends Pick<Scoring, 'encounterId' | 'saved' | 'role'> {
@@ -76,7 +77,7 @@ export function useScoreEntry({
   drafts,
 }: Scored): EntryState {
   const { entries, keep } = drafts;
-  const slot = slotOf(instrument.code, role === 'corrector' ? saved?.id : undefined);
+  const slot = draftKey(instrument.code, role === 'corrector' ? saved?.id : undefined);
   const version = saved?.instrument_version ?? instrument.version;
   const start = useMemo((): ScoreDraft => ({ version, typed: {}, support: {} }), [version]);
   // The stored draft reaches React a moment late, which would move the caret while someone types.

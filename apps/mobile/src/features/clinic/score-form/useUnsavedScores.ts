@@ -4,7 +4,7 @@ import { useToast } from '@/components/ui';
 import { routes } from '@/constants';
 import { useInstruments, useLocalDraft } from '@/state';
 
-/** By slot: see `slotOf`. */
+/** By `draftKey`. */
 type Drafts = Record<string, ScoreDraft>;
 
 export interface EntryDrafts {
@@ -16,11 +16,6 @@ export interface EntryDrafts {
 
 const NONE: Drafts = {};
 const keyOf = (encounterId: string): string => `scores ${encounterId}`;
-
-/** An instrument's code; a correction has a slot of its own. */
-export function slotOf(code: string, correctedId: string | undefined): string {
-  return correctedId ? `${code} ${correctedId}` : code;
-}
 
 /** The answers that this device holds for an encounter and that are not in its record yet. */
 export function useEntryDrafts(patientId: string, encounterId: string): EntryDrafts {
@@ -41,6 +36,7 @@ export function useEntryDrafts(patientId: string, encounterId: string): EntryDra
       const { [slot]: replaced, ...others } = latest.current;
       if (replaced === entry) return;
       const next = entry ? { ...others, [slot]: entry } : others;
+      latest.current = next;
       (Object.keys(next).length > 0 ? save(next) : clear()).catch(() =>
         toast('This device cannot keep unfinished answers. Save before you leave.', { tone: 'error' }),
       );

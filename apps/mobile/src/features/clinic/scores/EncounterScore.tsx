@@ -1,24 +1,15 @@
-import { chartTrends, currentVersion, isJudged, isUsable } from '@dermomap/core';
+import { chartTrends, currentVersion, isCorrectable, isJudged, isUsable } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import {
-  Button,
-  DocumentationNote,
-  EmptyState,
-  goBack,
-  IconButton,
-  Notice,
-  Screen,
-  Skeleton,
-  Text,
-} from '@/components/ui';
+import { Button, DocumentationNote, EmptyState, goBack, IconButton, Screen, Skeleton } from '@/components/ui';
 import { routes } from '@/constants';
 import { ApprovalNeeded } from '@/features/clinic/gates/ApprovalNeeded';
 import { useCan } from '@/state';
 import { ScoreForm } from '@/features/clinic/score-form/ScoreForm';
 import { EarlierEntries, ScoreDetail } from './ScoreDetail';
+import { UnsavedAnswers } from './UnsavedAnswers';
 import type { ChartWithInstruments } from '@/features/clinic/gates/loaded';
-import { draftInWords, useEntryDrafts } from '@/features/clinic/score-form/useUnsavedScores';
+import { useEntryDrafts } from '@/features/clinic/score-form/useUnsavedScores';
 
 export type ScoreParams = { patientId: string; encounterId: string; code: string; correct?: string };
 
@@ -71,7 +62,9 @@ export function EncounterScore({
   }
 
   const open = encounter.state === 'draft';
-  const saved = entries.find((entry) => (open ? !entry.superseded : entry.id === correct));
+  const saved = entries.find((entry) =>
+    open ? !entry.superseded : entry.id === correct && isCorrectable(chart, entry),
+  );
   const staffMayAnswer = open && !instrument.items.every(isJudged);
   const filling = mayAssess
     ? open || saved
@@ -89,7 +82,6 @@ export function EncounterScore({
     );
   }
 
-  const leftOver = drafts.entries[code];
   const openTrend = (): void => router.push(routes.trend(chart.patient.id, code, { visit: encounterId }));
   return (
     <Screen
@@ -100,18 +92,7 @@ export function EncounterScore({
         )
       }
     >
-      {leftOver && !open && (
-        <Notice
-          tone="waiting"
-          title="Not saved before signing"
-          message="These answers are on this device only. Put them in an addendum if they belong in the record."
-        >
-          <Text variant="caption" selectable>
-            {draftInWords(instrument, leftOver)}
-          </Text>
-          <Button compact variant="quiet" label="Discard them" onPress={() => drafts.keep(code, undefined)} />
-        </Notice>
-      )}
+      {!open && <UnsavedAnswers {...{ chart, encounter, instrument, drafts }} />}
       {staffMayAnswer && saved && (
         <Button
           variant="secondary"

@@ -1,7 +1,7 @@
 import {
   counterpartOf,
   formatInstant,
-  idsInError,
+  isCorrectable,
   pointOfEntry,
   sortedBy,
   type Chart,
@@ -48,13 +48,7 @@ function EntryDetail({
         : entry.rated
           ? undefined
           : 'Not saved by a clinician';
-  const replaced = chart.score_entries.some((other) => marks.some(({ id }) => id === other.addendum_id));
-  const correctable =
-    mayAssess &&
-    encounter.state === 'signed' &&
-    !entry.superseded &&
-    !replaced &&
-    !idsInError(chart).has(encounter.id);
+  const correctable = mayAssess && isCorrectable(chart, entry);
   const counted = withdrawn ? undefined : trend;
   const code = entry.instrument_code;
   return (

@@ -22,7 +22,7 @@ export function HistoryCard({ chart }: { chart: Chart }): ReactElement | null {
   if (empty && !mayAssess) return null;
   const dialog = { patientId: patient.id, onClose: () => setEditing({}) };
   return (
-    <Card overline="Condition and treatment" aside="Not shown to patients">
+    <Card overline="Condition and treatment">
       {empty && <Text variant="caption">None recorded. Trends and reports are read against these.</Text>}
       {sortedBy(conditions, ({ created_at }) => created_at).map((condition) => (
         <ListedFact

@@ -55,7 +55,7 @@ export function ConditionDialog({ patientId, row, onClose }: HistoryDialogProps<
   return (
     <WriteDialog
       title={row ? 'Edit condition' : 'New condition'}
-      message="For the team and for reports. Patients do not see it."
+      message="It heads this patient's reports. Patients do not see it in the companion."
       {...{ form, writeFor, onClose }}
     >
       <FormField control={form.control} name="name" label="Condition" />
