@@ -20,6 +20,7 @@ it.each([
   [{}, 'hyperkeratosis_severity', '0', { hyperkeratosis_extent: '0' }],
   [{}, 'hyperkeratosis_extent', '0', {}],
   [{}, 'pain_severity', '1', {}],
+  [{ pain_severity: '0', pain_frequency: '0' }, 'pain_frequency', '2', { pain_severity: '0' }],
   [{ pain_frequency: '2' }, 'pain_severity', '0', { pain_frequency: '2' }],
   [{ erythema_severity: '0', erythema_extent: '0' }, 'erythema_severity', '1', { erythema_extent: '' }],
 ])('after %j, answering %s with %s leaves %j beside it', (typed, id, text, others) => {

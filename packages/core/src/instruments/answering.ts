@@ -34,8 +34,8 @@ function partnerOf({ pairs }: Pick<Definition, 'pairs'>, id: string): string | u
 }
 
 /**
- * The answers after one is given. "None" answers its partner too, if that is blank, and giving up "None" takes the
- * partner's 0 back. No other answer is ever replaced.
+ * The answers after one is given. "None" answers its partner too, if that is blank. When the first of a pair gives up
+ * "None", the second's 0 is taken back. No other answer is ever replaced.
  */
 export function withAnswer(
   definition: Pick<Definition, 'items' | 'pairs'>,
@@ -47,7 +47,8 @@ export function withAnswer(
   const partner = partnerOf(definition, id);
   if (!partner || !canBeAbsent(definition.items.find((item) => item.id === id))) return next;
   if (text === '0' && !typed[partner]) return { ...next, [partner]: '0' };
-  if (text !== '0' && typed[id] === '0' && typed[partner] === '0') return { ...next, [partner]: '' };
+  const leads = definition.pairs.some(([first]) => first === id);
+  if (leads && text !== '0' && typed[id] === '0' && typed[partner] === '0') return { ...next, [partner]: '' };
   return next;
 }
 

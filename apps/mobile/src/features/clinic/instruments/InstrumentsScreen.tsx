@@ -39,14 +39,20 @@ function InstrumentList({ instruments }: { instruments: Instrument[] }): ReactEl
       </RowGroup>
       {mayExport && (
         <Section
-          title="All scores"
-          description="Every patient's scores with their items, for a spreadsheet. The export is recorded in the audit log."
+          title="All patients"
+          description="Scores with their items, or densities, for a spreadsheet. Each export is recorded in the audit log."
         >
           <ExportButton
             variant="secondary"
             label="Export the practice's scores as CSV"
             path="/scores.csv"
             fileName="practice-scores.csv"
+          />
+          <ExportButton
+            variant="secondary"
+            label="Export the practice's densities as CSV"
+            path="/densities.csv"
+            fileName="practice-densities.csv"
           />
         </Section>
       )}
