@@ -1,7 +1,7 @@
 import 'fake-indexeddb/auto';
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { HEADERS, PROTOCOL, type Chart } from '@dermomap/core';
+import { CHART_TABLES, chartSchema, HEADERS, PROTOCOL, type Chart } from '@dermomap/core';
 import { clear, createStore, setMany } from 'idb-keyval';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Item } from '@/services/sync/queue/items';
@@ -66,6 +66,12 @@ async function upgraded() {
   return { phone, client, items, chartOf: (id: string): Promise<Chart> => client.chart({ id }) };
 }
 
+/** Only the server's audit log can say who wrote notes in 0.1.0. */
+const withoutAuthors = (chart: Chart) =>
+  JSON.parse(
+    JSON.stringify(chart, (field, value) => (/^(notes_)?author_(id|name)$/.test(field) ? null : value)),
+  );
+
 describe('a device that 0.1.0 left', () => {
   test("has every row and file readable through the browser's adapter", async () => {
     await fillBrowser();
@@ -76,8 +82,8 @@ describe('a device that 0.1.0 left', () => {
       expect(await vault.readFile(name)).toEqual(bytesOf(bytes));
   });
 
-  test('opens offline with every write, photo and draft, and shows its charts', async () => {
-    const { phone, items } = await upgraded();
+  test('opens offline with every write, photo and draft, and shows its charts as the server does', async () => {
+    const { phone, items, chartOf } = await upgraded();
     for (const { key, write, hold, photo_ids, patient_ids } of queued) {
       const item = items().find((one) => one.key === key);
       const { digest, ...body } = write.body as Record<string, unknown>;
@@ -96,7 +102,11 @@ describe('a device that 0.1.0 left', () => {
     expect(phone.view(ids.ada).chart.encounters).toContainEqual(
       expect.objectContaining({ id: ids.visit, state: 'signed', notes: 'Regrowth at the crown' }),
     );
-    expect(phone.engine.store.held.roster.size).toBe(5);
+    const { roster, instruments } = phone.engine.store.held;
+    expect([roster.size, instruments?.length]).toEqual([5, 4]);
+    const shown = chartSchema.parse(phone.view(ids.ben).chart);
+    const served = withoutAuthors(await chartOf(ids.ben));
+    for (const table of CHART_TABLES) expect(new Set(shown[table]), table).toEqual(new Set(served[table]));
 
     const { drafts } = phone.engine;
     expect(await drafts.read(`scores ${ids.open}`)).toMatchObject({

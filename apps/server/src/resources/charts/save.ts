@@ -3,6 +3,7 @@ import {
   chartNumberKey,
   EMPTY_SUMMARY,
   hashOf,
+  isolated,
   ledgerOf,
   type Ledger,
   Refusal,
@@ -49,7 +50,7 @@ async function savePatient(store: Store, id: string, patient: Patient, isNew: bo
     await query.execute();
   } catch (error) {
     if (!isUniqueViolation(error)) throw error;
-    const message = `Chart number ${patient.chart_no} belongs to another patient.`;
+    const message = `Chart number ${isolated(patient.chart_no)} belongs to another patient.`;
     throw new Refusal('chart_no_taken', message, [{ field: 'chart_no', message }]);
   }
   await indexForSearch(store, patient);

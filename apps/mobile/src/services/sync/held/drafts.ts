@@ -36,7 +36,9 @@ export class DraftBuilder {
     const rested = this.pieces.flatMap(({ table, row }) => {
       if (table === 'close_ups') return row.global_photo_id ?? [];
       if (table === 'density_entries') return row.closeup_id ?? [];
-      return table === 'score_entries' ? (row.evidence_ids ?? []) : [];
+      return table === 'score_entries'
+        ? [...(row.evidence_ids ?? []), ...Object.keys(row.tracings ?? {})]
+        : [];
     });
     for (const id of rested) if (!this.pieces.some((piece) => piece.id === id)) await this.photo(id);
     for (const { table, id } of this.pieces)
@@ -70,11 +72,18 @@ export class DraftBuilder {
       evidence_ids = [],
       evidence_by_item = {},
     } = score;
+    const { tracings = {} } = score;
     if (!instrument_code) return;
     const moved = (ids: string[]): string[] => ids.flatMap((old) => this.filed.get(old) ?? []);
     const body: WriteBody<'score.create'> = {
       ...{ encounter_id: this.encounter_id, instrument_code, instrument_version, inputs },
       evidence_ids: moved(evidence_ids),
+      tracings: Object.fromEntries(
+        // A write's body holds the tracing itself, and a row holds it beside its percent.
+        Object.entries(tracings).flatMap(([photoId, traced]) =>
+          moved([photoId]).map((to) => [to, traced?.tracing ?? traced]),
+        ),
+      ),
       evidence_by_item: Object.fromEntries(
         Object.entries(evidence_by_item).map(([item, ids]) => [item, moved(ids)]),
       ),

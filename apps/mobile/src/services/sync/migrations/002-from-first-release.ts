@@ -1,5 +1,5 @@
 // Frozen. It names no type or schema of today's, since it must go on reading what 0.1.0 wrote.
-import { hashOf } from '@dermomap/core';
+import { derivedId, hashOf } from '@dermomap/core';
 
 type Fields = Record<string, unknown>;
 type Row = Fields & { id: string };
@@ -30,6 +30,36 @@ const ADDED: Record<string, Fields> = {
   close_ups: PHOTO,
   sites: { former_sites: [] },
   density_entries: { count: null },
+  score_entries: { rated: true, tracings: {} },
+};
+
+const ITEMS: Record<string, string[]> = {
+  SALT: ['vertex', 'right', 'left', 'posterior'],
+  LPPAI: [
+    'pruritus',
+    'pain',
+    'burning',
+    'scalp_erythema',
+    'perifollicular_erythema',
+    'perifollicular_scale',
+    'pull_test',
+    'spreading',
+  ],
+  FFASS: [
+    'frontal_cm',
+    'temporal_left_cm',
+    'temporal_right_cm',
+    'eyebrows',
+    'erythema_severity',
+    'erythema_extent',
+    'hyperkeratosis_severity',
+    'hyperkeratosis_extent',
+    'pruritus_severity',
+    'pruritus_frequency',
+    'pain_severity',
+    'pain_frequency',
+  ],
+  HAIRLINE: ['glabella_cm', 'temple_left_cm', 'temple_right_cm'],
 };
 
 /** By the first word of a write's kind. */
@@ -48,6 +78,15 @@ const TABLE_OF: Record<string, string> = {
 /** A page that was left open through the server's upgrade has cached rows in the new form, which stay as they are. */
 function newRow(table: string, row: Row): Row {
   const filled = { ...ADDED[table], ...row };
+  if (table === 'baselines')
+    return { outside_score_id: row.outside_date ? derivedId(row.id, 'outside score') : null, ...row };
+  if (table === 'score_entries') {
+    const rater = { name: row.entered_by_name, reported_on: null };
+    return {
+      answered_by: Object.fromEntries(Object.keys(row.inputs as Fields).map((item) => [item, rater])),
+      ...filled,
+    };
+  }
   if (table !== 'encounters') return filled;
   const replaced = (row.overwritten_notes as unknown[]).map((text) =>
     typeof text === 'string' ? { text, author_id: null, author_name: null } : text,
@@ -60,7 +99,21 @@ function newChart(chart: Fields): Fields {
     table,
     Array.isArray(rows) ? rows.map((row) => newRow(table, row)) : rows,
   ]);
-  return Object.fromEntries(parts);
+  const outside_scores = (chart.baselines as Row[]).flatMap(
+    ({ id, outside_date: date, outside_result: result, outside_source: source, score_id, ...rest }) =>
+      date ? { ...rest, id: derivedId(id, 'outside score'), date, result, source } : [],
+  );
+  return { outside_scores, ...Object.fromEntries(parts) };
+}
+
+/** Until they are fetched again, only clinicians answer, as before. */
+function newInstrument(instrument: Fields): Fields {
+  const items = (instrument.items as Fields[]).map((item) => ({
+    everyday: item.label,
+    source: 'clinician',
+    ...item,
+  }));
+  return { ...instrument, items };
 }
 
 function newItem(item: Item): Item & { earlier_digest?: unknown } {
@@ -70,7 +123,10 @@ function newItem(item: Item): Item & { earlier_digest?: unknown } {
   const withBody = (body: Fields): Item => ({ ...next, write: { ...write, body } });
   if (write.kind === 'encounter.sign')
     return { ...withBody({ device_time: item.queued_at }), earlier_digest: write.body.digest };
-  return next;
+  if (write.kind !== 'score.update' || !write.body.inputs) return next;
+  // An update replaced all the answers. It now changes only those that it names.
+  const blanks = (ITEMS[String(row?.instrument_code)] ?? []).map((id) => [id, null]);
+  return withBody({ ...write.body, inputs: { ...Object.fromEntries(blanks), ...write.body.inputs } });
 }
 
 /** A site and its first close-up were two writes. As one, a refusal leaves no empty site. */
@@ -124,7 +180,8 @@ export function fromFirstRelease(rows: Fields): void {
       const copy = value as { chart: Fields & { encounters: Row[] } };
       rows[name] = { ...copy, chart: newChart(copy.chart) };
       for (const { id } of copy.chart.encounters) patientOf.set(id, name.slice('copy.'.length));
-    } else if (name.startsWith('views.') && typeof value === 'string') rows[name] = { photo_ids: [value] };
+    } else if (name === 'instruments') rows[name] = (value as Fields[]).map(newInstrument);
+    else if (name.startsWith('views.') && typeof value === 'string') rows[name] = { photo_ids: [value] };
   }
   joinSites(
     rows,
