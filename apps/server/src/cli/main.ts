@@ -61,6 +61,15 @@ program
   .argument('<email>', "the account's e-mail")
   .action(async (email) => (await import('./accounts')).resetSecondFactorCommand(readConfig(), email));
 
+program
+  .command('export')
+  .description("write a practice's records, PDFs and photos to one zip, which is not encrypted")
+  .argument('<file>', 'the zip to write')
+  .option('--practice <name or id>', 'needed if the server has several')
+  .action(async (file, { practice }) =>
+    (await import('./export')).exportCommand(readConfig(), file, practice),
+  );
+
 addDemoCommand(program);
 addBackupCommands(program);
 
