@@ -5,6 +5,7 @@ import { CAMERA_FEED } from './testing/camera';
 /** The tests drive the app in dist/web, so run `npm run build:web` first. */
 export default defineConfig({
   globalSetup: './testing/camera.ts',
+  testMatch: '*.spec.ts',
   outputDir: '../test-results',
   fullyParallel: true,
   workers: 2,

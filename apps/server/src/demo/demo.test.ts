@@ -52,23 +52,32 @@ test('each account signs in to its one role, and finds what the demo promises', 
   await signIn('staff@demo.example', ['staff']);
   await signIn('admin@other.example', ['admin']);
   const clinician = await signIn('clinician@demo.example', ['clinician']);
-  expect(await approvals(clinician)).toEqual([true, true]);
-  expect(await approvals(await signIn('clinician@other.example', ['clinician']))).toEqual([false, false]);
+  expect(await approvals(clinician)).toEqual(Array(6).fill(true));
+  expect(await approvals(await signIn('clinician@other.example', ['clinician']))).toEqual(
+    Array(6).fill(false),
+  );
 
   const charts = await Promise.all(
     ok(await clinician.get('/patients')).items.map((row) => clinician.chart(row)),
   );
   const scores = charts.flatMap((chart) => chart.score_entries);
-  expect(charts).toHaveLength(6);
+  expect(charts).toHaveLength(7);
   expect(new Set(scores.map((score) => score.instrument_code))).toEqual(
-    new Set(['SALT', 'LPPAI', 'FFASS', 'HAIRLINE']),
+    new Set(['SALT', 'LPPAI', 'FFASS', 'HAIRLINE', 'NORWOOD']),
   );
   expect(scores.filter((score) => score.evidence_ids.length === 0)).toEqual([]);
+  const alex = charts.find(({ patient }) => patient.display_name === 'Alex Demo');
+  expect(alex.score_entries.map(({ tracings }) => Object.keys(tracings).length)).toEqual([4, 4, 4, 4, 4]);
+  expect(alex.treatments).toHaveLength(1);
+  expect(
+    charts.flatMap((chart) => chart.global_photos).filter(({ label }) => label === 'Eyebrows'),
+  ).toHaveLength(3);
+  expect((await signIn('guardian@demo.example', [])).session.companions).toHaveLength(2);
 
   const patient = await signIn('patient@demo.example', []);
   const record = ok(await patient.get(`/companion/patients/${patient.session.companions[0].patient_id}`));
   expect(record.visits).toHaveLength(4);
-  expect(record.receipts).toMatchObject([{ status: 'received' }]);
+  expect(record.receipts).toMatchObject([{ status: 'reviewed' }, { status: 'received' }]);
   expect((await patient.get(`/media/${record.visits[0].photos[0].media_key}?size=thumb`)).status).toBe(200);
 });
 
