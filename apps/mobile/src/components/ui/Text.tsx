@@ -22,7 +22,8 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = { caption: 'seco
 export function Text({
   variant = 'body',
   color = DEFAULT_COLORS[variant] ?? 'text',
-  align,
+  // Left, or a right-to-left name would stand at the far edge from the line beneath it.
+  align = 'left',
   tabular,
   struck,
   level,
