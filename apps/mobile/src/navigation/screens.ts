@@ -21,11 +21,14 @@ export { PatientFormScreen } from '@/features/clinic/patients/PatientFormScreen'
 export { PatientListScreen } from '@/features/clinic/patients/PatientListScreen';
 export { ReleaseScreen } from '@/features/clinic/release/ReleaseScreen';
 export { ReviewScreen } from '@/features/clinic/review/ReviewScreen';
+export { ReviewSetScreen } from '@/features/clinic/review/ReviewSetScreen';
 export { ScoreScreen } from '@/features/clinic/scores/ScoreScreen';
 export { SiteScreen } from '@/features/clinic/sites/SiteScreen';
 export { TrendScreen } from '@/features/clinic/trends/TrendScreen';
+export { CheckInScreen } from '@/features/companion/home-photos/HomePhotosScreen';
 export { HomePhotosScreen } from '@/features/companion/home-photos/HomePhotosScreen';
 export { HomeScreen } from '@/features/companion/record/HomeScreen';
+export { HomeSetScreen } from '@/features/companion/record/HomeSetScreen';
 export { PhotosScreen } from '@/features/companion/record/PhotosScreen';
 export { ProgressScreen } from '@/features/companion/record/ProgressScreen';
 export { VisitScreen } from '@/features/companion/record/VisitScreen';

@@ -1,4 +1,12 @@
-import { changeFromBaseline, findVersion, type CompanionRecord, type VisitScore } from '@dermomap/core';
+import {
+  changeFromBaseline,
+  findVersion,
+  i18n,
+  patientSummary,
+  translated,
+  type CompanionRecord,
+  type VisitScore,
+} from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Card, Inline, Notice, Stack, Text, useFontScale } from '@/components/ui';
 import { ResultRing } from '@/components/score/ResultRing';
@@ -32,15 +40,15 @@ export function ScoreCard({ record, score }: ScoreCardProps): ReactElement | nul
           )}
           <Text variant="caption">
             {unfinished
-              ? 'Not every part was scored, so there is no total.'
-              : (change?.detail ?? definition.full_name)}
+              ? i18n.t('Not every part was scored, so there is no total.')
+              : (change?.detail ?? translated(definition.full_name))}
           </Text>
         </Stack>
       </Inline>
-      <Text>{definition.patient_summary}</Text>
-      {score.corrected && <Notice message="Your clinic corrected this score after the visit." />}
+      <Text>{patientSummary(definition)}</Text>
+      {score.corrected && <Notice message={i18n.t('Your clinic corrected this score after the visit.')} />}
       {score.evidence_in_error && (
-        <Notice message="A photo that this score was based on has been taken out." />
+        <Notice message={i18n.t('A photo that this score was based on has been taken out.')} />
       )}
       <ScoreBreakdown definition={definition} score={score} />
     </Card>

@@ -1,11 +1,20 @@
-import { ANGLES, type CompanionRecord, type Visit } from '@dermomap/core';
+import {
+  dayOfPhoto,
+  formatDate,
+  i18n,
+  isolated,
+  scoresInOrder,
+  viewPhotosOf,
+  type CompanionRecord,
+  type Visit,
+} from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { Card, Choice, DocumentationNote, Inline, Section, Text } from '@/components/ui';
 import { PhotoDialog, PinnedPhoto, useZoom, ZoomButtons } from '@/components/photo';
 import { ScoreCard } from './ScoreCard';
 import { useFrameHeight } from './useFrameHeight';
 import { ViewGrid } from './ViewGrid';
-import { longDate, SHORT_VIEW_NAMES, SOURCE_NAMES } from './words';
+import { longDate, looseLine, shortViewName, sourceName, viewName } from './words';
 
 export interface VisitProps {
   record: CompanionRecord;
@@ -13,37 +22,36 @@ export interface VisitProps {
 }
 
 /** All that a patient sees of one visit. The clinic's preview is this same component. */
-export function VisitContent({ record, visit }: VisitProps): ReactElement {
+export function VisitContent({ record, visit, whose }: VisitProps & { whose?: string }): ReactElement {
   const [photoId, setPhotoId] = useState<string>();
   const [closeUpId, setCloseUpId] = useState<string>();
   const zoom = useZoom();
+  const photos = viewPhotosOf(visit);
   const photo =
-    visit.photos.find(({ id }) => id === photoId) ??
-    visit.photos.find(({ id }) => visit.close_ups.some((closeUp) => closeUp.global_photo_id === id)) ??
-    visit.photos[0];
+    photos.find(({ id }) => id === photoId) ??
+    photos.find(({ id }) => visit.close_ups.some((closeUp) => closeUp.global_photo_id === id)) ??
+    photos[0];
   const height = useFrameHeight(photo);
   const pins = visit.close_ups
     .filter((closeUp) => closeUp.global_photo_id === photo?.id)
     .map((closeUp) => ({ ...closeUp, label: closeUp.site_label }));
   const closeUp = visit.close_ups.find(({ id }) => id === closeUpId);
-  const subtitle = `${SOURCE_NAMES[visit.source]}, ${longDate(visit.date)}`;
+  const subtitle = looseLine([whose, sourceName(visit.source), longDate(visit.date)]);
+  const day = photo && dayOfPhoto(visit, photo);
 
   return (
     <>
       {visit.release_message !== '' && (
-        <Card overline="From your clinic">
+        <Card overline={i18n.t('From your clinic')}>
           <Text>{visit.release_message}</Text>
         </Card>
       )}
       {photo && (
         <>
           <Choice
-            label="View"
+            label={i18n.t('View')}
             hideLabel
-            options={visit.photos.map(({ id, angle_code }) => ({
-              value: id,
-              label: SHORT_VIEW_NAMES[angle_code],
-            }))}
+            options={photos.map((each) => ({ value: each.id, label: shortViewName(each) }))}
             value={photo.id}
             onChange={(id) => {
               zoom.reset();
@@ -52,8 +60,8 @@ export function VisitContent({ record, visit }: VisitProps): ReactElement {
           />
           <PinnedPhoto
             photo={photo}
-            label={ANGLES[photo.angle_code].everyday}
-            tag={ANGLES[photo.angle_code].everyday}
+            label={viewName(photo)}
+            tag={looseLine([viewName(photo), day && day !== visit.date && formatDate(day)])}
             zoom={zoom}
             pins={pins}
             onPinPress={({ id }) => setCloseUpId(id)}
@@ -61,32 +69,35 @@ export function VisitContent({ record, visit }: VisitProps): ReactElement {
           />
           <Inline justify="space-between" gap="xs" wrap>
             <Text variant="caption">
-              {pins.length > 0 ? 'Tap a pin for its close-up.' : 'Zoom in to look closer.'}
+              {pins.length > 0 ? i18n.t('Tap a pin for its close-up.') : i18n.t('Zoom in to look closer.')}
             </Text>
             <ZoomButtons zoom={zoom} />
           </Inline>
         </>
       )}
       {visit.close_ups.length > 0 && (
-        <Section title="Close-ups" description="Magnified photos of single points on your scalp.">
-          <ViewGrid photos={visit.close_ups} subtitle={subtitle} />
+        <Section
+          title={i18n.t('Close-ups')}
+          description={i18n.t('Magnified photos of single points on your scalp.')}
+        >
+          <ViewGrid photos={visit.close_ups} set={visit} whose={whose} />
         </Section>
       )}
       {visit.scores.length > 0 && (
-        <Section title="Scores">
-          {visit.scores.map((score) => (
+        <Section title={i18n.t('Scores')}>
+          {scoresInOrder(record, visit).map(({ score }) => (
             <ScoreCard key={score.id} record={record} score={score} />
           ))}
         </Section>
       )}
-      {visit.photos.length + visit.close_ups.length + visit.scores.length === 0 && (
+      {photos.length + visit.close_ups.length + visit.scores.length === 0 && (
         <Text color="secondary" align="center">
-          This visit has no photos or scores.
+          {i18n.t('This visit has no photos or scores.')}
         </Text>
       )}
       {visit.signed_by_name && (
         <Text variant="caption" align="center">
-          Signed by {visit.signed_by_name}
+          {i18n.t('Signed by {name}', { name: isolated(visit.signed_by_name) })}
         </Text>
       )}
       <DocumentationNote />

@@ -1,74 +1,57 @@
-import { ANGLES, formatDate, type AngleCode, type PhotoSet, type Receipt } from '@dermomap/core';
-import type { BadgeProps, IconName } from '@/components/ui';
+import {
+  ANGLES,
+  formatDate,
+  i18n,
+  isolated,
+  OWN_PHOTO_LABEL,
+  translated,
+  type AngleCode,
+  type PhotoSet,
+  type Slot,
+} from '@dermomap/core';
 
-export const SOURCE_NAMES: Record<PhotoSet['source'], string> = {
-  clinic: 'Clinic visit',
-  patient: 'Home photos',
-};
+export function sourceName(source: PhotoSet['source']): string {
+  return source === 'clinic' ? i18n.t('Clinic visit') : i18n.t('Home photos');
+}
 
 /** For chips, where the everyday name is too long. */
-export const SHORT_VIEW_NAMES: Record<AngleCode, string> = {
-  frontal: 'Hairline',
-  vertex: 'Top',
-  left: 'Left',
-  right: 'Right',
-  posterior: 'Back',
-  midline_part: 'Parting',
+const SHORT_NAMES: Record<AngleCode, string> = {
+  frontal: /* i18n */ 'Hairline',
+  vertex: /* i18n */ 'Top',
+  left: /* i18n */ 'Left',
+  right: /* i18n */ 'Right',
+  posterior: /* i18n */ 'Back of head',
+  midline_part: /* i18n */ 'Parting',
 };
+
+/** A view in everyday words. A label that the clinic typed stays as it was typed. */
+export function viewName({ angle_code, label }: Slot): string {
+  if (angle_code) return translated(ANGLES[angle_code].everyday);
+  return label === OWN_PHOTO_LABEL ? i18n.t('Your own photo') : translated(label ?? '');
+}
+
+export function shortViewName(view: Slot): string {
+  return view.angle_code ? translated(SHORT_NAMES[view.angle_code]) : viewName(view);
+}
+
+export function viewsInWords(views: readonly Slot[]): string {
+  return views.map((view) => isolated(viewName(view))).join(', ');
+}
 
 export function longDate(date: string): string {
-  return formatDate(date, 'd MMMM yyyy');
+  // A date-fns pattern, which each language gives in its own order.
+  return formatDate(date, translated(/* i18n */ 'd MMMM yyyy'));
 }
 
-/** "hairline, your left side and back of the head". */
-export function viewsInWords(angles: readonly AngleCode[]): string {
-  const names = angles.map((angle) => ANGLES[angle].everyday.toLowerCase());
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-}
-
-/** "every 4 weeks". */
 export function intervalInWords(days: number): string {
-  if (days === 7) return 'every week';
-  if (days === 365) return 'every year';
-  if (days % 91 === 0) return `every ${(days / 91) * 3} months`;
-  return days % 7 === 0 ? `every ${days / 7} weeks` : `every ${days} days`;
+  if (days === 365) return i18n.t('Every year');
+  if (days % 91 === 0) return i18n.t('Every {months} months', { months: (days / 91) * 3 });
+  return days % 7 === 0
+    ? i18n.t('{weeks, plural, one {Every week} other {Every # weeks}}', { weeks: days / 7 })
+    : i18n.t('Every {days} days', { days });
 }
 
-interface StatusWords {
-  label: string;
-  title: string;
-  detail: string;
-  icon: IconName;
-  tone: BadgeProps['tone'];
+/** Facts parted by dots. Unlike in `factLine`, each may wrap, as a name or a sentence must in large text. */
+export function looseLine(facts: readonly (string | false | null | undefined)[]): string {
+  return facts.flatMap((fact) => (fact ? isolated(fact) : [])).join(' · ');
 }
-
-export const STATUS_WORDS: Record<Receipt['status'], StatusWords> = {
-  waiting: {
-    label: 'Waiting to send',
-    title: 'Home photos waiting to send',
-    detail: 'they go when the app is open and online',
-    icon: 'cloud-upload-outline',
-    tone: 'waiting',
-  },
-  received: {
-    label: 'Received',
-    title: 'Home photos received',
-    detail: 'not yet reviewed',
-    icon: 'checkmark',
-    tone: 'accent',
-  },
-  reviewed: {
-    label: 'Reviewed',
-    title: 'Home photos reviewed',
-    detail: 'your clinic has looked at them',
-    icon: 'checkmark-done',
-    tone: 'done',
-  },
-  failed: {
-    label: 'Not received',
-    title: 'Home photos not received',
-    detail: 'the files could not be read, so please take them again',
-    icon: 'alert-circle-outline',
-    tone: 'error',
-  },
-};

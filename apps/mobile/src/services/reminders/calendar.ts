@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { REMINDER, reminderTimes } from './times';
+import { reminderText, reminderTimes } from './times';
 
 /** An iCalendar file with one event and its alarm. The time has no zone, so it is local wherever it is opened. */
 export function calendarEntry(id: string, due: string, now: Date): string {
@@ -13,10 +13,10 @@ export function calendarEntry(id: string, due: string, now: Date): string {
     `DTSTAMP:${now.toISOString().replace(/[-:]|\.\d+/g, '')}`,
     `DTSTART:${format(start, "yyyyMMdd'T'HHmmss")}`,
     'DURATION:PT10M',
-    `SUMMARY:${REMINDER.body}`,
+    `SUMMARY:${reminderText()}`,
     'BEGIN:VALARM',
     'ACTION:DISPLAY',
-    `DESCRIPTION:${REMINDER.body}`,
+    `DESCRIPTION:${reminderText()}`,
     'TRIGGER:PT0S',
     'END:VALARM',
     'END:VEVENT',

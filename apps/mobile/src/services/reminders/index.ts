@@ -1,6 +1,7 @@
+import { i18n } from '@dermomap/core';
 import * as Notifications from 'expo-notifications';
 import { inTurn } from '../inTurn';
-import { REMINDER, reminderTimes } from './times';
+import { reminderText, reminderTimes } from './times';
 
 const CHANNEL = 'home-photos';
 
@@ -11,7 +12,7 @@ export const CAN_REMIND: boolean = true;
 export async function allowReminders(): Promise<boolean> {
   // Android shows its question only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Photo reminders',
+    name: i18n.t('Photo reminders'),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
   return (await Notifications.requestPermissionsAsync()).granted;
@@ -21,7 +22,7 @@ async function replaceAll(dueDates: readonly string[], now: Date): Promise<void>
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const date of [...new Set(dueDates)].flatMap((due) => reminderTimes(due, now))) {
     await Notifications.scheduleNotificationAsync({
-      content: REMINDER,
+      content: { title: 'Dermomap', body: reminderText() },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
     });
   }

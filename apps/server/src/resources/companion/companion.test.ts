@@ -1,9 +1,12 @@
+import { openRetakes, updatesOf } from '@dermomap/core';
 import { unzipSync } from 'fflate';
 import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { ROUTE_TABLE } from '../../testing/routes/table';
 import { describedRoutes, newScene } from '../../testing/routes/scene';
 import { fullRecord, ok, revokeLinks, serverForFile, type Answer, type FullRecord } from '../../testing';
+
+import { signInToV1, upgradedServer, V1_ROWS } from '../../testing/released';
 
 const server = await serverForFile();
 const SIZES = ['thumb', 'preview', 'full'];
@@ -95,4 +98,54 @@ test('a patient sees released visits and their own receipts, until withdrawal or
 
   await revokeLinks(server.services, companion.user.id);
   expect((await record()).body).toMatchObject({ status: 401, code: 'deactivated' });
+});
+
+test('the clinic sees who opened a release or a reply, and a report of anything else is passed over', async () => {
+  const practice = await server.newPractice();
+  const { patient, released, unreleased, homeSet, companion } = await fullRecord(practice);
+  ok(await practice.clinician.post(`/encounters/${homeSet.id}/review`, { reply: 'Thank you' }));
+  const path = `/companion/patients/${patient.id}`;
+  const [reply, release] = updatesOf(ok(await companion.get(path)));
+  const openings = [
+    reply,
+    { ...release, shared_at: '2020-01-01T00:00:00.000Z' },
+    { ...release, id: unreleased.encounter.id },
+  ];
+  for (let times = 0; times < 2; times++) await companion.post(`${path}/openings`, { openings });
+
+  expect(ok(await practice.staff.get(`/patients/${patient.id}/openings`)).items).toMatchObject([
+    { id: reply.id, name: 'Test companion' },
+  ]);
+  const unopened = async (reader) =>
+    updatesOf(ok(await reader.get(path))).flatMap(({ id, opened }) => (opened ? [] : id));
+  expect(await unopened(companion)).toEqual([released.encounter.id]);
+  expect(await unopened(await practice.addCompanion(patient))).toEqual([reply.id, released.encounter.id]);
+});
+
+test('a home set of 0.1.0 keeps its review and its open retake request', async () => {
+  const upgraded = await upgradedServer();
+  const old = V1_ROWS.encounters.find(({ source }) => source === 'patient');
+  const patient = await signInToV1(upgraded, 'patient');
+  const record = async () => ok(await patient.get(`/companion/patients/${old.patient_id}`));
+  const { id, date, created_at, patient_note, reviewed_at, retake_angles, retake_reason } = old;
+  expect((await record()).receipts).toMatchObject([
+    {
+      id,
+      date,
+      created_at,
+      patient_note,
+      reviewed_at,
+      retake_angles,
+      retake_reason,
+      status: 'reviewed',
+      removed_count: 0,
+      photos: [{}],
+    },
+  ]);
+  expect(await upgraded.services.db.selectFrom('home_sets').select('sent_by').execute()).toEqual([
+    { sent_by: patient.user.id },
+  ]);
+  expect(openRetakes(await record())).toHaveLength(1);
+  await patient.addHomeSet({ id: old.patient_id });
+  expect(openRetakes(await record())).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { reminderRoutes } from '../notifications/routes';
 import { companionRoutes } from './routes';
 
-export const COMPANION = [companionRoutes];
+export const COMPANION = [companionRoutes, reminderRoutes];

@@ -2,6 +2,7 @@ import { idsInError } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Badge, Button, Card, Inline, Text } from '@/components/ui';
+import { OpenedLine } from '@/components/visit/OpenedLine';
 import { routes } from '@/constants';
 import { useQuickWrite } from '@/components/forms/useQuickWrite';
 import { useCan, useChart } from '@/state';
@@ -22,7 +23,7 @@ export function ReleaseCard({
   const encounter = chart?.encounters.find((row) => row.id === id);
   if (!chart || encounter?.state !== 'signed' || idsInError(chart).has(id)) return null;
 
-  const { released, release_message } = encounter;
+  const { released, released_at, release_message } = encounter;
   const pending = pendingIds.has(id);
   const label = pending
     ? released
@@ -53,6 +54,9 @@ export function ReleaseCard({
           : 'Release this encounter to share its photos and scores with the patient.'}
       </Text>
       {released && release_message !== '' && <Text>Message: {release_message}</Text>}
+      {released && released_at && !pending && (
+        <OpenedLine patientId={patientId} shared={{ id, shared_at: released_at }} />
+      )}
       {mayRelease && (
         <Inline gap="sm" wrap>
           <Button

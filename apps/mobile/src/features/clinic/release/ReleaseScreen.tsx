@@ -28,7 +28,8 @@ import { VisitContent } from '@/components/visit/VisitContent';
 import { longDate } from '@/components/visit/words';
 import { useCompanionLinks } from '@/features/clinic/companion-links/useCompanionLinks';
 import { patientLine } from '@/components/patient/patientLine';
-import { useActor, useCan, useChart, useInstruments, useWrite } from '@/state';
+import { useActor, useCan, useChart, useInstruments, useServerQuery, useWrite } from '@/state';
+import { EarlierShots } from './EarlierShots';
 
 interface ReleaseProps {
   chart: Chart;
@@ -45,10 +46,15 @@ function Release({ chart, encounter, digest }: ReleaseProps): ReactElement {
   const { submit } = useWrite();
   const toast = useToast();
   const [message, setMessage] = useState(encounter.release_message);
+  const [shotIds, setShotIds] = useState(encounter.shared_shot_ids);
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
   const letGo = useLeaveGuard(message !== encounter.release_message);
-  const links = useCompanionLinks(patient_id).data;
+  const followers = useCompanionLinks(patient_id).data?.filter(({ status }) => status === 'active');
+  const canMail = useServerQuery<{ can_mail: boolean }>('/reminders').data?.can_mail;
+  const mailed = canMail && followers?.some((link) => link.email_verified);
+  const unmailed =
+    canMail === false ? 'this server sends no mail' : mailed === false && 'their address is not confirmed';
   const signing = encounter.state === 'draft';
   const changed = signing && digest !== signingDigest(chart, id);
 
@@ -57,6 +63,7 @@ function Release({ chart, encounter, digest }: ReleaseProps): ReactElement {
       ...encounter,
       state: 'signed',
       released: true,
+      shared_shot_ids: shotIds,
       signed_by_name: encounter.signed_by_name ?? name,
     };
     const encounters = chart.encounters.map((row) => (row.id === encounter.id ? released : row));
@@ -65,14 +72,16 @@ function Release({ chart, encounter, digest }: ReleaseProps): ReactElement {
       { id: encounter.practice_id, name: '', phone: '' },
       instruments,
     );
-  }, [chart, encounter, instruments, name]);
+  }, [chart, encounter, instruments, name, shotIds]);
   const visit = record.visits.find((each) => each.id === id);
 
   async function release(): Promise<void> {
-    const sign: Write[] = signing ? [{ kind: 'encounter.sign', id, body: { digest } }] : [];
+    const sign: Write[] = signing
+      ? [{ kind: 'encounter.sign', id, body: { digest, device_time: new Date().toISOString() } }]
+      : [];
     setBusy(true);
     try {
-      await submit([...sign, { kind: 'encounter.release', id, body: { message } }]);
+      await submit([...sign, { kind: 'encounter.release', id, body: { message, shared_shot_ids: shotIds } }]);
       letGo();
       toast(signing ? 'Signature and release saved' : 'Release saved');
       router.dismissTo(routes.encounter(patient_id, id));
@@ -82,7 +91,7 @@ function Release({ chart, encounter, digest }: ReleaseProps): ReactElement {
     }
   }
 
-  const action = signing ? 'Sign and release' : encounter.released ? 'Save message' : 'Release';
+  const action = signing ? 'Sign and release' : encounter.released ? 'Save changes' : 'Release';
   return (
     <Screen
       title="Release to patient"
@@ -105,20 +114,24 @@ function Release({ chart, encounter, digest }: ReleaseProps): ReactElement {
         </>
       }
     >
-      {links?.every(({ status }) => status !== 'active') && (
+      {followers?.length === 0 && (
         <Notice
           icon="person-add-outline"
           message="Nobody can open this patient’s companion yet. The visit shows there once an invitation is accepted."
         />
       )}
+      {followers && followers.length > 0 && unmailed && (
+        <Notice icon="mail-outline" message={`No e-mail will tell them of this: ${unmailed}.`} />
+      )}
       <Field
         multiline
         label="Message to the patient (optional)"
-        hint="Shown in the companion. Their e-mail says only that something new is there."
+        hint={`Shown in the companion.${mailed ? ' Their e-mail says only that something new is there.' : ''}`}
         maxLength={LIMITS.message}
         value={message}
         onChangeText={setMessage}
       />
+      <EarlierShots chart={chart} encounterId={id} value={shotIds} onChange={setShotIds} />
       <Section
         title="What the patient will see"
         description="Notes, addenda and density entries are never shared."

@@ -1,81 +1,72 @@
-import { ANGLE_CODES, ANGLES, plannedAngles, type AngleCode, type Patient } from '@dermomap/core';
-import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { Choice, Row, RowGroup } from '@/components/ui';
-import { intervalInWords } from '@/components/visit/words';
-import { WriteDialog } from '@/components/forms/WriteDialog';
+import {
+  ANGLE_CODES,
+  ANGLES,
+  formatDate,
+  openRetakes,
+  plannedAngles,
+  planOf,
+  receiptsOf,
+} from '@dermomap/core';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Row, RowGroup } from '@/components/ui';
+import { intervalInWords, looseLine } from '@/components/visit/words';
+import { routes } from '@/constants';
 import { useCan, useChart } from '@/state';
-import { AnglePicker } from './AnglePicker';
+import { PlanDialog } from './PlanDialog';
+import { namesOf, SET_STATES } from './words';
 
-const NONE = 0;
-const INTERVALS = [NONE, 14, 28, 56, 91, 182];
-
-function PlanDialog({ patient, onClose }: { patient: Patient; onClose: () => void }): ReactElement {
-  const current = patient.home_interval_days ?? NONE;
-  const form = useForm<{ days: number; angles: AngleCode[] }>({
-    defaultValues: { days: current, angles: plannedAngles(patient) },
-  });
-  const days = useController({ control: form.control, name: 'days' }).field;
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: 'angles',
-    rules: { validate: (angles) => angles.length > 0 || 'Choose at least one angle.' },
-  });
-  return (
-    <WriteDialog
-      title="Home photos"
-      message="This sets the patient's due date and reminder. They can also send a set at any time."
-      form={form}
-      writeFor={(plan) => ({
-        kind: 'patient.plan_home_photos',
-        id: patient.id,
-        body: { home_interval_days: plan.days === NONE ? null : plan.days, home_angles: plan.angles },
-      })}
-      onClose={onClose}
-    >
-      <Choice
-        label="How often"
-        variant="chips"
-        options={[...new Set([...INTERVALS, current])].map((value) => ({
-          value,
-          label: value === NONE ? 'No schedule' : intervalInWords(value).replace('every', 'Every'),
-        }))}
-        value={days.value}
-        onChange={days.onChange}
-      />
-      <AnglePicker
-        label="Angles"
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
-    </WriteDialog>
-  );
-}
-
-/** How often the patient is asked for home photos, and of which angles. */
+/** What the patient is asked for from home, and the sets whose story is not told by the timeline. */
 export function HomePlanCard({ patientId }: { patientId: string }): ReactElement | null {
-  const patient = useChart(patientId).chart?.patient;
+  const { chart } = useChart(patientId);
   const mayPlan = useCan('assess');
   const [open, setOpen] = useState(false);
-  if (!patient) return null;
-  const angles = plannedAngles(patient);
-  const days = patient.home_interval_days;
+  const receipts = useMemo(() => (chart ? receiptsOf(chart) : []), [chart]);
+  if (!chart) return null;
+
+  const angles = plannedAngles(chart.patient);
+  const { labels, instrument_codes } = planOf(chart);
+  const days = chart.patient.home_interval_days;
+  const gone = receipts.filter(
+    ({ id, replies, retakes }) =>
+      replies.length + retakes.length > 0 && !chart.encounters.some((encounter) => encounter.id === id),
+  );
+  const toSet = (id: string) => (): void => router.push(routes.reviewSet(patientId, id));
   return (
     <>
       <RowGroup>
         <Row
           icon="calendar-outline"
-          title={days ? `Home photos ${intervalInWords(days)}` : 'Home photos: no schedule'}
-          subtitle={
+          title={days ? `Home photos ${intervalInWords(days).toLowerCase()}` : 'Home photos: no schedule'}
+          subtitle={looseLine([
             angles.length === ANGLE_CODES.length
               ? 'All six angles'
-              : angles.map((angle) => ANGLES[angle].label).join(', ')
-          }
+              : angles.map((angle) => ANGLES[angle].label).join(', '),
+            ...labels,
+            ...instrument_codes.map((code) => `${code} symptoms`),
+          ])}
           onPress={mayPlan ? () => setOpen(true) : undefined}
         />
+        {openRetakes({ receipts }).map(({ id, set_id, created_at, views }) => (
+          <Row
+            key={id}
+            icon="camera-outline"
+            title={`Retake open: ${namesOf(views)}`}
+            subtitle={`Asked on ${formatDate(created_at)}`}
+            onPress={toSet(set_id)}
+          />
+        ))}
+        {gone.map(({ id, date, status }) => (
+          <Row
+            key={id}
+            icon="home-outline"
+            title={`Home set of ${formatDate(date)}`}
+            subtitle={SET_STATES[status].label}
+            onPress={toSet(id)}
+          />
+        ))}
       </RowGroup>
-      {open && <PlanDialog patient={patient} onClose={() => setOpen(false)} />}
+      {open && <PlanDialog chart={chart} onClose={() => setOpen(false)} />}
     </>
   );
 }

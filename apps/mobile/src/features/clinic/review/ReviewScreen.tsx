@@ -1,18 +1,18 @@
-import { countOf, formatDate, sortedBy } from '@dermomap/core';
+import { countOf, formatDate } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState, ErrorState, Row, RowGroup, Screen, ShowMore, Skeleton, Text } from '@/components/ui';
+import { GuardianReviews } from '@/components/invitations/GuardianReviews';
 import { routes } from '@/constants';
 import { birthAndChart } from '@/components/patient/patientLine';
 import { Photo } from '@/components/photo';
 import { useRoster } from '@/state';
+import { FollowUps } from './FollowUps';
+import { useReviewQueue } from './useReviewQueue';
 
 export function ReviewScreen(): ReactElement {
-  const { patients, loading, error, refetch } = useRoster();
-  const sets = sortedBy(
-    patients.flatMap((patient) => patient.to_review.map((set) => ({ ...set, patient }))),
-    (set) => set.date,
-  );
+  const { loading, error, refetch } = useRoster();
+  const sets = useReviewQueue();
   return (
     <Screen
       title="Review"
@@ -24,7 +24,7 @@ export function ReviewScreen(): ReactElement {
         <EmptyState
           icon="file-tray-outline"
           title="Nothing to review"
-          message="Photos that patients send from home wait here. Invite a patient to the companion from their page."
+          message="Photos and check-ins that patients send from home wait here. Invite a patient to the companion from their page."
           action={{ label: 'Go to patients', onPress: () => router.navigate(routes.patients()) }}
         />
       )}
@@ -36,13 +36,15 @@ export function ReviewScreen(): ReactElement {
                 <Row
                   key={id}
                   icon="home-outline"
-                  leading={patient.thumbnail && <Photo photo={patient.thumbnail} side={52} fit="cover" />}
+                  leading={
+                    patient.thumbnail && <Photo listed photo={patient.thumbnail} side={52} fit="cover" />
+                  }
                   title={patient.display_name}
                   subtitle={birthAndChart(patient)}
-                  onPress={() => router.push(routes.encounter(patient.id, id))}
+                  onPress={() => router.push(routes.reviewSet(patient.id, id))}
                 >
                   <Text variant="label" color="accent">
-                    {countOf(photo_count, 'photo')} · {formatDate(date)}
+                    {photo_count > 0 ? countOf(photo_count, 'photo') : 'Check-in'} · {formatDate(date)}
                   </Text>
                 </Row>
               ))}
@@ -50,6 +52,8 @@ export function ReviewScreen(): ReactElement {
           )}
         </ShowMore>
       )}
+      <FollowUps />
+      <GuardianReviews />
     </Screen>
   );
 }

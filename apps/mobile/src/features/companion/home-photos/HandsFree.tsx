@@ -1,36 +1,33 @@
+import { i18n } from '@dermomap/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { overPhoto, radius, space } from '@/constants';
 import type { CameraHandle } from '@/components/camera/CameraStage';
 import { pickFile, type ImportSource } from '@/services/import';
+import { prepareSound } from '@/services/speech';
 import { checkedPhoto } from './checked';
-import { PaceChoice } from './PaceChoice';
-import { phaseOf, secondsLeft, SHOTS_PER_VIEW, type Pace } from './sequence';
+import { PaceChoice, usePace } from './PaceChoice';
+import { phaseOf, secondsLeft, SHOTS_PER_VIEW } from './sequence';
 import { StepFrame, type CaptureProps } from './StepFrame';
 import { useHandsFree } from './useHandsFree';
 
 /** Takes every view with the front camera and no tap. */
-export function HandsFree({
-  pace,
-  onPace,
-  onShots,
-  ...frame
-}: CaptureProps & { pace: Pace; onPace: (pace: Pace) => void }): ReactElement | null {
+export function HandsFree({ onShots, ...frame }: CaptureProps): ReactElement | null {
   const camera = useRef<CameraHandle>(null);
   const [status, setStatus] = useState('starting');
   const [refused, setRefused] = useState<unknown>();
   const live = status === 'live';
   const { sequence, dispatch, problem } = useHandsFree({
     ...frame,
-    pace,
+    pace: usePace(),
     live,
     onShots,
     shoot: () => camera.current?.shoot(),
   });
   const phase = phaseOf(sequence);
-  const angle = frame.angles[sequence.at];
-  if (!angle) return null;
+  const view = frame.views[sequence.at];
+  if (!view) return null;
 
   const skip = (): void => {
     setRefused(undefined);
@@ -38,16 +35,16 @@ export function HandsFree({
   };
   const importFrom = async (source: ImportSource): Promise<void> => {
     const file = await pickFile(source);
-    if (file) await onShots(angle, [await checkedPhoto(file)]).then(skip);
+    if (file) await onShots(view, [await checkedPhoto(file)]).then(skip);
   };
   const paused = phase === 'paused';
   const words = paused
-    ? 'Paused'
+    ? i18n.t('Paused')
     : phase === 'shoot'
-      ? `Shot ${sequence.shots + 1} of ${SHOTS_PER_VIEW}`
+      ? i18n.t('Shot {place} of {count}', { place: sequence.shots + 1, count: SHOTS_PER_VIEW })
       : phase === 'count'
-        ? 'Hold still'
-        : 'Get in position';
+        ? i18n.t('Hold still')
+        : i18n.t('Get in position');
   const countdown = (
     <View testID="countdown" style={styles.countdown}>
       {(phase === 'position' || phase === 'count') && (
@@ -63,7 +60,7 @@ export function HandsFree({
   return (
     <StepFrame
       {...frame}
-      angle={angle}
+      view={view}
       mode="alone"
       stage={{
         ref: camera,
@@ -74,25 +71,17 @@ export function HandsFree({
       }}
       problem={problem ?? refused}
       onSkip={skip}
-      settings={
-        live &&
-        paused && (
-          <PaceChoice
-            value={sequence.pace}
-            onChange={(chosen) => {
-              onPace(chosen);
-              dispatch({ type: 'pace', pace: chosen });
-            }}
-          />
-        )
-      }
+      settings={live && paused && <PaceChoice onChange={(pace) => dispatch({ type: 'pace', pace })} />}
     >
       {live && (
         <Button
           variant={paused ? 'primary' : 'secondary'}
           icon={paused ? 'play' : 'pause'}
-          label={paused ? 'Resume' : 'Pause'}
-          onPress={() => dispatch({ type: paused ? 'resume' : 'pause' })}
+          label={paused ? i18n.t('Resume') : i18n.t('Pause')}
+          onPress={() => {
+            if (paused) prepareSound();
+            dispatch({ type: paused ? 'resume' : 'pause' });
+          }}
         />
       )}
     </StepFrame>

@@ -1,30 +1,44 @@
-import type { AngleCode, CompanionRecord } from '@dermomap/core';
+import { i18n, type CompanionRecord } from '@dermomap/core';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { DocumentationNote, Screen, Skeleton } from '@/components/ui';
-import { RecordGate } from '../record/RecordGate';
-import { useUnfinishedSet } from '../record/useUnfinishedSet';
+import { routes } from '@/constants';
 import { reportCrash } from '@/services/crash-reports';
 import { prepareSound } from '@/services/speech';
 import { newId, useCompanionRecord, useLocalDraft } from '@/state';
-import { chosenPhotos, withShots, type Draft } from './draft';
+import { RecordGate } from '../record/RecordGate';
+import { useRefusedSets } from '../record/useRefusedSets';
+import { useUnfinishedSet } from '../record/useUnfinishedSet';
+import { hasContent, missingViews, withShots, type Draft } from './draft';
 import { HandsFree } from './HandsFree';
-import type { Pace } from './sequence';
 import { SetReview } from './SetReview';
 import { Start } from './Start';
 import type { CaptureProps } from './StepFrame';
+import type { Mode } from './steps';
+import { OWN_PHOTO, type ViewKey } from './views';
 import { WithHelper } from './WithHelper';
 
 interface FlowProps {
   record: CompanionRecord;
-  stored: Draft | undefined;
+  first: () => Draft | undefined;
   store: (draft: Draft | undefined) => Promise<void>;
 }
 
-function Flow({ record, stored, store }: FlowProps): ReactElement {
-  const [draft, setDraft] = useState(stored);
+const newDraft = (mode: Mode, angles: ViewKey[]): Draft => ({
+  id: newId(),
+  mode,
+  angles,
+  slots: {},
+  note: '',
+});
+
+/** Only the patient knows where their own photo is to be, so no voice can guide it. */
+const isHandsFree = (draft: Draft | undefined, views: ViewKey[]): boolean =>
+  draft?.mode === 'alone' && !views.includes(OWN_PHOTO);
+
+function Flow({ record, first, store }: FlowProps): ReactElement {
+  const [draft, setDraft] = useState(first);
   const latest = useRef(draft);
-  const [taking, setTaking] = useState<AngleCode[]>();
-  const [pace, setPace] = useState<Pace>('steady');
+  const [taking, setTaking] = useState<ViewKey[]>();
 
   function show(next: Draft | undefined): void {
     latest.current = next;
@@ -34,26 +48,22 @@ function Flow({ record, stored, store }: FlowProps): ReactElement {
     show(latest.current && edit(latest.current));
     return store(latest.current);
   }
-  function take(angles: AngleCode[]): void {
-    if (latest.current?.mode === 'alone') prepareSound();
-    setTaking(angles);
+  function take(views: ViewKey[]): void {
+    if (isHandsFree(latest.current, views)) prepareSound();
+    setTaking(views);
   }
 
   if (draft && taking) {
     const capture: CaptureProps = {
       record,
-      angles: taking,
-      onShots: (angle, shots) => change((now) => withShots(now, angle, shots)),
+      views: taking,
+      onShots: (view, shots) => change((now) => withShots(now, view, shots)),
       onDone: () => setTaking(undefined),
     };
-    return draft.mode === 'alone' ? (
-      <HandsFree {...capture} pace={pace} onPace={setPace} />
-    ) : (
-      <WithHelper {...capture} />
-    );
+    return isHandsFree(draft, taking) ? <HandsFree {...capture} /> : <WithHelper {...capture} />;
   }
   // The review stays when its last photo is left out, so that this can be undone.
-  if (draft && (Object.keys(draft.slots).length > 0 || draft.note !== '')) {
+  if (draft && (draft.angles.length === 0 || Object.keys(draft.slots).length > 0 || hasContent(draft))) {
     return (
       <SetReview
         record={record}
@@ -67,45 +77,46 @@ function Flow({ record, stored, store }: FlowProps): ReactElement {
   return (
     <Start
       record={record}
-      pace={pace}
-      onPace={setPace}
-      onStart={(mode, angles) => {
-        show({ id: newId(), mode, angles, slots: {}, note: '' });
-        take(angles);
+      onStart={(mode, views) => {
+        show(newDraft(mode, views));
+        if (views.length > 0) take(views);
       }}
     />
   );
 }
 
-/** Checklist, camera, then review. Each photo is stored encrypted as it is taken, so the set can be resumed. */
-export function HomePhotosScreen(): ReactElement {
-  const { draft, loaded, save, clear } = useLocalDraft<Draft>('home-photos');
+/** Each photo and answer is stored encrypted at once, so that the set can be resumed. */
+function UnsentSet({ checkIn }: { checkIn: boolean }): ReactElement {
+  const title = checkIn ? i18n.t('Check-in') : i18n.t('Home photos');
+  const work = { title: /* i18n */ 'Home photos', route: routes.homePhotos() };
+  const { draft, loaded, save, clear } = useLocalDraft<Draft>('home-photos', { work });
   const { save: saveProgress, clear: clearProgress } = useUnfinishedSet();
   const { record } = useCompanionRecord();
   const store = useCallback(
     async (next: Draft | undefined) => {
-      const taken = next ? chosenPhotos(next).length : 0;
-      await Promise.all([
-        next ? save(next) : clear(),
-        next && taken > 0 ? saveProgress({ taken, views: next.angles.length }) : clearProgress(),
-      ]);
+      if (!next || !hasContent(next)) return void (await Promise.all([clear(), clearProgress()]));
+      const views = next.angles.length;
+      await Promise.all([save(next), saveProgress({ taken: views - missingViews(next).length, views })]);
     },
     [save, clear, saveProgress, clearProgress],
   );
 
   // The app may have closed between sending a set and clearing its draft.
-  const sent = record?.receipts.some(({ id }) => id === draft?.id);
+  const refused = useRefusedSets().map(({ first }) => first.write);
+  const sent = [...(record?.receipts ?? []), ...refused].some(({ id }) => id === draft?.id);
   useEffect(() => {
     if (sent) store(undefined).catch(reportCrash);
   }, [sent, store]);
 
+  const first = (): Draft | undefined =>
+    (sent ? undefined : draft) ?? (checkIn ? newDraft('helper', []) : undefined);
   return (
-    <RecordGate title="Home photos">
+    <RecordGate title={title}>
       {(record) =>
         loaded ? (
-          <Flow record={record} stored={sent ? undefined : draft} store={store} />
+          <Flow record={record} first={first} store={store} />
         ) : (
-          <Screen title="Home photos">
+          <Screen title={title}>
             <Skeleton rows={3} />
             <DocumentationNote />
           </Screen>
@@ -113,4 +124,14 @@ export function HomePhotosScreen(): ReactElement {
       }
     </RecordGate>
   );
+}
+
+/** Checklist, camera, then the review with the check-in. */
+export function HomePhotosScreen(): ReactElement {
+  return <UnsentSet checkIn={false} />;
+}
+
+/** The review alone, with no planned photos. */
+export function CheckInScreen(): ReactElement {
+  return <UnsentSet checkIn />;
 }

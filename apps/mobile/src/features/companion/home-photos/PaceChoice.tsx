@@ -1,13 +1,28 @@
+import { i18n } from '@dermomap/core';
 import type { ReactElement } from 'react';
-import { Choice, type ChoiceProps } from '@/components/ui';
+import { Choice } from '@/components/ui';
+import { setPreferences, usePreferences } from '@/state/preferences';
 import type { Pace } from './sequence';
 
-const OPTIONS = [
-  { value: 'slow', label: 'Slow' },
-  { value: 'steady', label: 'Steady' },
-  { value: 'quick', label: 'Quick' },
-] as const;
+export function usePace(): Pace {
+  return usePreferences((preferences) => preferences.pace);
+}
 
-export function PaceChoice(props: Pick<ChoiceProps<Pace>, 'value' | 'onChange'>): ReactElement {
-  return <Choice<Pace> label="Pace" options={OPTIONS} {...props} />;
+/** The device remembers the choice. */
+export function PaceChoice({ onChange }: { onChange?: (pace: Pace) => void }): ReactElement {
+  return (
+    <Choice<Pace>
+      label={i18n.t('Pace')}
+      options={[
+        { value: 'slow', label: i18n.t('Slow') },
+        { value: 'steady', label: i18n.t('Steady') },
+        { value: 'quick', label: i18n.t('Quick') },
+      ]}
+      value={usePace()}
+      onChange={(pace) => {
+        setPreferences({ pace });
+        onChange?.(pace);
+      }}
+    />
+  );
 }

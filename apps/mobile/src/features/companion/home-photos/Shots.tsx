@@ -1,3 +1,4 @@
+import { i18n } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Inline, themedStyles, Touchable, type TouchableProps } from '@/components/ui';
@@ -32,13 +33,13 @@ export function ShotChoice({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <Inline role="radiogroup" aria-label="Shot to send" gap="sm">
+    <Inline role="radiogroup" aria-label={i18n.t('Shot to send')} gap="sm">
       {slot.shots.map((shot, index) => (
         <Shot
           key={index}
           photo={shot}
           role="radio"
-          aria-label={`Shot ${index + 1}`}
+          aria-label={i18n.t('Shot {place}', { place: index + 1 })}
           aria-checked={index === slot.chosen}
           onPress={() => onChoose(index)}
           style={[styles.option, index === slot.chosen && styles.chosen]}

@@ -1,5 +1,5 @@
-import { ANGLES, calendarDateOf, formatDate, type AngleCode } from '@dermomap/core';
-import { useState, type ReactElement } from 'react';
+import { formatDate, i18n } from '@dermomap/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -8,6 +8,7 @@ import {
   Dialog,
   DocumentationNote,
   IconButton,
+  IconDisc,
   Inline,
   messageOf,
   Notice,
@@ -19,35 +20,42 @@ import {
 import { LocalPhoto } from '@/components/camera/LocalPhoto';
 import { IMPORT_BUTTONS } from '@/components/camera/ShutterRow';
 import { IMPORT_SOURCES, pickFile, type ImportSource } from '@/services/import';
+import { viewName } from '@/components/visit/words';
+import { today } from '@/state';
+import { useWhose } from '../record/useWhose';
 import { checkedPhoto } from './checked';
 import { dayTaken, type Slot } from './draft';
 import { ViewSketch } from './PoseDrawing';
 import { Shot, ShotChoice } from './Shots';
-import { adviceOn } from './steps';
+import { adviceOn, poseOf } from './steps';
+import { OWN_PHOTO, viewOf, type ViewKey } from './views';
 
 interface SlotCardProps {
-  angle: AngleCode;
+  view: ViewKey;
   slot: Slot | undefined;
   onChange: (slot: Slot | undefined) => Promise<void>;
   onRetake: () => void;
+  children?: ReactNode;
 }
 
-function captionOf(slot: Slot | undefined): string {
+function captionOf(view: ViewKey, slot: Slot | undefined): string {
   const photo = slot?.shots[slot.chosen];
-  if (!photo) return 'No photo';
-  if (slot.shots.length > 1) return 'Choose the clearest shot';
-  const today = calendarDateOf(new Date());
-  const taken = dayTaken([photo], today);
-  return taken === today ? 'Ready to send' : `Taken on ${formatDate(taken)}`;
+  if (!photo)
+    return view === OWN_PHOTO ? i18n.t('Optional: anything else that you want to show') : i18n.t('No photo');
+  if (slot.shots.length > 1) return i18n.t('Choose the clearest shot');
+  const taken = dayTaken([photo], today());
+  return taken === today() ? i18n.t('Ready to send') : i18n.t('Taken on {date}', { date: formatDate(taken) });
 }
 
 /** One view in the review: its shots to choose from, what the check found, and the ways to change it. */
-export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): ReactElement {
+export function SlotCard({ view, slot, onChange, onRetake, children }: SlotCardProps): ReactElement {
   const cramped = useCramped();
+  const whose = useWhose();
   const toast = useToast();
   const [enlarged, setEnlarged] = useState(false);
   const [work, setWork] = useState<{ busy?: boolean; problem?: string }>({});
-  const name = ANGLES[angle].everyday;
+  const name = viewName(viewOf(view));
+  const pose = poseOf(viewOf(view));
   const photo = slot?.shots[slot.chosen];
   const several = slot !== undefined && slot.shots.length > 1;
   const enlarge = (): void => setEnlarged(true);
@@ -71,7 +79,9 @@ export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): Re
   }
   async function leaveOut(kept: Slot): Promise<void> {
     await onChange(undefined);
-    toast(`${name} left out`, { action: { label: 'Undo', onPress: () => attempt(onChange(kept)) } });
+    toast(i18n.t('Left out: {name}', { name }), {
+      action: { label: i18n.t('Undo'), onPress: () => attempt(onChange(kept)) },
+    });
   }
 
   const imports = IMPORT_SOURCES.map((source) => (
@@ -87,24 +97,27 @@ export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): Re
     <Card role="group" aria-label={name}>
       <Inline wrap>
         {photo && !several ? (
-          <Shot photo={photo} aria-label="Look closer" onPress={enlarge} style={styles.only} />
+          <Shot photo={photo} aria-label={i18n.t('Look closer')} onPress={enlarge} style={styles.only} />
         ) : (
-          !cramped && <ViewSketch angle={angle} size={44} />
+          !cramped &&
+          (pose ? <ViewSketch angle={pose} size={44} /> : <IconDisc name="image-outline" size={44} />)
         )}
         <Stack gap={0} grow style={{ minWidth: cramped ? 180 : 96 }}>
           <Text variant="strong" level={2}>
             {name}
           </Text>
-          <Text variant="caption">{captionOf(slot)}</Text>
+          <Text variant="caption">{captionOf(view, slot)}</Text>
         </Stack>
-        {several && <IconButton variant="well" icon="expand-outline" label="Look closer" onPress={enlarge} />}
+        {several && (
+          <IconButton variant="well" icon="expand-outline" label={i18n.t('Look closer')} onPress={enlarge} />
+        )}
         {!slot && (
           <Inline gap={6}>
             {imports}
             <IconButton
               variant="accent"
               icon="camera"
-              label="Take photo"
+              label={i18n.t('Take photo')}
               disabled={work.busy}
               onPress={onRetake}
             />
@@ -123,7 +136,7 @@ export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): Re
           <Button
             compact
             variant="secondary"
-            label="Retake"
+            label={i18n.t('Retake')}
             disabled={work.busy}
             onPress={onRetake}
             style={styles.action}
@@ -131,7 +144,7 @@ export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): Re
           <Button
             compact
             variant="secondary"
-            label="Flip"
+            label={i18n.t('Flip')}
             disabled={work.busy}
             onPress={() => attempt(flip(slot))}
             style={styles.action}
@@ -140,14 +153,15 @@ export function SlotCard({ angle, slot, onChange, onRetake }: SlotCardProps): Re
           <IconButton
             variant="well"
             icon="trash-outline"
-            label="Leave this view out"
+            label={i18n.t('Leave this view out')}
             disabled={work.busy}
             onPress={() => attempt(leaveOut(slot))}
           />
         </Inline>
       )}
+      {children}
       {enlarged && photo && (
-        <Dialog title={name} onClose={() => setEnlarged(false)}>
+        <Dialog title={name} message={whose} onClose={() => setEnlarged(false)}>
           <GestureHandlerRootView style={styles.enlarged}>
             <LocalPhoto photo={photo} label={name} />
           </GestureHandlerRootView>

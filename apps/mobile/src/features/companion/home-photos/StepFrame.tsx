@@ -1,4 +1,4 @@
-import { ANGLES, formatDate, homeOutline, type AngleCode, type CompanionRecord } from '@dermomap/core';
+import { formatDate, homeOutline, i18n, type CompanionRecord } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,24 +15,26 @@ import {
 import { palettes, radius, size, space } from '@/constants';
 import { CameraStage, type CameraStageProps } from '@/components/camera/CameraStage';
 import { DarkRoom } from '@/components/camera/DarkRoom';
+import { looseLine, viewName } from '@/components/visit/words';
 import { useWhose } from '../record/useWhose';
 import { openSettings } from '@/services/camera';
 import { LibraryDenied } from '@/services/import';
 import type { CheckedPhoto } from './draft';
 import { PoseDrawing } from './PoseDrawing';
-import { STEPS, type Mode } from './steps';
+import { poseOf, stepOf, type Mode } from './steps';
+import { viewOf, type ViewKey } from './views';
 
 /** What both ways of taking photos are given. */
 export interface CaptureProps {
   record: CompanionRecord;
-  angles: AngleCode[];
-  onShots: (angle: AngleCode, shots: CheckedPhoto[]) => Promise<void>;
+  views: ViewKey[];
+  onShots: (view: ViewKey, shots: CheckedPhoto[]) => Promise<void>;
   /** After the last view, or on stopping early. */
   onDone: () => void;
 }
 
 interface StepFrameProps extends Omit<CaptureProps, 'onShots'> {
-  angle: AngleCode;
+  view: ViewKey;
   mode: Mode;
   stage: Omit<CameraStageProps, 'outline'>;
   problem: unknown;
@@ -46,8 +48,8 @@ interface StepFrameProps extends Omit<CaptureProps, 'onShots'> {
 /** The camera for one view, with its outline, its pose and its sentence. */
 export function StepFrame({
   record,
-  angles,
-  angle,
+  views,
+  view: key,
   mode,
   stage,
   problem,
@@ -61,19 +63,27 @@ export function StepFrame({
   const cramped = useCramped();
   const whose = useWhose();
   const beside = width > height;
-  const at = angles.indexOf(angle);
-  const earlier = homeOutline(record, angle);
+  const at = views.indexOf(key);
+  const view = viewOf(key);
+  const pose = poseOf(view);
+  const earlier = homeOutline(record, view);
   return (
     <DarkRoom
-      title={ANGLES[angle].everyday}
-      subtitle={`View ${at + 1} of ${angles.length}${whose ? ` · ${whose}` : ''}`}
+      title={viewName(view)}
+      subtitle={looseLine([i18n.t('View {place} of {count}', { place: at + 1, count: views.length }), whose])}
       back={onDone}
-      action={<Button compact variant="secondary" label="Skip" onPress={onSkip} />}
+      action={<Button compact variant="secondary" label={i18n.t('Skip')} onPress={onSkip} />}
     >
       <View style={[styles.room, beside && styles.row]}>
         <CameraStage
           {...stage}
-          outline={earlier && { photo: earlier.photo, label: `Outline · ${formatDate(earlier.date)}` }}
+          subject={view.angle_code ? 'head' : 'close-up'}
+          outline={
+            earlier && {
+              photo: earlier.photo,
+              label: i18n.t('Outline · {date}', { date: formatDate(earlier.date) }),
+            }
+          }
         />
         <Stack
           style={[styles.panel, beside ? styles.side : styles.beneath, { paddingBottom: bottom + space.md }]}
@@ -83,14 +93,19 @@ export function StepFrame({
             {problem !== undefined && (
               <Notice tone="error" message={messageOf(problem)}>
                 {problem instanceof LibraryDenied && openSettings && (
-                  <Button compact variant="secondary" label="Open settings" onPress={openSettings} />
+                  <Button
+                    compact
+                    variant="secondary"
+                    label={i18n.t('Open settings')}
+                    onPress={openSettings}
+                  />
                 )}
               </Notice>
             )}
             <Inline wrap style={cramped && styles.sentenceFirst}>
-              <PoseDrawing angle={angle} mode={mode} width={104} />
+              {pose && <PoseDrawing angle={pose} mode={mode} width={104} />}
               <Text aria-live="polite" style={[styles.sentence, cramped && styles.ownLine]}>
-                {STEPS[angle][mode]}
+                {stepOf(view, mode)}
               </Text>
             </Inline>
             {settings}
@@ -98,7 +113,7 @@ export function StepFrame({
           </ScrollView>
           {children}
           <Inline aria-hidden gap={6} justify="center">
-            {angles.map((each, index) => (
+            {views.map((each, index) => (
               <View key={each} style={[styles.dash, index <= at && styles.reached]} />
             ))}
           </Inline>
@@ -120,6 +135,12 @@ const styles = StyleSheet.create({
   sentenceFirst: { flexWrap: 'wrap-reverse' },
   ownLine: { minWidth: '100%' },
   sentence: { flex: 1 },
-  dash: { width: 34, height: 4, borderRadius: radius.round, backgroundColor: palettes.dark.hairline },
+  dash: {
+    width: 34,
+    flexShrink: 1,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: palettes.dark.hairline,
+  },
   reached: { backgroundColor: palettes.dark.accent },
 });

@@ -1,4 +1,4 @@
-import { ANGLES } from '@dermomap/core';
+import { i18n } from '@dermomap/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { DocumentationNote, IconButton, Notice } from '@/components/ui';
 import { DarkRoom } from '@/components/camera/DarkRoom';
@@ -6,20 +6,24 @@ import { PhotoReview } from '@/components/camera/PhotoReview';
 import { ShutterRow } from '@/components/camera/ShutterRow';
 import type { CameraHandle } from '@/components/camera/CameraStage';
 import { pickFile, type ImportSource, type PickedFile } from '@/services/import';
+import { looseLine, viewName } from '@/components/visit/words';
+import { useWhose } from '../record/useWhose';
 import { checkedPhoto } from './checked';
 import type { CheckedPhoto } from './draft';
 import { StepFrame, type CaptureProps } from './StepFrame';
 import { adviceOn } from './steps';
+import { viewOf } from './views';
 
 /** One press of the shutter for each view, and a look at each photo before the next. */
 export function WithHelper({ onShots, ...frame }: CaptureProps): ReactElement | null {
   const camera = useRef<CameraHandle>(null);
+  const whose = useWhose();
   const [at, setAt] = useState(0);
   const [front, setFront] = useState(false);
   const [status, setStatus] = useState('starting');
   const [shot, setShot] = useState<{ busy?: boolean; photo?: CheckedPhoto; problem?: unknown }>({});
-  const angle = frame.angles[at];
-  if (!angle) return null;
+  const view = frame.views[at];
+  if (!view) return null;
 
   function take(file: Promise<PickedFile | null> | undefined): void {
     const started = { busy: true };
@@ -32,7 +36,7 @@ export function WithHelper({ onShots, ...frame }: CaptureProps): ReactElement | 
   }
   function next(): void {
     setShot({});
-    if (at + 1 < frame.angles.length) setAt(at + 1);
+    if (at + 1 < frame.views.length) setAt(at + 1);
     else frame.onDone();
   }
   const onImport = (source: ImportSource): void => take(pickFile(source));
@@ -42,15 +46,15 @@ export function WithHelper({ onShots, ...frame }: CaptureProps): ReactElement | 
     const flawed = photo.flaws.length > 0;
     return (
       <DarkRoom
-        title={ANGLES[angle].everyday}
-        subtitle="Is the hair sharp and in view?"
+        title={viewName(viewOf(view))}
+        subtitle={looseLine([whose, i18n.t('Is it sharp and in view?')])}
         back={() => setShot({})}
       >
         <PhotoReview
           everyday
           photo={photo}
-          acceptLabel={flawed ? 'Use it anyway' : 'Use photo'}
-          onAccept={(accepted) => onShots(angle, [{ ...accepted, flaws: photo.flaws }]).then(next)}
+          acceptLabel={flawed ? i18n.t('Use it anyway') : i18n.t('Use photo')}
+          onAccept={(accepted) => onShots(view, [{ ...accepted, flaws: photo.flaws }]).then(next)}
           onRetake={() => setShot({})}
         >
           {flawed && <Notice tone="waiting" icon="bulb-outline" {...adviceOn(photo.flaws)} />}
@@ -62,7 +66,7 @@ export function WithHelper({ onShots, ...frame }: CaptureProps): ReactElement | 
   return (
     <StepFrame
       {...frame}
-      angle={angle}
+      view={view}
       mode="helper"
       stage={{ ref: camera, facing: front ? 'front' : 'back', onStatus: setStatus, onImport }}
       problem={shot.problem}
@@ -78,7 +82,7 @@ export function WithHelper({ onShots, ...frame }: CaptureProps): ReactElement | 
           <IconButton
             variant="well"
             icon="camera-reverse-outline"
-            label="Switch camera"
+            label={i18n.t('Switch camera')}
             onPress={() => setFront(!front)}
           />
         </ShutterRow>

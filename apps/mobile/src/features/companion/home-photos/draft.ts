@@ -1,6 +1,7 @@
-import { calendarDateOf, type AngleCode, type PhotoFlaw } from '@dermomap/core';
+import { calendarDateOf, type Answers, type PhotoFlaw, type Questionnaire, type Typed } from '@dermomap/core';
 import type { PreparedPhoto } from '@/services/import';
 import type { Mode } from './steps';
+import { OWN_PHOTO, type ViewKey } from './views';
 
 export interface CheckedPhoto extends PreparedPhoto {
   flaws: PhotoFlaw[];
@@ -17,19 +18,23 @@ export interface Draft {
   /** Becomes the set's id, so that it cannot be sent twice. */
   id: string;
   mode: Mode;
-  angles: AngleCode[];
-  slots: Partial<Record<AngleCode, Slot>>;
+  /** The views asked for, extra photos included. A photo of the patient's own choosing needs no place here. */
+  angles: ViewKey[];
+  slots: Partial<Record<ViewKey, Slot>>;
   note: string;
+  photoNote?: string;
+  /** By instrument code. */
+  answers?: Record<string, Typed>;
 }
 
-export function withSlot(draft: Draft, angle: AngleCode, slot: Slot | undefined): Draft {
-  return { ...draft, slots: { ...draft.slots, [angle]: slot } };
+export function withSlot(draft: Draft, view: ViewKey, slot: Slot | undefined): Draft {
+  return { ...draft, slots: { ...draft.slots, [view]: slot } };
 }
 
 /** Chooses the shot with the fewest flaws, and of equals the last, when the hand is steadiest. */
-export function withShots(draft: Draft, angle: AngleCode, shots: CheckedPhoto[]): Draft {
+export function withShots(draft: Draft, view: ViewKey, shots: CheckedPhoto[]): Draft {
   const counts = shots.map(({ flaws }) => flaws.length);
-  return withSlot(draft, angle, { shots, chosen: counts.lastIndexOf(Math.min(...counts)) });
+  return withSlot(draft, view, { shots, chosen: counts.lastIndexOf(Math.min(...counts)) });
 }
 
 export function withSidesSwapped(draft: Draft): Draft {
@@ -45,13 +50,31 @@ export function dayTaken(photos: readonly CheckedPhoto[], today: string): string
   return latest && latest < today ? latest : today;
 }
 
-export function missingAngles({ angles, slots }: Draft): AngleCode[] {
-  return angles.filter((angle) => !slots[angle]);
+export function missingViews({ angles, slots }: Draft): ViewKey[] {
+  return angles.filter((view) => !slots[view]);
 }
 
-export function chosenPhotos({ angles, slots }: Draft): { angle: AngleCode; photo: CheckedPhoto }[] {
-  return angles.flatMap((angle) => {
-    const photo = slots[angle]?.shots[slots[angle].chosen];
-    return photo ? { angle, photo } : [];
+export function chosenPhotos({ angles, slots }: Draft): { view: ViewKey; photo: CheckedPhoto }[] {
+  return [...new Set([...angles, OWN_PHOTO])].flatMap((view) => {
+    const slot = slots[view];
+    const photo = slot?.shots[slot.chosen];
+    return photo ? { view, photo } : [];
   });
+}
+
+/** The answers to send. A blank is left out, and so is a question that the plan no longer asks. */
+export function answersIn({ answers = {} }: Draft, asked: readonly Questionnaire[]): Answers {
+  return Object.fromEntries(
+    asked.map(({ code }) => [
+      code,
+      Object.fromEntries(
+        Object.entries(answers[code] ?? {}).flatMap(([id, text]) => (text ? [[id, Number(text)]] : [])),
+      ),
+    ]),
+  );
+}
+
+export function hasContent(draft: Draft): boolean {
+  const answered = Object.values(draft.answers ?? {}).some((typed) => Object.values(typed).some(Boolean));
+  return answered || draft.note !== '' || chosenPhotos(draft).length > 0;
 }

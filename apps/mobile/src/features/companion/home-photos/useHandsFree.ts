@@ -1,15 +1,16 @@
-import { ANGLES } from '@dermomap/core';
-import { useKeepAwake } from 'expo-keep-awake';
+import { i18n } from '@dermomap/core';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useReducer, useRef, useState, type Dispatch } from 'react';
 import { AppState } from 'react-native';
 import type { PickedFile } from '@/services/import';
-import { hush, say, signal } from '@/services/speech';
+import { hush, prepareSound, releaseSound, say, signal } from '@/services/speech';
 import { noteActivity } from '@/state/activity';
 import { checkedPhoto } from './checked';
 import type { CheckedPhoto } from './draft';
 import { advance, phaseOf, startSequence, type Pace, type Sequence, type SequenceEvent } from './sequence';
 import type { CaptureProps } from './StepFrame';
-import { STEPS } from './steps';
+import { spokenStep } from './steps';
+import { viewOf } from './views';
 
 interface Options extends Omit<CaptureProps, 'record'> {
   pace: Pace;
@@ -18,20 +19,35 @@ interface Options extends Omit<CaptureProps, 'record'> {
   shoot: () => Promise<PickedFile> | undefined;
 }
 
+const KEEP_AWAKE = 'hands-free';
+
 /** Runs the sequence: its clock, its voice, its tones and its shutter. */
-export function useHandsFree({ angles, pace, live, shoot, onShots, onDone }: Options): {
+export function useHandsFree({ views, pace, live, shoot, onShots, onDone }: Options): {
   sequence: Sequence;
   dispatch: Dispatch<SequenceEvent>;
   problem: unknown;
 } {
-  const [sequence, dispatch] = useReducer(advance, startSequence(angles.length, pace));
+  const [sequence, dispatch] = useReducer(advance, startSequence(views.length, pace));
   const [problem, setProblem] = useState<unknown>();
   const taken = useRef<CheckedPhoto[]>([]);
   const { at, elapsed, shots, shooting } = sequence;
   const phase = phaseOf(sequence);
-  const angle = angles[at];
-  const running = live && phase !== 'paused' && phase !== 'done';
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const view = views[at];
+  const underWay = phase !== 'paused' && phase !== 'done';
+  const running = live && underWay;
+
+  // Asked for again on resuming, since a browser drops the lock when its page is hidden.
+  useEffect(() => {
+    if (!underWay) return;
+    prepareSound();
+    // A browser may lack the lock, or refuse it on a low battery. The sequence runs all the same.
+    const awake = activateKeepAwakeAsync(KEEP_AWAKE);
+    awake.catch(() => undefined);
+    return () => {
+      awake.then(() => deactivateKeepAwake(KEEP_AWAKE)).catch(() => undefined);
+      releaseSound();
+    };
+  }, [underWay]);
 
   useEffect(() => {
     if (!running || shooting) return;
@@ -43,11 +59,11 @@ export function useHandsFree({ angles, pace, live, shoot, onShots, onDone }: Opt
   }, [running, shooting, at]);
 
   useEffect(() => {
-    if (!running || !angle) return;
+    if (!running || !view) return;
     setProblem(undefined);
-    say(`${ANGLES[angle].everyday}. ${STEPS[angle].alone}`);
+    say(spokenStep(viewOf(view)));
     return hush;
-  }, [running, angle, sequence.pace]);
+  }, [running, view, sequence.pace]);
 
   useEffect(() => {
     if (phase === 'count') signal('tick');
@@ -55,12 +71,12 @@ export function useHandsFree({ angles, pace, live, shoot, onShots, onDone }: Opt
 
   const capture = useEffectEvent(async (wanted: () => boolean) => {
     const file = await shoot();
-    if (!file || !angle) throw new Error('The camera stopped. Resume to try this view again.');
+    if (!file || !view) throw new Error(i18n.t('The camera stopped. Resume to try this view again.'));
     signal('shutter');
     const photo = await checkedPhoto(file);
     if (!wanted()) return;
     taken.current = [...taken.current.slice(0, shots), photo];
-    await onShots(angle, taken.current);
+    await onShots(view, taken.current);
     if (wanted()) dispatch({ type: 'shot' });
   });
   useEffect(() => {
@@ -71,7 +87,7 @@ export function useHandsFree({ angles, pace, live, shoot, onShots, onDone }: Opt
       setProblem(error);
       dispatch({ type: 'pause' });
       // After the pause has silenced the step.
-      setTimeout(() => say('Paused. Please look at the screen.'), 300);
+      setTimeout(() => say(i18n.t('Paused. Please look at the screen.')), 300);
     });
     return () => void (wanted = false);
   }, [shooting]);
@@ -79,16 +95,18 @@ export function useHandsFree({ angles, pace, live, shoot, onShots, onDone }: Opt
   const finish = useEffectEvent(onDone);
   useEffect(() => {
     if (phase !== 'done') return;
-    say('All done. You can look at the screen now.');
+    say(i18n.t('All done. You can look at the screen now.'));
     finish();
   }, [phase]);
 
+  // Not before the camera is live: on Android, asking for its permission sends the app to the background.
   useEffect(() => {
+    if (!live) return;
     const watching = AppState.addEventListener('change', (state) => {
       if (state === 'background') dispatch({ type: 'pause' });
     });
     return () => watching.remove();
-  }, []);
+  }, [live]);
 
   return { sequence, dispatch, problem };
 }

@@ -1,27 +1,23 @@
 import {
+  comparableTotals,
   defaultPair,
-  findVersion,
   formatDate,
   formatResult,
+  i18n,
   type CompanionRecord,
   type Frame,
 } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { LinedUpSwitch, SideBySide, useLinedUp, Wipe, ZoomablePhoto } from '@/components/photo';
 import { Button, Choice, Inline, Notice, SelectField, useFontScale } from '@/components/ui';
-import { SideBySide, Wipe, ZoomablePhoto } from '@/components/photo';
-import { Player } from './Player';
 import { useFrameHeight } from '@/components/visit/useFrameHeight';
-import { SOURCE_NAMES } from '@/components/visit/words';
+import { Player } from './Player';
 
-const WAYS = [
-  { value: 'wipe', label: 'Wipe' },
-  { value: 'sides', label: 'Side by side' },
-  { value: 'play', label: 'Play' },
-] as const;
+type Way = 'wipe' | 'sides' | 'play';
 
 function dateOf({ date, source }: Frame): string {
-  return source === 'patient' ? `${formatDate(date)} · Home` : formatDate(date);
+  return source === 'patient' ? `${formatDate(date)} · ${i18n.t('At home')}` : formatDate(date);
 }
 
 /** Two photos of one view or site against each other, or all of them in turn. */
@@ -32,38 +28,53 @@ export function Comparison({
   record: CompanionRecord;
   frames: Frame[];
 }): ReactElement | null {
-  const [way, setWay] = useState<(typeof WAYS)[number]['value']>('wipe');
+  const [way, setWay] = useState<Way>('wipe');
   const [chosen, setChosen] = useState<string[]>([]);
   const fontScale = useFontScale();
   const height = useFrameHeight(frames.at(-1)?.photo);
 
+  const picked = frames.filter(({ id }) => chosen.includes(id));
+  const pair = picked.length === 2 ? picked : (defaultPair(frames) ?? frames.slice(-1));
+  const [before, after] = pair;
+  const mixed = before?.source !== after?.source;
+  const shown =
+    way === 'play' && after ? frames.filter(({ source }) => mixed || source === after.source) : pair;
+  const totals = comparableTotals(
+    record,
+    shown.map(({ id }) => id),
+  );
+  const linedUp = useLinedUp(
+    record.alignments,
+    shown.map(({ photo }) => photo),
+  );
+
   /** The date above the score, since half a phone's width does not hold both on one line. */
   function labelOf(frame: Frame): string {
-    const { id, date, source } = frame;
-    if (source === 'patient') return dateOf(frame);
-    const score = record.visits
-      .find((visit) => visit.id === id)
-      ?.scores.find(({ result }) => result !== null);
-    const definition =
-      score && findVersion(record.definitions, score.instrument_code, score.instrument_version);
-    if (!definition || score.result === null) return formatDate(date);
-    return `${formatDate(date)}\n${definition.name} ${formatResult(definition, score.result)}`;
+    const total = totals.get(frame.id);
+    if (total?.score.result == null) return dateOf(frame);
+    return `${dateOf(frame)}\n${total.definition.name} ${formatResult(total.definition, total.score.result)}`;
   }
 
-  const picked = frames.filter(({ id }) => chosen.includes(id));
-  const [before, after] = picked.length === 2 ? picked : (defaultPair(frames) ?? []);
-  if (!before || !after) {
-    const only = frames.at(-1);
-    if (!only) return null;
+  if (!before) return null;
+  if (!after) {
     return (
       <>
-        <ZoomablePhoto photo={only.photo} label={labelOf(only)} tag={labelOf(only)} style={{ height }} />
-        <Notice message="A comparison appears once there are two photos of this from the clinic, or two from home.">
+        <ZoomablePhoto
+          photo={before.photo}
+          label={labelOf(before)}
+          tag={labelOf(before)}
+          style={{ height }}
+        />
+        <Notice
+          message={i18n.t(
+            'A comparison appears once there are two photos of this from the clinic, or two from home.',
+          )}
+        >
           {frames.length > 1 && (
             <Button
               compact
               variant="secondary"
-              label="Compare home with clinic"
+              label={i18n.t('Compare home with clinic')}
               onPress={() => setChosen(frames.map(({ id }) => id))}
             />
           )}
@@ -77,7 +88,6 @@ export function Comparison({
     photo: frame.photo,
     label: labelOf(frame),
   });
-  const mixed = before.source !== after.source;
   const picker = (label: string, own: Frame, other: Frame): ReactElement => (
     <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale }}>
       <SelectField
@@ -92,27 +102,41 @@ export function Comparison({
   );
   return (
     <>
-      {way === 'wipe' && <Wipe before={side(before)} after={side(after)} style={{ height }} />}
-      {way === 'sides' && <SideBySide panes={[before, after].map(side)} maxHeight={height} />}
+      {way === 'wipe' && (
+        <Wipe before={side(before)} after={side(after)} linedUp={linedUp} style={{ height }} />
+      )}
+      {way === 'sides' && <SideBySide panes={pair.map(side)} linedUp={linedUp} maxHeight={height} />}
       {way === 'play' && (
         <Player
           key={`${mixed}${before.photo.id}`}
-          frames={frames.filter(({ source }) => mixed || source === before.source)}
+          frames={shown}
           labelOf={labelOf}
+          linedUp={linedUp}
           height={height}
         />
       )}
-      <Choice label="How to compare" hideLabel options={WAYS} value={way} onChange={setWay} />
+      <Choice<Way>
+        label={i18n.t('How to compare')}
+        hideLabel
+        options={[
+          { value: 'wipe', label: i18n.t('Wipe') },
+          { value: 'sides', label: i18n.t('Side by side') },
+          { value: 'play', label: i18n.t('Play') },
+        ]}
+        value={way}
+        onChange={setWay}
+      />
+      <LinedUpSwitch linedUp={linedUp} />
       {mixed && (
         <Notice
-          title={`${SOURCE_NAMES[before.source]} against ${SOURCE_NAMES[after.source].toLowerCase()}`}
-          message="A different light or camera can look like a change in your hair."
+          title={i18n.t('One photo is from home, and one from the clinic')}
+          message={i18n.t('A different light or camera can look like a change in your hair.')}
         />
       )}
       {frames.length > 2 && way !== 'play' && (
         <Inline gap="sm" wrap>
-          {picker('Earlier', before, after)}
-          {picker('Later', after, before)}
+          {picker(i18n.t('Earlier'), before, after)}
+          {picker(i18n.t('Later'), after, before)}
         </Inline>
       )}
     </>

@@ -1,89 +1,111 @@
 import {
-  calendarDateOf,
-  clinicMessages,
   formatDate,
   formatResult,
-  latestPoint,
+  i18n,
+  isolated,
   nextPhotosDue,
   openRetakes,
+  scoresInOrder,
+  sortedBy,
   type CompanionRecord,
+  type Update,
 } from '@dermomap/core';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import {
   Button,
-  Card,
   DocumentationNote,
   EmptyState,
   IconButton,
   Screen,
   Section,
   ShowMore,
-  Text,
 } from '@/components/ui';
+import { looseLine } from '@/components/visit/words';
 import { routes } from '@/constants';
-import { useSession } from '@/state';
-import { AddPhotosButton } from './AddPhotosButton';
+import { today, useSession } from '@/state';
+import { AddPhotosButton, CheckInButton } from './AddPhotosButton';
 import { Hero, type Stat } from './Hero';
 import { PhotoRow } from './PhotoRow';
 import { RecordGate } from './RecordGate';
 import { RetakeCard } from './RetakeCard';
 import { SetStatus } from './SetStatus';
-import { sharedTrends } from './sharedTrends';
+import { UpdateCard } from './UpdateCard';
+import { useUpdates } from './useUpdates';
 import { useWhose } from './useWhose';
-import { VisitCard } from './VisitCard';
 
 function statsOf(record: CompanionRecord): Stat[] {
-  const today = calendarDateOf(new Date());
-  const due = nextPhotosDue(record, today);
-  const latest = sharedTrends(record)
-    .map(latestPoint)
-    .find((point) => point?.score.result != null);
+  const due = nextPhotosDue(record);
+  const newestFirst = record.visits.flatMap((visit) => visit.scores).reverse();
+  const latest = scoresInOrder(record, { scores: newestFirst }).find(({ score }) => score.result !== null);
   const toProgress = (): void => router.navigate(routes.progress());
   const toPhotos = (): void => router.navigate(routes.photos());
-  const visits = record.visits.length;
+  const [visits, sets] = [record.visits.length, record.receipts.length];
   const stats: Stat[] = [
-    { value: `${visits}`, label: visits === 1 ? 'Visit shared' : 'Visits shared', onPress: toProgress },
+    {
+      value: `${visits}`,
+      label: i18n.t('{visits, plural, one {Visit shared} other {Visits shared}}', { visits }),
+      onPress: toProgress,
+    },
   ];
   if (latest?.score.result != null) {
     const value = formatResult(latest.definition, latest.score.result);
-    stats.push({ value, label: `Latest ${latest.definition.name}`, onPress: toProgress });
+    stats.push({
+      value,
+      label: i18n.t('Latest {name}', { name: latest.definition.name }),
+      onPress: toProgress,
+    });
   }
   if (!due || stats.length === 1) {
-    const sets = record.receipts.length;
-    stats.push({ value: `${sets}`, label: sets === 1 ? 'Home set' : 'Home sets', onPress: toPhotos });
+    const label = i18n.t('{sets, plural, one {Home set} other {Home sets}}', { sets });
+    stats.push({ value: `${sets}`, label, onPress: toPhotos });
   }
-  if (due)
-    stats.push({
-      value: due <= today ? 'Now' : formatDate(due, 'd MMM'),
-      label: 'Next photos',
-      onPress: toPhotos,
-    });
+  if (due) {
+    const value = due <= today() ? i18n.t('Now') : formatDate(due, 'd MMM');
+    stats.push({ value, label: i18n.t('Next photos'), onPress: toPhotos });
+  }
   return stats;
+}
+
+/** Home leads with the visit shared last and with word about sets. Other visits follow, the unopened first. */
+function arranged(record: CompanionRecord, updates: Update[]): { leading: Update[]; earlier: Update[] } {
+  const [release, ...releases] = updates.filter((update) => update.kind === 'release');
+  const reply = updates.find(
+    (update) => update.kind === 'reply' && update.set.id === record.receipts.at(-1)?.id,
+  );
+  const opened = sortedBy(releases, ({ visit }) => visit.date).filter((update) => update.opened);
+  return {
+    leading: updates.filter(
+      (update) => update === release || update === reply || (update.kind !== 'release' && !update.opened),
+    ),
+    earlier: [...releases.filter((update) => !update.opened), ...opened.reverse()],
+  };
 }
 
 function Home({ record }: { record: CompanionRecord }): ReactElement {
   const { workspaces } = useSession();
   const focused = useIsFocused();
   const whose = useWhose();
-  const { practice } = record;
-  const [latest, ...earlier] = [...record.visits].reverse();
-  const [message] = clinicMessages(record);
-  const retakes = openRetakes(record);
+  const { leading, earlier } = arranged(record, useUpdates(record));
+  const { practice, patient } = record;
+  const card = (update: Update): ReactElement => (
+    <UpdateCard key={update.kind + update.id} record={record} update={update} />
+  );
 
   return (
     <Screen
       hero={
         <Hero
-          overline={practice.name}
-          title={whose ?? 'Your record'}
+          // Home always names the patient, so that it cannot become another's unnoticed when a link ends.
+          overline={looseLine([!whose && patient.display_name, practice.name])}
+          title={whose ?? i18n.t('Your record')}
           stats={statsOf(record)}
           action={
             workspaces.length > 1 && (
               <IconButton
                 icon="swap-horizontal"
-                label="Switch record"
+                label={i18n.t('Switch record')}
                 onPress={() => router.push(routes.switchWorkspace())}
               />
             )
@@ -93,40 +115,39 @@ function Home({ record }: { record: CompanionRecord }): ReactElement {
     >
       {focused && <StatusBar style="light" />}
       <PhotoRow record={record} />
-      {retakes.map((request) => (
-        <RetakeCard key={request.receipt_id} request={request}>
+      {openRetakes(record).map((retake) => (
+        <RetakeCard key={retake.id} retake={retake}>
           <Button
             variant="secondary"
             icon="camera-outline"
-            label="Retake now"
+            label={i18n.t('Retake now')}
             onPress={() => router.push(routes.homePhotos())}
           />
         </RetakeCard>
       ))}
-      <SetStatus receipts={record.receipts} />
-      {latest ? (
-        <VisitCard record={record} visit={latest} />
-      ) : (
+      <SetStatus
+        receipts={record.receipts}
+        shownIds={leading.flatMap((update) => (update.kind === 'release' ? [] : update.set.id))}
+      />
+      {leading.map(card)}
+      {record.visits.length === 0 && (
         <EmptyState
           icon="albums-outline"
-          title="No visits shared yet"
-          message={`When ${practice.name} shares a visit, its photos and scores appear here. You can send photos from home now.`}
+          title={i18n.t('No visits shared yet')}
+          message={i18n.t(
+            'When {clinic} shares a visit, its photos and scores appear here. You can send photos from home now.',
+            {
+              clinic: isolated(practice.name),
+            },
+          )}
         />
       )}
       <AddPhotosButton />
-      {message && (
-        <Card
-          overline="From your clinic"
-          aside={formatDate(message.date)}
-          onPress={() => router.push(routes.visit(message.id))}
-        >
-          <Text numberOfLines={6}>{message.text}</Text>
-        </Card>
-      )}
+      <CheckInButton record={record} />
       {earlier.length > 0 && (
-        <Section title="Earlier visits">
+        <Section title={i18n.t('Other visits')}>
           <ShowMore items={earlier} first={2} step={8}>
-            {(visits) => visits.map((visit) => <VisitCard key={visit.id} record={record} visit={visit} />)}
+            {(shown) => shown.map(card)}
           </ShowMore>
         </Section>
       )}
@@ -136,5 +157,5 @@ function Home({ record }: { record: CompanionRecord }): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
-  return <RecordGate title="Your record">{(record) => <Home record={record} />}</RecordGate>;
+  return <RecordGate title={i18n.t('Your record')}>{(record) => <Home record={record} />}</RecordGate>;
 }

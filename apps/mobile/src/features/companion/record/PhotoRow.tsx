@@ -1,18 +1,21 @@
-import { formatDate, photoSetsOf, type CompanionRecord } from '@dermomap/core';
+import { formatDate, i18n, photoSetsOf, type CompanionRecord } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, Text, themedStyles, Touchable } from '@/components/ui';
 import { radius, routes, space } from '@/constants';
 import { Photo } from '@/components/photo';
-import { longDate, SOURCE_NAMES } from '@/components/visit/words';
+import { longDate, sourceName } from '@/components/visit/words';
 
 const MOST = 9;
 
 /** The latest sets as round photos, after a button that adds one. */
 export function PhotoRow({ record }: { record: CompanionRecord }): ReactElement {
   const styles = useStyles();
-  const sets = photoSetsOf(record).reverse().slice(0, MOST);
+  const sets = photoSetsOf(record)
+    .filter(({ photos }) => photos.length > 0)
+    .reverse()
+    .slice(0, MOST);
   return (
     <ScrollView
       horizontal
@@ -25,19 +28,19 @@ export function PhotoRow({ record }: { record: CompanionRecord }): ReactElement 
           <Icon name="add" size={24} color="accent" />
         </View>
         <Text variant="caption" maxFontSizeMultiplier={1.5}>
-          Add
+          {i18n.t('Add')}{' '}
         </Text>
       </Touchable>
       {sets.map(({ id, date, source, photos }) => {
         const photo = photos.find(({ angle_code }) => angle_code === 'vertex') ?? photos[0];
-        const caption = source === 'patient' ? 'Home' : formatDate(date, 'MMM yyyy');
+        const caption = source === 'patient' ? i18n.t('At home') : formatDate(date, 'MMM yyyy');
         const released = record.visits.some((visit) => visit.id === id);
         return (
           photo && (
             <Touchable
               key={id}
-              aria-label={`${caption}: ${SOURCE_NAMES[source]}, ${longDate(date)}`}
-              onPress={() => router.navigate(released ? routes.visit(id) : routes.photos())}
+              aria-label={`${caption}: ${sourceName(source)}, ${longDate(date)}`}
+              onPress={() => router.push(released ? routes.visit(id) : routes.homeSet(id))}
               style={styles.item}
             >
               <View style={styles.ring}>

@@ -1,9 +1,9 @@
-import type { Frame } from '@dermomap/core';
+import { i18n, type Frame } from '@dermomap/core';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { IconButton, Inline, Stack, Text, useReducedMotion } from '@/components/ui';
 import { Slider } from '@/components/ui/Slider';
-import { usePicture, useVeil, ZoomablePhoto } from '@/components/photo';
+import { usePicture, useVeil, ZoomablePhoto, type LinedUp } from '@/components/photo';
 
 const FRAME_MS = 1400;
 
@@ -11,6 +11,7 @@ interface PlayerProps {
   frames: readonly Frame[];
   labelOf: (frame: Frame) => string;
   height: number;
+  linedUp: LinedUp;
 }
 
 function Preload({ photo }: Pick<Frame, 'photo'>): null {
@@ -19,7 +20,7 @@ function Preload({ photo }: Pick<Frame, 'photo'>): null {
 }
 
 /** The photos one after another in date order. It plays once, and can be scrubbed. */
-export function Player({ frames, labelOf, height }: PlayerProps): ReactElement | null {
+export function Player({ frames, labelOf, height, linedUp }: PlayerProps): ReactElement | null {
   const { veiled, reveal } = useVeil(...frames.map(({ photo }) => photo.id));
   const still = useReducedMotion() || veiled;
   const [{ at, wanted }, setPlay] = useState({ at: 0, wanted: !still });
@@ -35,13 +36,19 @@ export function Player({ frames, labelOf, height }: PlayerProps): ReactElement |
   if (!frame) return null;
   return (
     <>
-      <ZoomablePhoto photo={frame.photo} label={labelOf(frame)} tag={labelOf(frame)} style={{ height }} />
+      <ZoomablePhoto
+        photo={frame.photo}
+        label={labelOf(frame)}
+        tag={labelOf(frame)}
+        pose={linedUp.poseOf(frame.photo)}
+        style={{ height }}
+      />
       {next && !veiled && <Preload photo={next.photo} />}
       <Inline gap="sm">
         <IconButton
           variant="accent"
           icon={playing ? 'pause' : 'play'}
-          label={playing ? 'Pause' : 'Play in date order'}
+          label={playing ? i18n.t('Pause') : i18n.t('Play in date order')}
           onPress={() => {
             reveal();
             setPlay({ at: at < last ? at : 0, wanted: !playing });
@@ -49,7 +56,7 @@ export function Player({ frames, labelOf, height }: PlayerProps): ReactElement |
         />
         <Stack grow>
           <Slider
-            label="Photo in date order"
+            label={i18n.t('Photo in date order')}
             min={1}
             max={frames.length}
             value={at + 1}
@@ -57,7 +64,7 @@ export function Player({ frames, labelOf, height }: PlayerProps): ReactElement |
           />
         </Stack>
         <Text variant="caption" tabular>
-          {at + 1} of {frames.length}
+          {i18n.t('{place} of {count}', { place: at + 1, count: frames.length })}
         </Text>
       </Inline>
     </>

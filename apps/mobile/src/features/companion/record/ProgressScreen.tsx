@@ -1,8 +1,11 @@
 import {
-  ANGLE_CODES,
+  answerHistories,
   changeFromBaseline,
+  i18n,
   latestPoint,
+  patientSummary,
   photoSeriesOf,
+  sharedTrends,
   type CompanionRecord,
   type Trend,
 } from '@dermomap/core';
@@ -24,11 +27,11 @@ import {
 import { space } from '@/constants';
 import { TrendChart } from '@/components/chart/TrendChart';
 import { AddPhotosButton } from './AddPhotosButton';
+import { AnswersCard } from './AnswersCard';
 import { Comparison } from './Comparison';
 import { RecordGate } from './RecordGate';
-import { sharedTrends } from './sharedTrends';
 import { useWhose } from './useWhose';
-import { SHORT_VIEW_NAMES } from '@/components/visit/words';
+import { shortViewName } from '@/components/visit/words';
 
 const SITES = 'sites';
 
@@ -45,7 +48,7 @@ function TrendCard({ trend }: { trend: Trend }): ReactElement {
       </Inline>
       {change && <Text variant="caption">{change.detail}</Text>}
       <TrendChart trend={trend} height={170} />
-      <Text variant="caption">{trend.definition.patient_summary}</Text>
+      <Text variant="caption">{patientSummary(trend.definition)}</Text>
     </Card>
   );
 }
@@ -56,11 +59,12 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
   const trends = useMemo(() => sharedTrends(record), [record]);
   const [key, setKey] = useState('vertex');
   const series = all.find((each) => each.key === key) ?? all[0];
-  const sites = all.filter(({ kind }) => kind === 'site');
-  const views = ANGLE_CODES.filter((angle) => all.some((each) => each.key === angle));
-  const columns = useWide() && series !== undefined && trends.length > 0;
+  const sites = all.filter((each) => each.kind === 'site');
+  const views = all.filter((each) => each.kind === 'view');
+  const histories = useMemo(() => answerHistories(record), [record]);
+  const columns = useWide() && series !== undefined && trends.length + histories.length > 0;
   return (
-    <Screen title="Progress" subtitle={whose} width={columns ? 'columns' : 'reading'}>
+    <Screen title={i18n.t('Progress')} subtitle={whose} width={columns ? 'columns' : 'reading'}>
       <View style={columns ? styles.columns : styles.column}>
         <Stack grow={columns}>
           {series ? (
@@ -72,12 +76,12 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
                 contentContainerStyle={styles.chips}
               >
                 <Choice<string>
-                  label="View"
+                  label={i18n.t('View')}
                   variant="chips"
                   hideLabel
                   options={[
-                    ...views.map((angle) => ({ value: angle, label: SHORT_VIEW_NAMES[angle] })),
-                    ...(sites.length > 0 ? [{ value: SITES, label: 'Close-ups' }] : []),
+                    ...views.map((each) => ({ value: each.key, label: shortViewName(each.view) })),
+                    ...(sites.length > 0 ? [{ value: SITES, label: i18n.t('Close-ups') }] : []),
                   ]}
                   value={series.kind === 'site' ? SITES : series.key}
                   onChange={(value) => setKey(value === SITES && sites[0] ? sites[0].key : value)}
@@ -85,7 +89,7 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
               </ScrollView>
               {series.kind === 'site' && (
                 <SelectField
-                  label="Point on the scalp"
+                  label={i18n.t('Point on the scalp')}
                   options={sites.map((site) => ({ value: site.key, label: site.label }))}
                   value={series.key}
                   onChange={setKey}
@@ -96,8 +100,8 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
           ) : (
             <EmptyState
               icon="images-outline"
-              title="No photos to compare yet"
-              message="Photos from shared visits and from home line up here in date order."
+              title={i18n.t('No photos to compare yet')}
+              message={i18n.t('Photos from shared visits and from home line up here in date order.')}
             >
               <AddPhotosButton />
             </EmptyState>
@@ -107,6 +111,7 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
           {trends.map((trend) => (
             <TrendCard key={trend.definition.code} trend={trend} />
           ))}
+          {histories.length > 0 && <AnswersCard histories={histories} />}
         </Stack>
       </View>
       <DocumentationNote />
@@ -115,7 +120,7 @@ function Progress({ record }: { record: CompanionRecord }): ReactElement {
 }
 
 export function ProgressScreen(): ReactElement {
-  return <RecordGate title="Progress">{(record) => <Progress record={record} />}</RecordGate>;
+  return <RecordGate title={i18n.t('Progress')}>{(record) => <Progress record={record} />}</RecordGate>;
 }
 
 const styles = StyleSheet.create({

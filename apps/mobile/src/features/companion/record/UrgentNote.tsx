@@ -1,4 +1,4 @@
-import type { CompanionRecord } from '@dermomap/core';
+import { i18n, isolated, type CompanionRecord } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { Button, Stack, Text } from '@/components/ui';
@@ -10,7 +10,10 @@ export function UrgentNote({ practice: { name, phone } }: Pick<CompanionRecord, 
   return (
     <Stack gap={0} align="center">
       <Text variant="caption" align="center">
-        Photos go only to {name}. They are not watched for urgent matters: for those, call the clinic.
+        {i18n.t(
+          'What you send goes only to {clinic}. It is not watched for urgent matters: for those, call the clinic.',
+          { clinic: isolated(name) },
+        )}
       </Text>
       {dialled ? (
         <Button
@@ -18,7 +21,7 @@ export function UrgentNote({ practice: { name, phone } }: Pick<CompanionRecord, 
           variant="quiet"
           role="link"
           icon="call-outline"
-          label={`Call ${phone}`}
+          label={i18n.t('Call {phone}', { phone })}
           onPress={() => void Linking.openURL(`tel:${dialled}`)}
         />
       ) : null}

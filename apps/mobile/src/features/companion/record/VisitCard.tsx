@@ -1,30 +1,31 @@
-import { entrySummary, findVersion } from '@dermomap/core';
+import { entrySummary, patientSummary, scoresInOrder, viewPhotosOf } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge, Card, Icon, Inline, Stack, Text, useFontScale } from '@/components/ui';
-import { routes } from '@/constants';
-import { ResultRing } from '@/components/score/ResultRing';
 import { Photo } from '@/components/photo';
+import { ResultRing } from '@/components/score/ResultRing';
+import { Badge, Card, Icon, Inline, Stack, Text, useFontScale } from '@/components/ui';
 import type { VisitProps } from '@/components/visit/VisitContent';
-import { longDate, SOURCE_NAMES } from '@/components/visit/words';
+import { longDate, sourceName } from '@/components/visit/words';
+import { routes } from '@/constants';
+import { NewBadge } from './Reply';
 
 const SLOTS = [0, 1, 2, 3];
 
-export function VisitCard({ record, visit }: VisitProps): ReactElement {
+export function VisitCard({ record, visit, unopened }: VisitProps & { unopened: boolean }): ReactElement {
   const fontScale = useFontScale();
-  const scores = visit.scores.flatMap((score) => {
-    const definition = findVersion(record.definitions, score.instrument_code, score.instrument_version);
-    return definition ? { score, definition } : [];
-  });
+  const scores = scoresInOrder(record, visit);
   const main = scores.find(({ score }) => score.result !== null);
   const others = scores.filter((entry) => entry !== main);
-  const photos = [...visit.photos, ...visit.close_ups];
+  const photos = [...viewPhotosOf(visit), ...visit.close_ups];
   return (
     <Card testID="visit" onPress={() => router.push(routes.visit(visit.id))}>
       <Inline wrap>
         <Stack gap="xs" grow style={{ minWidth: 100 * fontScale }}>
-          <Text variant="overline">{SOURCE_NAMES[visit.source]}</Text>
+          <Inline gap="sm" wrap>
+            <Text variant="overline">{sourceName(visit.source)}</Text>
+            {unopened && <NewBadge />}
+          </Inline>
           <Text variant="heading">{longDate(visit.date)}</Text>
         </Stack>
         {main ? (
@@ -33,6 +34,7 @@ export function VisitCard({ record, visit }: VisitProps): ReactElement {
           <Icon name="chevron-forward" size={18} color="secondary" />
         )}
       </Inline>
+      {visit.release_message !== '' && <Text numberOfLines={3}>{visit.release_message}</Text>}
       {photos.length > 0 && (
         <Inline gap={6}>
           {SLOTS.map((slot) => (
@@ -42,7 +44,7 @@ export function VisitCard({ record, visit }: VisitProps): ReactElement {
           ))}
         </Inline>
       )}
-      {main && <Text variant="caption">{main.definition.patient_summary}</Text>}
+      {main && <Text variant="caption">{patientSummary(main.definition)}</Text>}
       {others.length > 0 && (
         <Inline gap={6} wrap>
           {others.map(({ score, definition }) => (

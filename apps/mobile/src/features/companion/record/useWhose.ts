@@ -1,8 +1,9 @@
 import { useSession } from '@/state';
 
-/** The patient's name, when the open record is not the user's own. A guardian of two must see whose photos these are. */
+/** The patient's name, unless the account is a patient's own and follows nobody else. Every screen shows it. */
 export function useWhose(): string | undefined {
   const { session, workspace } = useSession();
-  return session?.companions.find((link) => link.patient_id === workspace?.id && link.relation === 'guardian')
-    ?.patient_name;
+  const links = session?.companions ?? [];
+  const open = links.find((link) => link.patient_id === workspace?.id);
+  return links.length > 1 || open?.relation === 'guardian' ? open?.patient_name : undefined;
 }

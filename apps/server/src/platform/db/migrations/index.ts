@@ -6,6 +6,7 @@ import * as scores from './020-scores';
 import * as imaging from './030-imaging';
 import * as calibrations from './031-calibrations';
 import * as reminders from './040-reminders';
+import * as homeSets from './041-home-sets';
 import * as accounts from './050-accounts';
 import * as searchKeys from './051-search-keys';
 import * as chartChanges from './060-chart-changes';
@@ -20,6 +21,7 @@ export const MIGRATIONS = {
   '030-imaging': imaging,
   '031-calibrations': calibrations,
   '040-reminders': reminders,
+  '041-home-sets': homeSets,
   '050-accounts': accounts,
   '051-search-keys': searchKeys,
   '060-chart-changes': chartChanges,

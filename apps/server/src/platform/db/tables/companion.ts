@@ -1,3 +1,4 @@
+import type { Expected } from '@dermomap/core';
 import { boolean, integer, json, nullable, table, text } from './table';
 
 const ofReader = { practice_id: text(), patient_id: text(), user_id: text() };
@@ -17,7 +18,7 @@ export const companionTables = {
       patient_id: text(),
       revision: integer(),
       due_on: nullable(text()),
-      retake: nullable(json<object>()),
+      retake: nullable(json<NonNullable<Expected['retake']>>()),
     },
     { primaryKey: ['patient_id'], references: { patient_id: 'patients' } },
   ),

@@ -1,25 +1,34 @@
-import { retryDelayMs, type Change } from '@dermomap/core';
+import { inLanguage, retryDelayMs, type Change } from '@dermomap/core';
 import { DAY, fromNow, MINUTE } from '../accounts/tokens';
 import type { Services } from '../../platform/store/services';
 import type { Store } from '../../platform/store/store';
-import { somethingNewMessage } from '../../platform/mail/messages';
+import { somethingNewMessage } from './messages';
 
 /** Longer than a send can take. If its server dies meanwhile, another takes the mail over. */
 const CLAIM_MS = 2 * MINUTE;
 const GIVE_UP_MS = 7 * DAY;
 
-/** The patient to tell, if this change releases a visit or asks for photos again. */
-function patientToTell(change: Change): string[] {
-  if (change.table !== 'encounters' || !change.before || !change.after) return [];
-  const { before, after } = change;
-  const released = after.released && !before.released;
-  const retake = after.retake_angles.some((angle) => !before.retake_angles.includes(angle));
-  return released || retake ? [after.patient_id] : [];
+/** Whether a change gives the patient something to read: a release, a reply, a request, or a set moved or discarded. */
+function tellsPatient(change: Change): boolean {
+  switch (change.table) {
+    case 'encounters':
+      return change.after?.released === true && change.before?.released === false;
+    case 'home_reviews':
+      return !change.before && Boolean(change.after?.text);
+    case 'retake_requests':
+      return !change.before;
+    case 'home_sets':
+      return Boolean(change.after?.altered_at) && change.after?.altered_at !== change.before?.altered_at;
+    default:
+      return false;
+  }
 }
 
 /** Call it in the transaction of the changes, so that a mail is owed exactly when they commit. */
-export async function queueNews(outer: Store, changes: Change[]): Promise<void> {
-  const patientIds = changes.flatMap(patientToTell);
+export async function queueUpdateMail(outer: Store, changes: Change[]): Promise<void> {
+  const patientIds = changes
+    .filter(tellsPatient)
+    .flatMap(({ after }) => (after && 'patient_id' in after ? after.patient_id : []));
   if (patientIds.length === 0 || !outer.services.mailer) return;
   await outer.transaction(async (store, db) => {
     const readers = await store
@@ -49,13 +58,13 @@ export async function sendQueuedMail(services: Services): Promise<void> {
   const due = await db
     .selectFrom('queued_mail')
     .innerJoin('users', 'users.id', 'user_id')
-    .select(['user_id', 'email', 'due_at'])
+    .select(['user_id', 'email', 'language', 'due_at'])
     .where('due_at', '<=', fromNow(services))
     .orderBy('due_at')
     .limit(20)
     .execute();
 
-  for (const { user_id, email, due_at } of due) {
+  for (const { user_id, email, language, due_at } of due) {
     const postpone = (ms: number) =>
       db
         .updateTable('queued_mail')
@@ -70,7 +79,8 @@ export async function sendQueuedMail(services: Services): Promise<void> {
     const { queued_at, tries } = claimed;
     try {
       if (queued_at > fromNow(services, -GIVE_UP_MS)) {
-        await mailer.send({ to: email, ...somethingNewMessage(config.publicUrl) });
+        const message = await inLanguage(language, () => somethingNewMessage(config.publicUrl));
+        await mailer.send({ to: email, ...message });
       }
     } catch (error) {
       await postpone(retryDelayMs(tries)).execute();

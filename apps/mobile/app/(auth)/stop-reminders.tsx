@@ -1,0 +1,1 @@
+export { StopRemindersScreen as default } from '@/features/account/sign-in/StopRemindersScreen';

@@ -1,0 +1,3 @@
+import { signedIn } from '@/navigation/signedIn';
+
+export default signedIn('HomeSetScreen');

@@ -1,1 +1,0 @@
-export { sharedTrends } from '@dermomap/core';
