@@ -1,6 +1,6 @@
 import { test, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { sendQueuedMail } from '../apps/server/src/resources/notifications/news';
+import { sendQueuedMail } from '../apps/server/src/resources/notifications/updateMail';
 import { startInbox } from '../apps/server/src/platform/mail/testing/inbox';
 import { startTestServer } from '../apps/server/src/testing/server';
 import { button, expect, expectAccessible, press } from './testing';
@@ -119,16 +119,16 @@ test('from an invitation by mail to home photos, a retake and the end of access'
     await expectAccessible(clinic);
     await press(clinic, /6 photos/);
     await expect(clinic.getByText('Taken by the window')).toBeVisible();
-    await press(clinic, 'Ask for a retake');
+    await press(clinic, 'Retake');
     await clinic.getByRole('checkbox', { name: 'Posterior' }).click();
     await field(clinic, 'Reason').fill('Too dark');
-    await press(clinic, 'Save');
+    await press(clinic, 'Ask for a retake');
     await expect(clinic.getByText('Retake requested: Posterior')).toBeVisible();
     await press(clinic, 'Back');
     await expect(clinic.getByText('Nothing to review')).toBeVisible();
     await expect
-      .poll(async () => (await clinician.chart(patient)).encounters.flatMap((each) => each.retake_angles))
-      .toEqual(['posterior']);
+      .poll(async () => (await clinician.chart(patient)).retake_requests.flatMap((each) => each.views))
+      .toEqual([{ angle_code: 'posterior', label: null }]);
   });
 
   await test.step('the patient imports a retake, and its location stays on the device', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { PhotoVeil } from '@/components/photo/veil';
 import { MailLanguage } from '@/features/account/settings/MailLanguage';
+import { CompanionErrands } from '@/features/companion/record/Errands';
 import { usePreferences } from '@/state/preferences';
 import { WorkspaceStack } from './WorkspaceStack';
 
@@ -10,6 +11,7 @@ export function CompanionLayout(): ReactElement {
     <PhotoVeil on={hidden}>
       <WorkspaceStack>
         <MailLanguage />
+        <CompanionErrands />
       </WorkspaceStack>
     </PhotoVeil>
   );

@@ -1,10 +1,11 @@
 import { certificateRenewer } from '../platform/http/tls';
 import type { App } from '../platform/http/types';
 import type { Services } from '../platform/store/services';
-import { sendQueuedMail } from '../resources/notifications/news';
+import { sendQueuedMail } from '../resources/notifications/updateMail';
 import { accessJournalist } from './backup/accessJournal';
 import { backUpNightly } from './backup/nightly';
 import { keepHouse } from './housekeeping';
+import { sendReminders } from './reminders';
 import { schedule, type Job } from './scheduling/schedule';
 import { trustedTime } from './scheduling/trustedTime';
 
@@ -19,6 +20,11 @@ export async function scheduleJobs(app: App, services: Services): Promise<void> 
       everyMs: 2 * SECOND,
       failure: 'A mail was not sent, and stays queued.',
       run: () => sendQueuedMail(services),
+    },
+    {
+      everyMs: 300 * SECOND,
+      failure: 'A reminder was not sent. It is tried again in five minutes.',
+      run: () => sendReminders(services),
     },
     {
       everyMs: HOUR,

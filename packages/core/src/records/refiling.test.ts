@@ -141,9 +141,9 @@ describe('an earlier shot that a score rests on', () => {
     const { at, encounter, photo } = scoredThenRetaken();
     at.sign(encounter);
     at.write('encounter.release', encounter.id);
-    expect(companionPhotoIds(at.chart())).not.toContain(photo.id);
+    expect(companionPhotoIds(at.chart(), 'patient')).not.toContain(photo.id);
     at.write('encounter.release', encounter.id, { shared_shot_ids: [photo.id] });
-    expect(companionPhotoIds(at.chart())).toContain(photo.id);
+    expect(companionPhotoIds(at.chart(), 'patient')).toContain(photo.id);
   });
 });
 

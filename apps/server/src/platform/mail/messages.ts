@@ -67,11 +67,3 @@ export async function companionInvitationMessage(link: string): Promise<Message>
     text: [...new Set(versions.map(({ text }) => text))].join('\n* * *\n\n'),
   };
 }
-
-export function somethingNewMessage(publicUrl: string): Message {
-  return message(
-    'Something new in Dermomap',
-    'There is something new for you. Sign in to see it:',
-    `${publicUrl}/app`,
-  );
-}

@@ -12,7 +12,7 @@ const KEPT_MS = 30 * 60_000;
 
 const caches = new WeakMap<object, LRUCache<string, Chart>>();
 const uncommitted = new WeakSet<Store>();
-const sharedPhotos = new WeakMap<Chart, Set<string>>();
+const sharedPhotos = new WeakMap<Chart, Map<string, Set<string>>>();
 
 function cacheOf({ services }: Store): LRUCache<string, Chart> {
   const cache =
@@ -53,7 +53,9 @@ export function recentChart(outer: Store, patientId: string): Promise<Chart | un
 export async function linkedPhotoIds(store: Store, patientId: string): Promise<ReadonlySet<string>> {
   const chart = store.actor.companion_of.includes(patientId) && (await recentChart(store, patientId));
   if (!chart) return new Set();
-  const ids = sharedPhotos.get(chart) ?? companionPhotoIds(chart);
-  sharedPhotos.set(chart, ids);
+  const { user_id } = store.actor;
+  const byReader = sharedPhotos.get(chart) ?? new Map<string, Set<string>>();
+  const ids = byReader.get(user_id) ?? companionPhotoIds(chart, user_id);
+  sharedPhotos.set(chart, byReader.set(user_id, ids));
   return ids;
 }

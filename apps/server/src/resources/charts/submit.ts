@@ -20,7 +20,7 @@ import {
 } from '@dermomap/core';
 import type { Db } from '../../platform/db/schema';
 import { practiceInstruments } from '../instruments/queries';
-import { queueNews } from '../notifications/news';
+import { queueUpdateMail } from '../notifications/updateMail';
 import { removeDiscardedFiles } from './discardedFiles';
 import { once, type Outcome } from '../../platform/http/idempotency';
 import type { Store } from '../../platform/store/store';
@@ -108,7 +108,7 @@ async function decide(store: Store, db: Db, write: Write, resent: boolean): Prom
   await store.audit(
     ...(resent ? events.map((event) => ({ ...event, detail: { ...event.detail, resent } })) : events),
   );
-  await queueNews(store, changes);
+  await queueUpdateMail(store, changes);
   return outcome;
 }
 

@@ -5,7 +5,7 @@ import type { Routes } from '../../platform/http/types';
 import { Missing } from '../../platform/problems/problems';
 import type { Store } from '../../platform/store/store';
 import { readChart, readRow } from '../charts/load';
-import { readCompanionRecord } from '../companion/routes';
+import { readCompanionRecord } from '../companion/record';
 import { practiceInstruments } from '../instruments/queries';
 import { findPhoto } from '../media/records';
 import { auditExport } from './audit';

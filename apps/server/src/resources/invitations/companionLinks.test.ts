@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { newEmail, outcome, serverWithInbox, tokenOf } from '../accounts/testing/server';
 import { MINUTE } from '../accounts/tokens';
-import { sendQueuedMail } from '../notifications/news';
+import { sendQueuedMail } from '../notifications/updateMail';
 import { ok } from '../../testing';
 
 const { server, anonymous, inbox, as, accept } = await serverWithInbox();

@@ -1,5 +1,4 @@
 import { replacedNotesOf } from './notes';
-import { homeSetWrites } from './homeSets';
 import { recordKind, STAYS } from '../ledger/kind';
 import { encounterSchema, sharedEncounterSchema } from './schema';
 import { encounterWrites } from './writes';
@@ -8,7 +7,7 @@ export const encounterKind = recordKind('encounters', {
   entity: 'encounter',
   schema: encounterSchema,
   references: {},
-  writes: { ...encounterWrites, ...homeSetWrites },
+  writes: encounterWrites,
   describe: () => ({ title: 'Encounter' }),
   place: null,
   signed: (row) => [

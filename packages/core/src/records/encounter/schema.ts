@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { angleCodeSchema } from '../../values/angles';
 import { date, id, inChart, instant } from '../ledger/columns';
 
 /** The author is null where nothing says who wrote it. */
@@ -34,9 +33,6 @@ export const encounterSchema = z.object({
   /** Notes that a later write replaced: see `withNotes`. */
   overwritten_notes: z.array(replacedNoteSchema),
   patient_note: z.string(),
-  reviewed_at: instant.nullable(),
-  retake_angles: z.array(angleCodeSchema),
-  retake_reason: z.string(),
 });
 export type Encounter = z.infer<typeof encounterSchema>;
 

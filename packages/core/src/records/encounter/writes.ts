@@ -17,9 +17,13 @@ const notes = freeText('Notes', LIMITS.notes);
 const date = calendarDate('Date');
 
 export function newDraft(step: Step<{ patient_id: string; date: string }>): Encounter {
+  return blankDraft(newInChart(step, step.body.patient_id), step.body.date);
+}
+
+export function blankDraft(row: ReturnType<typeof newInChart>, date: string): Encounter {
   return {
-    ...newInChart(step, step.body.patient_id),
-    date: step.body.date,
+    ...row,
+    date,
     clinician_id: null,
     source: 'clinic',
     state: 'draft',
@@ -35,9 +39,6 @@ export function newDraft(step: Step<{ patient_id: string; date: string }>): Enco
     notes_author_name: null,
     overwritten_notes: [],
     patient_note: '',
-    reviewed_at: null,
-    retake_angles: [],
-    retake_reason: '',
   };
 }
 
@@ -158,7 +159,6 @@ export const encounterWrites = {
         signed_device_at: body.device_time ?? null,
         clinician_id: actor.user_id,
         signed_by_name: actor.name,
-        reviewed_at: encounter.source === 'patient' ? (encounter.reviewed_at ?? now) : null,
       });
     },
   }),

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { angleCodeSchema } from '../../values/angles';
 import { calendarDate, line } from '../../values/fields';
 import { LIMITS } from '../../values/limits';
 import { DAY_MS } from '../../values/dates';
@@ -70,21 +69,6 @@ export const patientWrites = {
       if (body.birth_date) refuseBirthAfterRecord(ledger, patient, body.birth_date);
       ledger.update('patients', patient, body);
     },
-  }),
-
-  'patient.plan_home_photos': rule({
-    ...routes.act('home-plan'),
-    permission: 'assess',
-    body: z.object({
-      home_interval_days: z
-        .int('Interval must be a whole number of days from 7 to 730.')
-        .min(7)
-        .max(730)
-        .nullable(),
-      home_angles: z.array(angleCodeSchema).max(6).optional(),
-    }),
-    describe: () => ({ title: 'Home photo plan' }),
-    apply: ({ ledger, id, body }) => ledger.update('patients', ledger.get('patients', id), body),
   }),
 
   'patient.delete': rule({

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { patientSchema } from '../../records/patient/schema';
 import { photoSchema } from '../../records/photo/schema';
 import type { Chart } from '../../records/ledger/rows';
-import { homeSetStatus } from '../companion/receipts';
-import { idsInError, inDateOrder, photoOf, visitsOf } from '../visits/visits';
+import { awaitingReview } from '../companion/review';
+import { photoOf, visitsOf } from '../visits/visits';
 
 /** What lists show of a chart. The server stores it with each change, so that a list reads no charts. */
 export const chartSummarySchema = z.object({
@@ -27,25 +27,14 @@ export const EMPTY_SUMMARY: ChartSummary = {
 };
 
 export function summaryOf(chart: Chart): ChartSummary {
-  const inError = idsInError(chart);
   const clinic = visitsOf(chart).filter((visit) => visit.source === 'clinic');
   const photos = clinic.filter((visit) => visit.photos.length > 0).at(-1)?.photos ?? [];
   const thumbnail = photos.find((photo) => photo.angle_code === 'vertex') ?? photos[0];
-  const homeSets = inDateOrder(
-    chart.encounters.filter(({ id, source }) => source === 'patient' && !inError.has(id)),
-  );
   return {
     last_encounter_date: clinic.at(-1)?.date ?? null,
     thumbnail: thumbnail ? photoOf(thumbnail) : null,
     unsigned_count: clinic.filter((visit) => visit.state === 'draft').length,
-    to_review: homeSets.flatMap((set) => {
-      const sent = chart.global_photos.filter(
-        (photo) => photo.encounter_id === set.id && photo.origin === 'patient',
-      );
-      return homeSetStatus(set, sent) === 'received'
-        ? [{ id: set.id, date: set.date, photo_count: sent.length }]
-        : [];
-    }),
+    to_review: awaitingReview(chart),
   };
 }
 

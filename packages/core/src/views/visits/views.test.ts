@@ -153,6 +153,6 @@ describe('the companion record', () => {
     expect(record.baselines).toMatchObject([{ kind: 'first_shared', date: '2026-06-01' }]);
     for (const id of [hidden.encounter.id, hidden.score.id, addedByClinic.id])
       expect(JSON.stringify(record)).not.toContain(id);
-    expect(companionPhotoIds(at.chart())).toEqual(new Set([shared.photo.id, home.photo.id]));
+    expect(companionPhotoIds(at.chart(), 'patient')).toEqual(new Set([shared.photo.id, home.photo.id]));
   });
 });

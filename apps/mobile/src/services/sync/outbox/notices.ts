@@ -96,7 +96,7 @@ export function withToday({ first, items }: HeldNotice, today: string, now: stri
     const { write } = item;
     const fields = {
       ...('captured_at' in write.body && retimed(write.body)),
-      ...(write.kind === 'home_set.send' && { photos: write.body.photos.map(retimed) }),
+      ...(write.kind === 'home_set.send' && { photos: write.body.photos?.map(retimed) }),
       ...Object.fromEntries(refusedDates(item).map((field) => [field, today])),
     };
     return {

@@ -46,7 +46,7 @@ export function holdOf({
 }
 
 export function photoIdsOf(write: Write): string[] {
-  if (write.kind === 'home_set.send') return write.body.photos.map((photo) => photo.id);
+  if (write.kind === 'home_set.send') return write.body.photos?.map((photo) => photo.id) ?? [];
   return write.kind === 'global_photo.create' || write.kind === 'close_up.create' ? [write.id] : [];
 }
 

@@ -1,4 +1,5 @@
 import {
+  chartOfRecord,
   hashOf,
   photoIdsIn,
   withChanges,
@@ -11,7 +12,7 @@ import {
 } from '@dermomap/core';
 import { withQuery, type Api } from '../../api/client';
 import { isRefused } from '../../api/errors';
-import { chartOfReceipts, distrusted, rosterEntryOf, serverChartOf, type Copy, type Held } from './copies';
+import { distrusted, rosterEntryOf, serverChartOf, type Copy, type Held } from './copies';
 import type { RecentCharts } from './recent';
 import type { HeldStore, Update } from './store';
 
@@ -179,7 +180,7 @@ export class Fetcher {
     if (this.ports.companion) {
       const record = await this.ports.api.get<CompanionRecord>(`/companion/patients/${id}`);
       if (JSON.stringify(record) === JSON.stringify(current?.record)) return undefined;
-      return { record, chart: chartOfReceipts(record), amended: false };
+      return { record, chart: chartOfRecord(record), amended: false };
     }
     const path = `/patients/${id}/chart`;
     const whole = async (): Promise<Copy> => ({

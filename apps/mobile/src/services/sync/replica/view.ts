@@ -1,4 +1,4 @@
-import { receiptsOf, replayPending, type Replayed, type RosterEntry } from '@dermomap/core';
+import { replayPending, withUnsentSets, type Replayed, type RosterEntry } from '@dermomap/core';
 import { shownItems } from '../queue/items';
 import { copyOf, rosterEntryOf, type Copy, type Held } from './copies';
 
@@ -32,7 +32,7 @@ export function viewOf(held: Held, patientId: string): View | undefined {
   if (!chart || chart.patient.deleted_at) return undefined;
   for (const { lane, hold, write, photo_ids } of own)
     if (lane === 'file' && !hold) for (const id of [write.id, ...photo_ids]) pendingIds.add(id);
-  const record = copy?.record && { ...copy.record, receipts: receiptsOf(chart) };
+  const record = copy?.record && withUnsentSets(copy.record, chart, pendingIds);
   // The list can have a new patient before their write is acknowledged. They have no earlier visits to miss.
   const partial = copy?.partial && !own.some(({ write }) => write.kind === 'patient.create');
   return { chart, partial, record, pendingIds };
