@@ -1,4 +1,5 @@
-import { expect, expectAccessible, signIn, test } from './testing';
+import { tinyJpeg } from '../apps/server/src/testing/client';
+import { expect, expectAccessible, press, signIn, test } from './testing';
 import { addVisit, button } from './testing/photos';
 
 const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
@@ -49,6 +50,20 @@ test('a first visit goes from a new patient to a signed and released encounter',
   await button(page, 'Take photo').click();
   await button(page, 'Use photo').click();
   await expect(button(page, 'Open Vertex photo')).toBeVisible();
+  await press(page, 'Add an extra photo');
+  await field(page, 'Another label').fill('Beard');
+  await press(page, 'Use this label', 'Take photo', 'Use photo');
+  const dataTransfer = await page.evaluateHandle(
+    (bytes) => {
+      const dropped = new DataTransfer();
+      dropped.items.add(new File([new Uint8Array(bytes)], 'left.jpg'));
+      return dropped;
+    },
+    [...(await tinyJpeg())],
+  );
+  await button(page, 'Capture Left').dispatchEvent('drop', { dataTransfer });
+  await press(page, 'Use photo');
+  await expect(shown(page, /2.of.6.angles · 1.extra/)).toBeVisible();
   await field(page, 'Notes').pressSequentially('Hair dry.');
   await expectAccessible(page);
   await button(page, 'Review and sign').click();
@@ -62,7 +77,13 @@ test('a first visit goes from a new patient to a signed and released encounter',
     .poll(() => practice.clinician.chart(patient))
     .toMatchObject({
       encounters: [{ state: 'signed', released: true, notes: 'Hair dry.', overwritten_notes: [] }],
-      global_photos: [{ angle_code: 'vertex', upload_state: 'stored' }],
+      global_photos: expect.arrayContaining(
+        [
+          { angle_code: 'vertex', undated: false },
+          { label: 'Beard' },
+          { angle_code: 'left', undated: true },
+        ].map((photo) => expect.objectContaining({ ...photo, upload_state: 'stored' })),
+      ),
     });
 });
 

@@ -60,10 +60,16 @@ function refuseStrayPin(
   if (photoId === null) return;
   const photo = ledger.get('global_photos', photoId);
   if (photo.encounter_id !== encounter.id) {
-    throw invalid({ field: 'global_photo_id', message: 'The global photo is not in this encounter.' });
+    throw invalid({
+      field: 'global_photo_id',
+      message: 'The photo that it is pinned on is not in this encounter. It may have been refiled.',
+    });
   }
   if (photo.angle_code !== site.angle_code) {
-    throw invalid({ field: 'site_id', message: 'The site is on another angle than the global photo.' });
+    throw invalid({
+      field: 'site_id',
+      message: "The photo that it is pinned on is not on its site's angle. It may have been refiled.",
+    });
   }
 }
 

@@ -1,4 +1,4 @@
-import { formatDate, idsInError, keptIn } from '@dermomap/core';
+import { formatDate, idsInError, keptIn, type Encounter } from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -106,8 +106,18 @@ function EncounterView(open: OpenEncounter): ReactElement {
   );
 }
 
+/** Notes that were typed before the app was last closed go to held work. */
+function HoldTypedNotes(ids: Pick<Encounter, 'id' | 'patient_id'>): null {
+  useNotes({ ...ids, notes: '' });
+  return null;
+}
+
 export function EncounterScreen(): ReactElement {
-  return <EncounterGate>{(open) => <EncounterView {...open} />}</EncounterGate>;
+  return (
+    <EncounterGate whenGone={(ids) => <HoldTypedNotes {...ids} />}>
+      {(open) => <EncounterView {...open} />}
+    </EncounterGate>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ export interface Notes {
  * Each keystroke is kept on the device; a pause in typing writes the notes to the record. If the encounter has been
  * signed or discarded meanwhile, they go to held work.
  */
-export function useNotes({ id, patient_id, notes }: Encounter): Notes {
+export function useNotes({ id, patient_id, notes }: Pick<Encounter, 'id' | 'patient_id' | 'notes'>): Notes {
   const { submitOrHold } = useWrite();
   const work = { title: 'Encounter notes', patient_id, route: routes.encounter(patient_id, id) };
   const { draft, save, clear } = useLocalDraft<Typed>(`notes ${id}`, { work });

@@ -31,18 +31,26 @@ function LiningUp({ chart, encounterId }: { chart: Chart; encounterId: string })
   return null;
 }
 
-/** Shows a screen of the encounter that the route names. */
-export function EncounterGate({
-  children,
-}: {
+interface EncounterGateProps {
   children: (open: OpenEncounter) => ReactElement;
-}): ReactElement {
+  /** Rendered too when the patient's whole chart is here and the encounter is not in it. */
+  whenGone?: (ids: Pick<Encounter, 'id' | 'patient_id'>) => ReactElement;
+}
+
+/** Shows a screen of the encounter that the route names. */
+export function EncounterGate({ children, whenGone }: EncounterGateProps): ReactElement {
   const { patientId, encounterId } = useLocalSearchParams<{ patientId: string; encounterId: string }>();
   return (
     <ChartGate patientId={patientId}>
       {(chart, { pendingIds, partial }) => {
         const encounter = chart.encounters.find(({ id }) => id === encounterId);
-        if (!encounter) return <EncounterNotFound patientId={patientId} />;
+        if (!encounter)
+          return (
+            <>
+              <EncounterNotFound patientId={patientId} />
+              {!partial && whenGone?.({ id: encounterId, patient_id: patientId })}
+            </>
+          );
         const editable = encounter.state === 'draft';
         return (
           <Fragment key={encounterId}>
