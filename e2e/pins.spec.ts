@@ -213,7 +213,9 @@ test('a retake names what rests on the photo, and its close-ups outlive both it 
   await page.reload();
   await button(page, 'Photo options').click();
   await button(page, /Retake/).click();
-  await expect(page.getByText('1 pin (Vertex 1) and 1 score (SALT) rest on this photo.')).toBeVisible();
+  await expect(
+    page.getByText('earlier shot. 1 pin (Vertex 1) and 1 score (SALT) rest on this photo.'),
+  ).toBeVisible();
   await button(page, 'Retake photo').click();
   await shoot(page);
   await expect(page.getByTestId('pin-unplaced')).toBeVisible();

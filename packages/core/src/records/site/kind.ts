@@ -1,3 +1,4 @@
+import { isolated } from '../../values/text';
 import { recordKind, STAYS } from '../ledger/kind';
 import { siteSchema } from './schema';
 import { removeSiteIfUnused, siteWrites } from './writes';
@@ -7,7 +8,7 @@ export const siteKind = recordKind('sites', {
   schema: siteSchema,
   references: { merged_into: 'sites' },
   writes: siteWrites,
-  describe: (site) => ({ title: `Site ${site.label}` }),
+  describe: (site) => ({ title: `Site ${isolated(site.label)}` }),
   place: null,
   signed: null,
   refiling: {

@@ -1,3 +1,4 @@
+import { isolated } from '../../values/text';
 import type { Write } from '../../records/catalogue';
 import type { Definition } from '../../instruments/definitions/schema';
 import type { CloseUp } from '../../records/close-up/schema';
@@ -48,7 +49,7 @@ function entriesIn<T extends ChartTable>(
     const { title, content } = describe(row, { definitions, siteLabel });
     const closeUp = 'closeup_id' in row && chart.close_ups.find(({ id }) => id === row.closeup_id);
     const corrected = 'addendum_id' in row && row.addendum_id ? ' (corrected)' : '';
-    const named = closeUp ? `${title} of ${labelOf(chart, closeUp)}` : title + corrected;
+    const named = closeUp ? `${title} of ${isolated(labelOf(chart, closeUp))}` : title + corrected;
     return { table, id: row.id, title: named, detail: content, earlier: Boolean(row.superseded), strikable };
   });
 }
@@ -78,10 +79,10 @@ export function contentsOf(chart: Chart, encounterId: string, definitions: reado
   return [
     ...CHART_TABLES.flatMap((table) => entriesIn(chart, table, encounterId, definitions)),
     ...inside(chart.global_photos, slotOrder).map((row) =>
-      image('global_photos', row, `${slotName(row)} photo`),
+      image('global_photos', row, `${isolated(slotName(row))} photo`),
     ),
     ...inside(chart.close_ups, (row) => labelOf(chart, row)).map((row) =>
-      image('close_ups', row, `Close-up of ${labelOf(chart, row)}`),
+      image('close_ups', row, `Close-up of ${isolated(labelOf(chart, row))}`),
     ),
   ];
 }

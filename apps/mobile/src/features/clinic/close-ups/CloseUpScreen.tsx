@@ -31,6 +31,7 @@ import { DeadEnd } from '@/features/clinic/gates/DeadEnd';
 import { EncounterGate, type OpenEncounter } from '@/features/clinic/gates/EncounterGate';
 import { patientLine } from '@/components/patient/patientLine';
 import { Photo, PhotoAndPanel, useZoom, ZoomablePhoto, ZoomButtons } from '@/components/photo';
+import { SavePhotoButton } from '@/features/clinic/exports/ExportButton';
 import { CloseUpActions } from './CloseUpActions';
 import { DensityCard } from '@/features/clinic/density/DensityCard';
 
@@ -111,6 +112,7 @@ function CloseUpDetail(props: OpenEncounter & { closeUp: CloseUp; site: Site }):
       </Card>
       <DensityCard chart={chart} closeUpId={closeUp.id} editable={editable && !closeUp.superseded} />
       <CloseUpActions {...props} />
+      <SavePhotoButton photo={closeUp} />
       {otherShots.length > 0 && (
         <Section title="Other shots">
           <RowGroup>

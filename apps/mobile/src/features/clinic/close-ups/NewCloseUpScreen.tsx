@@ -128,7 +128,7 @@ function NewCloseUp({
           outline={ghost && { photo: ghost.photo, label: `Ghost · ${formatDate(ghost.date)}` }}
         >
           {site && globalPhoto && (
-            <SiteLocator photo={globalPhoto} at={spot} label={`Where ${site.label} is`} />
+            <SiteLocator photo={globalPhoto} at={spot} label={`Where ${isolated(site.label)} is`} />
           )}
         </Shooting>
       )}

@@ -6,6 +6,7 @@ import { patientLine } from '@/components/patient/patientLine';
 import { StateBadges } from '@/components/status/StateBadges';
 import { Button, Inline, Notice, Screen, Stack, useWide } from '@/components/ui';
 import { routes, space } from '@/constants';
+import { VisitExport } from '@/features/clinic/exports/VisitExport';
 import { EncounterGate, type OpenEncounter } from '@/features/clinic/gates/EncounterGate';
 import { PartialNotice } from '@/features/clinic/gates/PartialNotice';
 import { KeptList } from '@/features/clinic/map/KeptList';
@@ -41,6 +42,7 @@ function EncounterView(open: OpenEncounter): ReactElement {
   const { instruments } = useInstruments();
   const waiting = useWaitingInput(ids.patientId, ids.encounterId);
   const wide = useWide();
+  const inError = idsInError(chart).has(encounter.id);
 
   const frame = {
     title: formatDate(encounter.date),
@@ -48,11 +50,7 @@ function EncounterView(open: OpenEncounter): ReactElement {
     back: routes.patient(chart.patient.id),
     action: (
       <Stack gap="xs" align="flex-end">
-        <StateBadges
-          encounter={encounter}
-          pending={pendingIds.has(encounter.id)}
-          inError={idsInError(chart).has(encounter.id)}
-        />
+        <StateBadges encounter={encounter} pending={pendingIds.has(encounter.id)} inError={inError} />
       </Stack>
     ),
   };
@@ -69,11 +67,12 @@ function EncounterView(open: OpenEncounter): ReactElement {
       <KeptList chart={chart} encounter={encounter} kept={keptIn(chart, encounter.id, instruments)} />
     </>
   );
-  const writing = (
+  const notesSection = <NotesSection encounter={encounter} notes={notes} />;
+  const actions = (
     <>
-      <NotesSection encounter={encounter} notes={notes} />
       {editable ? <DraftActions {...open} notes={notes} /> : <Addenda {...open} />}
       <ReleaseCard {...ids} />
+      {!inError && <VisitExport encounter={encounter} />}
     </>
   );
   const lastVisit = editable && <LastVisit {...open} />;
@@ -82,11 +81,12 @@ function EncounterView(open: OpenEncounter): ReactElement {
     return (
       <Screen {...frame} width="full" scroll={false}>
         <Inline grow align="stretch" gap={0} style={styles.columns}>
-          <Column flex={4}>
-            {photos}
+          <Column flex={4}>{photos}</Column>
+          <Column flex={3}>
+            {notesSection}
             {lastVisit}
+            {actions}
           </Column>
-          <Column flex={3}>{writing}</Column>
           <Column flex={3}>
             <AssessmentsPanel {...ids} beside />
           </Column>
@@ -99,7 +99,8 @@ function EncounterView(open: OpenEncounter): ReactElement {
       <Screen {...frame}>
         {photos}
         {lastVisit}
-        {writing}
+        {notesSection}
+        {actions}
       </Screen>
       <AssessmentsPanel {...ids} />
     </Stack>

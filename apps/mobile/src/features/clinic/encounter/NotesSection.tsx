@@ -11,7 +11,7 @@ export function NotesSection({ encounter, notes }: { encounter: Encounter; notes
   const actor = useActor();
   if (encounter.state === 'signed') {
     return (
-      <Section title="Notes" style={{ marginTop: 0 }}>
+      <Section title="Notes">
         <Card variant="well">
           <Text selectable color={encounter.notes ? 'text' : 'secondary'}>
             {encounter.notes || 'No notes.'}
@@ -32,7 +32,7 @@ export function NotesSection({ encounter, notes }: { encounter: Encounter; notes
       },
     );
   return (
-    <Section title="Notes" style={{ marginTop: 0 }}>
+    <Section title="Notes">
       <Field
         hideLabel
         multiline

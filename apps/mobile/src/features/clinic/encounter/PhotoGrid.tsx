@@ -17,8 +17,9 @@ import {
   useCramped,
   useFontScale,
   useToast,
+  useWide,
 } from '@/components/ui';
-import { radius, routes, space } from '@/constants';
+import { radius, routes, size, space } from '@/constants';
 import { readDropped } from '@/features/clinic/capture/dropped';
 import { useGlobalPhotoInReview } from '@/features/clinic/capture/useInReview';
 import type { OpenEncounter } from '@/features/clinic/gates/EncounterGate';
@@ -75,7 +76,9 @@ function Tile({
 export function PhotoGrid({ chart, encounter, editable }: OpenEncounter): ReactElement {
   const styles = useStyles();
   const toast = useToast();
-  const across = useCramped() ? 2 : 3;
+  const [wide, cramped] = [useWide(), useCramped()];
+  const tablet = useWindowDimensions().width / useFontScale() >= size.readingWidth && !wide;
+  const across = tablet ? 6 : cramped ? 2 : 3;
   const ids = [chart.patient.id, encounter.id] as const;
   const inReview = useGlobalPhotoInReview(...ids);
   const slots = useMemo(() => slotsOf(chart, encounter.id), [chart, encounter.id]);
@@ -97,7 +100,7 @@ export function PhotoGrid({ chart, encounter, editable }: OpenEncounter): ReactE
         counted.length > angles && `${counted.length - angles} extra`,
         due > 0 && `${countOf(due, 'site')} due`,
       ])}
-      style={{ marginVertical: 0 }}
+      style={!wide && { marginVertical: 0 }}
     >
       <Inline wrap gap={0} align="flex-start" style={styles.grid}>
         {slots.map((slot) => (

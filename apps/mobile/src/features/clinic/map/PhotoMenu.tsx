@@ -16,6 +16,7 @@ import { Photo, PhotoDialog } from '@/components/photo';
 import { Dialog, Row, RowGroup, useConfirm, useToast } from '@/components/ui';
 import { routes } from '@/constants';
 import { sentences, useRestingWords } from '@/features/clinic/capture/resting';
+import { SavePhotoButton } from '@/features/clinic/exports/ExportButton';
 import { RefilePhotoToPatient, RefileToSlot } from '@/features/clinic/refile/RefilePhoto';
 import { useCan } from '@/state';
 
@@ -150,6 +151,7 @@ export function PhotoMenu({ onMoved, ...props }: PhotoMenuProps): ReactElement {
           {editable && mayDelete && <Row danger icon="trash-outline" title="Delete" onPress={remove} />}
         </RowGroup>
       )}
+      <SavePhotoButton photo={photo} />
     </Dialog>
   );
 }

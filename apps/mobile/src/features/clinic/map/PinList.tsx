@@ -1,6 +1,7 @@
 import {
   formatDate,
   isCaptured,
+  isolated,
   labelOf,
   takenLine,
   type Chart,
@@ -39,7 +40,7 @@ export function PinList({ chart, pins, setAside, onPin, onCloseUp }: PinListProp
       {pins.map((pin) => (
         <Row
           key={pin.id}
-          title={`${pin.mark} · ${pin.label}`}
+          title={`${pin.mark} · ${isolated(pin.label)}`}
           subtitle={subtitleOf(pin)}
           leading={<Photo photo={pin.close_up} side={THUMB} fit="cover" />}
           trailing={pin.state !== 'filled' && <Badge {...BADGES[pin.state]} />}
