@@ -157,3 +157,22 @@ test('a browser with several cameras offers them, and remembers the one for clos
   await page.reload();
   await expect(button(page, 'Take photo')).toBeEnabled();
 });
+
+test('a patch can be traced by keyboard alone, and undone', async ({ page, practice: { clinician } }) => {
+  const { encounter } = await addVisit(clinician, await clinician.addPatient(), '2026-07-06');
+  await signIn(page, clinician);
+  await page.goto(addressOf(encounter, 'score/SALT'));
+  await press(page, /^Trace/, 'Next: draw the patches', 'Corner by corner');
+  const crosshair = button(page, /^Add a corner here/);
+  await expect(crosshair).toBeFocused();
+  const start = await middleOf(crosshair);
+  for (const arrow of ['Right', 'Down', 'Left', 'Up']) {
+    for (const key of ['Enter', `Shift+Arrow${arrow}`, `Shift+Arrow${arrow}`]) await page.keyboard.press(key);
+  }
+  await expect.poll(async () => apart(await middleOf(crosshair), start)).toBeLessThan(1);
+  await press(page, 'Close patch');
+  await expect(page.getByTestId('traced-percent')).toHaveText(/^[23]\.\d% lost/);
+  await expectAccessible(page);
+  await press(page, 'Undo');
+  await expect(page.getByTestId('traced-percent')).toHaveText('0.0% lost');
+});

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useCloseGuard } from '@/components/forms/useCloseGuard';
-import { IconButton, Inline, Stack, useWide } from '@/components/ui';
+import { IconButton, Inline, Stack } from '@/components/ui';
 import { space } from '@/constants';
 import { FullScreen, type FullScreenProps } from './PhotoDialog';
 import type { Undoable } from './useUndo';
@@ -17,15 +17,18 @@ interface PhotoEditorProps extends FullScreenProps {
   tools?: ReactNode;
   /** Always in sight: the result so far, and the main button. */
   footer: ReactNode;
+  /** Its controls need little room, which leaves more to the photo. */
+  brief?: boolean;
 }
 
-/** The whole screen, for marking a photo. Its controls stand beneath the photo or, in a wide window, beside it. */
+/** The whole screen, for marking a photo. Its controls stand beneath the photo or, in a landscape window, beside it. */
 export function PhotoEditor(props: PhotoEditorProps): ReactElement {
-  const { photo, zoom, history, tools, footer, children, onClose, ...heading } = props;
-  const wide = useWide();
+  const { photo, zoom, history, tools, footer, brief, children, onClose, ...heading } = props;
+  const { width, height } = useWindowDimensions();
+  const beside = width > height;
   return (
     <FullScreen {...heading} onClose={useCloseGuard(history.changed, onClose)}>
-      <Stack grow gap={wide ? 'xl' : 'xs'} style={wide && styles.row}>
+      <Stack grow gap={beside ? 'xl' : 'xs'} style={beside && styles.row}>
         <Stack grow gap="xs" style={styles.photo}>
           {photo}
           <Inline gap={0} justify="space-between" wrap>
@@ -43,7 +46,7 @@ export function PhotoEditor(props: PhotoEditorProps): ReactElement {
           </Inline>
         </Stack>
         {/* A steady height, so that the photo never moves under a finger as the controls change. */}
-        <Stack gap="sm" style={wide ? styles.beside : styles.beneath}>
+        <Stack gap="sm" style={beside ? styles.beside : { height: brief ? '22%' : '36%' }}>
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -61,7 +64,6 @@ export function PhotoEditor(props: PhotoEditorProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   photo: { minHeight: 0 },
-  beside: { width: 360 },
-  beneath: { height: '36%' },
+  beside: { width: '42%', maxWidth: 360 },
   controls: { gap: space.sm },
 });

@@ -1,6 +1,11 @@
 import type { Point } from '@dermomap/core';
 import { useMemo } from 'react';
-import { Gesture, type ComposedGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  PointerType,
+  type ComposedGesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useSteady } from './useSteady';
@@ -29,6 +34,8 @@ export interface PointHandlers {
   onStroke?: (line: Point[]) => void;
 }
 
+/** In a browser, Enter on a pin also reaches the frame, as a touch in its corner. */
+const BY_KEY = PointerType.KEY;
 const HOLD_MS = 400;
 const DOUBLE_TAP_SCALE = 2.5;
 const STROKE_STEP = 3;
@@ -109,7 +116,7 @@ export function useFrameGestures(
       .numberOfTaps(onTap ? 1 : 2)
       .maxDistance(onTap ? 10 : 30)
       .onEnd((event, done) => {
-        if (!layout || !done) return;
+        if (!layout || !done || event.pointerType === BY_KEY) return;
         const now = view.get();
         const point = toPhoto(now, layout, event);
         if (!onTap) view.set(easedTo(now.scale > 1 ? WHOLE : zoomed(now, layout, DOUBLE_TAP_SCALE, event)));
@@ -119,7 +126,7 @@ export function useFrameGestures(
     const hold = Gesture.LongPress()
       .minDuration(HOLD_MS)
       .onStart((event) => {
-        if (!layout || !onHold || fingers.get() > 1) return;
+        if (!layout || !onHold || fingers.get() > 1 || event.pointerType === BY_KEY) return;
         held.set(toPhoto(view.get(), layout, event));
         if (held.get() && onHoldStart) scheduleOnRN(onHoldStart);
       })

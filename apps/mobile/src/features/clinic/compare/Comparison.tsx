@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { LinedUpSwitch, SideBySide, useLinedUp, useZoom, Wipe, ZoomButtons } from '@/components/photo';
 import { Button, Choice, Inline, Stack, Text } from '@/components/ui';
+import { SaveComparisonButton } from '@/features/clinic/exports/ExportButton';
 import { LineUpEditor } from '@/features/clinic/line-up/LineUpEditor';
 import { useInstruments } from '@/state';
 import { useLiningUp } from '@/state/alignments';
@@ -112,6 +113,13 @@ export function Comparison({ chart, subject, visits, chosen }: ComparisonProps):
             onPress={() => setMarkingKey(key)}
           />
         ))}
+        {before && after && (
+          <SaveComparisonButton
+            patientId={chart.patient.id}
+            photoIds={(wiping ? [before, after] : [before, ...later]).map(({ photo }) => photo.id)}
+            asTaken={linedUp.asTaken}
+          />
+        )}
       </Inline>
       {before && marking && (
         <LineUpEditor chart={chart} from={before} to={marking} onClose={() => setMarkingKey(undefined)} />

@@ -91,7 +91,7 @@ export function LineUpEditor({ chart, from, to, onClose }: LineUpEditorProps): R
   };
   const linedUp = useLinedUp(pair ? [pair] : [], [from.photo, to.photo]);
   const closeUps = chart.close_ups.some(({ id }) => id === to.photo.id);
-  const stacked = window.height > window.width && aspectOf(from.photo) > 1;
+  const stacked = window.height > window.width * (aspectOf(from.photo) > 1 ? 1 : 1.8);
 
   async function save(): Promise<void> {
     if (!pair) return;
@@ -115,6 +115,7 @@ export function LineUpEditor({ chart, from, to, onClose }: LineUpEditorProps): R
   const previewing = checking && pair;
   return (
     <PhotoEditor
+      brief
       title="Line up by hand"
       subtitle={patientLine(chart.patient)}
       {...{ history, onClose }}
@@ -143,12 +144,12 @@ export function LineUpEditor({ chart, from, to, onClose }: LineUpEditorProps): R
     >
       {failure && <Notice tone="error" message={failure} />}
       {matches.length > 1 && problem && <Notice tone="waiting" message={problem} />}
-      <Text color="secondary">
+      <Text variant="caption" aria-live="polite">
+        <Text variant="label">
+          {matches.length} of {MOST_POINTS} matched.
+        </Text>{' '}
         Tap the same two or three spots on both photos, in the same order. Choose spots far apart, such as{' '}
         {closeUps ? 'a mole, a vessel or a follicle' : 'an ear, the crown or a mole'}.
-      </Text>
-      <Text variant="label" aria-live="polite">
-        {matches.length} of {MOST_POINTS} matched
       </Text>
     </PhotoEditor>
   );
