@@ -28,7 +28,7 @@ export interface CameraStageProps {
   ref?: Ref<CameraHandle>;
   facing?: Facing;
   outline?: OutlinePhoto;
-  /** A close-up has no oval and no level. */
+  /** Only a head has the oval and the level. */
   subject?: CameraSubject;
   onStatus?: (status: CameraStatus) => void;
   onLevel?: (level: boolean) => void;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useCloseGuard } from '@/components/forms/useCloseGuard';
-import { IconButton, Inline, Stack } from '@/components/ui';
+import { IconButton, Inline, Stack, useFontScale } from '@/components/ui';
 import { space } from '@/constants';
 import { FullScreen, type FullScreenProps } from './PhotoDialog';
 import type { Undoable } from './useUndo';
@@ -26,6 +26,7 @@ export function PhotoEditor(props: PhotoEditorProps): ReactElement {
   const { photo, zoom, history, tools, footer, brief, children, onClose, ...heading } = props;
   const { width, height } = useWindowDimensions();
   const beside = width > height;
+  const beneath = { height: brief ? '22%' : '36%', maxHeight: (brief ? 170 : 300) * useFontScale() } as const;
   return (
     <FullScreen {...heading} onClose={useCloseGuard(history.changed, onClose)}>
       <Stack grow gap={beside ? 'xl' : 'xs'} style={beside && styles.row}>
@@ -46,7 +47,7 @@ export function PhotoEditor(props: PhotoEditorProps): ReactElement {
           </Inline>
         </Stack>
         {/* A steady height, so that the photo never moves under a finger as the controls change. */}
-        <Stack gap="sm" style={beside ? styles.beside : { height: brief ? '22%' : '36%' }}>
+        <Stack gap="sm" style={beside ? styles.beside : beneath}>
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

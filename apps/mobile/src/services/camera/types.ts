@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Bytes } from '../import';
 
 export type Facing = 'back' | 'front';
-export type CameraSubject = 'head' | 'close-up';
+export type CameraSubject = 'head' | 'close-up' | 'extra';
 export type CameraStatus = 'starting' | 'live' | 'denied' | 'unavailable';
 
 export interface Camera {
