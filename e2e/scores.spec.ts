@@ -115,8 +115,13 @@ test.describe('on a phone', () => {
     for (const view of ['Right', 'Vertex']) await page.getByRole('tab', { name: view }).click();
     await expect(page.getByRole('textbox')).toHaveCount(1);
     await button(page, 'Estimate the whole view').click();
-    await page.setViewportSize({ width: 375, height: 667 });
-    await expect(button(page, '100%')).toBeInViewport({ ratio: 1 });
+    for (const size of [
+      { width: 320, height: 640 },
+      { width: 375, height: 667 },
+    ]) {
+      await page.setViewportSize(size);
+      await expect(button(page, '100%')).toBeInViewport({ ratio: 1 });
+    }
     await button(page, '0%').dblclick();
     await expect(live(page)).toContainText('1 of 4 answered');
     await countTaps(

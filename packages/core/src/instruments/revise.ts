@@ -4,6 +4,7 @@ import { line } from '../values/fields';
 import { hashOf } from '../values/hash';
 import { invalid, type FieldError } from '../values/refusal';
 import { readNumber } from '../values/typedNumber';
+import { isolated } from '../values/text';
 import { rangeOf } from './breakdown';
 import {
   exactSchema,
@@ -154,7 +155,7 @@ export function reviseDefinition(base: Definition, revision: Revision, authorNam
     revised: true,
     items,
     verification: checked ? 'checked' : 'unverified',
-    verification_note: `${authorName} ${deeds.filter(Boolean).join(' and ')}: ${revision.reason}\n\nOf version ${base.version}: ${base.verification_note}`,
+    verification_note: `${isolated(authorName)} ${deeds.filter(Boolean).join(' and ')}: ${revision.reason}\n\nOf version ${base.version}: ${base.verification_note}`,
   };
 }
 

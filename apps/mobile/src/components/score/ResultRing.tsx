@@ -51,7 +51,7 @@ export function ResultRing({ definition, result, size = 76, struck }: ResultRing
       </View>
       <Text
         variant="heading"
-        struck={struck}
+        struck={struck && shown !== null}
         maxFontSizeMultiplier={MAX_GROWTH}
         style={{ fontSize: size * 0.265, lineHeight: size * 0.31 }}
       >

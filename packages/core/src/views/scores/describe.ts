@@ -74,7 +74,7 @@ export function scoreAsText(point: TrendPoint, trend: Pick<Trend, 'baseline'>): 
   const state = [MARK_NAMES[markOf(visit)].toLowerCase(), score.corrected && 'corrected'].filter(Boolean);
   return [
     `${definition.name}: ${totalInWords(point)}`,
-    `${formatDate(visit.date)} (${state.join(', ')}), rated by ${score.entered_by_name}`,
+    `${formatDate(visit.date)} (${state.join(', ')}), rated by ${isolated(score.entered_by_name)}`,
     ...groups.flatMap(({ label, lines, subtotal, max }) => [
       groups.length > 1 &&
         (subtotal === null ? label : `${label}: ${formatResult(definition, subtotal)} of ${max}`),

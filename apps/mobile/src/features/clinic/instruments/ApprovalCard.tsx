@@ -1,4 +1,4 @@
-import { formatInstant, isUsable, type Instrument } from '@dermomap/core';
+import { formatInstant, isolated, isUsable, type Instrument } from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Inline, messageOf, Notice, Text, useConfirm } from '@/components/ui';
 import { useCan } from '@/state';
@@ -37,7 +37,7 @@ export function ApprovalCard({ instrument, newest, onRevise }: ApprovalCardProps
     <Card overline="Approval">
       <Text>
         {approved_at
-          ? `Approved by ${approved_by_name} on ${formatInstant(approved_at)}.`
+          ? `Approved by ${isolated(approved_by_name ?? '')} on ${formatInstant(approved_at)}.`
           : newest
             ? who
             : 'This version was replaced before it was approved.'}

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   above: { paddingHorizontal: space.edge, paddingVertical: space.sm },
   beside: { paddingLeft: space.edge, paddingTop: space.sm, paddingBottom: space.lg },
   column: { width: 460 },
-  result: { marginHorizontal: space.edge, marginBottom: space.lg },
+  result: { marginTop: space.sm, marginHorizontal: space.edge, marginBottom: space.lg },
 });

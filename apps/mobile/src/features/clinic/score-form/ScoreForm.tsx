@@ -1,5 +1,6 @@
 import {
   counterpartOf,
+  isolated,
   LIMITS,
   slotKey,
   slotOfItem,
@@ -137,7 +138,7 @@ export function ScoreForm({ encounter, trend, subtitle, earlier, ...scored }: Sc
         <Notice
           message={
             saved?.rated
-              ? `${saved.entered_by_name} has saved this score. If you change an answer, a clinician must save it again.`
+              ? `${isolated(saved.entered_by_name)} has saved this score. If you change an answer, a clinician must save it again.`
               : 'Enter what the patient reports and what you measure. It becomes a score when a clinician saves it.'
           }
         />

@@ -35,9 +35,9 @@ interface ViewPageProps {
   children: ReactNode;
 }
 
-/** In a window lower than this, the last row of buttons gives its room to the photo. */
-const ROOMY = 520;
-const LAST_ROW = 48;
+/** Below each of these heights, one more row goes out of view to leave the photo some room: the buttons, then the slider. */
+const [ROOMY, LOW] = [520, 430];
+const ROW = 48;
 
 /** One view of an instrument that is scored a view at a time. */
 export function ViewPage({
@@ -68,13 +68,21 @@ export function ViewPage({
   return (
     <Stack
       gap="sm"
-      style={!!stage && { minHeight: Math.min(840, room - space.lg + (room < ROOMY ? LAST_ROW : 0)) }}
+      style={
+        !!stage && {
+          minHeight: Math.min(
+            840,
+            room - space.lg + ROW * [ROOMY, LOW].filter((least) => room < least).length,
+          ),
+        }
+      }
     >
       {children}
       <ViewTabs {...{ answers, item, tracedIds }} onSelect={go} />
       {stage && <View style={styles.stage}>{stage}</View>}
       <ViewInput
         {...{ answers, item }}
+        low={!!stage && room > 0 && room < LOW}
         traced={figureOf(item.id)}
         onAnswered={() => {
           if (next) go(nextBlank ?? next);

@@ -50,6 +50,8 @@ export function ViewTabs({ answers, item: current, tracedIds, onSelect }: ViewTa
 interface ViewInputProps extends StepProps {
   /** The figure of this view's tracing, if it has one. */
   traced?: number;
+  /** In a low window the presets come before the slider, so that they stay in view. */
+  low?: boolean;
   /** A preset was chosen. Gives true if the form moved on to another view. */
   onAnswered: () => boolean;
   /** Enter was pressed in the field. */
@@ -64,6 +66,7 @@ export function ViewInput({
   answers,
   item,
   traced,
+  low,
   onAnswered,
   onSubmit,
   onTrace,
@@ -72,13 +75,16 @@ export function ViewInput({
   const [byQuadrant, setByQuadrant] = useState(false);
   const value = answers.inputs[item.id];
   const enter = (amount: number): void => answers.answer(item.id, `${amount}`);
+  const slider = (
+    <Slider label={`${item.label} slider`} min={item.min} max={item.max} value={value} onChange={enter} />
+  );
   return (
     <Stack gap="xs">
       <NumberInput
         key={`field ${item.id}`}
         item={item}
         answers={answers}
-        title={item.hint}
+        title={low ? item.label : item.hint}
         traced={value !== undefined && value === traced}
         onSubmit={onSubmit}
       />
@@ -86,13 +92,7 @@ export function ViewInput({
         <QuadrantAid key={`quadrants ${item.id}`} item={item} onEstimate={enter} />
       ) : (
         <>
-          <Slider
-            label={`${item.label} slider`}
-            min={item.min}
-            max={item.max}
-            value={value}
-            onChange={enter}
-          />
+          {!low && slider}
           <Presets
             label={`${item.label} presets`}
             {...{ item, value, onTrace }}
@@ -101,6 +101,7 @@ export function ViewInput({
               return onAnswered();
             }}
           />
+          {low && slider}
         </>
       )}
       <Inline wrap gap={0} justify="center">

@@ -55,7 +55,7 @@ export function AssessmentsPanel({
 
   if (beside) {
     return (
-      <Section role="region" aria-label="Assessments" title="Assessments">
+      <Section role="region" aria-label="Assessments" title="Assessments" style={{ marginVertical: 0 }}>
         {tiles}
         {notes}
         {details}

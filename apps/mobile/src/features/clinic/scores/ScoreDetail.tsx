@@ -2,6 +2,7 @@ import {
   counterpartOf,
   formatInstant,
   isCorrectable,
+  isolated,
   pointOfEntry,
   sortedBy,
   type Chart,
@@ -57,7 +58,7 @@ function EntryDetail({
         <ScoreHeadline point={point} baseline={trend?.baseline} withdrawn={withdrawn} size={92} />
         <Provenance point={point} rated={entry.rated} />
         {marks.map(({ id, author_name, created_at, text }) => (
-          <Notice key={id} title={`${author_name}, ${formatInstant(created_at)}`} message={text} />
+          <Notice key={id} title={`${isolated(author_name)}, ${formatInstant(created_at)}`} message={text} />
         ))}
         {(counted || correctable) && (
           <Inline wrap gap="sm">

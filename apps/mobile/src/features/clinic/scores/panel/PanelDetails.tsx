@@ -2,6 +2,7 @@ import {
   changeFromBaseline,
   chartTrends,
   entrySummary,
+  isolated,
   type Assessment,
   type Chart,
   type Encounter,
@@ -44,7 +45,7 @@ export function PanelDetails({
         subtitle={change && `${change.headline} · ${change.detail}`}
         onPress={() => onOpen(code)}
       >
-        <Text variant="caption">Rated by {entry.entered_by_name}</Text>
+        <Text variant="caption">Rated by {isolated(entry.entered_by_name)}</Text>
       </Row>
     );
   });
