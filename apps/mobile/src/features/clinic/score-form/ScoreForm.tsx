@@ -30,7 +30,7 @@ import { ItemList } from './ItemList';
 import { JudgedPhoto } from './JudgedPhoto';
 import { STARTS_FOCUSED } from './keys';
 import { LiveResult } from './LiveResult';
-import { NewerPhotosOffer } from './Offers';
+import { NewerPhotosOffer, ReportedOffer } from './Offers';
 import { SupportedItems } from './PhotoStrip';
 import { SupportingPhotos } from './SupportingPhotos';
 import { FINISH } from './useAnswers';
@@ -144,6 +144,7 @@ export function ScoreForm({ encounter, trend, subtitle, earlier, ...scored }: Sc
         />
       )}
       <NewerPhotosOffer entry={entry} />
+      {role !== 'corrector' && <ReportedOffer {...{ chart, encounter, entry }} />}
     </>
   );
 

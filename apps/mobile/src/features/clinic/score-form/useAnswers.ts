@@ -10,7 +10,7 @@ import {
 } from '@dermomap/core';
 import { useCallback, useMemo, useRef } from 'react';
 
-export interface Focusable {
+interface Focusable {
   focus(): void;
 }
 
