@@ -1,10 +1,17 @@
-import { dayOfPhoto, formatDate, type Photo as PhotoRecord, type PhotoSet, type Slot } from '@dermomap/core';
+import {
+  dayOfPhoto,
+  formatDate,
+  viewName,
+  type Photo as PhotoRecord,
+  type PhotoSet,
+  type Slot,
+} from '@dermomap/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DocumentationNote, Stack, Text, useFontScale } from '@/components/ui';
 import { space } from '@/constants';
 import { Photo, PhotoDialog } from '@/components/photo';
-import { longDate, looseLine, sourceName, viewName } from './words';
+import { longDate, looseLine, sourceName } from './words';
 
 interface ViewGridProps {
   /** A close-up has its site's label. */

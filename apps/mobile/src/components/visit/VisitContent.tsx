@@ -5,6 +5,7 @@ import {
   isolated,
   scoresInOrder,
   viewPhotosOf,
+  viewName,
   type CompanionRecord,
   type Visit,
 } from '@dermomap/core';
@@ -14,7 +15,7 @@ import { PhotoDialog, PinnedPhoto, useZoom, ZoomButtons } from '@/components/pho
 import { ScoreCard } from './ScoreCard';
 import { useFrameHeight } from './useFrameHeight';
 import { ViewGrid } from './ViewGrid';
-import { longDate, looseLine, shortViewName, sourceName, viewName } from './words';
+import { longDate, looseLine, shortViewName, sourceName } from './words';
 
 export interface VisitProps {
   record: CompanionRecord;

@@ -1,10 +1,9 @@
 import {
-  ANGLES,
   formatDate,
   i18n,
   isolated,
-  OWN_PHOTO_LABEL,
   translated,
+  viewName,
   type AngleCode,
   type PhotoSet,
   type Slot,
@@ -23,12 +22,6 @@ const SHORT_NAMES: Record<AngleCode, string> = {
   posterior: /* i18n */ 'Back of head',
   midline_part: /* i18n */ 'Parting',
 };
-
-/** A view in everyday words. A label that the clinic typed stays as it was typed. */
-export function viewName({ angle_code, label }: Slot): string {
-  if (angle_code) return translated(ANGLES[angle_code].everyday);
-  return label === OWN_PHOTO_LABEL ? i18n.t('Your own photo') : translated(label ?? '');
-}
 
 export function shortViewName(view: Slot): string {
   return view.angle_code ? translated(SHORT_NAMES[view.angle_code]) : viewName(view);

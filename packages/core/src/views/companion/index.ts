@@ -8,3 +8,4 @@ export * from './review';
 export * from './scores';
 export * from './unsent';
 export * from './updates';
+export * from './viewName';

@@ -1,4 +1,4 @@
-import { formatDate, i18n } from '@dermomap/core';
+import { formatDate, i18n, viewName } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,7 +20,6 @@ import {
 import { LocalPhoto } from '@/components/camera/LocalPhoto';
 import { IMPORT_BUTTONS } from '@/components/camera/ShutterRow';
 import { IMPORT_SOURCES, pickFile, type ImportSource } from '@/services/import';
-import { viewName } from '@/components/visit/words';
 import { today } from '@/state';
 import { useWhose } from '../record/useWhose';
 import { checkedPhoto } from './checked';

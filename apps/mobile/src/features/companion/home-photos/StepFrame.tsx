@@ -1,4 +1,4 @@
-import { formatDate, homeOutline, i18n, type CompanionRecord } from '@dermomap/core';
+import { formatDate, homeOutline, i18n, viewName, type CompanionRecord } from '@dermomap/core';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ import {
 import { palettes, radius, size, space } from '@/constants';
 import { CameraStage, type CameraStageProps } from '@/components/camera/CameraStage';
 import { DarkRoom } from '@/components/camera/DarkRoom';
-import { looseLine, viewName } from '@/components/visit/words';
+import { looseLine } from '@/components/visit/words';
 import { useWhose } from '../record/useWhose';
 import { openSettings } from '@/services/camera';
 import { LibraryDenied } from '@/services/import';

@@ -1,4 +1,4 @@
-import { i18n } from '@dermomap/core';
+import { i18n, viewName } from '@dermomap/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { DocumentationNote, IconButton, Notice } from '@/components/ui';
 import { DarkRoom } from '@/components/camera/DarkRoom';
@@ -6,7 +6,7 @@ import { PhotoReview } from '@/components/camera/PhotoReview';
 import { ShutterRow } from '@/components/camera/ShutterRow';
 import type { CameraHandle } from '@/components/camera/CameraStage';
 import { pickFile, type ImportSource, type PickedFile } from '@/services/import';
-import { looseLine, viewName } from '@/components/visit/words';
+import { looseLine } from '@/components/visit/words';
 import { useWhose } from '../record/useWhose';
 import { checkedPhoto } from './checked';
 import type { CheckedPhoto } from './draft';

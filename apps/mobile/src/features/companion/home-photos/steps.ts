@@ -3,11 +3,11 @@ import {
   i18n,
   OWN_PHOTO_LABEL,
   translated,
+  viewName,
   type AngleCode,
   type HomeView,
   type PhotoFlaw,
 } from '@dermomap/core';
-import { viewName } from '@/components/visit/words';
 
 /** Who holds the phone. */
 export type Mode = 'helper' | 'alone';
