@@ -1,11 +1,24 @@
 import { i18n, invalid } from '@dermomap/core';
-import { ApiError } from '@/services/api';
+import { ApiError, isRefused } from '@/services/api';
 import { device } from '@/services/device';
 import { proofOf } from '@/services/device/passwordProof';
 
 /** Lets the password that the server has just taken unlock this device offline. A full device goes without. */
-export async function rememberPassword(password: string): Promise<void> {
+async function rememberPassword(password: string): Promise<void> {
   await device.keepPasswordProof(await proofOf(password)).catch(() => undefined);
+}
+
+/** The old password stops unlocking first, since the change may go through and its answer be lost. */
+export async function changePassword(body: { password: string; new_password: string }): Promise<void> {
+  const kept = await device.passwordProof();
+  await device.keepPasswordProof(undefined);
+  try {
+    await device.api.post('/auth/password', body);
+  } catch (error) {
+    if (isRefused(error)) await device.keepPasswordProof(kept);
+    throw error;
+  }
+  await rememberPassword(body.new_password);
 }
 
 /** The server decides whenever it answers. Rejects with what to show. */
@@ -13,7 +26,7 @@ export async function checkPassword(password: string): Promise<void> {
   const kept = await device.passwordProof();
   try {
     await device.api.post('/auth/check-password', { password });
-    if (!kept) await rememberPassword(password);
+    await rememberPassword(password);
   } catch (error) {
     // Behind a proxy, a server that is down is an answer too, but not one about the password.
     const undecided =

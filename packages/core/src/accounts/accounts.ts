@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailSchema } from '../values/email';
-import { plainSigns } from '../values/text';
+import { plainSigns, tidyLine } from '../values/text';
 import { freeText, line, optionalNumber, requiredNumber } from '../values/fields';
 import { LIMITS } from '../values/limits';
 import { countOf } from '../values/wording';
@@ -136,7 +136,7 @@ const placeInput = z.object({ paper: paperSchema, time_zone: timeZoneSchema });
 
 export const practiceInput = z.object({
   name: line('Practice name', LIMITS.shortText),
-  phone: freeText('Phone', 40).trim(),
+  phone: freeText('Phone', 40).overwrite(tidyLine),
   billing_contact: line('Billing contact', 254),
   seat_count: requiredNumber({ label: 'Seats', min: 1, max: 10_000, unit: ['seats', 'seat'], whole: true }),
   retention_days: optionalNumber({

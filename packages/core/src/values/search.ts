@@ -21,6 +21,12 @@ const APOSTROPHES = /['`´‘’‛′＇｀\u02b9\u02bb-\u02bf\u02ca\u02cb\u05f
 
 /** Text without case, accents or punctuation, as words parted by one space. */
 export function foldText(text: string): string {
+  // A device folds every patient's name before its first search, and most need none of the steps below.
+  if (/^[ -&(-_a-~]*$/.test(text))
+    return text
+      .toLowerCase()
+      .replace(/[^a-z\d]+/g, ' ')
+      .trim();
   return plainDigits(withoutInvisibles(text).replace(APOSTROPHES, '').normalize('NFKD'))
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
@@ -29,28 +35,32 @@ export function foldText(text: string): string {
     .trim();
 }
 
+function keyOf(folded: string): string {
+  return folded.replace(/(\p{L}) (?=\p{N})|(\p{N}) (?=\p{L})/gu, '$1$2').replaceAll(' ', '-');
+}
+
 /**
  * Two chart numbers with the same key are the same number: `#A-1042` and `a1042`. A separator counts only where
  * nothing else shows the break, so `41-12` is not `411-2`.
  */
 export function chartNumberKey(chartNo: string): string {
-  return foldText(chartNo)
-    .replace(/(\p{L}) (?=\p{N})|(\p{N}) (?=\p{L})/gu, '$1$2')
-    .replaceAll(' ', '-');
+  return keyOf(foldText(chartNo));
 }
 
 type Named = { display_name: string; chart_no: string };
 
-/** The name and the chart number, each run together, since people disagree on where `van der Berg` breaks. */
+/** People disagree on where `van der Berg` breaks. */
+const runTogether = (folded: string): string => folded.replaceAll(' ', '');
+
+/** Each term that finds a patient is inside one of these. */
 export function searchWords({ display_name, chart_no }: Named): string[] {
-  return [display_name, chart_no].map((text) => foldText(text).replaceAll(' ', ''));
+  return [display_name, chart_no].map(foldText).map(runTogether);
 }
 
 /** What a search looks through. It begins with the name as written, so lists sort by it too. */
-export function searchText(patient: Named): string {
-  return [foldText(patient.display_name), ...searchWords(patient), chartNumberKey(patient.chart_no)].join(
-    '\t',
-  );
+export function searchText({ display_name, chart_no }: Named): string {
+  const [name, number] = [foldText(display_name), foldText(chart_no)];
+  return [name, runTogether(name), runTogether(number), keyOf(number)].join('\t');
 }
 
 export function searchTerms(query: string): string[] {

@@ -1,13 +1,7 @@
-import {
-  eventInWords,
-  factLine,
-  formatDate,
-  isolated,
-  type AuditEvent,
-  type PatientViewers,
-} from '@dermomap/core';
+import { eventInWords, formatDate, isolated, type AuditEvent, type PatientViewers } from '@dermomap/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { patientLine } from '@/components/patient/patientLine';
 import { Badge, Button, Dialog, Inline, Row, Screen, Section, Stack, Text } from '@/components/ui';
 import { routes, space } from '@/constants';
 import { useServerQuery } from '@/state';
@@ -75,9 +69,7 @@ export function AuditScreen(): ReactElement {
     enabled: !!only,
   });
   const patient = viewers.data?.patient;
-  const scope = patient
-    ? factLine([patient.display_name, formatDate(patient.birth_date), patient.chart_no])
-    : only && `Patient ${only.slice(0, 8)}`;
+  const scope = patient ? patientLine(patient) : only && `Patient ${only.slice(0, 8)}`;
   const entries = (
     <SearchedList<AuditEvent>
       path="/audit-events/search"

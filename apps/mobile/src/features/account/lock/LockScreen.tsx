@@ -17,7 +17,7 @@ export function LockScreen(): ReactElement {
   const unsaved = useHasUnsavedInput();
   const [step, setStep] = useState<'unlock' | 'forgot' | 'other' | 'leaving'>('unlock');
   const { name = '', email } = session?.user ?? {};
-  if (usePathname() === routes.magic()) return <MagicLinkScreen />;
+  if (usePathname() === routes.magic()) return <MagicLinkScreen onLock />;
 
   const warning = unsaved && (
     <Notice

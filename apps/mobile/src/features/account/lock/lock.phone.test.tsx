@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
+import { useConfirm } from '@/components/ui';
 import { device } from '@/services/device';
 import { setPreferences } from '@/state/preferences';
 import { launch, press, serverForFile, signIn } from '@/testing/app';
@@ -71,4 +72,19 @@ test('a phone with no passcode unlocks with the password', async () => {
   fireEvent.changeText(await screen.findByLabelText('Password'), clinic.password);
   await press('button', 'Unlock');
   expect(await screen.findByText('Test staff')).toBeVisible();
+});
+
+test("a question with a patient's name is hidden by the lock, and gone after signing out there", async () => {
+  const ask = useConfirm();
+  let answer;
+  await act(async () => void (answer = ask({ title: 'Delete Ann Test?', confirmLabel: 'Delete' })));
+  await screen.findByText('Delete Ann Test?');
+  pass(901);
+  await screen.findByText('Dermomap is locked');
+  expect(screen.queryByText('Delete Ann Test?')).toBeNull();
+
+  await press('button', 'Sign out');
+  await screen.findByText('Welcome back');
+  expect(screen.queryByText('Delete Ann Test?', { includeHiddenElements: true })).toBeNull();
+  expect(await answer).toBe(false);
 });

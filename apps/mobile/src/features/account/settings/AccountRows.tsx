@@ -5,22 +5,20 @@ import { newPasswordField, passwordField } from '@/components/forms/accountField
 import { useServerForm } from '@/components/forms/useServerForm';
 import { Button, Dialog, FormField, Row, RowGroup, useToast } from '@/components/ui';
 import { routes } from '@/constants';
-import { useApi, useSession } from '@/state';
-import { rememberPassword } from '@/state/password';
+import { useSession } from '@/state';
+import { changePassword } from '@/state/password';
 import { ChangeEmail } from '../sign-in/ChangeEmail';
 import { askToConfirm } from '../sign-in/firstStop';
 import { useSignInOptions } from '../sign-in/useSignInOptions';
 import { SecondFactorDialog } from './SecondFactorDialog';
 
 function ChangePassword({ onClose }: { onClose: () => void }): ReactElement {
-  const api = useApi();
   const toast = useToast();
   const { control, submit, busy, failure } = useServerForm(
     changePasswordInput,
     { password: '', new_password: '' },
     async (body) => {
-      await api.post('/auth/password', body);
-      await rememberPassword(body.new_password);
+      await changePassword(body);
       onClose();
       toast(i18n.t('Password changed'));
     },

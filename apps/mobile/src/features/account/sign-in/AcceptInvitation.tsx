@@ -72,7 +72,8 @@ export function AcceptInvitation(props: AcceptInvitationProps): ReactElement {
   const [asOther, setAsOther] = useState(!session);
   const attach = useSingleMutation(async () => {
     const { memberships, companions } = await api.post<Account>('/invitations/attach', props.claim);
-    await refreshAccount();
+    // The link is spent either way. If this practice wants a second factor, signing in again comes next.
+    await refreshAccount().catch(() => undefined);
     const ids = [
       ...memberships.map((held) => held.practice_id),
       ...companions.map((link) => link.patient_id),

@@ -1,5 +1,5 @@
 import { i18n } from '@dermomap/core';
-import { router, useGlobalSearchParams } from 'expo-router';
+import { router, useGlobalSearchParams, useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { Button, Notice, Text } from '@/components/ui';
 import { routes } from '@/constants';
@@ -8,13 +8,18 @@ import { AuthFrame } from './AuthFrame';
 import { BrokenLink } from './BrokenLink';
 import { serverAddressSchema } from './serverAddress';
 
+type Params = { token?: string; server?: string };
+
 export interface LinkGateProps {
+  /** The lock screen lies outside the navigator, so it has no route of its own to read. */
+  onLock?: boolean;
   children: (token: string) => ReactElement;
 }
 
 /** Reads a link's token. Anyone can make a link, so another server is used only once the user has agreed to it. */
-export function LinkGate({ children }: LinkGateProps): ReactElement {
-  const { token, server: named } = useGlobalSearchParams<{ token?: string; server?: string }>();
+export function LinkGate({ onLock, children }: LinkGateProps): ReactElement {
+  const [global, local] = [useGlobalSearchParams<Params>(), useLocalSearchParams<Params>()];
+  const { token, server: named } = onLock ? global : local;
   const { server, session, setServer } = useSession();
   const wanted = serverAddressSchema.safeParse(named ?? server).data;
   if (!token || !wanted) return <BrokenLink />;

@@ -28,9 +28,9 @@ function MagicLink({ token }: { token: string }): ReactElement {
 }
 
 /** Mail scanners open links and run their scripts, so nothing is sent until the button is pressed. */
-export function MagicLinkScreen(): ReactElement {
+export function MagicLinkScreen({ onLock }: { onLock?: boolean }): ReactElement {
   return (
-    <LinkGate>
+    <LinkGate onLock={onLock}>
       {(token) => (
         <Entering spent>
           <MagicLink token={token} />
