@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { device } from '@/services/device';
 import type { DeviceState } from '@/services/device/device';
 import { proofOf } from '@/services/device/passwordProof';
+import { workIn } from '@/services/sync/outbox/notices';
 import type { Workspace } from '@/services/sync/workspaces';
 import { unlock } from './activity';
 import { useHeld } from './engine';
@@ -74,11 +75,8 @@ export function useOnline(): boolean {
   return useStore(device.connection.state, (state) => state.online);
 }
 
-/**
- * How many changes and photos, in all of the user's workspaces, the server does not have. With `drafts`, a score
- * or a set of photos that was begun and never saved counts too.
- */
-export function useUnsentCount({ drafts = false } = {}): number {
+/** How many changes, photos and unsaved entries, in all of the user's workspaces, the server does not have. */
+export function useUnsentCount(): number {
   const engines = useStore(device.state, (state) => state.engines);
   const subscribe = useMemo(
     () => (notify: () => void) => {
@@ -93,7 +91,7 @@ export function useUnsentCount({ drafts = false } = {}): number {
   return useSyncExternalStore(subscribe, () =>
     engines.reduce(
       (count, engine) =>
-        count + engine.store.held.items.length + (drafts ? engine.drafts.unsaved.getState().length : 0),
+        count + workIn(engine.store.held.items).length + engine.drafts.unsaved.getState().length,
       0,
     ),
   );

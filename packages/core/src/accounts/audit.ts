@@ -88,6 +88,10 @@ const WHOLE_ACTIONS: Record<string, string> = {
   lock_invitation: 'Locked an invitation after wrong tries',
   revoke: 'Revoked an invitation or access',
   leave: 'Left the companion',
+  drop_note: 'Removed a replaced note',
+  home_plan: 'Set the plan for home photos',
+  make_current: 'Made an earlier photo current',
+  swap: 'Swapped two photos',
   not_found: 'Asked for something that this practice does not have',
 };
 
@@ -101,6 +105,9 @@ const VERBS: Record<string, string> = {
   sign: 'Signed',
   release: 'Released',
   withdraw: 'Withdrew',
+  refile: 'Moved',
+  merge: 'Merged',
+  review: 'Reviewed',
   approve: 'Approved',
   deactivate: 'Deactivated',
   reactivate: 'Reactivated',

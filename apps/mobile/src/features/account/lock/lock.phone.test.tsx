@@ -4,6 +4,7 @@ import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'exp
 import { AppState, Platform } from 'react-native';
 import { useConfirm } from '@/components/ui';
 import { device } from '@/services/device';
+import { unlock } from '@/state/activity';
 import { setPreferences } from '@/state/preferences';
 import { launch, press, serverForFile, signIn } from '@/testing/app';
 
@@ -28,6 +29,7 @@ beforeEach(async () => {
   setPreferences({ lock: false });
   await device.start();
   await signIn(clinic, 'staff');
+  unlock();
   await launch('/settings');
 });
 afterEach(() => clock?.mockRestore());

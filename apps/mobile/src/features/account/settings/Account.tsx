@@ -43,7 +43,7 @@ export function AccountCard({ standing }: { standing: string }): ReactElement {
 
 export function AccountSection(): ReactElement {
   const { signOut } = useSession();
-  const unsent = useUnsentCount({ drafts: true });
+  const unsent = useUnsentCount();
   const confirm = useConfirm();
 
   async function leave(): Promise<void> {
