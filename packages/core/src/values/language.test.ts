@@ -1,3 +1,4 @@
+import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { expect, test } from 'vitest';
 import {
   formatDate,
@@ -33,8 +34,14 @@ test("users' text stays text in a message", async () => {
 test.each(LANGUAGES.slice(1))(
   'each message in $name has the placeholders of its English',
   async ({ code }) => {
-    const placeholders = (text) =>
-      [...new Set(text.match(/(?<!(=\d+|one|many|other) )\{\w+(?=[,}])/g))].sort();
+    const namesIn = (tokens) =>
+      tokens
+        .filter(Array.isArray)
+        .flatMap(([name, , cases = {}]) => [
+          name,
+          ...Object.values(cases).filter(Array.isArray).flatMap(namesIn),
+        ]);
+    const placeholders = (text) => [...new Set(namesIn(compileMessage(text)))].sort();
     const { messages } = await loadLanguage(code);
     const differing = Object.entries(messages).filter(
       ([english, text]) => text && `${placeholders(text)}` !== `${placeholders(english)}`,
