@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { expect, signIn, test } from './testing';
 
 const SCREENS = /\/screens-\w+\.js$/;
@@ -26,4 +27,15 @@ test('a link stays in the address while the screens load, and opens after a fail
   await route.abort();
   await expect(page.getByLabel('Chart number')).toBeVisible();
   await expect(page).toHaveURL(/\/patients\/new$/);
+});
+
+test('the script that loads before sign-in is under 0.6 MB, gzipped', async ({ page, request }) => {
+  await page.goto('/app/');
+  await expect(page.getByLabel('Password', { exact: true })).toBeVisible();
+  const names = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  const scripts = await Promise.all(
+    names.filter((name) => name.endsWith('.js')).map(async (url) => (await request.get(url)).body()),
+  );
+  expect(gzipSync(Buffer.concat(scripts)).length).toBeGreaterThan(100_000);
+  expect(gzipSync(Buffer.concat(scripts)).length).toBeLessThan(600_000);
 });

@@ -1,1 +1,3 @@
-export { SwitchScreen as default } from '@/features/account/settings/SwitchScreen';
+import { signedIn } from '@/navigation/signedIn';
+
+export default signedIn('SwitchScreen');

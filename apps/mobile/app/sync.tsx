@@ -1,1 +1,3 @@
-export { SyncScreen as default } from '@/features/account/uploads/SyncScreen';
+import { signedIn } from '@/navigation/signedIn';
+
+export default signedIn('SyncScreen');

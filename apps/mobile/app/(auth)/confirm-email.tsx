@@ -1,1 +1,3 @@
-export { ConfirmEmailScreen as default } from '@/features/account/sign-in/ConfirmEmailScreen';
+import { signedIn } from '@/navigation/signedIn';
+
+export default signedIn('ConfirmEmailScreen');

@@ -1,4 +1,7 @@
 // Every screen and layout that needs a session. A browser fetches them as one file, after sign-in.
+export { SwitchScreen } from '@/features/account/settings/SwitchScreen';
+export { ConfirmEmailScreen } from '@/features/account/sign-in/ConfirmEmailScreen';
+export { SyncScreen } from '@/features/account/uploads/SyncScreen';
 export { AdminScreen } from '@/features/admin/AdminScreen';
 export { AuditScreen } from '@/features/admin/AuditScreen';
 export { DeletedPatientsScreen } from '@/features/admin/DeletedPatientsScreen';

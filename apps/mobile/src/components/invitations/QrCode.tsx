@@ -1,26 +1,38 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
 import { radius } from '@/constants';
 
-/** Black on white with a quiet zone in both themes, since not every camera reads an inverted code. */
+const MOST_WIDTH = 260;
+
+/**
+ * Black on white with a quiet zone in both themes, since not every camera reads an inverted code. It is drawn with
+ * plain views, which keeps the SVG library out of the script that loads before sign-in.
+ */
 export function QrCode({ text, label }: { text: string; label: string }): ReactElement {
-  const { size, path } = useMemo(() => {
+  const { side, bars } = useMemo(() => {
     const { size, data } = encode(text, { ecc: 'M', border: 4 });
-    const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
-    return { size, path: squares.join('') };
+    const cell = Math.floor(MOST_WIDTH / size);
+    const bars = data.flatMap((row, y) =>
+      [...row.map(Number).join('').matchAll(/1+/g)].map(({ 0: run, index }) => ({
+        left: index * cell,
+        top: y * cell,
+        width: run.length * cell,
+        height: cell,
+      })),
+    );
+    return { side: size * cell, bars };
   }, [text]);
   return (
-    <View accessible role="img" aria-label={label} style={styles.code}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
-        <Rect width={size} height={size} fill="white" />
-        <Path d={path} fill="black" />
-      </Svg>
+    <View accessible role="img" aria-label={label} style={[styles.code, { width: side, height: side }]}>
+      {bars.map((bar, at) => (
+        <View key={at} style={[styles.bar, bar]} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { width: 240, height: 240, alignSelf: 'center', borderRadius: radius.field, overflow: 'hidden' },
+  code: { alignSelf: 'center', borderRadius: radius.field, backgroundColor: 'white' },
+  bar: { position: 'absolute', backgroundColor: 'black' },
 });
