@@ -6,6 +6,7 @@ import { ANGLES } from '../../values/angles';
 import { formatDate } from '../../values/dates';
 import { sortedBy } from '../../values/lists';
 import { slotKey, slotName, slotOrder } from '../../values/slots';
+import { dayOfPhoto } from '../companion/homePhotos';
 import { closeUpIn, type ExtraPhoto, type Visit, type VisitCloseUp, type VisitPhoto } from '../visits/visits';
 
 /** Something that can be compared across visits. Its key is a slot's key or a site's id. */
@@ -41,6 +42,15 @@ export function subjectsOf(visits: readonly Visit[], sites: readonly Site[]): Su
       ({ id, label }): Subject => ({ key: id, label, kind: 'site' }),
     ),
   ];
+}
+
+/** The visits, each dated and ordered by its image of a subject, since a home set may hold an old library photo. */
+export function datedByImage(visits: readonly Visit[], subjectKey: string): Visit[] {
+  const dated = visits.map((visit) => {
+    const image = imageOf(visit, subjectKey);
+    return image ? { ...visit, date: dayOfPhoto(visit, image) } : visit;
+  });
+  return sortedBy(dated, ({ date }) => date);
 }
 
 /** A visit's date and, where that day has several, which of them it is: "6 Jan 2027, 2 of 2". */

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { alignmentBetween, carriedPin, imageOf, pairsToLineUp, sharedAlignments, subjectsOf } from '../..';
-import { timeBetween, visitName, visitsOf } from '../..';
+import { datedByImage, timeBetween, visitName, visitsOf } from '../..';
 import { clinic, refusalOf } from '../../testing/clinic';
 
 const shift = (x) => ({ from_aspect: 1, to_aspect: 1, scale: 1, turn: 0, x, y: 0 });
@@ -127,6 +127,13 @@ describe('Compare', () => {
     ['2026-03-28', '2026-03-30', '2 days'],
   ])('from %s to %s is %s', (earlier, later, words) => {
     expect(timeBetween(earlier, later)).toBe(words);
+  });
+
+  test('dates an old library photo in a home set by its own day', () => {
+    const [first, second] = visitsOf(threeVisits().chart());
+    const photos = [{ ...second.photos[0], captured_at: '2011-05-04T12:00:00Z' }];
+    const dated = datedByImage([first, { ...second, source: 'patient', photos }], 'vertex');
+    expect(dated.map(({ date }) => date.slice(0, 7))).toEqual(['2011-05', '2026-01']);
   });
 
   test('tells two visits of one day apart, and offers extra photos after the angles', () => {

@@ -1,4 +1,12 @@
-import { defaultSubject, defaultVisits, siteFinder, subjectsOf, visitsOf, type Chart } from '@dermomap/core';
+import {
+  datedByImage,
+  defaultSubject,
+  defaultVisits,
+  siteFinder,
+  subjectsOf,
+  visitsOf,
+  type Chart,
+} from '@dermomap/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { patientLine } from '@/components/patient/patientLine';
@@ -10,13 +18,14 @@ import { Comparison } from './Comparison';
 
 function Compare({ chart }: { chart: Chart }): ReactElement {
   const params = useLocalSearchParams<{ site?: string; angle?: string; encounters?: string }>();
-  const visits = useMemo(() => visitsOf(chart), [chart]);
-  const subjects = useMemo(() => subjectsOf(visits, chart.sites), [visits, chart.sites]);
+  const all = useMemo(() => visitsOf(chart), [chart]);
+  const subjects = useMemo(() => subjectsOf(all, chart.sites), [all, chart.sites]);
   const [subjectKey, setSubjectKey] = useState(
     params.site ? siteFinder(chart.sites)(params.site)?.id : params.angle,
   );
   const [chosenIds, setChosenIds] = useState<string[]>();
-  const subject = subjects.find(({ key }) => key === subjectKey) ?? defaultSubject(visits, subjects);
+  const subject = subjects.find(({ key }) => key === subjectKey) ?? defaultSubject(all, subjects);
+  const visits = useMemo(() => datedByImage(all, subject?.key ?? ''), [all, subject?.key]);
   const patient = routes.patient(chart.patient.id);
   const chosen = chosenIds
     ? visits.filter(({ id }) => chosenIds.includes(id))
