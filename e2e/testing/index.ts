@@ -66,12 +66,16 @@ export const test = base.extend<Fixtures, { server: Server }>({
     }),
 });
 
-/** Gives the account a password, and signs in with it on the sign-in screen. */
-export async function signIn(page: Page, { user }: Client) {
+export async function setPassword({ user }: Client) {
   const password_hash = await hashPassword(PASSWORD);
   await running.services.db.updateTable('users').set({ password_hash }).where('id', '=', user.id).execute();
+}
+
+/** Gives the account a password, and signs in with it on the sign-in screen. */
+export async function signIn(page: Page, client: Client) {
+  await setPassword(client);
   await page.goto('/app/');
-  await page.getByLabel('E-mail', { exact: true }).fill(user.email);
+  await page.getByLabel('E-mail', { exact: true }).fill(client.user.email);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await page.waitForURL(/\/(home|patients)$/);
