@@ -1,5 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import { drawScalp } from '../apps/server/src/demo/drawing';
+import { ok } from '../apps/server/src/testing/client';
+import type { TestPractice } from '../apps/server/src/testing/server';
 import { plainFormsIn } from '../tests/testing/markers';
 import { expect, signIn, test } from './testing';
 import { openFollowUp, shoot, THREE } from './testing/map';
@@ -34,6 +36,12 @@ async function storageOf(page: Page) {
   return places.map(([name, bytes]): [string, Uint8Array] => [name, Uint8Array.from(bytes)]);
 }
 
+/** Lets the test move the clock on by an hour without meeting the app lock. */
+async function passTimeUnlocked(context: BrowserContext, { admin }: TestPractice) {
+  ok(await admin.patch('/practice', { lock_minutes: 120 }));
+  await context.clock.install();
+}
+
 for (const [when, hour, reopen] of [
   ['at once', false, false],
   ['after an hour', true, false],
@@ -44,7 +52,7 @@ for (const [when, hour, reopen] of [
     context,
     practice,
   }) => {
-    if (hour) await context.clock.install();
+    if (hour) await passTimeUnlocked(context, practice);
     const { patient, holdAt } = await openFollowUp(page, practice, []);
     await expect(button(page, 'Add pin')).toBeVisible();
     await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -87,7 +95,7 @@ test('offline work is stored encrypted, survives an hour and a reopening, and up
   const encounter = await clinician.addEncounter(patient, { notes: MARKER });
   const photo = await clinician.addPhoto(encounter, { bytes: await drawScalp({ width: 300 }) });
   await clinician.sign(encounter);
-  await context.clock.install();
+  await passTimeUnlocked(context, practice);
   await signIn(page, clinician);
   await page.goto(`/app/patients/${patient.id}/encounters/${encounter.id}/release`);
   await page.getByRole('textbox').fill(`${MARKER} message`);

@@ -1,7 +1,7 @@
 import 'fake-indexeddb/auto';
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { CHART_TABLES, chartSchema, HEADERS, PROTOCOL, type Chart } from '@dermomap/core';
+import { CHART_TABLES, chartSchema, HEADERS, PROTOCOL, receiptsOf, type Chart } from '@dermomap/core';
 import { clear, createStore, setMany } from 'idb-keyval';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Item } from '@/services/sync/queue/items';
@@ -107,6 +107,11 @@ describe('a device that 0.1.0 left', () => {
     const shown = chartSchema.parse(phone.view(ids.ben).chart);
     const served = withoutAuthors(await chartOf(ids.ben));
     for (const table of CHART_TABLES) expect(new Set(shown[table]), table).toEqual(new Set(served[table]));
+
+    expect(receiptsOf(phone.view(ids.cai).chart)).toMatchObject([
+      { patient_note: 'Itchy', status: 'reviewed' },
+      { status: 'received' },
+    ]);
 
     const { drafts } = phone.engine;
     expect(await drafts.read(`scores ${ids.open}`)).toMatchObject({

@@ -89,3 +89,14 @@ test('deeply nested input with an Idempotency-Key gets a short refusal', async (
   expect(answer.status).toBe(422);
   expect(answer.bytes.length).toBeLessThan(1_000);
 });
+
+test("the list's summary finds the last photo and every draft, however far back they lie", async () => {
+  const { clinician, patient, photo } = await clinic();
+  await clinician.sign({ id: photo.encounter_id });
+  await clinician.addEncounter(patient, { date: '2026-01-01', notes: 'Never signed' });
+  for (let day = 10; day < 20; day++)
+    await clinician.sign(await clinician.addEncounter(patient, { date: `2026-04-${day}` }));
+  expect(ok(await clinician.get('/patients')).items).toMatchObject([
+    { last_encounter_date: '2026-04-19', thumbnail: { id: photo.id }, unsigned_count: 1 },
+  ]);
+});

@@ -3,7 +3,7 @@ import { patientSchema } from '../../records/patient/schema';
 import { photoSchema } from '../../records/photo/schema';
 import type { Chart } from '../../records/ledger/rows';
 import { awaitingReview } from '../companion/review';
-import { photoOf, visitsOf } from '../visits/visits';
+import { inDateOrder, photoOf, visitsOf, type Visit } from '../visits/visits';
 
 /** What lists show of a chart. The server stores it with each change, so that a list reads no charts. */
 export const chartSummarySchema = z.object({
@@ -26,15 +26,55 @@ export const EMPTY_SUMMARY: ChartSummary = {
   to_review: [],
 };
 
+/** The chart as if it had these encounters only. */
+function narrowed(chart: Chart, encounters: Chart['encounters']): Chart {
+  const ids = new Set(encounters.map(({ id }) => id));
+  const inside = <Row extends { encounter_id: string }>(rows: Row[]): Row[] =>
+    rows.filter((row) => ids.has(row.encounter_id));
+  const { global_photos, close_ups, score_entries } = chart;
+  return {
+    ...chart,
+    encounters,
+    global_photos: inside(global_photos),
+    close_ups: inside(close_ups),
+    score_entries: inside(score_entries),
+  };
+}
+
+/** The drafts, and enough of the latest visits to hold a photo. Every write needs them, however long the record. */
+function latestClinicVisits(chart: Chart): Visit[] {
+  const all = inDateOrder(chart.encounters.filter(({ source }) => source === 'clinic'));
+  for (let count = 2; ; count *= 4) {
+    const from = Math.max(0, all.length - count);
+    const visits = visitsOf(
+      narrowed(
+        chart,
+        all.filter(({ state }, index) => index >= from || state === 'draft'),
+      ),
+    );
+    const latest = all.slice(from);
+    if (
+      from === 0 ||
+      visits.some(({ id, photos }) => photos.length > 0 && latest.some((one) => one.id === id))
+    )
+      return visits;
+  }
+}
+
 export function summaryOf(chart: Chart): ChartSummary {
-  const clinic = visitsOf(chart).filter((visit) => visit.source === 'clinic');
+  const clinic = latestClinicVisits(chart);
   const photos = clinic.filter((visit) => visit.photos.length > 0).at(-1)?.photos ?? [];
   const thumbnail = photos.find((photo) => photo.angle_code === 'vertex') ?? photos[0];
   return {
     last_encounter_date: clinic.at(-1)?.date ?? null,
     thumbnail: thumbnail ? photoOf(thumbnail) : null,
     unsigned_count: clinic.filter((visit) => visit.state === 'draft').length,
-    to_review: awaitingReview(chart),
+    to_review: awaitingReview(
+      narrowed(
+        chart,
+        chart.encounters.filter(({ source }) => source === 'patient'),
+      ),
+    ),
   };
 }
 

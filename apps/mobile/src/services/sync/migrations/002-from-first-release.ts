@@ -94,6 +94,43 @@ function newRow(table: string, row: Row): Row {
   return { ...filled, overwritten_notes: replaced };
 }
 
+/** A home set, its review and its retake request were fields of an encounter. These ids last until the next fetch. */
+function homeRecords(chart: Fields): Fields {
+  const sets = (chart.encounters as Row[]).filter(({ source }) => source === 'patient');
+  sets.sort((a, b) => String(a.created_at).localeCompare(String(b.created_at)));
+  const of = ({ id, practice_id, patient_id }: Row, table: string, created_at: unknown): Fields => ({
+    id: derivedId(id, table),
+    practice_id,
+    patient_id,
+    created_at,
+    set_id: id,
+  });
+  const reviewed = sets.filter(({ reviewed_at }) => reviewed_at);
+  return {
+    home_sets: sets.map((set, index) => ({
+      ...of(set, 'home_sets', set.created_at),
+      ...{ date: set.date, seq: index + 1, sent_by: null, moved_ids: [], moved_from: null, altered_at: null },
+      photo_ids: (chart.global_photos as Row[]).flatMap((photo) =>
+        photo.encounter_id === set.id && photo.origin === 'patient' ? photo.id : [],
+      ),
+    })),
+    home_reviews: reviewed.map((set) => ({
+      ...of(set, 'home_reviews', set.reviewed_at),
+      author_name: null,
+      text: '',
+      withdrawn: false,
+    })),
+    retake_requests: reviewed
+      .map((set) => ({
+        ...of(set, 'retake_requests', set.reviewed_at),
+        ...{ author_id: null, author_name: null, reason: set.retake_reason },
+        views: (set.retake_angles as string[]).map((angle_code) => ({ angle_code, label: null })),
+        after_seq: sets.filter((other) => String(other.created_at) <= String(set.reviewed_at)).length,
+      }))
+      .filter(({ views }) => views.length > 0),
+  };
+}
+
 function newChart(chart: Fields): Fields {
   const parts = Object.entries(chart).map(([table, rows]) => [
     table,
@@ -103,7 +140,7 @@ function newChart(chart: Fields): Fields {
     ({ id, outside_date: date, outside_result: result, outside_source: source, score_id, ...rest }) =>
       date ? { ...rest, id: derivedId(id, 'outside score'), date, result, source } : [],
   );
-  return { outside_scores, ...Object.fromEntries(parts) };
+  return { outside_scores, ...homeRecords(chart), ...Object.fromEntries(parts) };
 }
 
 /** Until they are fetched again, only clinicians answer, as before. */
