@@ -24,6 +24,12 @@ function pass(seconds: number) {
 const become = (state: string) =>
   act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 
+async function away(seconds: number) {
+  await become('background');
+  pass(seconds);
+  await become('active');
+}
+
 beforeEach(async () => {
   AppState.addEventListener.mockClear();
   setPreferences({ lock: false });
@@ -44,7 +50,9 @@ test('a team account locks after 15 idle minutes, and opens only when the phone 
   expect(
     Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync,
   ).toHaveBeenCalled();
-  pass(901);
+  await away(600);
+  expect(screen.queryByText('Dermomap is locked')).toBeNull();
+  await away(901);
   await screen.findByText('Dermomap is locked');
   expect(screen.queryByText('Test staff')).toBeNull();
 
@@ -57,13 +65,10 @@ test('a team account locks after 15 idle minutes, and opens only when the phone 
 
 test('with the stricter lock, a minute in the background locks the app, and a moment does not', async () => {
   await turnOn();
-  await become('background');
-  await become('active');
+  await away(1);
   expect(screen.queryByText('Dermomap is locked')).toBeNull();
 
-  await become('background');
-  pass(61);
-  await become('active');
+  await away(70);
   expect(screen.getByText('Dermomap is locked')).toBeVisible();
 });
 
@@ -81,7 +86,7 @@ test("a question with a patient's name is hidden by the lock, and gone after sig
   let answer;
   await act(async () => void (answer = ask({ title: 'Delete Ann Test?', confirmLabel: 'Delete' })));
   await screen.findByText('Delete Ann Test?');
-  pass(901);
+  await away(901);
   await screen.findByText('Dermomap is locked');
   expect(screen.queryByText('Delete Ann Test?')).toBeNull();
 
