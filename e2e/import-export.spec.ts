@@ -80,7 +80,9 @@ test('18 camera files from three days become three visits in at most 30 taps', a
   await expect(page.getByText('1 file skipped')).toBeVisible();
   for (let index = 0; index < 18; index++) {
     await expect(page.getByText(`Photo ${index + 1} of 18`)).toBeVisible();
-    await button(page, angles[index % 6]!).click();
+    await page
+      .getByRole('radio', { name: angles[index % 6], exact: true })
+      .click({ clickCount: index === 0 ? 2 : 1 });
   }
   await expectAccessible(page);
   await button(page, 'File 18 photos in 3 visits').click();
@@ -97,9 +99,9 @@ test('18 camera files from three days become three visits in at most 30 taps', a
   const undated = await sharp(files[1]!.buffer).jpeg().toBuffer();
   await choose(page, 'Choose files', [files[0]!, { name: 'scan.jpg', buffer: undated }]);
   await expect(page.getByText('IMG_0.JPG is already in this record.')).toBeVisible();
-  await button(page, 'Close-up…').click();
+  await page.getByRole('radio', { name: 'Close-up…' }).click();
   await page.getByLabel("New site's label").fill('Scar edge');
-  await page.getByRole('radio', { name: 'Vertex' }).click();
+  await page.getByLabel("New site's angle").getByRole('radio', { name: 'Vertex' }).click();
   await button(page, 'Use a new site').click();
   await page.getByLabel('Date', { exact: true }).fill(days[0]!);
   await button(page, 'Use this date').click();

@@ -1,6 +1,7 @@
 import {
   chartNumberKey,
   importColumnsSchema,
+  isolated,
   LIMITS,
   type ImportChoices,
   type ImportPreview,
@@ -51,7 +52,8 @@ function previewOf(
   function clash({ chart_no, row }: ImportRow): string | null {
     const key = chartNumberKey(chart_no);
     if (inPractice.has(key)) return alreadyThere(chart_no);
-    if (rowOfNumber.has(key)) return `Chart number ${chart_no} is also in row ${rowOfNumber.get(key)}.`;
+    if (rowOfNumber.has(key))
+      return `Chart number ${isolated(chart_no)} is also in row ${rowOfNumber.get(key)}.`;
     rowOfNumber.set(key, row);
     return null;
   }

@@ -1,5 +1,6 @@
 import {
   foldText,
+  isolated,
   patientInput,
   type ImportColumns,
   type ImportField,
@@ -104,4 +105,4 @@ export function readRow(
 }
 
 export const alreadyThere = (chartNo: string): string =>
-  `Chart number ${chartNo} is already in this practice.`;
+  `Chart number ${isolated(chartNo)} is already in this practice.`;

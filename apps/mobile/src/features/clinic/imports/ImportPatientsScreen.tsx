@@ -26,6 +26,7 @@ export function ImportPatientsScreen(): ReactElement {
   const ready = useMemo(() => items?.filter(({ problem }) => !problem) ?? [], [items]);
   const refused = useMemo(() => items?.filter(({ problem }) => problem) ?? [], [items]);
   const accepted = ready.filter(({ row }) => !left.has(row));
+  const unanswered = reading?.preview.questions.some((question) => !reading.choices[question]);
   const adding = busy && outcome !== undefined;
   useLeaveGuard(adding);
 
@@ -69,7 +70,7 @@ export function ImportPatientsScreen(): ReactElement {
         ) : (
           <DropZone onFiles={take}>
             <EmptyState
-              icon="grid-outline"
+              icon="document-attach-outline"
               title="A list from a spreadsheet"
               message={`A CSV or xlsx file with each patient's name, chart number and date of birth, of up to ${LIMITS.importRows.toLocaleString('en')} rows. You see every row before any is added.`}
               action={{ label: 'Choose a file', onPress: pick }}
@@ -88,8 +89,14 @@ export function ImportPatientsScreen(): ReactElement {
           {failure}
           {adding && <Notice message={`${outcome.added} of ${accepted.length} added`} />}
           <Button
-            label={accepted.length > 0 ? `Add ${countOf(accepted.length, 'patient')}` : 'No patient to add'}
-            disabled={accepted.length === 0}
+            label={
+              unanswered
+                ? 'First say how to read the dates'
+                : accepted.length > 0
+                  ? `Add ${countOf(accepted.length, 'patient')}`
+                  : 'No patient to add'
+            }
+            disabled={unanswered || accepted.length === 0}
             busy={busy}
             onPress={() => add(accepted)}
           />

@@ -1,11 +1,12 @@
-import { factLine, formatDate, isActiveSite, type Chart } from '@dermomap/core';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { factLine, formatDate, isActiveSite, type AngleCode, type Chart } from '@dermomap/core';
+import { useRef, useState, type ReactElement } from 'react';
 import { LocalPhoto } from '@/components/camera/LocalPhoto';
 import { Button, Card, Chip, Inline, Notice, Text, useWide } from '@/components/ui';
 import type { OldPhoto, Place } from './oldPhotos';
 import { ANGLE_OPTIONS, DayDialog, LabelDialog, SiteDialog } from './PlaceDialogs';
 import type { OldPhotos } from './useOldPhotos';
+
+const DOUBLE_TAP_MS = 400;
 
 interface OldPhotoCardProps {
   chart: Chart;
@@ -20,6 +21,7 @@ export function OldPhotoCard({ chart, photo, waiting, onSettled }: OldPhotoCardP
   const { photos, change, leaveOut } = waiting;
   const wide = useWide();
   const [asking, setAsking] = useState<'site' | 'label' | 'day'>();
+  const lastTap = useRef<{ angle_code: AngleCode; at: number }>(undefined);
   const onClose = (): void => setAsking(undefined);
   const { slot, site } = photo.place ?? {};
   const sameDay = photos.filter(({ date }) => date === photo.date).map(({ id }) => id);
@@ -32,26 +34,42 @@ export function OldPhotoCard({ chart, photo, waiting, onSettled }: OldPhotoCardP
     if (photo.date) onSettled();
   }
 
+  // The next photo takes this one's place at once, so a double tap would give it the same angle.
+  function assignAngle(angle_code: AngleCode, at: number): void {
+    const double = lastTap.current?.angle_code === angle_code && at - lastTap.current.at < DOUBLE_TAP_MS;
+    lastTap.current = { angle_code, at };
+    if (!double) assign({ slot: { angle_code } });
+  }
+
   return (
     <Card overline={`Photo ${photos.indexOf(photo) + 1} of ${photos.length}`}>
-      <View style={{ height: wide ? 340 : 220 }}>
-        <LocalPhoto key={photo.id} photo={photo} label={photo.name} />
-      </View>
+      <LocalPhoto key={photo.id} photo={photo} label={photo.name} style={{ height: wide ? 340 : 220 }} />
       <Text variant="caption">
         {factLine([photo.name, photo.date ? formatDate(photo.date) : 'No date in the file'])}
       </Text>
       {photo.problem && <Notice tone="error" message={photo.problem} />}
-      <Inline wrap gap={6}>
+      <Inline wrap gap={6} role="radiogroup" aria-label="File it as">
         {ANGLE_OPTIONS.map(({ value, label }) => (
           <Chip
+            role="radio"
             key={value}
             label={label}
             selected={slot?.angle_code === value}
-            onPress={() => assign({ slot: { angle_code: value } })}
+            onPress={() => assignAngle(value, Date.now())}
           />
         ))}
-        <Chip label="Close-up…" selected={site !== undefined} onPress={() => setAsking('site')} />
-        <Chip label="Extra photo…" selected={slot?.angle_code === null} onPress={() => setAsking('label')} />
+        <Chip
+          role="radio"
+          label="Close-up…"
+          selected={site !== undefined}
+          onPress={() => setAsking('site')}
+        />
+        <Chip
+          role="radio"
+          label="Extra photo…"
+          selected={slot?.angle_code === null}
+          onPress={() => setAsking('label')}
+        />
       </Inline>
       <Inline wrap gap="sm">
         <Button

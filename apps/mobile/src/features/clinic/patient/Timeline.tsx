@@ -46,7 +46,9 @@ export function Timeline({
       <Row
         key={encounter.id}
         title={formatDate(encounter.date)}
-        subtitle={inError.has(encounter.id) ? undefined : [...results, counts].join(' · ')}
+        subtitle={
+          inError.has(encounter.id) ? undefined : [results.join(' · '), counts].filter(Boolean).join('\n')
+        }
         leading={
           cover ? (
             <Photo photo={cover} side={56} fit="cover" />

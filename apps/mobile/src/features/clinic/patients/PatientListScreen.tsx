@@ -15,6 +15,7 @@ import {
   useFontScale,
   useWide,
 } from '@/components/ui';
+import { UpkeepNotices } from '@/components/upkeep/UpkeepNotices';
 import { routes } from '@/constants';
 import { today, useCan, useRoster } from '@/state';
 import { PatientList } from './PatientList';
@@ -41,7 +42,7 @@ export function PatientListScreen(): ReactElement {
   );
   const importList = {
     label: 'Import a list',
-    icon: 'grid-outline',
+    icon: 'document-attach-outline',
     onPress: () => router.push(routes.importPatients()),
   } as const;
   const add = { label: 'Add patient', icon: 'add', onPress: () => router.push(routes.newPatient()) } as const;
@@ -49,6 +50,7 @@ export function PatientListScreen(): ReactElement {
   if (patients.length === 0) {
     return (
       <Screen title="Patients">
+        <UpkeepNotices withLastBackup />
         {loading && <Skeleton rows={5} />}
         {error && <ErrorState error={error} onRetry={refetch} />}
         {!loading && !error && (
@@ -75,6 +77,7 @@ export function PatientListScreen(): ReactElement {
         </Inline>
       }
     >
+      {query === '' && <UpkeepNotices withLastBackup />}
       <Inline gap="sm" wrap>
         <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 * fontScale }}>
           <Field

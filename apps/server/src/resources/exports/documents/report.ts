@@ -193,6 +193,8 @@ export function report(
     facts([['Statement', statement && `${statement}\n— ${isolated(setting.author)}`]], 58),
     ...sections.map((section) => overTime(section, chart)),
     densities(visits, chart),
+    definitions(request, sections, setting),
+    notes && stack(gap(4), text(notes, 'small')),
     ...byVisit.map(({ visit, scores, pairs }) => {
       const perRow = (pairs.length > 4 ? 3 : 2) * (pairs.some((tiles) => tiles.length > 1) ? 1 : 2);
       return stack(
@@ -203,8 +205,6 @@ export function report(
         gallery.grid(pairs, perRow)(130),
       );
     }),
-    notes && stack(gap(6), text(notes, 'small')),
-    definitions(request, sections, setting),
   );
   return {
     title: 'Score report',

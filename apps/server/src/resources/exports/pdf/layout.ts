@@ -155,7 +155,7 @@ export function beside(columns: readonly (readonly [share: number, part: Part])[
 /** Two columns, with the room shared in whichever way makes them lowest. */
 export function balanced(left: Part, right: Part): Part {
   return (width) => {
-    const ways = [0.5, 0.42, 0.58].map((share) =>
+    const ways = [0.5, 0.54, 0.58, 0.42].map((share) =>
       beside(
         [
           [share, left],
