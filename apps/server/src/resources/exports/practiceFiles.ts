@@ -7,6 +7,8 @@ import { jsonOf, recordFiles, storedPhotoIds } from './recordFiles';
 import { pathMaker, plainName, type ZipEntry } from './zip';
 
 const EVENTS_AT_ONCE = 2000;
+/** Beside the charts and the log. The practice's other tables hold only secrets, or what follows from these. */
+const OWN_TABLES = ['memberships', 'companion_links', 'openings', 'sent_reminders', 'calibrations'] as const;
 
 async function* auditLines(store: Store): AsyncGenerator<string> {
   for (let after: string | undefined = ''; after !== undefined;) {
@@ -19,8 +21,6 @@ async function* auditLines(store: Store): AsyncGenerator<string> {
 
 /** The practice's own rows. Of an account it gives the name and address, and nothing that signs anyone in. */
 async function practiceRows(store: Store, db: Db): Promise<object> {
-  const memberships = await store.select('memberships').selectAll().execute();
-  const companion_links = await store.select('companion_links').selectAll().execute();
   const users = db
     .selectFrom('users')
     .select(['id', 'name', 'email'])
@@ -34,9 +34,11 @@ async function practiceRows(store: Store, db: Db): Promise<object> {
   return {
     practice: await store.practice(),
     users: await users.execute(),
-    memberships,
-    companion_links,
-    calibrations: await store.select('calibrations').selectAll().execute(),
+    ...Object.fromEntries(
+      await Promise.all(
+        OWN_TABLES.map(async (table) => [table, await store.select(table).selectAll().execute()]),
+      ),
+    ),
     instruments: await practiceInstruments(store),
   };
 }

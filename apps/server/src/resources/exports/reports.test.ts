@@ -198,6 +198,40 @@ describe('the summary', () => {
   });
 });
 
+it('gives the same change from a corrected baseline in every export, and none before it', async () => {
+  const patient = await clinician.addPatient();
+  const all = (percent) => ({ vertex: percent, right: percent, left: percent, posterior: percent });
+  const visits = [];
+  for (const [month, percent] of [40, 80, 54].entries()) {
+    visits.push(await scoredVisit(patient, `2026-0${month + 1}-06`, { inputs: all(percent) }));
+    await clinician.sign(visits[month]);
+  }
+  const { id: encounter_id, score } = visits[1];
+  await clinician.add('baseline.choose', {
+    patient_id: patient.id,
+    instrument_code: 'SALT',
+    score_id: score.id,
+  });
+  const correction = { id: randomUUID(), inputs: all(82) };
+  await clinician.add('addendum.create', {
+    encounter_id,
+    text: 'Misread',
+    in_error_id: score.id,
+    correction,
+  });
+
+  const texts = [
+    await textOf(report(patient)),
+    await textOf(report(patient, '?layout=summary')),
+    await textOf(clinician.get(`/encounters/${visits[2].id}/visit.pdf`)),
+    ok(await clinician.get(`/encounters/${visits[2].id}/text`)).text,
+  ];
+  for (const text of texts) expect(text).toContain('34.1% below baseline (82.0)');
+  expect(texts[0]).toContain('6 Jan 2026 40.0 of 100 Signed');
+  const rows = rowsOf(await clinician.get(`/patients/${patient.id}/scores.csv`));
+  expect(rows.map((row) => row.change_percent)).toEqual(['', '', '-34.1']);
+});
+
 describe('a CSV', () => {
   it('has a column for each item, keeps a formula as text, and leaves a blank empty', async () => {
     const patient = await clinician.addPatient({ display_name: '=HYPERLINK(A1)', chart_no: '@7' });

@@ -1,4 +1,5 @@
 import {
+  answersGiven,
   baselineName,
   changeFromBaseline,
   everydayAnswer,
@@ -82,11 +83,20 @@ function scorePart(point: TrendPoint): Part {
   );
 }
 
-function receiptFacts({ patient_note, retake_angles, retake_reason }: Receipt): Fact[] {
-  const views = retake_angles.map((angle_code) => viewName({ angle_code })).join(', ');
+function receiptFacts(receipt: Receipt, { questionnaires }: CompanionRecord, setting: Setting): Fact[] {
+  const answers = answersGiven(questionnaires, receipt.answers).map(
+    ({ item, value }) => `${everydayName(item)}: ${everydayAnswer(item, value)}`,
+  );
+  const signed = ({ text: reply, author_name, created_at }: Receipt['replies'][number]): string =>
+    `${reply}\n${[author_name && isolated(author_name), formatDate(dayAt(created_at, setting))].filter(Boolean).join(', ')}`;
   return [
-    [i18n.t('Your note'), patient_note],
-    [i18n.t('Retake asked for'), views && [views, retake_reason].filter(Boolean).join('\n')],
+    [i18n.t('Your note'), [receipt.patient_note, receipt.photo_note].filter(Boolean).join('\n')],
+    [i18n.t('Your answers'), answers.join('\n')],
+    ...receipt.replies.map((reply): Fact => [i18n.t('From your clinic'), signed(reply)]),
+    ...receipt.retakes.map(({ views, reason }): Fact => [
+      i18n.t('Retake asked for'),
+      [views.map(viewName).join(', '), reason].filter(Boolean).join('\n'),
+    ]),
   ];
 }
 
@@ -119,7 +129,7 @@ export function patientRecord(
       ]);
       const content = stack(
         facts(
-          [[i18n.t('From your clinic'), message], ...(receipt ? receiptFacts(receipt) : [])],
+          [[i18n.t('From your clinic'), message], ...(receipt ? receiptFacts(receipt, record, setting) : [])],
           LABEL_WIDTH,
         ),
         gallery.grid(tiles, 4)(),

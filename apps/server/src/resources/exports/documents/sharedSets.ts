@@ -1,5 +1,6 @@
 import {
   ANGLES,
+  dayOfPhoto,
   i18n,
   isolated,
   sortedBy,
@@ -37,7 +38,7 @@ export function sharedSetsOf({ visits, receipts }: CompanionRecord): SharedSet[]
       const name = photo.site_label
         ? i18n.t('Close-up, {site}', { site: isolated(photo.site_label) })
         : viewName(photo);
-      set.photos.push({ photo, name, date });
+      set.photos.push({ photo, name, date: dayOfPhoto({ date, source }, photo) });
     }
   }
   for (const visit of visits) {

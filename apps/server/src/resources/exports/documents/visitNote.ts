@@ -1,5 +1,8 @@
 import {
+  answersGiven,
   chartTrends,
+  formatAnswer,
+  questionnairesOf,
   countLine,
   densityLine,
   densityOf,
@@ -39,7 +42,7 @@ export interface VisitNote {
 }
 
 function passagesOf(
-  { chart, encounterId }: VisitRequest,
+  { chart, instruments, encounterId }: VisitRequest,
   setting: Pick<Setting, 'practice'>,
 ): VisitNote['passages'] {
   const encounters = chart.encounters.filter(({ id }) => id === encounterId);
@@ -56,6 +59,21 @@ function passagesOf(
       })),
       { heading: "Patient's note", text: encounter.patient_note },
     ]),
+    ...chart.check_ins
+      .filter((row) => row.encounter_id === encounterId)
+      .map(({ answers, photo_note }) => {
+        const given = answersGiven(questionnairesOf(instruments, Object.keys(answers)), answers);
+        const lines = given.map(
+          ({ code, item, value }) => `${item.label} (${code}): ${formatAnswer(item, value)}`,
+        );
+        return { heading: 'Reported by the patient', text: [...lines, photo_note].join('\n') };
+      }),
+    ...sortedBy(chart.home_reviews, (row) => row.created_at)
+      .filter(({ set_id, withdrawn }) => set_id === encounterId && !withdrawn)
+      .map(({ author_name, created_at, text }) => ({
+        heading: `Reply by ${isolated(author_name ?? 'the clinic')}, ${timeAt(created_at, setting)}`,
+        text,
+      })),
     ...addenda.map(({ author_name, created_at, in_error_id, text }) => ({
       heading: `Addendum by ${isolated(author_name)}, ${timeAt(created_at, setting)}${in_error_id ? ' (marks an entry as in error, which is left out here)' : ''}`,
       text,
