@@ -12,6 +12,7 @@ import {
   patientSummary,
   sharedTrends,
   translated,
+  viewName,
   viewsOf,
   type CompanionRecord,
   type Receipt,
@@ -24,7 +25,7 @@ import { table } from '../pdf/table';
 import type { Paper } from '../pdf/pages';
 import type { Gallery } from '../pdf/photos';
 import { dayAt, letterhead, type Setting } from './setting';
-import { sharedSetsOf, viewName } from './sharedSets';
+import { sharedSetsOf } from './sharedSets';
 
 const LABEL_WIDTH = 100;
 

@@ -1,10 +1,9 @@
 import {
-  ANGLES,
   dayOfPhoto,
   i18n,
   isolated,
   sortedBy,
-  translated,
+  viewName,
   type CompanionRecord,
   type Photo,
   type Slot,
@@ -19,9 +18,6 @@ export interface SharedSet {
 }
 
 type Named = Photo & Slot & { site_label?: string | null };
-
-export const viewName = ({ angle_code, label }: Slot): string =>
-  translated(angle_code ? ANGLES[angle_code].everyday : (label ?? ''));
 
 /** A patient's shared visits and own home sets, oldest first, with each photo once and in everyday words. */
 export function sharedSetsOf({ visits, receipts }: CompanionRecord): SharedSet[] {
