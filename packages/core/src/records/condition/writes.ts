@@ -6,7 +6,7 @@ import { refuseImpossibleDate } from '../ledger/dates';
 import { newInChart, removal, routesOf, rule, type Step } from '../ledger/rule';
 
 const routes = routesOf('conditions');
-const ONSET = 'Onset must be a year or a month, such as 2024 or 2024-03.';
+const ONSET = 'Onset needs a year of four digits, with or without a month (2024 or 2024-03).';
 
 const conditionInput = z.object({
   name: line('Condition', LIMITS.shortText),

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { can } from '../../accounts/permissions';
 import type { Instrument } from '../../instruments/definitions/schema';
 import { idSchema } from '../../values/fields';
-import { hashOf } from '../../values/hash';
+import { derivedId, hashOf } from '../../values/hash';
 import { invalid } from '../../values/refusal';
 import type { Ledger } from '../ledger/ledger';
 import { removeFromDraft } from '../ledger/refile';
@@ -63,6 +63,16 @@ function ratingAfter(
   if (!stands) return rating(step, instrument, content);
   const { rated, result, entered_by, entered_by_name, entered_at } = earlier;
   return { rated, result, entered_by, entered_by_name, entered_at };
+}
+
+/** Before a change replaces an answer that someone else gave, the entry is kept as it was, as an earlier one. */
+function keepIfOverruled({ ledger, actor }: Step<unknown>, entry: ScoreEntry, { inputs }: Content): void {
+  const overruled = Object.entries(entry.answered_by).some(
+    ([id, { name }]) => name !== actor.name && inputs[id] !== entry.inputs[id],
+  );
+  if (!overruled) return;
+  ledger.insert('score_entries', { ...entry, id: derivedId(entry.id, `${entry.seq}`), superseded: true });
+  ledger.update('score_entries', entry, latest(ledger, 'score_entries', entry.encounter_id));
 }
 
 /** A score that replaces a signed one, under the same definition. Its photos stay unless others are sent. */
@@ -145,6 +155,7 @@ export const scoreWrites = {
       const entry = currentEntry(ledger, encounter.id, named.instrument_code) ?? named;
       const instrument = usableInstrument(step, entry);
       const content = contentAfter(step, instrument, encounter.id, entry, body);
+      keepIfOverruled(step, entry, content);
       ledger.update('score_entries', entry, {
         ...content,
         ...(body.inputs && ratingAfter(step, instrument, entry, content)),

@@ -108,6 +108,17 @@ describe('staff', () => {
     });
   });
 
+  it('do not lose an answer that a clinician replaces, seen or not', () => {
+    const { at, saved, put, form, save } = visit('LPPAI');
+    put({ inputs: { pain: 3 } }, STAFF);
+    save(form({ typed: { pain: '0' } }));
+    save(form({ typed: { pain: '1' } }));
+    expect(saved().inputs).toEqual({ pain: 1 });
+    expect(at.chart().score_entries.filter(({ superseded }) => superseded)).toMatchObject([
+      { inputs: { pain: 3 }, entered_by_name: 'Test Nurse' },
+    ]);
+  });
+
   it('hand a score back to the clinician by changing an answer, but not by repeating one', () => {
     const { saved, put, form, save } = visit('LPPAI');
     put({ inputs: { ...SYMPTOMS, ...SIGNS } });

@@ -2,6 +2,7 @@ import {
   candidatesOf,
   draftKey,
   findVersion,
+  formatDate,
   draftRestingOn,
   staffPartOf,
   supportIn,
@@ -58,7 +59,7 @@ function creditsOf({ definition, saved, draft }: Scoring): EntryState['credits']
   return Object.fromEntries(
     definition.items.map((item) => {
       const reported = draft.reported_on?.[item.id];
-      if (reported) return [item.id, whoAnswered(item, { name: 'you', reported_on: reported })];
+      if (reported) return [item.id, `Reported by the patient on ${formatDate(reported)}`];
       const given = item.id in draft.typed ? undefined : saved?.answered_by[item.id];
       const usual = item.source === 'clinician' && given?.name === saved?.entered_by_name;
       return [item.id, usual ? undefined : whoAnswered(item, given)];
