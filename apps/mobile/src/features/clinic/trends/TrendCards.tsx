@@ -52,7 +52,6 @@ export function TrendCards({ patientId }: { patientId: string }): ReactElement |
   const { chart } = useChart(patientId);
   const { instruments } = useInstruments();
   const unused = useUnusedInstruments();
-  const mayExport = useCan('export');
   const mayAssess = useCan('assess');
   const [recording, setRecording] = useState(false);
   const trends = useMemo(() => (chart ? chartTrends(chart, instruments) : []), [chart, instruments]);
@@ -61,17 +60,8 @@ export function TrendCards({ patientId }: { patientId: string }): ReactElement |
   const codes = currentVersions(instruments)
     .filter((instrument) => instrument.has_total && isUsable(instrument) && !unused.includes(instrument.code))
     .map(({ code }) => code);
-  const report = (
-    <Button
-      compact
-      variant="quiet"
-      icon="document-text-outline"
-      label="Report"
-      onPress={() => router.push(routes.report(patientId))}
-    />
-  );
   return (
-    <Section title="Scores" aside={mayExport && trends.some(({ points }) => points.length > 0) && report}>
+    <Section title="Scores">
       <HistoryCard chart={chart} />
       {trends.map((trend) => (
         <TrendCard key={trend.definition.code} chart={chart} trend={trend} />
