@@ -1,3 +1,4 @@
+import { calendarDateOf } from '@dermomap/core';
 import { tinyJpeg } from '../apps/server/src/testing/client';
 import { expect, expectAccessible, press, signIn, test } from './testing';
 import { addVisit, button } from './testing/photos';
@@ -145,8 +146,7 @@ test("a doctor joins a nurse's draft, sees her changes, and can discard it", asy
   practice: { staff },
 }) => {
   const patient = await staff.addPatient();
-  await page.clock.setFixedTime(new Date(2027, 0, 6, 12));
-  const encounter = await staff.addEncounter(patient, { date: '2027-01-06' });
+  const encounter = await staff.addEncounter(patient, { date: calendarDateOf(new Date()) });
   await open(`/patients/${patient.id}`);
   await button(page, 'New encounter').click();
   await button(page, 'Continue draft').click();

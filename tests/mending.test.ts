@@ -35,6 +35,8 @@ test('after any mending, the screen, the CSV, the PDF and the companion give the
   const { clinician, staff } = practice;
   const patients = [await clinician.addPatient(), await clinician.addPatient()];
   const companions = await Promise.all(patients.map((patient) => practice.addCompanion(patient)));
+  const companionOf = (id: string) => companions[patients.findIndex((one) => one.id === id)];
+  ok(await clinician.post('/instruments/LPPAI/versions/1/approve'));
   const definitions = ok(await clinician.get('/instruments')).items;
   const compared = { csv: 0, companion: 0, pdf: 0 };
 
@@ -53,9 +55,7 @@ test('after any mending, the screen, the CSV, the PDF and the companion give the
       ]),
     );
 
-    const record = ok(
-      await companions[patients.findIndex((one) => one.id === id)].get(`/companion/patients/${id}`),
-    );
+    const record = ok(await companionOf(id).get(`/companion/patients/${id}`));
     const [shared] = sharedTrends(record);
     const released = points.filter(({ visit }) => visit.released);
     expect(shared?.points.map(totalInWords) ?? []).toEqual(released.map(totalInWords));
@@ -85,13 +85,19 @@ test('after any mending, the screen, the CSV, the PDF and the companion give the
   const load = () => Promise.all(patients.map((patient) => clinician.chart(patient)));
   let charts = await load();
   for (let step = 0; step < 160; step++) {
-    const { write, byStaff } = nextTurn(charts, dice);
-    const answer = await (byStaff ? staff : clinician).write(write.kind, write.id, write.body);
+    const { write, by } = nextTurn(charts, dice);
+    const sender = by === 'patient' ? companionOf(write.body.patient_id) : by === 'staff' ? staff : clinician;
+    const answer = await sender.write(write.kind, write.id, write.body);
     // A row left pointing at nothing would fail the database's own keys.
     expect(answer.status, JSON.stringify(write)).toBeLessThan(500);
     if (answer.status >= 300) continue;
-    if ('sha256' in write.body) {
-      ok(await clinician.upload(write.id, bytes));
+    if ('sha256' in write.body || by === 'patient') {
+      const home = `/companion/patients/${write.body.patient_id}/submissions/${write.id}/media`;
+      ok(
+        await (by === 'patient'
+          ? sender.upload(write.body.photos[0].id, bytes, home)
+          : sender.upload(write.id, bytes)),
+      );
       bytes = await tinyJpeg();
     }
     charts = await load();

@@ -115,15 +115,17 @@ function expectWholeAngleMoved(before: Chart[], after: Chart[], { write }: Turn)
   const beside = all(before, 'global_photos').filter(
     (row) => row.encounter_id === photo.encounter_id && slotKey(row) === slotKey(photo),
   );
-  if (beside.some(({ moved_from }) => moved_from?.startsWith(write.body.encounter_id))) return;
+  const now = byId([...all(after, 'global_photos'), ...all(after, 'close_ups')]);
+  if (beside.some(({ moved_from }) => moved_from?.startsWith(now.get(photo.id).encounter_id))) return;
   const closeUps = all(before, 'close_ups').filter(
     (row) =>
       row.encounter_id === photo.encounter_id &&
       byId(all(before, 'sites')).get(row.site_id).angle_code === photo.angle_code,
   );
-  const now = byId([...all(after, 'global_photos'), ...all(after, 'close_ups')]);
+  const { patient_id } = byId(all(after, 'encounters')).get(write.body.encounter_id);
+  const { encounter_id } = now.get(photo.id);
   for (const { id } of [...beside, ...closeUps])
-    expect(now.get(id).encounter_id).toBe(write.body.encounter_id);
+    expect(now.get(id)).toMatchObject({ patient_id, encounter_id });
 }
 
 function expectMoveBackRestoresSites(before: Chart[], after: Chart[], { back }: Turn) {
@@ -153,6 +155,8 @@ test('no order of capturing and mending hides, misfiles or changes what was ente
     const at = clinic();
     const patients = [at.patient, at.addPatient()];
     const dice = { random: seeded(seed), newId: at.newId, file: at.file };
+    const guardian = { ...STAFF, user_id: 'patient', roles: [], companion_of: patients.map(({ id }) => id) };
+    const actors = { clinician: CLINICIAN, staff: STAFF, patient: guardian };
     const notes: [encounterId: string, text: string][] = [];
     let charts = patients.map((patient) => at.chart(patient));
 
@@ -160,15 +164,14 @@ test('no order of capturing and mending hides, misfiles or changes what was ente
       const turn = nextTurn(charts, dice);
       const { kind, id, body } = turn.write;
       try {
-        at.write(kind, id, body, turn.byStaff ? STAFF : CLINICIAN);
+        at.write(kind, id, body, actors[turn.by ?? 'clinician']);
       } catch (error) {
         if (error instanceof Refusal) continue;
         throw error;
       }
-      if (kind === 'global_photo.create' || kind === 'close_up.create') {
-        at.ledger.update(ruleOf(kind).table, at.ledger.get(ruleOf(kind).table, id), {
-          upload_state: 'stored',
-        });
+      for (const table of ['global_photos', 'close_ups'] as const) {
+        for (const row of at.ledger.where(table, (one) => one.upload_state === 'queued'))
+          at.ledger.update(table, row, { upload_state: 'stored' });
       }
       if ('notes' in body) notes.push([id, body.notes]);
       const before = charts;

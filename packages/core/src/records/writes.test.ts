@@ -220,7 +220,7 @@ describe('deleting a photo', () => {
     at.write('global_photo.delete', photo.id);
     expect(at.chart().close_ups).toMatchObject([{ id: closeUp.id, global_photo_id: null }]);
     expect(at.chart().score_entries[0].evidence_ids).toEqual([closeUp.id]);
-    expect(at.chart().score_entries[0].evidence_by_item).toEqual({ left: [photo.id] });
+    expect(at.chart().score_entries[0].evidence_by_item).toEqual({});
   });
 });
 
@@ -241,7 +241,7 @@ describe('refiling a photo', () => {
   it('to another angle takes it from the item of the old one to that of the new', () => {
     const { at, photo } = fullVisit();
     at.write('global_photo.refile', photo.id, { angle_code: 'left' });
-    expect(at.chart().score_entries[0].evidence_by_item).toEqual({});
+    expect(at.chart().score_entries[0].evidence_by_item).toEqual({ left: [photo.id] });
     expect(at.chart().sites).toMatchObject([{ angle_code: 'left', label: 'Left temporal 1' }]);
   });
 });

@@ -9,7 +9,8 @@ export interface Dice {
 
 export interface Turn {
   write: Write;
-  byStaff?: boolean;
+  /** A clinician, unless it says otherwise. */
+  by?: 'staff' | 'patient';
   /** For a move: the write that takes it back. */
   back?: Write;
 }
@@ -72,6 +73,36 @@ export function nextTurn(charts: Chart[], { random, newId, file }: Dice): Turn {
       row && turn('addendum.create', id, { encounter_id: signed.id, text: 'Struck', in_error_id: row.id })
     );
   }
+  function sendFromHome(): Turn {
+    const photoId = newId();
+    const photos = [{ id: photoId, angle_code: 'vertex', ...file(photoId) }];
+    return {
+      ...turn('home_set.send', id, { patient_id, date, photos, answers: { LPPAI: { pain: 1 } } }),
+      by: 'patient',
+    };
+  }
+  function reviewHomeSet() {
+    const set = pick(chart.encounters.filter(({ source }) => source === 'patient'));
+    return (
+      set &&
+      turn('home_set.review', set.id, {
+        reply: 'Thank you',
+        retake_angles: ['vertex'],
+        retake_reason: 'Too dark',
+      })
+    );
+  }
+  function refileElsewhere() {
+    if (!photo || !elsewhere) return undefined;
+    // A photo from home goes to a home set of its own, whichever draft is named.
+    const fromHome = photos.some(({ origin }) => origin === 'patient');
+    return turn(
+      'global_photo.refile',
+      photo.id,
+      { encounter_id: elsewhere.id },
+      fromHome ? undefined : { encounter_id: draft.id },
+    );
+  }
   function lineUp() {
     const alignment = { from_aspect: 1, to_aspect: 1, scale: 1, turn: 5, x: 0.05, y: 0 };
     const pair = { from_photo_id: pick(chart.global_photos)?.id, to_photo_id: photo?.id };
@@ -102,17 +133,11 @@ export function nextTurn(charts: Chart[], { random, newId, file }: Dice): Turn {
       () =>
         draft && {
           ...turn('encounter.update', draft.id, { notes: `Note ${id}`, seen_notes: '' }),
-          byStaff: random() < 0.5,
+          by: pick(['staff', undefined] as const),
         },
     ],
     [3, () => photo && turn('global_photo.refile', photo.id, pick(SLOTS), slotIn(photo))],
-    [
-      3,
-      () =>
-        photo &&
-        elsewhere &&
-        turn('global_photo.refile', photo.id, { encounter_id: elsewhere.id }, { encounter_id: draft.id }),
-    ],
+    [3, refileElsewhere],
     [
       2,
       () =>
@@ -134,6 +159,9 @@ export function nextTurn(charts: Chart[], { random, newId, file }: Dice): Turn {
     [1, () => photo && turn('global_photo.delete', photo.id)],
     [1, () => closeUp && turn('close_up.delete', closeUp.id)],
     [1, lineUp],
+    [1, sendFromHome],
+    [1, reviewHomeSet],
+    [1, () => turn('patient.plan_home_photos', patient_id, { home_interval_days: 28 })],
     [
       1,
       () =>

@@ -1,7 +1,7 @@
 import { siteAfterMove } from '../site/move';
 import { siteFinder } from '../site/sites';
 import { recordKind, STAYS } from '../ledger/kind';
-import { whereabouts } from '../photo/shots';
+import { movedFrom, whereabouts } from '../photo/shots';
 import { closeUpSchema, sharedCloseUpSchema } from './schema';
 import { closeUpWrites, unpinIfApart } from './writes';
 
@@ -24,7 +24,7 @@ export const closeUpKind = recordKind('close_ups', {
     ...STAYS,
     arrive: (ledger, closeUp, move) => ({
       site_id: move.site_id ?? siteAfterMove(ledger, closeUp, move),
-      moved_from: whereabouts(closeUp.encounter_id, closeUp.site_id),
+      moved_from: movedFrom(whereabouts(closeUp.encounter_id, closeUp.site_id), move.now),
     }),
     leftBy(ledger, { row }) {
       for (const closeUp of ledger.where('close_ups', (one) =>

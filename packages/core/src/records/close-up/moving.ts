@@ -1,6 +1,6 @@
 import type { AngleCode } from '../../values/angles';
 import type { Chart, Rows } from '../ledger/rows';
-import { whereabouts } from '../photo/shots';
+import { lastMoveFrom, movedFrom, whereabouts } from '../photo/shots';
 import { siteIdAfterMove } from '../site/move';
 import type { CloseUp } from './schema';
 
@@ -20,7 +20,7 @@ export function closeUpsMovingWith(
   const shots = chart.global_photos.filter(
     (row) => row.encounter_id === encounter_id && row.angle_code === angle_code,
   );
-  const back = going.some((photo) => photo.moved_from === whereabouts(target.id, angle));
+  const back = lastMoveFrom(going, whereabouts(target.id, angle));
   return chart.sites
     .filter((site) => site.angle_code === angle_code)
     .flatMap((site) => {
@@ -29,12 +29,11 @@ export function closeUpsMovingWith(
       );
       const current = closeUps.find((row) => !row.superseded);
       const pinned = current?.global_photo_id;
-      const came = current?.moved_from === whereabouts(target.id, siteIdAfterMove(site, target, angle));
-      const goes = pinned
-        ? going.some(({ id }) => id === pinned)
-        : back
-          ? came
-          : going.length === shots.length;
+      const home = whereabouts(target.id, siteIdAfterMove(site, target, angle));
+      const unplacedGoes = back
+        ? current?.moved_from === movedFrom(home, back)
+        : going.length === shots.length;
+      const goes = pinned ? going.some(({ id }) => id === pinned) : unplacedGoes;
       return goes ? closeUps : [];
     });
 }

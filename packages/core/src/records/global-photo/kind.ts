@@ -1,5 +1,5 @@
 import { slotKey, slotName } from '../../values/slots';
-import { whereabouts } from '../photo/shots';
+import { movedFrom, whereabouts } from '../photo/shots';
 import { recordKind, STAYS } from '../ledger/kind';
 import { globalPhotoSchema, sharedGlobalPhotoSchema } from './schema';
 import { globalPhotoWrites } from './writes';
@@ -14,8 +14,10 @@ export const globalPhotoKind = recordKind('global_photos', {
   signed: (photo) => [photo.angle_code, photo.label, photo.sha256, photo.superseded],
   refiling: {
     ...STAYS,
-    arrive: (_ledger, photo, { slot, leaves }) =>
-      slot || leaves ? { ...slot, moved_from: whereabouts(photo.encounter_id, slotKey(photo)) } : {},
+    arrive: (_ledger, photo, { slot, leaves, now }) =>
+      slot || leaves
+        ? { ...slot, moved_from: movedFrom(whereabouts(photo.encounter_id, slotKey(photo)), now) }
+        : {},
   },
   strikable: true,
   shared: sharedGlobalPhotoSchema,

@@ -4,7 +4,7 @@ import { idSchema } from '../../values/fields';
 import { invalid } from '../../values/refusal';
 import { extraLabelInput, slotKey, type Slot } from '../../values/slots';
 import { closeUpsMovingWith } from '../close-up/moving';
-import type { Move } from '../ledger/kind';
+import type { Move, Refiling } from '../ledger/kind';
 import type { Ledger } from '../ledger/ledger';
 import { moving, refile, removeFromDraft, type Moving } from '../ledger/refile';
 import { insertCurrent, makingCurrent } from '../ledger/rivals';
@@ -43,6 +43,11 @@ function withCloseUps(ledger: Ledger, photo: GlobalPhoto, going: GlobalPhoto[], 
   return [...moving('global_photos', going, move), ...moving('close_ups', closeUps, move)];
 }
 
+function diverted(...asked: Parameters<Required<Refiling<object>>['divert']>): Move['target'] | undefined {
+  const [{ chartTables, kinds }] = asked;
+  return chartTables.flatMap((table) => kinds[table].refiling.divert?.(...asked) ?? [])[0];
+}
+
 export const globalPhotoWrites = {
   'global_photo.create': rule({
     ...routes.create,
@@ -75,16 +80,12 @@ export const globalPhotoWrites = {
       const leaves = named.id !== photo.encounter_id;
       const turns = slotKey(slot) !== slotKey(photo);
       if (!leaves && !turns) return;
-      const diverted = leaves
-        ? ledger.chartTables.flatMap(
-            (table) => ledger.kinds[table].refiling.divert?.(ledger, photo, named, now) ?? [],
-          )
-        : [];
-      const target = diverted[0] ?? named;
-      const destination = whereabouts(target.id, slotKey(slot));
-      const going = shotsToMove(photo, shotsBeside(ledger, photo), destination, body.with_ids);
+      const goingTo = ({ id }: Move['target']): GlobalPhoto[] =>
+        shotsToMove(photo, shotsBeside(ledger, photo), whereabouts(id, slotKey(slot)), body.with_ids);
+      const fromHome = leaves ? goingTo(named).find(({ origin }) => origin === 'patient') : undefined;
+      const target = (fromHome && diverted(ledger, fromHome, named, now)) ?? named;
       const move = { target, slot: turns ? slot : undefined, leaves, now };
-      movingSites(ledger, () => refile(ledger, withCloseUps(ledger, photo, going, move)));
+      movingSites(ledger, () => refile(ledger, withCloseUps(ledger, photo, goingTo(target), move)));
     },
   }),
 

@@ -39,7 +39,7 @@ export interface Refiling<Row> {
   arrive(ledger: Ledger, row: Row, move: Move): Partial<Row>;
   /** Mends the rows of this kind that stay behind when another record is refiled or deleted. */
   leftBy(ledger: Ledger, departure: Departure): void;
-  /** Another encounter of the target's patient, where this kind needs a refiled photo to go instead. */
+  /** Another encounter of the target's patient, where this kind needs a photo from home to go instead. */
   divert?(
     ledger: Ledger,
     photo: Rows['global_photos'],

@@ -19,7 +19,7 @@ export const photoRecordSchema = photoSchema.extend({
   sha256: z.string(),
   /** The file had no time of its own, so `captured_at` is when it was added. */
   undated: z.boolean(),
-  /** Where it was last refiled from, so that moving it back leaves the shots that it found. */
+  /** Where and when it was last refiled from, so that moving it back leaves the shots that it found. */
   moved_from: z.string().nullable(),
 });
 export type PhotoRecord = z.infer<typeof photoRecordSchema>;

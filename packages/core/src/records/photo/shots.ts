@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../values/fields';
+import { sortedBy } from '../../values/lists';
 import { invalid } from '../../values/refusal';
 
 interface Shot {
@@ -12,9 +13,22 @@ interface Shot {
 /** The other shots of a photo's angle or site that move with it. Left out, they are `usualCompany`. */
 export const withIdsInput = z.array(idSchema).max(250).optional();
 
-/** Names a slot or a site in one encounter, for `moved_from`. */
+/** Names a slot or a site in one encounter. */
 export function whereabouts(encounterId: string, place: string): string {
   return `${encounterId} ${place}`;
+}
+
+/** A row's `moved_from`. The time tells one move from an earlier one that went the same way. */
+export function movedFrom(place: string, now: string): string {
+  return `${place} ${now}`;
+}
+
+/** The time of the last move that brought any of these shots from a place. */
+export function lastMoveFrom(shots: readonly Shot[], place: string): string | undefined {
+  const came = shots.filter((shot) => shot.moved_from?.startsWith(`${place} `));
+  return sortedBy(came, ({ seq }) => seq)
+    .at(-1)
+    ?.moved_from?.slice(place.length + 1);
 }
 
 /**
@@ -27,7 +41,10 @@ export function usualCompany<Row extends Shot>(
   destination: string,
 ): Row[] {
   if (photo.superseded) return [];
-  const returning = shots.filter((shot) => shot.moved_from === destination).map((shot) => shot.seq);
+  const came = lastMoveFrom(shots, destination);
+  const returning = shots
+    .filter((shot) => came && shot.moved_from === movedFrom(destination, came))
+    .map(({ seq }) => seq);
   const from = returning.length > 0 ? Math.min(...returning) : 0;
   return shots.filter((shot) => shot.id !== photo.id && shot.seq >= from);
 }

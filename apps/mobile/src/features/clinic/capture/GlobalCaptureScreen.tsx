@@ -125,7 +125,7 @@ function GlobalCapture({ opened, ...capturing }: Capturing & { opened: string })
       ) : (
         <Shooting
           shot={shot}
-          subject={angle ? undefined : 'close-up'}
+          subject={angle ? 'head' : 'extra'}
           hint={angle ? HINTS[angle] : 'Fill the frame, from the same distance each time.'}
           outline={earlier && { photo: earlier.photo, label: `Outline · ${formatDate(earlier.date)}` }}
         >
