@@ -32,16 +32,18 @@ async function noteDeletions(store: Store, time: TrustedTime): Promise<void> {
   }
 }
 
-/** The patients whose retention period has passed since their deletion was first seen. */
+/** The patients whose retention period has passed since their deletion, and since that was first seen. */
 async function duePatients(store: Store, time: TrustedTime): Promise<string[]> {
   const { retention_days } = await store.practice();
   if (retention_days === null) return [];
+  const cutOff = daysBefore(time.earliest(), retention_days);
   const due = await store
     .select('deletions_seen')
     .innerJoin('patients', 'patients.id', 'deletions_seen.patient_id')
     .select('patients.id')
     .whereRef('patients.deleted_at', '=', 'deletions_seen.deleted_at')
-    .where('seen_at', '<=', daysBefore(time.earliest(), retention_days))
+    .where('patients.deleted_at', '<=', cutOff)
+    .where('seen_at', '<=', cutOff)
     .execute();
   return due.map(({ id }) => id);
 }

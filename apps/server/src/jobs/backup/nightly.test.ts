@@ -8,15 +8,16 @@ import { spawnServer } from '../../testing/process';
 import { keepHouse } from '../housekeeping';
 import { trustedTime } from '../scheduling/trustedTime';
 import { backUpNightly } from './nightly';
+import { newestNightly } from './nightlyFolder';
 import { restore } from './restore';
 
 /** A server with backups on, whose clock and running time move only when a test says so. */
-async function clinic(days = 30) {
+async function clinic({ days = 30, daysAgo = 40 } = {}) {
   const storage = await newStorage();
   onTestFinished(storage.remove);
   const folder = (storage.env.BACKUP_DIR = join(storage.folder, 'backups'));
   let uptime = 0;
-  const began = Date.now();
+  const began = Date.now() - daysAgo * DAY_MS;
   const clock = () => new Date(began + uptime);
   const server = await startTestServer({ storage, clock, env: { BACKUP_DAYS: String(days) } });
   onTestFinished(server.close);
@@ -94,7 +95,9 @@ test('of several servers one makes the backup, once a night', async () => {
 });
 
 test('a purged patient leaves the backups as their days pass, and other files there stay', async () => {
-  const { server, admin, patient, folder, addPhoto, copyOf, nextNight, nights, keepHouse } = await clinic(2);
+  const { server, admin, patient, folder, addPhoto, copyOf, nextNight, nights, keepHouse } = await clinic({
+    days: 2,
+  });
   const photo = await addPhoto();
   ok(await admin.patch('/practice', { retention_days: 1 }));
   ok(await admin.delete(`/patients/${patient.id}`));
@@ -112,8 +115,8 @@ test('a purged patient leaves the backups as their days pass, and other files th
   expect(existsSync(join(folder, 'by-hand.backup'))).toBe(true);
 });
 
-test('a start with the clock 400 days ahead removes no backup', async () => {
-  const { server, run, nights } = await clinic();
+test('a start with the clock 400 days ahead removes no backup, and its own does not pass for the newest', async () => {
+  const { server, folder, run, nights } = await clinic({ daysAgo: 0 });
   await run();
   const { services } = server;
   await (await trustedTime(services)).note();
@@ -125,10 +128,11 @@ test('a start with the clock 400 days ahead removes no backup', async () => {
     new AbortController().signal,
   );
   expect(nights()).toHaveLength(2);
+  expect(await newestNightly(folder)).toBe(join(folder, nights()[0]));
 });
 
 test('a copy that has decayed is mended within 32 nights', async () => {
-  const { addPhoto, copyOf, run, nextNight, restored } = await clinic(1);
+  const { addPhoto, copyOf, run, nextNight, restored } = await clinic({ days: 1 });
   const photo = await addPhoto();
   await run();
   writeFileSync(copyOf(photo), 'rot');
@@ -161,7 +165,9 @@ test('a nightly backup without its folder of photos restores nothing', async () 
 });
 
 test('after a server was killed in the middle of a backup, the last night restores whole and the next is made', async () => {
-  const { server, folder, addPhoto, copyOf, run, nextNight, nights, restored } = await clinic();
+  const { server, folder, addPhoto, copyOf, run, nextNight, nights, restored } = await clinic({
+    daysAgo: 0.01,
+  });
   const { db } = server.services;
   await addPhoto();
   await run();

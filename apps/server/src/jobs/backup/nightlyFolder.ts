@@ -1,6 +1,7 @@
 // BACKUP_DIR holds a file of rows for each night, and one folder of photos that those files share.
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '@dermomap/core';
 import { UNFINISHED } from '../../platform/blobs/files';
 import { readArchive } from './archive';
 import { photoFolderBeside } from './format';
@@ -18,8 +19,10 @@ async function nightlyFiles(folder: string): Promise<string[]> {
   return names.sort().map((name) => join(folder, name));
 }
 
+/** One that is dated after tomorrow was made under a wrong clock, and may be the oldest. */
 export async function newestNightly(folder: string): Promise<string | undefined> {
-  return (await nightlyFiles(folder)).filter((file) => !file.endsWith(UNFINISHED)).at(-1);
+  const last = nightlyFile(folder, new Date(Date.now() + DAY_MS).toISOString());
+  return (await nightlyFiles(folder)).filter((file) => file <= last && !file.endsWith(UNFINISHED)).at(-1);
 }
 
 async function mediaKeysIn(file: string, backupKey: Buffer): Promise<string[]> {

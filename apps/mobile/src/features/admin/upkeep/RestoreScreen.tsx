@@ -98,7 +98,7 @@ function Report({ backup_at, to_do_again, missing_files, came_back }: RestoreRep
     <>
       <Section
         title="To do again"
-        description={`Withdrawals of visits, revoked companion access and deactivations made after ${formatInstant(backup_at)} were undone. So were releases, new members and changes of password or settings. The server lists what it noted beside its backups: ask your team about the rest.`}
+        description={`Withdrawals of visits, revoked companion access and deactivations made after ${formatInstant(backup_at)} were undone. So were releases, deletions of patients, new members and changes of password or settings. The server lists what it noted beside its backups: ask your team about the rest.`}
       >
         <Rows
           items={to_do_again}
