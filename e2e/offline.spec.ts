@@ -107,6 +107,7 @@ test('offline work is stored encrypted, survives an hour and a reopening, and up
   await context.setOffline(true);
   await page.getByRole('button', { name: /^Release/ }).click();
   await expect(page.getByText('Offline. 1 change waiting to upload')).toBeVisible();
+  await expect(page.getByText('This browser has not promised to keep unsent work.')).toBeVisible();
 
   const sizes = await Promise.all(
     ['thumb', 'preview'].map((size) => clinician.get(`/media/${photo.media_key}?size=${size}`)),

@@ -20,12 +20,8 @@ export interface LocalDraft<Value> {
  * The value is JSON, and may hold `Uint8Array`s, such as photos not yet sent. `work` names the user's own input,
  * which Uploads lists and signing out warns of.
  */
-export function useLocalDraft<Value>(
-  key: string,
-  { work }: { work?: DraftLabel | true } = {},
-): LocalDraft<Value> {
-  const { title, patient_id, route }: Partial<DraftLabel> =
-    work === true ? { title: 'Unsaved input' } : (work ?? {});
+export function useLocalDraft<Value>(key: string, { work }: { work?: DraftLabel } = {}): LocalDraft<Value> {
+  const { title, patient_id, route } = work ?? {};
   const { scope, drafts } = useEngine();
   const { data, isPending } = useQuery({
     queryKey: [scope, 'draft', key],

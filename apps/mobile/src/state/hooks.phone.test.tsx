@@ -94,6 +94,24 @@ test('a patient of another practice is not found', async () => {
   await waitFor(() => expect(result.current).toMatchObject({ notFound: true, loading: false, error: null }));
 });
 
+test('on dead Wi-Fi a listed patient soon shows, marked as missing their earlier visits', async () => {
+  const patient = patientNamed('Listed');
+  answers['/roster'] = json({
+    reset: true,
+    items: [{ ...patient, ...EMPTY_SUMMARY }],
+    removed: [],
+    next: null,
+    sync_token: '1',
+  });
+  let giveUp!: () => void;
+  answers[`/patients/${patient.id}/chart`] = () => new Promise((_, reject) => (giveUp = reject));
+  const { result } = renderHook(() => [useChart(patient.id), useRoster()][0], options);
+  await waitFor(() => expect(result.current).toMatchObject({ partial: true, loading: false }), {
+    timeout: 15_000,
+  });
+  await act(async () => giveUp());
+});
+
 test('offline, a listed patient takes a new photo, which shows at once as pending', async () => {
   const patient = patientNamed('Listed');
   answers['/roster'] = json({

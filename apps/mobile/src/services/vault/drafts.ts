@@ -28,7 +28,6 @@ const unsavedOf = (row: string, stored: Stored | undefined): Unsaved[] =>
 /** Unfinished input that survives closing the app. A value is JSON that may hold `Uint8Array`s. */
 export class Drafts {
   readonly unsaved = createStore<readonly Unsaved[]>(() => []);
-  readonly unfinished = createStore(() => 0);
   private readonly turn = inTurn();
   /** Bytes already on disk are not written again when the text beside them changes. */
   private readonly fileOf = new WeakMap<Uint8Array, string>();
@@ -40,7 +39,6 @@ export class Drafts {
 
   static async open(vault: Vault, newId: () => string): Promise<Drafts> {
     const drafts = new Drafts(vault, newId);
-    drafts.unsaved.subscribe(({ length }) => drafts.unfinished.setState(length));
     const stored = await vault.entries<Stored>('');
     drafts.unsaved.setState(
       stored.flatMap(([row, draft]) => unsavedOf(row, draft)),

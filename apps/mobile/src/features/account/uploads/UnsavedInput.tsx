@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { patientLine } from '@/components/patient/patientLine';
 import { Button, Card, Inline, Section, Stack, useConfirm } from '@/components/ui';
+import { space } from '@/constants';
 import type { Unsaved } from '@/services/vault/drafts';
 import { useUnsaved } from '@/state';
 import { useHeld } from '@/state/engine';
@@ -43,7 +44,7 @@ export function UnsavedInput(): ReactElement | null {
         <Stack gap="lg">
           {unsaved.map(({ route, ...one }) => (
             <WorkRow key={one.row} title={one.title} detail={whose(one)} quiet>
-              <Inline gap="sm" wrap>
+              <Inline gap="sm" wrap style={{ marginTop: space.xs }}>
                 {route && (
                   <Button compact variant="secondary" label="Open" onPress={() => router.push(route)} />
                 )}
