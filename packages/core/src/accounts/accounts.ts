@@ -92,7 +92,7 @@ export const checkPasswordInput = z.object({ password: passwordSchema });
 export const changePasswordInput = z.object({ password: passwordSchema, new_password: newPasswordSchema });
 export const codeInput = z.object({ code: codeSchema });
 export const confirmEmailInput = codeInput.extend(languageInput.shape).partial();
-export const changeEmailInput = loginInput;
+export const changeEmailInput = z.object({ email: emailSchema, password: passwordSchema });
 
 /** Gives the name as the system spells it, so `europe/madrid` and `America/New York` are taken. */
 const timeZoneSchema = line('Time zone', 60).transform((typed, context) => {

@@ -4,7 +4,7 @@ import type { Db, Tables } from '../../platform/db/schema';
 import { AUDITED_PATIENT } from '../../platform/db/tables/ledgers';
 import { beyond, pageOf } from '../../platform/http/paging';
 import type { Store } from '../../platform/store/store';
-import { candidatesFor } from '../charts/searchIndex';
+import { candidatesFor, FEW } from '../charts/searchIndex';
 
 type Event = Tables['audit_events'];
 
@@ -111,7 +111,21 @@ async function readQuery(store: Store, db: Db, q: string): Promise<Lookup[][]> {
     const named = known.filter(([label]) => foldText(label).includes(term)).map(([, lookup]) => lookup);
     byTerm.push([...named, ...(await patientsNamed(store, term)), ...(await idsStartingWith(store, term))]);
   }
-  return [...exact, ...byTerm];
+  return [...exact, ...byTerm, ...(await fewWithAll(store, byTerm))];
+}
+
+/** Each of two common names is in much of the log, though few patients have both. This says so, and excludes no more. */
+async function fewWithAll(store: Store, byTerm: Lookup[][]): Promise<Lookup[][]> {
+  const common = byTerm.filter((ways) => ways.some((way) => way.common_name)).flat();
+  const [first, ...others] = common.flatMap((way) => way.common_name ?? []);
+  if (!first || others.length === 0) return [];
+  const withAll = others.reduce(
+    (query, term) => query.where('search_text', 'like', `%${term}%`),
+    patientsWith(store, first),
+  );
+  const patients = await withAll.limit(FEW).execute();
+  if (patients.length === FEW) return [];
+  return [[...patients.map(({ id }) => ({ patient_id: id })), ...common.filter((way) => !way.common_name)]];
 }
 
 /** Screens show an id by its first digits. */
@@ -133,8 +147,8 @@ const BREADTH: (keyof Lookup)[] = [
   'entity_id',
   'unlisted_exports_since',
   'patient_id',
-  'action',
   'actor_id',
+  'action',
   'entity',
   'common_name',
 ];
@@ -145,7 +159,8 @@ function breadthOf(ways: Lookup[]): number {
 
 /** Appending nothing hides a column from the planner, which might otherwise choose its wider index. */
 export function testsOf(store: Store, way: Lookup, { indexed }: { indexed: boolean }): Expression<SqlBool>[] {
-  if (way.common_name) return [sql`${AUDITED_PATIENT} || '' in ${patientsWith(store, way.common_name)}`];
+  if (way.common_name)
+    return [sql`exists ${patientsWith(store, way.common_name).where('id', '=', AUDITED_PATIENT)}`];
   if (way.unlisted_exports_since) {
     return [
       sql`(entity_id = ${store.actor.practice_id} and action || '' = 'export' and at >= ${way.unlisted_exports_since}

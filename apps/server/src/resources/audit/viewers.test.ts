@@ -77,8 +77,9 @@ test('an export of the whole practice is in the log of each patient that it then
 
 test('a name that very many patients share is still searched', async () => {
   const { admin, staff } = await server.newPractice();
-  const display_name = [...'bcdfghjklmnpqrstvwxz'].map((letter) => `y${letter}`).join(' ');
+  const display_name = [...'bcdfghjklmnpqrstvwxz'].map((letter) => `y${letter}q${letter}`).join(' ');
   for (let count = 0; count < 8; count++) await staff.addPatient({ display_name });
   await staff.addPatient({ display_name: 'Other' });
   expect(ok(await admin.get('/audit-events?q=y')).items).toHaveLength(8);
+  expect(ok(await admin.get('/audit-events?q=y+q+create')).items).toHaveLength(8);
 });

@@ -1,21 +1,25 @@
 import { sortedBy, type PatientViewers, type Viewer } from '@dermomap/core';
+import { sql } from 'kysely';
 import { Missing } from '../../platform/problems/problems';
 import type { Store } from '../../platform/store/store';
 import { concerning, namesOf, testsOf } from './search';
+
+/** Appending nothing keeps the planner from reading the whole log through its index of actors. */
+const actor = sql<string | null>`actor_id || ''`;
 
 async function tally(store: Store, patientId: string) {
   const counted = [];
   for (const way of await concerning(store, patientId)) {
     const rows = await store
       .select('audit_events')
-      .select(['actor_id', 'action'])
+      .select([actor.as('actor_id'), 'action'])
       .select(({ fn }) => [
         fn.countAll().as('count'),
         fn.min('at').as('first_at'),
         fn.max('at').as('last_at'),
       ])
       .where((row) => row.and(testsOf(store, way, { indexed: true })))
-      .groupBy(['actor_id', 'action'])
+      .groupBy([actor, 'action'])
       .execute();
     counted.push(...rows);
   }

@@ -5,7 +5,7 @@ import type { Store } from '../../platform/store/store';
 
 const FRAGMENT_LETTERS = 8;
 /** Past this many matches, reading the list in order of name fills a page sooner. */
-const FEW = 150;
+export const FEW = 150;
 
 const cut = (letters: string[]): string => letters.slice(0, FRAGMENT_LETTERS).join('');
 

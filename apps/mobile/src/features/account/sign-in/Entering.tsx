@@ -22,7 +22,7 @@ export function useEnter(): Enter {
 interface EnteringProps {
   /** For the lock: if the same user signs in again, they go on where they were. */
   stay?: boolean;
-  /** For a link, which the first step has used up. */
+  /** For a link's screen. The first step uses the link up. */
   spent?: boolean;
   children: ReactNode;
 }
@@ -39,7 +39,8 @@ export function Entering({ stay = false, spent = false, children }: EnteringProp
     askToConfirm(!staying && !session.user.email_verified);
     const next = firstStop();
     await startSession(session, password);
-    if (staying) return;
+    // The sign-in screen moves on by itself, and by now the user may have moved further. A link's screen does not.
+    if (!spent) return;
     // An earlier user's screens must not stay in the stack.
     if (before && router.canDismiss()) router.dismissAll();
     router.replace(next);
