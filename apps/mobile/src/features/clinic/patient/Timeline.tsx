@@ -32,14 +32,14 @@ export function Timeline({
   const inError = idsInError(chart);
 
   const rowOf = (encounter: Encounter): ReactElement => {
-    const { photos = [], close_ups = [], scores = [] } = visits.get(encounter.id) ?? {};
-    const cover = photos.find((photo) => photo.angle_code === 'vertex') ?? photos[0];
+    const { photos = [], extra_photos = [], close_ups = [], scores = [] } = visits.get(encounter.id) ?? {};
+    const cover = photos.find((photo) => photo.angle_code === 'vertex') ?? photos[0] ?? extra_photos[0];
     const results = scores.flatMap((score) => {
       const definition = findVersion(instruments, score.instrument_code, score.instrument_version);
       return definition ? `${definition.name} ${entrySummary(definition, score.inputs)}` : [];
     });
     const counts = factLine([
-      countOf(photos.length, 'photo'),
+      countOf(photos.length + extra_photos.length, 'photo'),
       close_ups.length > 0 && countOf(close_ups.length, 'close-up'),
     ]);
     return (
