@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { SCHEMA, TABLE_NAMES } from '../../platform/db/schema';
 import { ok, serverForFile } from '../../testing';
 
 const server = await serverForFile();
@@ -45,4 +46,26 @@ it('skips a patient whom the rules refuse, and names a file that it cannot read'
     errors: [{ field: 'file' }],
   });
   expect((await previewAs(staff, '{}', 'application/json')).status).toBe(415);
+});
+
+it('stores a patient just as the form does, in every table', async () => {
+  const body = {
+    display_name: 'Ada Quill',
+    chart_no: 'A-7',
+    birth_date: '1980-05-17',
+    sex: 'female',
+  } as const;
+  const tables = TABLE_NAMES.filter((table) => 'practice_id' in SCHEMA[table].columns);
+  async function storedAfter(add) {
+    const { id, staff } = await server.newPractice();
+    await add(staff);
+    const rowsOf = (table) =>
+      server.services.db.selectFrom(table).selectAll().where('practice_id', '=', id).execute();
+    const rows = (await Promise.all(tables.map(rowsOf))).flat().map((row) => JSON.stringify(row));
+    // Ids, times and revisions differ.
+    return rows.map((row) => row.replace(/[\da-f-]{36}|\d{4}-[\d-]{5}T[\d:.]+Z|\d{13}/g, '')).sort();
+  }
+  expect(await storedAfter((staff) => staff.post('/patient-imports', { items: [body] }))).toEqual(
+    await storedAfter((staff) => staff.addPatient(body)),
+  );
 });
