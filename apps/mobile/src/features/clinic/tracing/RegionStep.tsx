@@ -6,7 +6,7 @@ import { Outlines } from '@/components/photo/Outlines';
 import { PinMarker } from '@/components/photo/PinMarker';
 import { Button, Inline, Stack, Text, useTheme } from '@/components/ui';
 import { DRAWING, handlesOn, type Guide } from './guides';
-import { curveThrough, handlesOf, MIDDLE, middleOf, regionThrough, resized, withHandleAt } from './shapes';
+import { curveThrough, gripOn, handlesOf, MIDDLE, regionThrough, resized, withHandleAt } from './shapes';
 
 interface RegionProps {
   region: Corner[];
@@ -34,7 +34,7 @@ export function RegionHandles({ region, onChange }: RegionProps): ReactElement {
   return (
     <>
       <Outlines lines={lines} look="dashed" testID="region" />
-      <PinMarker {...middleOf(handles)} {...moving} id={MIDDLE} look="hollow" label="Move the whole region" />
+      <PinMarker {...gripOn(handles)} {...moving} id={MIDDLE} look="hollow" label="Move the whole region" />
       {handles.map((handle, index) => (
         <PinMarker
           key={index}

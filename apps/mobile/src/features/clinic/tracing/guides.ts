@@ -31,7 +31,7 @@ const BACK: Guide = {
 const SIDE: Guide = {
   ends: 'The side runs from the original hairline of the temple, round the ear, to a little behind it. It ends above where the head turns toward the top.',
   head: 'M46 146L44 124C30 128 19 126 19 118C19 110 16 106 18 98L8 92L19 70C16 40 36 18 66 18C96 18 113 40 113 62C113 80 104 92 95 102C91 116 92 132 98 146M57 78C58 68 71 70 70 82C69 92 62 98 58 92',
-  handles: [[32, 41], [60, 37], [90, 41], [100, 60], [97, 82], [84, 94], [74, 73], [61, 67], [50, 78], [41, 59]],
+  handles: [[32, 42], [60, 41], [89, 45], [99, 62], [97, 82], [84, 94], [74, 73], [61, 67], [50, 78], [41, 59]],
 };
 
 export function guideFor(angle: AngleCode): Guide {

@@ -45,7 +45,7 @@ export function outlineOf(stroke: readonly Point[]): Corner[] | undefined {
   return encloses ? corners : undefined;
 }
 
-export function middleOf(points: readonly Point[]): Point {
+function middleOf(points: readonly Point[]): Point {
   'worklet';
   return {
     x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
@@ -56,10 +56,17 @@ export function middleOf(points: readonly Point[]): Point {
 /** The id of the handle that moves the whole region. The others have their index. */
 export const MIDDLE = 'middle';
 
+/** Where that handle stands: above the true middle, which on a side view is crowded by the handles round the ear. */
+export function gripOn(handles: readonly Point[]): Point {
+  'worklet';
+  const { x, y } = middleOf(handles);
+  return { x, y: (y + Math.min(...handles.map((handle) => handle.y))) / 2 };
+}
+
 export function withHandleAt(handles: readonly Point[], id: string, to: Point): Point[] {
   'worklet';
   if (id !== MIDDLE) return handles.map((handle, index) => (String(index) === id ? to : handle));
-  const from = middleOf(handles);
+  const from = gripOn(handles);
   return handles.map(({ x, y }) => ({ x: x + to.x - from.x, y: y + to.y - from.y }));
 }
 
