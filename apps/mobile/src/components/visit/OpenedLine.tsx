@@ -1,4 +1,4 @@
-import { formatInstant, isolated, sameOpening, type OpenedBy, type Opening } from '@dermomap/core';
+import { formatInstant, isolated, sameOpening, unbroken, type OpenedBy, type Opening } from '@dermomap/core';
 import type { ReactElement } from 'react';
 import { Icon, Inline, Text } from '@/components/ui';
 import { useServerQuery } from '@/state';
@@ -18,7 +18,7 @@ export function OpenedLine({
   if (!data) return null;
   const readers = data.filter((opening) => sameOpening(opening, shared));
   const words = readers.map(
-    ({ name, opened_at }) => `Opened by ${isolated(name)}, ${formatInstant(opened_at)}`,
+    ({ name, opened_at }) => `Opened by ${isolated(name)}, ${unbroken(formatInstant(opened_at))}`,
   );
   return (
     <Inline gap={6} align="flex-start">

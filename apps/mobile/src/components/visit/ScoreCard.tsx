@@ -31,7 +31,7 @@ export function ScoreCard({ record, score }: ScoreCardProps): ReactElement | nul
         {definition.has_total && <ResultRing definition={definition} result={score.result} />}
         <Stack gap={2} grow style={{ minWidth: 120 * fontScale }}>
           <Text variant="heading" level={3}>
-            {definition.name}
+            {translated(definition.name)}
           </Text>
           {change && (
             <Text variant="strong" tabular>

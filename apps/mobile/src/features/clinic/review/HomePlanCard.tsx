@@ -9,12 +9,13 @@ import {
 } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
+import { SET_STATES } from '@/components/status/StateBadges';
 import { Row, RowGroup } from '@/components/ui';
 import { intervalInWords, looseLine } from '@/components/visit/words';
 import { routes } from '@/constants';
 import { useCan, useChart } from '@/state';
 import { PlanDialog } from './PlanDialog';
-import { namesOf, SET_STATES } from './words';
+import { namesOf } from './words';
 
 /** What the patient is asked for from home, and the sets whose story is not told by the timeline. */
 export function HomePlanCard({ patientId }: { patientId: string }): ReactElement | null {

@@ -1,12 +1,12 @@
 import { receiptsOf } from '@dermomap/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
+import { SET_STATES } from '@/components/status/StateBadges';
 import { Badge, Button, Card } from '@/components/ui';
 import { routes } from '@/constants';
 import { useCan, useChart } from '@/state';
 import { PatientWords } from './PatientWords';
 import { WordBack } from './WordBack';
-import { SET_STATES } from './words';
 
 /** What a patient sent from home, and the clinic's word back. A clinic encounter has no card. */
 export function HomeSetCard({

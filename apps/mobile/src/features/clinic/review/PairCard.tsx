@@ -49,7 +49,7 @@ export function PairCard({ pair: { photo, date, earlier }, alignments, style }: 
         panes={photo.label === OWN_PHOTO_LABEL ? [now] : [last, now]}
         zoom={zoom}
         linedUp={linedUp}
-        maxHeight={380}
+        maxHeight={520}
       />
       {earlier.length > 1 && (
         <Choice

@@ -4,6 +4,7 @@ import {
   formatAnswer,
   formatInstant,
   questionnairesOf,
+  unbroken,
   type Receipt,
 } from '@dermomap/core';
 import type { ReactElement } from 'react';
@@ -22,8 +23,8 @@ export function PatientWords({ set }: { set: Receipt }): ReactElement {
     <>
       <Text variant="caption">
         {looseLine([
-          `Received ${formatInstant(set.created_at)}`,
-          set.reviewed_at && `reviewed ${formatInstant(set.reviewed_at)}`,
+          `Received ${unbroken(formatInstant(set.created_at))}`,
+          set.reviewed_at && `reviewed ${unbroken(formatInstant(set.reviewed_at))}`,
           set.moved_here && 'moved here from another patient',
           set.moved_count > 0 && `${countOf(set.moved_count, 'photo')} moved to another patient`,
           set.removed_count > 0 && `${countOf(set.removed_count, 'photo')} removed`,

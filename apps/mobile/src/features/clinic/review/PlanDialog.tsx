@@ -102,7 +102,7 @@ export function PlanDialog({ chart, onClose }: { chart: Chart; onClose: () => vo
         control={control}
         name="other"
         label="Another extra photo (optional)"
-        hint="The patient sees this label as you type it."
+        hint="The patient sees this label, untranslated."
       />
       {askable.length > 0 && (
         <FieldFrame label="Check-in questions" error={codes.fieldState.error?.message}>

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useQuickWrite } from '@/components/forms/useQuickWrite';
 import { patientLine } from '@/components/patient/patientLine';
+import { SET_STATES } from '@/components/status/StateBadges';
 import { Badge, Button, Card, EmptyState, Inline, Screen, Stack, useWide } from '@/components/ui';
 import { routes, space } from '@/constants';
 import { newId, useCan } from '@/state';
@@ -16,7 +17,6 @@ import { ReplyDialog } from './ReplyDialog';
 import { RetakeDialog } from './RetakeDialog';
 import { useReviewQueue } from './useReviewQueue';
 import { WordBack } from './WordBack';
-import { SET_STATES } from './words';
 
 interface SetProps {
   chart: Chart;
@@ -99,6 +99,10 @@ function ReviewSet({ chart, set }: SetProps): ReactElement {
   const details = (
     <Card overline="Sent from home" aside={<Badge {...SET_STATES[set.status]} />}>
       <PatientWords set={set} />
+    </Card>
+  );
+  const wordBack = (
+    <>
       <WordBack chart={chart} set={set} />
       {chart.encounters.some(({ id }) => id === set.id) && (
         <Button
@@ -108,12 +112,17 @@ function ReviewSet({ chart, set }: SetProps): ReactElement {
           onPress={() => router.navigate(routes.encounter(patient.id, set.id))}
         />
       )}
-    </Card>
+    </>
   );
   const photos =
     pairs.length > 0 ? (
       pairs.map((pair) => (
-        <PairCard key={pair.photo.id} pair={pair} alignments={chart.alignments} style={wide && styles.pair} />
+        <PairCard
+          key={pair.photo.id}
+          pair={pair}
+          alignments={chart.alignments}
+          style={wide && [styles.pair, pairs.length > 1 && styles.half]}
+        />
       ))
     ) : (
       <EmptyState icon="clipboard-outline" title="No photos in this set" />
@@ -125,6 +134,7 @@ function ReviewSet({ chart, set }: SetProps): ReactElement {
       <Screen {...frame} footer={actions}>
         {details}
         {photos}
+        {wordBack}
       </Screen>
     );
   }
@@ -135,8 +145,9 @@ function ReviewSet({ chart, set }: SetProps): ReactElement {
           {photos}
         </ScrollView>
         <Stack style={styles.panel}>
-          <ScrollView tabIndex={0} style={styles.details}>
+          <ScrollView tabIndex={0} style={styles.details} contentContainerStyle={styles.stacked}>
             {details}
+            {wordBack}
           </ScrollView>
           {actions}
         </Stack>
@@ -175,11 +186,13 @@ const styles = StyleSheet.create({
   pairs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
+
     gap: space.md,
     paddingBottom: space.xl,
   },
-  pair: { flexGrow: 1, flexBasis: 420, maxWidth: 640 },
+  pair: { flexGrow: 1, flexBasis: 420, maxWidth: 900 },
+  half: { maxWidth: 640 },
+  stacked: { gap: space.md },
   panel: { width: 360, paddingBottom: space.lg },
   details: { flexGrow: 0 },
 });

@@ -37,7 +37,6 @@ function SentReply({ review }: { review: HomeReview }): ReactElement {
     );
   return (
     <Card
-      variant="well"
       testID="reply"
       overline={withdrawn ? 'Withdrawn reply' : pending ? 'Reply, waiting to send' : 'Reply'}
     >

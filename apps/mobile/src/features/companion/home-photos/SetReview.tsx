@@ -12,6 +12,7 @@ import {
   answersIn,
   chosenPhotos,
   dayTaken,
+  hasContent,
   missingViews,
   withSidesSwapped,
   withSlot,
@@ -183,11 +184,13 @@ export function SetReview({ record, draft, onChange, onTake, onClear }: SetRevie
         onChangeText={(note) => set({ note })}
       />
       <UrgentNote practice={record.practice} />
-      <Button
-        variant="quiet"
-        label={i18n.t('Delete and start again')}
-        onPress={() => void discard().catch(show)}
-      />
+      {(views > 0 || hasContent(draft)) && (
+        <Button
+          variant="quiet"
+          label={i18n.t('Delete and start again')}
+          onPress={() => void discard().catch(show)}
+        />
+      )}
       <DocumentationNote />
     </Screen>
   );

@@ -4,6 +4,7 @@ import {
   formatDate,
   formatResult,
   i18n,
+  localNumber,
   type CompanionRecord,
   type Frame,
 } from '@dermomap/core';
@@ -52,7 +53,7 @@ export function Comparison({
   function labelOf(frame: Frame): string {
     const total = totals.get(frame.id);
     if (total?.score.result == null) return dateOf(frame);
-    return `${dateOf(frame)}\n${total.definition.name} ${formatResult(total.definition, total.score.result)}`;
+    return `${dateOf(frame)}\n${total.definition.name} ${localNumber(formatResult(total.definition, total.score.result))}`;
   }
 
   if (!before) return null;

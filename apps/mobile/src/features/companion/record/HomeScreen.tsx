@@ -3,6 +3,7 @@ import {
   formatResult,
   i18n,
   isolated,
+  localNumber,
   nextPhotosDue,
   openRetakes,
   scoresInOrder,
@@ -50,7 +51,7 @@ function statsOf(record: CompanionRecord): Stat[] {
     },
   ];
   if (latest?.score.result != null) {
-    const value = formatResult(latest.definition, latest.score.result);
+    const value = localNumber(formatResult(latest.definition, latest.score.result));
     stats.push({
       value,
       label: i18n.t('Latest {name}', { name: latest.definition.name }),

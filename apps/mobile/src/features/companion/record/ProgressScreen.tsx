@@ -6,6 +6,7 @@ import {
   patientSummary,
   photoSeriesOf,
   sharedTrends,
+  translated,
   type CompanionRecord,
   type Trend,
 } from '@dermomap/core';
@@ -42,7 +43,7 @@ function TrendCard({ trend }: { trend: Trend }): ReactElement {
     <Card>
       <Inline justify="space-between" gap="sm" wrap>
         <Text variant="heading" level={2}>
-          {trend.definition.name}
+          {translated(trend.definition.name)}
         </Text>
         {change && <Badge label={change.headline} />}
       </Inline>

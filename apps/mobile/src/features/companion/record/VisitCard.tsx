@@ -1,4 +1,13 @@
-import { entrySummary, patientSummary, scoresInOrder, viewPhotosOf } from '@dermomap/core';
+import {
+  everydayAnswer,
+  formatResult,
+  localNumber,
+  patientSummary,
+  scoresInOrder,
+  translated,
+  viewPhotosOf,
+  type NamedScore,
+} from '@dermomap/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,6 +20,14 @@ import { routes } from '@/constants';
 import { NewBadge } from './Reply';
 
 const SLOTS = [0, 1, 2, 3];
+
+/** An instrument's name, with its total or grade where it has one. */
+function inShort({ score, definition }: NamedScore): string {
+  const name = translated(definition.name);
+  const [grade, ...more] = definition.items;
+  if (score.result !== null) return `${name} ${localNumber(formatResult(definition, score.result))}`;
+  return grade && more.length === 0 ? `${name} ${everydayAnswer(grade, score.inputs[grade.id])}` : name;
+}
 
 export function VisitCard({ record, visit, unopened }: VisitProps & { unopened: boolean }): ReactElement {
   const fontScale = useFontScale();
@@ -47,8 +64,8 @@ export function VisitCard({ record, visit, unopened }: VisitProps & { unopened: 
       {main && <Text variant="caption">{patientSummary(main.definition)}</Text>}
       {others.length > 0 && (
         <Inline gap={6} wrap>
-          {others.map(({ score, definition }) => (
-            <Badge key={score.id} label={`${definition.name} ${entrySummary(definition, score.inputs)}`} />
+          {others.map((other) => (
+            <Badge key={other.score.id} label={inShort(other)} />
           ))}
         </Inline>
       )}
