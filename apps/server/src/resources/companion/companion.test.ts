@@ -32,19 +32,57 @@ test('no route gives a patient a note, an unreleased visit or anything of anothe
   const addedToSet = [await lead.addPhoto(homeSet, { angle: 'left' }), await lead.addScore(homeSet)];
   ok(await lead.patch(`/encounters/${homeSet.id}`, { notes: 'MARKER on the home set' }));
 
+  const patient_id = patient.id;
+  async function extraPhotoIn(encounter) {
+    const { id } = await lead.addPhoto(encounter, { angle: 'right' });
+    return ok(await lead.patch(`/global-photos/${id}`, { label: 'MARKER label' }));
+  }
+  const addedSince = [
+    await lead.add('condition.create', { patient_id, name: 'MARKER condition', onset: '2019-07' }),
+    await lead.add('treatment.create', {
+      patient_id,
+      name: 'MARKER',
+      dose: 'MARKER',
+      start_date: '2024-03-17',
+    }),
+    await extraPhotoIn(scene.draft.encounter),
+    await extraPhotoIn(homeSet),
+  ];
+  const square = [
+    [100, 100],
+    [9000, 100],
+    [9000, 8765],
+    [100, 8765],
+  ];
+  const tracings = { [scene.draft.photo.id]: { method: 1, region: square, patches: [] } };
+  ok(await lead.patch(`/score-entries/${scene.draft.score.id}`, { tracings }));
+  ok(await lead.post(`/patients/${patient_id}/report.pdf`, { layout: 'summary', statement: 'MARKER' }));
+  ok(await lead.post(`/encounters/${homeSet.id}/review`, { reply: 'MARKER withdrawn' }));
+  const [withdrawn] = (await lead.chart(patient)).home_reviews;
+  ok(await lead.post(`/home-reviews/${withdrawn.id}/withdraw`));
+
   const hidden = [
+    ...addedSince,
+    withdrawn,
     ...rowsOf(scene.unreleased, scene.draft, other.released, other.draft),
     ...[...addedToSet, scene.addendum, scene.label, scene.baseline, released.density],
     ...[other.patient, other.homeSet, other.homeSet.photo],
   ];
   const everyRow = [...hidden, patient, homeSet, ...rowsOf(released)];
-  const secrets: (string | Buffer)[] = ['MARKER', ...hidden.map(({ id }) => id)];
+  const secrets: (string | Buffer)[] = [
+    'MARKER',
+    '2019-07',
+    '2024-03-17',
+    JSON.stringify(square),
+    ...hidden.map(({ id }) => id),
+  ];
   for (const { media_key } of hidden.filter((row) => row.media_key)) {
     for (const size of SIZES) secrets.push((await lead.get(`/media/${media_key}?size=${size}`)).bytes);
   }
 
   const answered = new Set<string>();
   for (const { name, method, path, queryNames } of await describedRoutes(server)) {
+    expect(ROUTE_TABLE).toHaveProperty([name]);
     const sample = await ROUTE_TABLE[name]![1](scene, 'patient');
     // The sample, and then the route with each known record in its path.
     const urls = [sample.url];
