@@ -39,6 +39,7 @@ test('a view with two patches is traced offline, and the server, the report and 
     await expect(figure).not.toHaveText(before);
   }
   const percent = parseFloat(await figure.innerText());
+  await page.setViewportSize({ width: 1180, height: 820 });
   await press(page, 'Use this figure');
   await expect(page.getByRole('tab', { name: `Vertex: ${percent}% traced` })).toBeVisible();
   await press(page, 'Next', '20%', '20%', '10%', 'Save');

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import {
   Card,
   DocumentationNote,
-  Inline,
   Screen,
   Stack,
   useCramped,
@@ -43,37 +42,33 @@ export function FormFrame({ photo, onRoom, footer, children, ...screen }: FormFr
       {cramped && <DocumentationNote />}
     </ScrollView>
   );
-  if (!beside) {
-    return (
-      <Screen {...screen} scroll={false} padded={false} footer={pinned}>
-        <Stack grow gap={0}>
-          {photo && (
-            <Stack gap="sm" style={styles.above}>
-              {photo}
-            </Stack>
-          )}
-          {form}
-        </Stack>
-      </Screen>
-    );
-  }
+  // One tree for both layouts, so that turning a tablet does not close a tracing half drawn.
   return (
-    <Screen {...screen} width="full" scroll={false} padded={false}>
-      <Inline grow align="stretch" gap={0}>
-        <Stack grow gap="sm" style={styles.beside}>
-          {photo}
-        </Stack>
-        <Stack gap={0} style={styles.column}>
+    <Screen
+      {...screen}
+      width={beside ? 'full' : 'reading'}
+      scroll={false}
+      padded={false}
+      footer={!beside && pinned}
+    >
+      <Stack grow gap={0} style={beside && styles.row}>
+        {photo && (
+          <Stack grow={beside} gap="sm" style={beside ? styles.beside : styles.above}>
+            {photo}
+          </Stack>
+        )}
+        <Stack grow={!beside} gap={0} style={beside && styles.column}>
           {form}
-          <Card style={styles.result}>{pinned}</Card>
+          {beside && <Card style={styles.result}>{pinned}</Card>}
         </Stack>
-      </Inline>
+      </Stack>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: space.md, paddingHorizontal: space.edge, paddingTop: space.sm, paddingBottom: space.xl },
+  row: { flexDirection: 'row' },
   above: { paddingHorizontal: space.edge, paddingVertical: space.sm },
   beside: { paddingLeft: space.edge, paddingTop: space.sm, paddingBottom: space.lg },
   column: { width: 460 },

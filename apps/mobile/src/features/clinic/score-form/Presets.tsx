@@ -1,7 +1,7 @@
 import { withUnit, type NumberItem } from '@dermomap/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip, Inline, useTheme } from '@/components/ui';
+import { Chip, Inline, useFontScale, useTheme } from '@/components/ui';
 
 interface PresetsProps {
   label: string;
@@ -25,6 +25,7 @@ export function Presets({ label, item, value, onChoose, onTrace }: PresetsProps)
     const timer = setTimeout(() => setSettling(false), SETTLING_MS);
     return () => clearTimeout(timer);
   }, [settling]);
+  const cell = [styles.preset, { minWidth: 44 * useFontScale() }];
   const button = { role: 'button', 'aria-checked': undefined, disabled: settling } as const;
 
   return (
@@ -37,7 +38,7 @@ export function Presets({ label, item, value, onChoose, onTrace }: PresetsProps)
           label={`${preset}`}
           selected={preset === value}
           onPress={() => setSettling(onChoose(preset))}
-          style={styles.preset}
+          style={cell}
         />
       ))}
       {onTrace && (
@@ -46,7 +47,7 @@ export function Presets({ label, item, value, onChoose, onTrace }: PresetsProps)
           label="Trace"
           selected={false}
           onPress={onTrace}
-          style={[styles.preset, styles.trace, { borderColor: colors.accent }]}
+          style={[cell, styles.trace, { borderColor: colors.accent }]}
         />
       )}
     </Inline>
@@ -55,6 +56,6 @@ export function Presets({ label, item, value, onChoose, onTrace }: PresetsProps)
 
 const styles = StyleSheet.create({
   // Undimmed while settling, which would flicker.
-  preset: { flexGrow: 1, minWidth: 44, flexBasis: '12.6%', paddingHorizontal: 0, opacity: 1 },
+  preset: { flexGrow: 1, flexBasis: '12.6%', paddingHorizontal: 0, opacity: 1 },
   trace: { borderWidth: 1.5, backgroundColor: 'transparent' },
 });

@@ -1,7 +1,7 @@
 import { matchingItems, type TraceableItem, type ScoredImage } from '@dermomap/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Stack, useConfirm } from '@/components/ui';
+import { View } from 'react-native';
+import { Stack, useConfirm, useFontScale } from '@/components/ui';
 import { space } from '@/constants';
 import { TraceView } from './TraceView';
 import type { EntryState } from './useScoreEntry';
@@ -51,6 +51,7 @@ export function ViewPage({
   children,
 }: ViewPageProps): ReactElement {
   const { answers, tracings } = entry;
+  const fontScale = useFontScale();
   const confirm = useConfirm();
   const [tracing, setTracing] = useState(false);
   const photo = photoOfView(entry, item.id);
@@ -79,7 +80,7 @@ export function ViewPage({
     >
       {children}
       <ViewTabs {...{ answers, item, tracedIds }} onSelect={go} />
-      {stage && <View style={styles.stage}>{stage}</View>}
+      {stage && <View style={{ flex: 1, minHeight: 120 * fontScale }}>{stage}</View>}
       <ViewInput
         {...{ answers, item }}
         low={!!stage && room > 0 && room < LOW}
@@ -98,5 +99,3 @@ export function ViewPage({
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ stage: { flex: 1, minHeight: 120 } });

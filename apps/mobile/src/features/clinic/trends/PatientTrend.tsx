@@ -106,21 +106,15 @@ export function PatientTrend({
 
   return (
     <Screen {...frame} width={wide ? 'full' : 'reading'} action={mayExport && selected && report}>
-      {wide ? (
-        <Inline align="flex-start" gap="xl">
-          <Stack grow>
-            {plot}
-            {context}
-          </Stack>
-          {detail && <Stack style={{ width: 440 }}>{detail}</Stack>}
-        </Inline>
-      ) : (
-        <>
+      {/* The cards keep their place in both layouts, so that turning a tablet closes no dialog of theirs. */}
+      <Inline align="flex-start" gap="xl">
+        <Stack grow>
           {plot}
-          {detail}
+          {!wide && detail}
           {context}
-        </>
-      )}
+        </Stack>
+        {wide && detail && <Stack style={{ width: 440 }}>{detail}</Stack>}
+      </Inline>
       <DocumentationNote />
     </Screen>
   );
