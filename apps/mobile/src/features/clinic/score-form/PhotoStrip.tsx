@@ -59,7 +59,13 @@ export function PhotoStrip({ photos, viewedId, onView, ...props }: PhotoStripPro
             </Touchable>
             <Touchable aria-label={`Enlarge ${name}`} onPress={() => onView(photo.id)} style={styles.name}>
               <Icon name="expand-outline" size={13} color={ink} />
-              <Text variant="tag" color={ink} numberOfLines={2} style={{ flexShrink: 1 }}>
+              <Text
+                variant="tag"
+                color={ink}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+                style={{ flexShrink: 1 }}
+              >
                 {name}
               </Text>
             </Touchable>
