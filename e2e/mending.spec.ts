@@ -1,5 +1,5 @@
 import { expect, expectAccessible, press, test } from './testing';
-import { openFollowUp, THREE } from './testing/map';
+import { openFollowUp, shoot, THREE } from './testing/map';
 import { addressOf, button, drawings } from './testing/photos';
 import { encounterPath } from './testing/scores';
 
@@ -98,6 +98,7 @@ test("a nurse's replaced note is in the doctor's review, and shows with her name
   await notes.fill('Patchy loss at the crown');
   await staff.write('encounter.update', encounter.id, { notes: 'Allergic to minoxidil', seen_notes: '' });
   await press(page, 'Review and sign');
+  await expect(button(page, 'Sign')).toBeVisible();
   await page.context().setOffline(false);
 
   await expect(page.getByText(`Notes by ${staff.user.name} were replaced`)).toBeVisible();
@@ -133,4 +134,37 @@ test('a close-up in review outlasts a reload, and a colleague who refiles its an
   await expect(page.getByText('The photo is kept in Uploads')).toBeVisible();
   await page.goto('/app/sync');
   await expect(shown(page, 'Close-up of Vertex 1')).toBeVisible();
+});
+
+test('a retake names what rests on the photo, and its close-ups outlive both it and a deletion', async ({
+  page,
+  practice,
+}) => {
+  const { encounter, photo, stored } = await openFollowUp(page, practice, [], [THREE[0]]);
+  await practice.clinician.addScore(encounter, { evidence_ids: [photo.id] });
+  await page.reload();
+  await button(page, 'Photo options').click();
+  await button(page, /Retake/).click();
+  await expect(
+    page.getByText('earlier shot. 1 pin (Vertex 1) and 1 score (SALT) rest on this photo.'),
+  ).toBeVisible();
+  await button(page, 'Retake photo').click();
+  await shoot(page);
+  await expect(page.getByTestId('pin-unplaced')).toBeVisible();
+  await button(page, 'They are in the right place').click();
+  await expect(page.getByTestId('pin-filled')).toBeVisible();
+
+  await press(page, /^Vertex photo.*SALT/, 'Enlarge');
+  await expect(page.getByRole('img', { name: 'Vertex, earlier shot' })).toHaveJSProperty('naturalWidth', 600);
+  await press(page, 'Close', 'Close');
+
+  for (let shots = 2; shots > 0; shots--) {
+    await button(page, 'Photo options').click();
+    await button(page, /Delete/).click();
+    await button(page, 'Delete photo').click();
+  }
+  await expect(page.getByText('No vertex photo')).toBeVisible();
+  await button(page, /Vertex 1/).click();
+  await expect(page.getByRole('img', { name: 'Close-up of Vertex 1' })).toBeVisible();
+  await expect.poll(() => stored(1)).toMatchObject([{ global_photo_id: null }]);
 });

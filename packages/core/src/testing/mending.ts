@@ -159,6 +159,7 @@ export function nextTurn(charts: Chart[], { random, newId, file }: Dice): Turn {
     [1, () => photo && turn('global_photo.delete', photo.id)],
     [1, () => closeUp && turn('close_up.delete', closeUp.id)],
     [1, lineUp],
+    [1, () => score && turn('score.update', score.id, { inputs: { vertex: upTo(100) } })],
     [1, sendFromHome],
     [1, reviewHomeSet],
     [1, () => turn('patient.plan_home_photos', patient_id, { home_interval_days: 28 })],
