@@ -1,5 +1,5 @@
-import { checkPhoto, LIMITS, PHOTO_CHECK_WIDTH } from '@dermomap/core';
-import { FileRefused, pixelsOf, reencodePhoto, type PickedFile } from '@/services/import';
+import { checkPhoto, i18n, isolated, LIMITS, PHOTO_CHECK_WIDTH } from '@dermomap/core';
+import { pixelsOf, reencodePhoto, type PickedFile } from '@/services/import';
 import type { CheckedPhoto } from './draft';
 
 const MAX_SIDE = 3200;
@@ -8,11 +8,13 @@ const MAX_SIDE = 3200;
 export async function checkedPhoto(file: PickedFile, flip = false): Promise<CheckedPhoto> {
   const photo = await reencodePhoto(file, { flip, maxSide: MAX_SIDE });
   if (photo.bytes.length > LIMITS.homePhotoBytes) {
-    throw new FileRefused(
-      file.name,
-      `is over the limit of ${LIMITS.homePhotoBytes / 2 ** 20} MB. Choose a smaller photo.`,
+    throw new Error(
+      i18n.t('{name} is over the limit of {size} MB. Choose a smaller photo.', {
+        name: isolated(file.name),
+        size: LIMITS.homePhotoBytes / 2 ** 20,
+      }),
     );
   }
   // A file's name can say where or of whom it was taken.
-  return { ...photo, name: 'The photo', flaws: checkPhoto(await pixelsOf(photo, PHOTO_CHECK_WIDTH)) };
+  return { ...photo, name: i18n.t('The photo'), flaws: checkPhoto(await pixelsOf(photo, PHOTO_CHECK_WIDTH)) };
 }
