@@ -56,7 +56,6 @@ test('after a restore the admin sees what came back and what to do again, and ma
     await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
     await press(page, 'Sign in');
     await page.waitForURL(/\/patients$/);
-    await page.goto(`${origin}/app/admin`);
     await expect(page.getByText('No backup has been made')).toBeVisible();
     await expect(page.getByText(/The server was restored to \d/)).toBeVisible();
 
@@ -69,8 +68,10 @@ test('after a restore the admin sees what came back and what to do again, and ma
     await button(page, 'Mark as lost').click();
     await expect(page.getByText('No file is missing.')).toBeVisible();
   } finally {
-    await page.close();
-    await Promise.all([server.close(), lost.close()]);
+    await page.context().close();
+    const closing = Promise.all([server.close(), lost.close()]);
+    server.app.server.closeAllConnections();
+    await closing;
     await storage.remove();
   }
 });
