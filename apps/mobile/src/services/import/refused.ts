@@ -1,9 +1,9 @@
-import { imageFileFault, LIMITS, tooLargeFile } from '@dermomap/core';
+import { imageFileFault, LIMITS, tooLargeFile, translated } from '@dermomap/core';
 
 /** The file is at fault. The message names it and is for the user. */
 export class FileRefused extends Error {
   constructor(name: string, reason: string) {
-    super(`${name} ${reason}`);
+    super(`${translated(name)} ${translated(reason)}`);
     this.name = 'FileRefused';
   }
 }

@@ -1,3 +1,4 @@
+import { i18n } from '../../values/language';
 import { LIMITS } from '../../values/limits';
 import { jpegSegments, viewOf } from './containers';
 import { HEADER_READERS, isJpegFrame, type ImageFormat, type StatedSize } from './headers';
@@ -33,21 +34,24 @@ export interface FileFault {
 
 export const UNSUPPORTED_FILE: FileFault = {
   code: 'unsupported_image',
-  reason: 'is not a JPEG, HEIC, PNG, WebP, TIFF or BMP image.',
+  reason: /* i18n */ 'is not a JPEG, HEIC, PNG, WebP, TIFF or BMP image.',
 };
 
 export const DAMAGED_FILE: FileFault = {
   code: 'damaged_image',
-  reason: 'is cut off or damaged, so it cannot be read. Export or copy it again.',
+  reason: /* i18n */ 'is cut off or damaged, so it cannot be read. Export or copy it again.',
 };
 
 const RAW_FILE: FileFault = {
   code: 'raw_image',
-  reason: 'is a camera’s RAW file. Use the camera’s JPEG of it, or export it as a JPEG.',
+  reason: /* i18n */ 'is a camera’s RAW file. Use the camera’s JPEG of it, or export it as a JPEG.',
 };
 
 export function tooLargeFile(limit: number): FileFault {
-  return { code: 'file_too_large', reason: `is larger than ${limit / 2 ** 20} MB, the most allowed.` };
+  return {
+    code: 'file_too_large',
+    reason: i18n.t('is larger than {most} MB, the most allowed.', { most: limit / 2 ** 20 }),
+  };
 }
 
 /** The longest side that a JPEG can have, and every size is served as one. */
@@ -58,18 +62,27 @@ export function sizeFault({ width, height }: StatedSize): FileFault | undefined 
   const code = 'too_many_pixels';
   if (width * height > LIMITS.photoPixels) {
     const megapixels = Math.ceil((width * height) / 1e5) / 10;
-    return { code, reason: `has ${megapixels} megapixels. The most allowed is ${LIMITS.photoPixels / 1e6}.` };
+    return {
+      code,
+      reason: i18n.t('has {megapixels} megapixels. The most allowed is {most}.', {
+        megapixels,
+        most: LIMITS.photoPixels / 1e6,
+      }),
+    };
   }
   const side = Math.max(width, height);
   return side > LONGEST_SIDE
-    ? { code, reason: `is ${side} pixels long. The most allowed is ${LONGEST_SIDE}.` }
+    ? {
+        code,
+        reason: i18n.t('is {side} pixels long. The most allowed is {most}.', { side, most: LONGEST_SIDE }),
+      }
     : undefined;
 }
 
 /** All that can be told against a file without decoding it. The app and the server both go by this. */
 export function imageFileFault(bytes: Uint8Array): FileFault | undefined {
   if (bytes.length > LIMITS.photoBytes) return tooLargeFile(LIMITS.photoBytes);
-  if (bytes.length === 0) return { ...UNSUPPORTED_FILE, reason: 'is empty.' };
+  if (bytes.length === 0) return { ...UNSUPPORTED_FILE, reason: /* i18n */ 'is empty.' };
   if (RAW_SIGNATURE.test(startOf(bytes))) return RAW_FILE;
   const format = imageFormatOf(bytes);
   if (!format) return UNSUPPORTED_FILE;
