@@ -4,8 +4,10 @@ import {
   factLine,
   findVersion,
   formatDate,
+  hasAnswers,
   idsInError,
   inDateOrder,
+  receiptsOf,
   visitsOf,
   type Chart,
   type Encounter,
@@ -28,6 +30,7 @@ export function Timeline({
   const { instruments } = useInstruments();
   const wide = useWide();
   const visits = useMemo(() => new Map(visitsOf(chart).map((visit) => [visit.id, visit])), [chart]);
+  const receipts = useMemo(() => new Map(receiptsOf(chart).map((set) => [set.id, set])), [chart]);
   const encounters = inDateOrder(chart.encounters).reverse();
   const inError = idsInError(chart);
 
@@ -38,8 +41,12 @@ export function Timeline({
       const definition = findVersion(instruments, score.instrument_code, score.instrument_version);
       return definition ? `${definition.name} ${entrySummary(definition, score.inputs)}` : [];
     });
+    const homeSet = receipts.get(encounter.id);
+    const checkIn = homeSet && hasAnswers(homeSet.answers);
+    const photoCount = photos.length + extra_photos.length;
     const counts = factLine([
-      countOf(photos.length + extra_photos.length, 'photo'),
+      (photoCount > 0 || !checkIn) && countOf(photoCount, 'photo'),
+      checkIn && 'Check-in',
       close_ups.length > 0 && countOf(close_ups.length, 'close-up'),
     ]);
     return (
@@ -61,6 +68,7 @@ export function Timeline({
         <Inline gap="xs" wrap>
           <StateBadges
             encounter={encounter}
+            homeSet={homeSet}
             pending={pendingIds.has(encounter.id)}
             inError={inError.has(encounter.id)}
           />
