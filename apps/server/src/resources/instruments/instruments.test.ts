@@ -108,6 +108,15 @@ it('refuses to approve or correct a version that has been replaced', async () =>
   expect((await clinician.post(at(1, 'revise', 'SALT'), REVISION)).status).toBe(422);
 });
 
+it('fills no blank of a new entry from an earlier score, unless it asks to merge', async () => {
+  const inputs = { vertex: 50, right: 20, left: 20 };
+  const whole = ok(await score('SALT', { ...inputs, posterior: 10 }));
+  const body = { encounter_id: encounter.id, instrument_code: 'SALT', inputs };
+  expect((await clinician.put(`/score-entries/${whole.id}`, body)).body.code).toBe('id_taken');
+  expect(ok(await score('SALT', inputs)).result).toBeNull();
+  expect(ok(await score('SALT', { posterior: 10 }, { merge: true })).result).toBe(29.6);
+});
+
 it('takes a code with digits', async () => {
   expect((await clinician.post(at(1, 'approve', 'SALT2'))).status).toBe(404);
 });

@@ -12,7 +12,7 @@ import type { ScoreEntry } from './schema';
 export const inputsInput = keyedInput('Inputs', codeInput, z.unknown());
 
 export const answersInput = z.object({
-  /** Items left out keep their answers, and null takes one back. */
+  /** In a merge, items left out keep their answers, and null takes one back. */
   inputs: inputsInput,
   /** For answers taken from a patient's check-in, its date. */
   reported_on: keyedInput('reported_on', codeInput, calendarDate('The date of a report')).optional(),

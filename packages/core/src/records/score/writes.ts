@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { can } from '../../accounts/permissions';
 import type { Instrument } from '../../instruments/definitions/schema';
 import { idSchema } from '../../values/fields';
@@ -110,16 +110,29 @@ export function correctScore(
 }
 
 export const scoreWrites = {
-  /** Where another device began the instrument first, this entry takes over its answers, and that one is kept. */
+  /**
+   * A whole new entry, which replaces the current one; that one is kept. It takes over the current one's answers only
+   * if it asks to `merge`, if those await a clinician, or if it comes from staff, who cannot replace a score.
+   */
   'score.create': rule({
     ...routes.create,
     permission: 'document',
-    body: contentInput.extend({ ...instrumentInput.shape, encounter_id: idSchema, inputs: inputsInput }),
+    body: contentInput.extend({
+      ...instrumentInput.shape,
+      encounter_id: idSchema,
+      inputs: inputsInput,
+      merge: z.boolean().optional(),
+    }),
     refs: (body) => [{ table: 'encounters', id: body.encounter_id }],
     repeats(step) {
       const { ledger, id, body } = step;
       const entry = ledger.get('score_entries', id);
       if (entry.encounter_id !== body.encounter_id || entry.instrument_code !== body.instrument_code)
+        return false;
+      const own = Object.keys(entry.inputs).filter(
+        (item) => entry.answered_by[item]?.name === step.actor.name,
+      );
+      if (!body.merge && can(step.actor, 'assess') && own.some((item) => !(item in body.inputs)))
         return false;
       return sameContent(
         entry,
@@ -129,7 +142,8 @@ export const scoreWrites = {
     apply(step) {
       const { ledger, body } = step;
       const encounter = draft(ledger, body.encounter_id);
-      const earlier = currentEntry(ledger, encounter.id, body.instrument_code);
+      const current = currentEntry(ledger, encounter.id, body.instrument_code);
+      const earlier = body.merge || !current?.rated || !can(step.actor, 'assess') ? current : undefined;
       const instrument = usableInstrument(step, earlier && !can(step.actor, 'assess') ? earlier : body);
       const content = contentAfter(step, instrument, encounter.id, earlier, body);
       insertCurrent(ledger, 'score_entries', {

@@ -205,5 +205,9 @@ export function scoreWrite(scoring: Scoring, newId: () => string): Write {
   if (saved?.instrument_version === definition.version)
     return { kind: 'score.update', id: saved.id, body: content };
   const instrument = { instrument_code: definition.code, instrument_version: definition.version };
-  return { kind: 'score.create', id: newId(), body: { encounter_id, ...instrument, ...content } };
+  return {
+    kind: 'score.create',
+    id: newId(),
+    body: { encounter_id, ...instrument, ...content, merge: true },
+  };
 }
