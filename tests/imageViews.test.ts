@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { Vault } from '@/services/vault/vault';
 import { ok, serverForFile } from '../apps/server/src/testing';
 import { clinicWithDraft, offline } from './testing/device';
 
@@ -34,6 +35,8 @@ test('a view stored in the earlier format is still sent', async () => {
   const { phone, practice, clinician, draft } = await clinicWithDraft(server);
   const { id } = await clinician.addPhoto(draft);
   await phone.engine.vault.commit({ [`views.${randomUUID()}`]: id });
+  await (await Vault.open(phone.disk, phone.keychain)).commit({ 'store-version': undefined });
+  await phone.launch();
   await phone.reconnect();
   expect(ok(await practice.admin.get(`/audit-events?entity_id=${id}&action=view_image`)).items).toHaveLength(
     1,
