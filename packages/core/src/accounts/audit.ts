@@ -88,6 +88,8 @@ const WHOLE_ACTIONS: Record<string, string> = {
   lock_invitation: 'Locked an invitation after wrong tries',
   revoke: 'Revoked an invitation or access',
   leave: 'Left the companion',
+  mark_lost: 'Marked a photo’s file as lost',
+  upload_refused: 'Sent a file that was refused',
   drop_note: 'Removed a replaced note',
   home_plan: 'Set the plan for home photos',
   make_current: 'Made an earlier photo current',
