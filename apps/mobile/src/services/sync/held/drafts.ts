@@ -77,6 +77,8 @@ export class DraftBuilder {
     const moved = (ids: string[]): string[] => ids.flatMap((old) => this.filed.get(old) ?? []);
     const body: WriteBody<'score.create'> = {
       ...{ encounter_id: this.encounter_id, instrument_code, instrument_version, inputs },
+      // The draft may already have a colleague's answers.
+      merge: true,
       evidence_ids: moved(evidence_ids),
       tracings: Object.fromEntries(
         // A write's body holds the tracing itself, and a row holds it beside its percent.
