@@ -15,6 +15,6 @@ export function addEventListener(listener: (state: object) => void) {
 
 export const configure = () => {};
 export const fetch = async () => state;
-export const refresh = fetch;
+export const refresh = () => fetch();
 
 export default { addEventListener, configure, fetch, refresh };

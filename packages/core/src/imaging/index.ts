@@ -3,6 +3,6 @@ export * from './counting';
 export type { GreyImage } from './edges';
 export * from './files';
 export * from './findAlignment';
-export { SPAN, toCorner, toPoint, type Corner } from './geometry';
+export { toCorner, toPoint, type Corner } from './geometry';
 export * from './photoCheck';
 export * from './tracing';

@@ -13,4 +13,4 @@ export { PhotoVeil, useVeil } from './veil';
 export { ZoomFrame, ZoomLayer, type FrameProps } from './ZoomFrame';
 export { fitInside, type Size } from './zoomMath';
 export { LinedUpSwitch } from './LinedUpSwitch';
-export { useLinedUp, type LinedUp, type Pose } from './useLinedUp';
+export { useLinedUp, type LinedUp } from './useLinedUp';

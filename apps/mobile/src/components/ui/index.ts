@@ -15,7 +15,7 @@ export { useFontScale } from './fontScale';
 export * from './FormField';
 export * from './Icon';
 export * from './Layout';
-export { Notice, type NoticeProps, type NoticeTone } from './Notice';
+export { Notice } from './Notice';
 export * from './Overlay';
 export * from './Row';
 export * from './Screen';

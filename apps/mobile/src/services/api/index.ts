@@ -1,3 +1,3 @@
-export { withQuery, type Api } from './client';
+export { type Api } from './client';
 export { ApiError, isRefused, isUnanswered } from './errors';
 export type { Download } from './transport';

@@ -1,5 +1,5 @@
 export { pickFile, readChosenFile } from './pick';
 export * from './prepare';
-export { FileRefused, refuseIfTooLarge } from './refused';
+export { refuseIfTooLarge } from './refused';
 export { IMPORT_SOURCES } from './sources';
 export { LibraryDenied, type Bytes, type ImportSource, type PickedFile } from './types';

@@ -27,7 +27,10 @@ async function withDecoded<Result>(
 ): Promise<Result> {
   const image = await decode(file.bytes);
   if (!image)
-    throw new FileRefused(file.name, 'cannot be opened on this device. Choose a JPEG or PNG photo.');
+    throw new FileRefused(
+      file.name,
+      /* i18n */ 'cannot be opened on this device. Choose a JPEG or PNG photo.',
+    );
   return work(image).finally(image.close);
 }
 

@@ -1,2 +1,1 @@
-export type { Tilt } from './tilt';
 export { watchTilt } from './watch';

@@ -1,4 +1,4 @@
 export * from './kind';
 export type { Change, Ledger } from './ledger';
 export * from './rows';
-export type { Ref, WriteContext, WriteRule } from './rule';
+export type { Ref, WriteContext } from './rule';
