@@ -16,12 +16,14 @@ describe('notes from two people', () => {
 
   it.each([
     ['unseen', { notes: 'Patchy', seen_notes: '' }],
+    ['by a line that only contains it', { notes: `${ALLERGY}? No.`, seen_notes: '' }],
     ['typed over', { notes: 'Patchy', seen_notes: ALLERGY }],
     ['through the API', { notes: 'Patchy' }],
   ])('keep the text replaced %s, with its author', (_, body) => {
     const { type, replaced } = nursesNote();
     type(body);
-    type({ notes: 'Patch', seen_notes: 'Patchy' });
+    expect(replaced()).toHaveLength(1);
+    type({ notes: 'Patch', seen_notes: body.notes });
     expect(replaced()).toEqual([{ text: ALLERGY, author_id: 'nurse', author_name: 'Test Nurse' }]);
   });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   sha256,
   date,
@@ -37,7 +38,7 @@ export const ROUTES: Record<string, RouteEntry> = {
   'POST /global-photos/{id}/make-current': [CARE_TEAM, on('/global-photos/*/make-current', photo)],
   'DELETE /global-photos/{id}': [CLINICIANS, on('/global-photos/*', photo)],
   'PUT /sites/{id}': [CARE_TEAM, create('sites', siteBody)],
-  'PATCH /sites/{id}': [CARE_TEAM, on('/sites/*', site, { label: 'Left 2' })],
+  'PATCH /sites/{id}': [CARE_TEAM, (s) => on('/sites/*', site, { label: randomUUID() })(s)],
   'POST /sites/{id}/merge': [CLINICIANS, async (s) => on('/sites/*/merge', site, { into_id: (await site(s)).id })(s)],
   'PUT /close-ups/{id}': [CARE_TEAM, create('close-ups', ({ draft }) => ({
     encounter_id: draft.encounter.id, site_id: draft.site.id, global_photo_id: draft.photo.id, x: 0.5, y: 0.5, sha256, magnification: 20,

@@ -13,6 +13,17 @@ function onlyAdds(before: string, after: string): boolean {
   return found === words.length;
 }
 
+/** Whether the text stands in the notes as lines of its own. "5 mg" is not in "15 mg", nor "allergic" in "not allergic". */
+function standsIn(notes: string, text: string): boolean {
+  const lines = (some: string): string =>
+    `\n${some
+      .split('\n')
+      .map((line) => line.trim())
+      .filter(Boolean)
+      .join('\n')}\n`;
+  return text.trim() === '' || lines(notes).includes(lines(text));
+}
+
 /**
  * The last write wins the field. What it replaces is kept, with its author, if the writer had not seen it (`seen` is
  * the text that they started from), or if it takes words out of someone else's.
@@ -22,7 +33,7 @@ export function withNotes(held: Notes, notes: string, seen: string | undefined, 
   if (notes === text)
     return { notes, notes_author_id: author_id, notes_author_name: author_name, overwritten_notes };
   const unseen = seen !== undefined && seen !== text;
-  const lost = unseen ? !notes.includes(text.trim()) : author_id !== writer.user_id && !onlyAdds(text, notes);
+  const lost = unseen ? !standsIn(notes, text) : author_id !== writer.user_id && !onlyAdds(text, notes);
   const kept = lost && !overwritten_notes.some((note) => note.text === text);
   return {
     notes,
@@ -34,7 +45,7 @@ export function withNotes(held: Notes, notes: string, seen: string | undefined, 
 
 /** The replaced notes to show: those that have not been put back into the notes. */
 export function replacedNotesOf({ notes, overwritten_notes }: Notes): ReplacedNote[] {
-  return overwritten_notes.filter(({ text }) => !notes.includes(text.trim()));
+  return overwritten_notes.filter(({ text }) => !standsIn(notes, text));
 }
 
 /** Replaced text is its author's to remove. Where no author is on record, it is a clinician's. */
