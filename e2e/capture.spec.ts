@@ -11,11 +11,10 @@ import {
   publicImage,
 } from '../apps/server/src/platform/images/testing/images';
 import { sha256Of } from '../apps/server/src/testing/client';
-import { expect, expectAccessible, longPress, signIn, test } from './testing';
+import { button, expect, expectAccessible, longPress, signIn, test } from './testing';
 import {
   addressOf,
   addVisit,
-  button,
   drawings,
   glance,
   importFile,

@@ -1,7 +1,7 @@
 import { calendarDateOf } from '@dermomap/core';
 import { tinyJpeg } from '../apps/server/src/testing/client';
-import { expect, expectAccessible, press, signIn, test } from './testing';
-import { addVisit, button } from './testing/photos';
+import { button, expect, expectAccessible, press, signIn, test } from './testing';
+import { addVisit } from './testing/photos';
 
 const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();

@@ -1,6 +1,6 @@
-import { expect, expectAccessible, press, test } from './testing';
+import { button, expect, expectAccessible, press, test } from './testing';
 import { openFollowUp, shoot, THREE } from './testing/map';
-import { addressOf, button, drawings } from './testing/photos';
+import { addressOf, drawings } from './testing/photos';
 import { encounterPath } from './testing/scores';
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();

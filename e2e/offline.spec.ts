@@ -3,9 +3,8 @@ import { drawScalp } from '../apps/server/src/demo/drawing';
 import { ok } from '../apps/server/src/testing/client';
 import type { TestPractice } from '../apps/server/src/testing/server';
 import { plainFormsIn } from '../tests/testing/markers';
-import { expect, signIn, test } from './testing';
+import { button, expect, signIn, test } from './testing';
 import { openFollowUp, shoot, THREE } from './testing/map';
-import { button } from './testing/photos';
 
 const MARKER = 'Markerwell';
 

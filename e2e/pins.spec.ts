@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 import { drawScalp, pinOn } from '../apps/server/src/demo/drawing';
-import { drag, expect, expectAccessible, pinch, press, signIn, test } from './testing';
+import { button, drag, expect, expectAccessible, pinch, press, signIn, test } from './testing';
 import { openFollowUp, shoot, THREE } from './testing/map';
 import {
   addressOf,
   addVisit,
-  button,
   drawings,
   importFile,
   middleOf,

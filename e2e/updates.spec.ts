@@ -5,8 +5,7 @@ import type { Page } from '@playwright/test';
 import { buildApp } from '../apps/server/src/app';
 import { hashPassword } from '../apps/server/src/resources/accounts/passwords';
 import { startTestServer } from '../apps/server/src/testing/server';
-import { expect, test as base } from './testing';
-import { button } from './testing/photos';
+import { button, expect, test as base } from './testing';
 
 const SCRIPTS = '_expo/static/js/web';
 const PASSWORD = 'test-password-1';

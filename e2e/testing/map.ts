@@ -1,5 +1,5 @@
-import { expect, longPress, signIn } from '.';
-import { addressOf, addVisit, button, placeOn, storedRows } from './photos';
+import { button, expect, longPress, signIn } from '.';
+import { addressOf, addVisit, placeOn, storedRows } from './photos';
 
 export const THREE = [
   { x: 0.3, y: 0.3 },

@@ -3,6 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { drawCloseUp, drawScalp } from '../../apps/server/src/demo/drawing';
 import { ok, type Client } from '../../apps/server/src/testing/client';
+import { button } from '.';
 
 let drawn: Promise<Buffer[]> | undefined;
 
@@ -11,8 +12,6 @@ export const drawings = () => (drawn ??= Promise.all([drawScalp({ width: 600 }),
 
 export const addressOf = (encounter: Encounter, screen: string) =>
   `/app/patients/${encounter.patient_id}/encounters/${encounter.id}/${screen}`;
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 /** An encounter with a vertex photo, and a close-up at each pin: of its `site_id`, or else of a new site. */
 export async function addVisit(
